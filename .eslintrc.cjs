@@ -1,0 +1,79 @@
+// Besides style, this file keeps imports running one way (docs/architecture.md).
+const forbid = (files, ...groups) => ({
+  files,
+  excludedFiles: ['**/__tests__/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns: groups }] },
+});
+const above = (...folders) => ({
+  group: folders.map(folder => `**/${folder}/**`),
+  message: 'Imports run one way: see docs/architecture.md.',
+});
+const onlyThroughScope = {
+  group: ['sequelize', 'better-sqlite3', 'mysql2', '**/models/**'],
+  message: 'Reach the database through the scope, which confines it to one studio.',
+};
+const noHttp = { group: ['express'], message: 'Services know nothing of HTTP.' };
+const pure = {
+  group: ['node:*', 'react*'],
+  message: 'Rules run on both the server and the phone.',
+};
+
+module.exports = {
+  root: true,
+  ignorePatterns: ['mobile/web/dist', 'mobile/android', 'mobile/ios', 'tmp', 'data', '!.*.cjs'],
+  extends: ['eslint:recommended'],
+  env: { es2022: true },
+  parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+  rules: {
+    curly: ['error', 'multi-line'],
+    eqeqeq: ['error', 'always', { null: 'ignore' }],
+    'no-shadow': 'error',
+    'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    'prefer-const': 'error',
+  },
+  overrides: [
+    {
+      files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.cjs', '*.mjs'],
+      env: { node: true },
+    },
+    { files: ['rules/**'], globals: { URL: 'readonly' } },
+    { files: ['**/__tests__/**', 'e2e/**', 'mobile/jest/**'], env: { jest: true } },
+    {
+      files: ['mobile/**/*.js'],
+      extends: ['@react-native'],
+      rules: {
+        curly: ['error', 'multi-line'],
+        'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+        'react-native/no-color-literals': 'error',
+        'react-native/no-unused-styles': 'error',
+      },
+    },
+    { files: ['mobile/web/**', '*.web.js', 'e2e/**', 'bench/**'], env: { browser: true } },
+    {
+      files: ['server/{routes,jobs,services}/**'],
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          { object: 'scope', property: 'send', message: onlyThroughScope.message },
+          { property: 'sequelize', message: onlyThroughScope.message },
+        ],
+      },
+    },
+    forbid(['rules/**'], above('server', 'mobile'), pure),
+    forbid(['server/routes/**', 'server/jobs/**'], above('cli', 'mobile'), onlyThroughScope),
+    forbid(
+      ['server/services/**'],
+      above('routes', 'jobs', 'middlewares', 'cli', 'mobile'),
+      onlyThroughScope,
+      noHttp,
+    ),
+    forbid(['server/models/**'], above('services', 'routes', 'jobs', 'middlewares', 'cli')),
+    forbid(['mobile/src/screens/**'], above('server', 'navigation', 'api')),
+    forbid(['mobile/src/components/**'], above('server', 'navigation', 'screens', 'api')),
+    forbid(['mobile/src/hooks/**'], above('server', 'navigation', 'screens', 'components')),
+    forbid(
+      ['mobile/src/{api,store,services,config,i18n}/**'],
+      above('server', 'navigation', 'screens', 'components', 'hooks'),
+    ),
+  ],
+};

@@ -1,0 +1,34 @@
+export default {
+  wrong_code: {
+    status: 400,
+    en: 'That code is wrong or has expired. Check it, or ask for a new one.',
+    zh: '验证码错误或已过期，请核对或重新获取。',
+  },
+  not_signed_in: { status: 401, en: 'Sign in to continue.', zh: '请先登录。' },
+  no_studio: { status: 403, en: 'You do not belong to a studio.', zh: '您尚未加入工作室。' },
+  owner_only: {
+    status: 403,
+    en: 'Only the studio’s owner can do this.',
+    zh: '只有工作室负责人可以执行此操作。',
+  },
+  wrong_invite_code: {
+    status: 404,
+    en: 'No studio has this invite code. Ask its owner for the current one.',
+    zh: '邀请码无效，请向工作室负责人索取最新邀请码。',
+  },
+  already_in_studio: {
+    status: 409,
+    en: 'You already belong to a studio.',
+    zh: '您已加入一个工作室。',
+  },
+  owner_not_removable: {
+    status: 409,
+    en: 'The owner cannot be removed.',
+    zh: '不能移除工作室负责人。',
+  },
+  mail_failed: {
+    status: 503,
+    en: 'The server could not send the e-mail. Try again, or tell your administrator.',
+    zh: '邮件发送失败，请重试或联系管理员。',
+  },
+};

@@ -1,0 +1,49 @@
+export default {
+  invalid: { status: 400, en: 'Some of the input is not valid.', zh: '部分内容填写有误。' },
+  malformed_request: {
+    status: 400,
+    en: 'The request cannot be read. Send well-formed JSON in UTF-8.',
+    zh: '无法读取请求，请使用 UTF-8 编码的合法 JSON。',
+  },
+  unsupported_character: {
+    status: 400,
+    en: 'The text holds a NUL or a broken character. Remove it and try again.',
+    zh: '文字中含有空字符或损坏的字符，请删除后重试。',
+  },
+  too_deep: {
+    status: 400,
+    en: 'The request is nested more than {{max}} levels deep.',
+    zh: '请求的嵌套超过 {{max}} 层。',
+  },
+  bad_cursor: {
+    status: 400,
+    en: 'This cursor does not belong to this list. Start from the first page.',
+    zh: '分页位置无效，请从第一页重新加载。',
+  },
+  future_date: { status: 400, en: 'This cannot be in the future.', zh: '不能晚于现在。' },
+  not_found: {
+    status: 404,
+    en: 'This does not exist, or has been deleted.',
+    zh: '内容不存在或已被删除。',
+  },
+  id_in_use: {
+    status: 409,
+    en: 'This id has already been used for something else.',
+    zh: '该编号已被其他内容使用。',
+  },
+  too_large: {
+    status: 413,
+    en: 'The request is larger than {{max}}.',
+    zh: '请求大小超过 {{max}}。',
+  },
+  too_many_requests: {
+    status: 429,
+    en: 'Too many tries. Wait {{minutes}} min and try again.',
+    zh: '尝试次数过多，请 {{minutes}} 分钟后再试。',
+  },
+  server_error: {
+    status: 500,
+    en: 'The server could not finish this. Try again.',
+    zh: '服务器未能完成操作，请重试。',
+  },
+};

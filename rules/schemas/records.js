@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { clientId, date, imageUrl, instant, optional, text } from './fields.js';
+
+export const RECORD_TYPES = ['visit', 'ecg', 'medication_change', 'event', 'note'];
+
+export const RHYTHMS = ['AF', 'sinus', 'other'];
+
+// The specification spells these "ECG" and "medication change"; callers may too.
+const spelledAsId = value =>
+  typeof value === 'string' ? value.toLowerCase().replace(/[ -]/, '_') : value;
+
+const recordFields = z.object({
+  date,
+  type: z.preprocess(spelledAsId, z.enum(RECORD_TYPES)),
+  rhythm: optional(z.enum(RHYTHMS)),
+  symptoms: text(5000).optional(),
+  medications: text(5000).optional(),
+  attachmentUrl: optional(imageUrl),
+});
+
+export const recordSchema = recordFields.extend({ id: clientId });
+
+export const recordPatchSchema = recordFields.extend({ editedAt: instant }).partial();

@@ -1,0 +1,3 @@
+import { markOverdue } from '../services/followUps/series.js';
+
+export default [{ name: 'overdue follow-ups', schedule: '* * * * *', eachStudio: markOverdue }];

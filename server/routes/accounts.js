@@ -1,0 +1,53 @@
+import {
+  accountPatchSchema,
+  refreshSchema,
+  requestCodeSchema,
+  verifyCodeSchema,
+} from '../../rules/schemas/accounts.js';
+import { byAddress, byField, limitRequests, limitWrongGuesses } from '../middlewares/limits.js';
+import { getProfile, updateProfile } from '../services/accounts/profile.js';
+import { refreshSession } from '../services/accounts/sessions.js';
+import { sendSignInCode, signOut, verifySignInCode } from '../services/accounts/signIn.js';
+import { get, patch, post } from './core/route.js';
+
+export default [
+  post('/auth/code', {
+    summary: 'Send a sign-in code',
+    access: 'public',
+    body: requestCodeSchema,
+    limits: [
+      limitRequests({ by: byField('email'), max: 10, minutes: 60 }),
+      limitRequests({ by: byAddress, max: 1000, minutes: 60 }),
+    ],
+    handle: (scope, { body }) => sendSignInCode(scope, body),
+  }),
+  post('/auth/verify', {
+    summary: 'Trade a sign-in code for {accessToken, refreshToken, user}',
+    access: 'public',
+    body: verifyCodeSchema,
+    limits: [limitWrongGuesses({ by: byAddress, max: 200, minutes: 15 })],
+    handle: (scope, { body }) => verifySignInCode(scope, body),
+  }),
+  post('/auth/refresh', {
+    summary: 'Trade a refresh token for new tokens; safe to repeat',
+    access: 'public',
+    body: refreshSchema,
+    handle: (scope, { body }) => refreshSession(scope, body),
+  }),
+  post('/auth/sign-out', {
+    summary: 'Revoke this device’s tokens',
+    access: 'account',
+    handle: signOut,
+  }),
+  get('/me', {
+    summary: 'The signed-in user',
+    access: 'account',
+    handle: scope => getProfile(scope),
+  }),
+  patch('/me', {
+    summary: 'Change the profile, push token or notification topics',
+    access: 'account',
+    body: accountPatchSchema,
+    handle: (scope, { body }) => updateProfile(scope, body),
+  }),
+];

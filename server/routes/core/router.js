@@ -1,0 +1,49 @@
+import { Router } from 'express';
+import { importFolder } from '../../config/importFolder.js';
+import { requireAccess } from '../../middlewares/access.js';
+import { checkInput, readJson, readUpload } from '../../middlewares/input.js';
+import { createOnce } from '../../services/requests.js';
+
+const hasParams = ({ path }) => Number(path.includes(':'));
+
+/** Fixed paths come first, so that /patients/counts is not taken for a patient's id. */
+export async function loadRoutes() {
+  const subjects = await importFolder(new URL('../', import.meta.url));
+  return subjects
+    .flatMap(({ name, default: routes }) => routes.map(route => ({ ...route, subject: name })))
+    .sort((a, b) => hasParams(a) - hasParams(b));
+}
+
+function perform({ handle, creates }, { scope, input, path }) {
+  const create = () => handle(scope, input);
+  if (!creates || !input.body?.id) return create();
+  return createOnce(scope, {
+    id: input.body.id,
+    request: [path, input.body],
+    create,
+    replay: creates !== true && creates,
+  });
+}
+
+const respond = route => async (request, response) => {
+  const result = await perform(route, request);
+  if (result === undefined) return response.status(204).end();
+  if (route.produces) return response.type(route.produces).send(result);
+  return response.status(route.status ?? (route.creates ? 201 : 200)).json(result);
+};
+
+export function createRouter(runtime, routes) {
+  const router = Router();
+  for (const route of routes) {
+    const steps = [
+      requireAccess(runtime, route.access),
+      route.body && readJson,
+      route.upload && readUpload(route.upload),
+      checkInput(route),
+      ...route.limits.map(limit => limit(runtime)),
+      respond(route),
+    ];
+    router[route.method](route.path, steps.filter(Boolean));
+  }
+  return router;
+}

@@ -1,0 +1,23 @@
+import { pageQuery } from '../../rules/schemas/fields.js';
+import { recordPatchSchema, recordSchema } from '../../rules/schemas/records.js';
+import { createRecord, getRecord, listRecords, updateRecord } from '../services/records.js';
+import { get, patch, post } from './core/route.js';
+
+export default [
+  get('/patients/:id/records', {
+    summary: 'A patient’s condition timeline, newest first',
+    query: pageQuery,
+    handle: (scope, { id, query }) => listRecords(scope, id, query),
+  }),
+  post('/patients/:id/records', {
+    summary: 'Add a condition record',
+    body: recordSchema,
+    creates: getRecord,
+    handle: (scope, { id, body }) => createRecord(scope, id, body),
+  }),
+  patch('/records/:id', {
+    summary: 'Edit a record; the later edit of each field wins',
+    body: recordPatchSchema,
+    handle: (scope, { id, body }) => updateRecord(scope, id, body),
+  }),
+];

@@ -1,0 +1,110 @@
+// Signed-in devices: their tokens, and who is behind a token.
+import { randomBytes, randomUUID } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { Refusal } from '../../../rules/errors/index.js';
+import { keyedHash } from './secrets.js';
+
+const ACCESS_SECONDS = 15 * 60;
+const IDLE_DAYS = { user: 90, patient: 730 };
+
+const seconds = runtime => Math.floor(runtime.clock() / 1000);
+const hashToken = (scope, token) => keyedHash(scope, 'refresh', token);
+
+const expiryOf = (scope, { userId }) =>
+  new Date(scope.runtime.clock() + IDLE_DAYS[userId ? 'user' : 'patient'] * 86400000).toISOString();
+
+function tokensFor({ runtime }, session, refreshToken) {
+  const claims = {
+    sid: session.id,
+    kind: session.userId ? 'user' : 'patient',
+    iat: seconds(runtime),
+  };
+  return {
+    accessToken: jwt.sign(claims, runtime.secret, { expiresIn: ACCESS_SECONDS }),
+    refreshToken,
+  };
+}
+
+/** `holder` is `{userId}` or `{patientId}`. */
+export async function startSession(scope, holder) {
+  const id = randomUUID();
+  const refreshToken = `${id}.${randomBytes(32).toString('base64url')}`;
+  const session = await scope.sessions.create({
+    id,
+    ...holder,
+    tokenHash: hashToken(scope, refreshToken),
+    expiresAt: expiryOf(scope, holder),
+  });
+  return tokensFor(scope, session, refreshToken);
+}
+
+export const refreshSession = (scope, { refreshToken }) =>
+  scope.write(async () => {
+    const [id] = refreshToken.split('.');
+    const session = await scope.sessions.findOne({ id });
+    const hash = hashToken(scope, refreshToken);
+    if (
+      !session ||
+      session.expiresAt < scope.now() ||
+      ![session.tokenHash, session.previousTokenHash].includes(hash)
+    ) {
+      throw new Refusal('not_signed_in');
+    }
+    // Derived from the old token, so that a refresh whose answer was lost gives the same again.
+    const next = `${id}.${keyedHash(scope, 'successor', refreshToken)}`;
+    await scope.sessions.save(session, {
+      tokenHash: hashToken(scope, next),
+      previousTokenHash: hash,
+      expiresAt: expiryOf(scope, session),
+    });
+    return tokensFor(scope, session, next);
+  });
+
+/** Signs out the devices that match `{id}`, `{userId}` or `{patientId}`, and closes their sockets. */
+export const endSessions = (scope, match) =>
+  scope.write(async () => {
+    const sessionIds = (await scope.sessions.findAll(match)).map(({ id }) => id);
+    await scope.sessions.destroy(match);
+    scope.afterCommit(() => scope.runtime.realtime.disconnect({ sessionIds }));
+  });
+
+const STUDIO_COLUMNS =
+  'studios.id AS studioId, studios.name AS studioName, studios.ownerId, studios.timeZone';
+
+const HOLDER_QUERIES = {
+  user: {
+    columns: `users.id, users.displayName, users.title, ${STUDIO_COLUMNS}`,
+    join: 'JOIN users ON users.id = sessions.userId LEFT JOIN studios ON studios.id = users.studioId',
+  },
+  patient: {
+    columns: `patients.id, patients.name, patients.status, ${STUDIO_COLUMNS}`,
+    join: 'JOIN patients ON patients.id = sessions.patientId JOIN studios ON studios.id = patients.studioId',
+  },
+};
+
+function readClaims(runtime, accessToken) {
+  try {
+    return jwt.verify(accessToken, runtime.secret, {
+      algorithms: ['HS256'],
+      clockTimestamp: seconds(runtime),
+    });
+  } catch {
+    throw new Refusal('not_signed_in');
+  }
+}
+
+/** The scope of a token's holder. Membership is read afresh each time, so removal is immediate. */
+export async function authenticate(runtime, accessToken) {
+  const { sid, kind } = readClaims(runtime, accessToken);
+  const row = await runtime.openScope().sessions.findOne({ id: sid }, HOLDER_QUERIES[kind]);
+  if (!row) throw new Refusal('not_signed_in');
+  const { studioId, studioName, ownerId, timeZone, ...holder } = row;
+  const studio = studioId && { id: studioId, name: studioName, ownerId, timeZone };
+  return runtime.openScope({ studio, [kind]: holder, sessionId: sid });
+}
+
+export async function forgetExpiredSignIns(scope) {
+  const expired = { where: ['expiresAt < :now'], params: { now: scope.now() } };
+  await scope.sessions.destroy({}, expired);
+  await scope.signInCodes.destroy({}, expired);
+}

@@ -1,0 +1,54 @@
+// Sign-in by a one-time code. Nothing here answers differently for a known address.
+import { Refusal } from '../../../rules/errors/index.js';
+import { getProfile } from './profile.js';
+import { keyedHash, randomCode } from './secrets.js';
+import { endSessions, startSession } from './sessions.js';
+
+const CODE_MINUTES = 10;
+const WRONG_TRIES_ALLOWED = 5;
+
+const hashCode = (scope, email, code) => keyedHash(scope, 'code', `${email} ${code}`);
+
+export async function sendSignInCode(scope, { email }) {
+  const code = randomCode(6, '0123456789');
+  await scope.write(async () => {
+    await scope.signInCodes.destroy({ email });
+    await scope.signInCodes.create({
+      email,
+      codeHash: hashCode(scope, email, code),
+      expiresAt: new Date(scope.runtime.clock() + CODE_MINUTES * 60000).toISOString(),
+    });
+  });
+  await scope.runtime.deliverCode({ email, code, minutes: CODE_MINUTES });
+  return { expiresInSeconds: CODE_MINUTES * 60 };
+}
+
+/** Signs in someone who has proved that the address is theirs. */
+export const signInAs = (scope, email) =>
+  scope.write(async () => {
+    const { id } = (await scope.users.findOne({ email })) ?? (await scope.users.create({ email }));
+    return { ...(await startSession(scope, { userId: id })), user: await getProfile(scope, id) };
+  });
+
+export async function verifySignInCode(scope, { email, code }) {
+  // Refusing inside the write would roll back the count of wrong tries.
+  const signedIn = await scope.write(async () => {
+    const sent = await scope.signInCodes.findOne({ email });
+    if (!sent || sent.expiresAt <= scope.now() || sent.wrongTries >= WRONG_TRIES_ALLOWED)
+      {return null;}
+    if (sent.codeHash !== hashCode(scope, email, code)) {
+      await scope.signInCodes.update({ email }, { wrongTries: sent.wrongTries + 1 });
+      return null;
+    }
+    await scope.signInCodes.destroy({ email });
+    return signInAs(scope, email);
+  });
+  if (!signedIn) throw new Refusal('wrong_code', { field: 'code' });
+  return signedIn;
+}
+
+export const signOut = scope =>
+  scope.write(async () => {
+    await scope.users.update({ id: scope.user.id }, { pushToken: null });
+    await endSessions(scope, { id: scope.sessionId });
+  });

@@ -1,0 +1,30 @@
+// Push notifications to members. They never say more than "New consultation".
+import { wantsNotification } from './accounts/profile.js';
+
+export const NOTIFICATION_TEXT = { en: 'New consultation', zh: '新咨询' };
+
+/** The gateway that needs no vendor: it reaches apps that are running, over their own socket. */
+export const createLocalPushGateway = realtime => ({
+  send: (devices, notification) =>
+    realtime.emit({ userIds: devices.map(({ userId }) => userId) }, 'push', notification),
+});
+
+/**
+ * After the commit, alerts the members who have `topic` on, except the one who caused it.
+ * `ids` are opaque and tell the app which screen a tap opens. `userIds` narrows who is told.
+ */
+export function alertMembers(scope, topic, ids, userIds) {
+  scope.afterCommit(async () => {
+    const members = await scope.runtime
+      .openScope()
+      .users.findAll({ studioId: scope.studioId, ...(userIds && { id: userIds }) });
+    const devices = members
+      .filter(
+        member =>
+          member.pushToken && member.id !== scope.callerId && wantsNotification(member, topic),
+      )
+      .map(({ id, pushToken }) => ({ userId: id, pushToken }));
+    if (devices.length > 0)
+      {await scope.runtime.pushGateway.send(devices, { text: NOTIFICATION_TEXT, data: ids });}
+  });
+}

@@ -1,0 +1,58 @@
+import { Refusal } from '../../../rules/errors/index.js';
+import { matchKey } from '../../../rules/text.js';
+import { endSessions } from '../accounts/sessions.js';
+import { cancelOpenAssignments } from '../followUps/series.js';
+import { deleteImagesOf } from '../images/storage.js';
+import { winningChanges } from '../lastWriteWins.js';
+import { refuseFutureDate } from '../refuseFutureDate.js';
+import { setGroups } from './groups.js';
+import { unusedInviteCode } from './linking.js';
+import { getPatient } from './reading.js';
+import { searchKeysOf, sortNameOf } from './search.js';
+
+export const createPatient = (scope, input) =>
+  scope.write(async () => {
+    refuseFutureDate(scope, input, 'birthDate');
+    const patient = await scope.patients.create({
+      ...input,
+      sortName: sortNameOf(input.name),
+      inviteCode: await unusedInviteCode(scope),
+      updatedAt: scope.now(),
+    });
+    await scope.patientSearchKeys.createMany(searchKeysOf(patient));
+    await setGroups(scope, patient.id, input);
+    scope.changed(['patients'], patient.id);
+    return getPatient(scope, patient.id);
+  });
+
+export const updatePatient = (scope, id, edit) =>
+  scope.write(async () => {
+    const before = await scope.patients.get(id);
+    refuseFutureDate(scope, edit, 'birthDate');
+    const changes = winningChanges(scope, before, edit);
+    const patient = await scope.patients.save(before, {
+      ...changes,
+      sortName: changes.name && sortNameOf(changes.name),
+      updatedAt: scope.now(),
+    });
+    if (changes.name || changes.phone) {
+      await scope.patientSearchKeys.destroy({ patientId: id });
+      await scope.patientSearchKeys.createMany(searchKeysOf(patient));
+    }
+    await setGroups(scope, id, changes);
+    if (changes.status === 'archived') await cancelOpenAssignments(scope, id);
+    scope.changed(['patients', 'consultations'], id);
+    return getPatient(scope, id);
+  });
+
+/** The database removes the patient's other rows with them. */
+export const deletePatient = (scope, id, { confirmName }) =>
+  scope.write(async () => {
+    const { name } = await scope.patients.get(id);
+    if (matchKey(confirmName) !== matchKey(name))
+      {throw new Refusal('name_mismatch', { field: 'confirmName' });}
+    await endSessions(scope, { patientId: id });
+    await deleteImagesOf(scope, id);
+    await scope.patients.destroy({ id });
+    scope.changed(['patients', 'consultations', 'assignments'], id);
+  });

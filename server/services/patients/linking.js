@@ -1,0 +1,56 @@
+// Links a patient's companion app to their file.
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '../../../rules/errors/index.js';
+import { randomCode } from '../accounts/secrets.js';
+import { endSessions, startSession } from '../accounts/sessions.js';
+import { getPatient } from './reading.js';
+
+// The one look across studios: a code is all that says which studio a patient belongs to.
+const studioWithPatientCode = (scope, inviteCode) =>
+  scope.studios.findOne(
+    {},
+    {
+      join: 'JOIN patients ON patients.studioId = studios.id',
+      where: ['patients.inviteCode = :inviteCode'],
+      params: { inviteCode },
+    },
+  );
+
+export async function unusedInviteCode(scope) {
+  const inviteCode = randomCode(6);
+  return (await studioWithPatientCode(scope, inviteCode)) ? unusedInviteCode(scope) : inviteCode;
+}
+
+export async function linkPatient(anonymous, { inviteCode, birthDate }) {
+  const studio = await studioWithPatientCode(anonymous, inviteCode);
+  if (!studio) throw new Refusal('wrong_link_details');
+  const scope = anonymous.runtime.openScope({ studio });
+  return scope.write(async () => {
+    const patient = await scope.patients.findOne({
+      inviteCode,
+      birthDate,
+      linkedPatientUserId: null,
+    });
+    if (!patient) throw new Refusal('wrong_link_details');
+    await scope.patients.save(patient, {
+      linkedPatientUserId: randomUUID(),
+      updatedAt: scope.now(),
+    });
+    scope.changed(['patients'], patient.id);
+    return startSession(scope, { patientId: patient.id });
+  });
+}
+
+/** Issues a new code and signs the old phone out. */
+export const renewInviteCode = (scope, id) =>
+  scope.write(async () => {
+    const patient = await scope.patients.get(id);
+    await scope.patients.save(patient, {
+      inviteCode: await unusedInviteCode(scope),
+      linkedPatientUserId: null,
+      updatedAt: scope.now(),
+    });
+    await endSessions(scope, { patientId: id });
+    scope.changed(['patients', 'consultations'], id);
+    return getPatient(scope, id);
+  });
