@@ -1,0 +1,19 @@
+// Runs programs from the repository's root. It needs no package, as it runs before any is there.
+import { spawnSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../', import.meta.url));
+
+/** Runs a command line on this terminal, and ends this process if it fails. */
+export function runOrExit(command, environment = {}) {
+  // Through a shell, because on Windows npm is a batch file.
+  const { status } = spawnSync(command, {
+    cwd: ROOT,
+    shell: true,
+    stdio: 'inherit',
+    env: { ...process.env, ...environment },
+  });
+  if (status === 0) return;
+  console.error(`Failed: ${command}`);
+  process.exit(status ?? 1);
+}
