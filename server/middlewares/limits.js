@@ -1,4 +1,5 @@
 // Request limits. Each is a function of the runtime, so that every server counts for itself.
+import { finished } from 'node:stream';
 import { ipKeyGenerator, MemoryStore, rateLimit } from 'express-rate-limit';
 import { Refusal } from '../../rules/errors/index.js';
 
@@ -24,21 +25,36 @@ export const limitRequests =
       handler: (request, _response, next) => next(refusalUntil(request.rateLimit.resetTime)),
     });
 
-/** Counts only guesses that were wrong: a whole hospital shares one address. */
+/**
+ * Counts only guesses that were wrong: a whole hospital shares one address. No more are under
+ * way at once than may still be wrong, or a burst would pass before any had been counted.
+ */
 export const limitWrongGuesses =
   ({ by, max, minutes }) =>
   () => {
     const store = new MemoryStore();
     store.init({ windowMs: minutes * MINUTE });
+    const underWay = new Set();
+
+    function track(key, response) {
+      const guess = { key };
+      guess.counted = new Promise(resolve => finished(response, resolve))
+        .then(() => [400, 404].includes(response.statusCode) && store.increment(key))
+        .then(() => underWay.delete(guess));
+      underWay.add(guess);
+    }
+
     return async (request, response, next) => {
       const key = by(request);
-      const wrong = await store.get(key);
-      if (wrong?.totalHits >= max && wrong.resetTime > Date.now())
-        {throw refusalUntil(wrong.resetTime);}
-      response.once(
-        'finish',
-        () => [400, 404].includes(response.statusCode) && store.increment(key),
-      );
+      for (;;) {
+        const wrong = await store.get(key);
+        const left = max - (wrong?.resetTime > Date.now() ? wrong.totalHits : 0);
+        if (left <= 0) throw refusalUntil(wrong.resetTime);
+        const rivals = [...underWay].filter(guess => guess.key === key);
+        if (rivals.length < left) break;
+        await Promise.race(rivals.map(({ counted }) => counted));
+      }
+      track(key, response);
       next();
     };
   };
