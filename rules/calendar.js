@@ -18,12 +18,14 @@ export function ageOn(date, birthDate) {
   return date.slice(5) < birthDate.slice(5) ? years - 1 : years;
 }
 
-const YEAR_FIRST =
-  /^(\d{4})(?:[-/.年](\d{1,2})[-/.月](\d{1,2})[日号]?|(\d{2})(\d{2}))(?:0?0:00(?::00(?:\.0+)?)?)?$/;
+const YEAR_FIRST = /^(\d{4})(?:[-/.年](\d{1,2})[-/.月](\d{1,2})[日号]?|(\d{2})(\d{2}))$/;
+const MIDNIGHT = /[\s日号]0?0:00(?::00(?:\.0+)?)?\s*$/;
 
 /** Reads the year-first spellings. Any other is null: 03/05/1950 could be March or May. */
 export function parseDate(typed) {
-  const parts = YEAR_FIRST.exec(compact(typed))?.slice(1).filter(Boolean);
+  // The time goes before the spaces do, or its first digit would join a one-digit day.
+  const day = compact(typed.normalize('NFKC').replace(MIDNIGHT, ''));
+  const parts = YEAR_FIRST.exec(day)?.slice(1).filter(Boolean);
   if (!parts) return null;
   const date = parts.map(part => part.padStart(2, '0')).join('-');
   return date >= '1900' && date < '2200' && addDays(date, 0) === date ? date : null;

@@ -42,7 +42,7 @@ export const answersSchema = questions =>
     }
     for (const question of shownQuestions(questions, given)) {
       const answer = blankAsMissing(answerTo(question.id, given));
-      if (answer === undefined || answer.length === 0) {
+      if (answer === undefined || (Array.isArray(answer) && answer.length === 0)) {
         if (question.required) context.addIssue(withProblem('required', [question.id]));
         continue;
       }

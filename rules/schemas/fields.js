@@ -64,7 +64,8 @@ export const wholeNumber = ({ min, max }) => decimal(z.number().int().min(min).m
 export const date = readWith(parseDate, 'bad_date').meta({ format: 'date' });
 
 export const instant = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, abort: true })
+  .refine(value => parseDate(value.slice(0, 10)), withProblem('bad_date'))
   .transform(value => new Date(value).toISOString());
 
 export const code = length =>
