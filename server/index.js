@@ -2,14 +2,10 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { createApp } from './app.js';
+import { addressOf } from './config/address.js';
 import { createScheduler } from './jobs/core/scheduler.js';
 import { loadRoutes } from './routes/core/router.js';
 import { createRuntime } from './runtime.js';
-
-function addressOf(host, port) {
-  if (['0.0.0.0', '::'].includes(host)) return `http://localhost:${port}`;
-  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
-}
 
 export async function startServer(settings, { extraRoutes = [], ...parts } = {}) {
   const runtime = await createRuntime(settings, parts);

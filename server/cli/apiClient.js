@@ -50,11 +50,12 @@ export function createApiClient(url, firstTokens, onTokens) {
         forceNew: true,
       });
       socket.on('connect_error', ({ message }) => {
-        if (message === 'not_signed_in' && tokens?.refreshToken)
-          {refresh().then(
+        if (message === 'not_signed_in' && tokens?.refreshToken) {
+          refresh().then(
             () => socket.connect(),
             () => {},
-          );}
+          );
+        }
       });
       return socket;
     },

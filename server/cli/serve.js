@@ -2,10 +2,11 @@ import { SetupError } from '../config/settings.js';
 import { startServer } from '../index.js';
 
 function explain(error, { host, port }) {
-  if (error.code === 'EADDRINUSE')
-    {return new SetupError(
+  if (error.code === 'EADDRINUSE') {
+    return new SetupError(
       `Port ${port} on ${host} is taken. Stop what uses it, or set PORT to another.`,
-    );}
+    );
+  }
   if (error.name.startsWith('Sequelize') && /Connection|Host|AccessDenied/.test(error.name)) {
     return new SetupError(`Cannot open the database (${error.message}). Check DATABASE_URL.`);
   }

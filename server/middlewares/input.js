@@ -16,9 +16,9 @@ export function readUpload(maxMegabytes) {
   }).single('file');
   return (request, response, next) =>
     read(request, response, error => {
-      if (error?.code === 'LIMIT_FILE_SIZE')
-        {next(new Refusal('too_large', { max: `${maxMegabytes} MB` }));}
-      else next(error || !request.file ? new Refusal('file_missing') : undefined);
+      if (error?.code === 'LIMIT_FILE_SIZE') {
+        next(new Refusal('too_large', { max: `${maxMegabytes} MB` }));
+      } else next(error || !request.file ? new Refusal('file_missing') : undefined);
     });
 }
 

@@ -24,7 +24,8 @@ export function alertMembers(scope, topic, ids, userIds) {
           member.pushToken && member.id !== scope.callerId && wantsNotification(member, topic),
       )
       .map(({ id, pushToken }) => ({ userId: id, pushToken }));
-    if (devices.length > 0)
-      {await scope.runtime.pushGateway.send(devices, { text: NOTIFICATION_TEXT, data: ids });}
+    if (devices.length > 0) {
+      await scope.runtime.pushGateway.send(devices, { text: NOTIFICATION_TEXT, data: ids });
+    }
   });
 }

@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch.js';
 import { Refusal } from '../../rules/errors/index.js';
 import { roleOf } from './accounts/profile.js';
 import { randomCode } from './accounts/secrets.js';
@@ -35,8 +36,9 @@ const enterStudio = (scope, isSameRequest, findOrCreate) =>
   scope.write(async () => {
     const user = await scope.users.get(scope.user.id);
     if (user.studioId) {
-      if (!isSameRequest(await scope.studios.get(user.studioId)))
-        {throw new Refusal('already_in_studio');}
+      if (!isSameRequest(await scope.studios.get(user.studioId))) {
+        throw new Refusal('already_in_studio');
+      }
       return getStudio(scope, user.studioId);
     }
     const studio = await findOrCreate();
@@ -48,8 +50,7 @@ const enterStudio = (scope, isSameRequest, findOrCreate) =>
 export const createStudio = (scope, input) =>
   enterStudio(
     scope,
-    current =>
-      current.id === input.id && current.name === input.name && current.ownerId === scope.user.id,
+    current => Boolean(input.id) && isMatch(current, { ...input, ownerId: scope.user.id }),
     () => scope.studios.create({ ...input, ownerId: scope.user.id, inviteCode: newInviteCode() }),
   );
 

@@ -1,4 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import countBy from 'lodash/countBy.js';
+import times from 'lodash/times.js';
 
 /** The status and body of a call that has to be refused. */
 export async function refusalOf(call) {
@@ -22,4 +24,18 @@ export async function eventually(check, timeoutMs = 10000) {
       await pause(20);
     }
   }
+}
+
+/** The error code of a call that has to be refused. */
+export const codeOf = async call => (await refusalOf(call)).code;
+
+/** Makes simultaneous calls, and counts their outcomes: `ok`, or the code of the refusal. */
+export async function tallyOf(count, call) {
+  const outcomes = times(count, index =>
+    call(index).then(
+      () => 'ok',
+      error => error.response.data.code,
+    ),
+  );
+  return countBy(await Promise.all(outcomes));
 }

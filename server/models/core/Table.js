@@ -200,8 +200,9 @@ export class Table {
         ([name, amount]) => `${name} = ${name} + ${this.#escape(amount)}`,
       ),
     ];
-    if (assignments.length > 0)
-      {await this.#change(`UPDATE ${this.tableName} SET ${assignments.join()}`, match, query);}
+    if (assignments.length > 0) {
+      await this.#change(`UPDATE ${this.tableName} SET ${assignments.join()}`, match, query);
+    }
   }
 
   /** Updates one row, and returns it as it now stands. */

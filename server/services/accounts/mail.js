@@ -8,8 +8,9 @@ const TIMEOUTS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout
 
 export function createCodeDelivery({ smtpUrl, mailFrom }) {
   // Standard output, not the logger: a code must never reach a log.
-  if (!smtpUrl)
-    {return ({ email, code }) => process.stdout.write(`Sign-in code for ${email}: ${code}\n`);}
+  if (!smtpUrl) {
+    return ({ email, code }) => process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
+  }
 
   const transport = nodemailer.createTransport({ url: smtpUrl, ...TIMEOUTS });
   const login = decodeURIComponent(new URL(smtpUrl).username);

@@ -34,8 +34,9 @@ export async function verifySignInCode(scope, { email, code }) {
   // Refusing inside the write would roll back the count of wrong tries.
   const signedIn = await scope.write(async () => {
     const sent = await scope.signInCodes.findOne({ email });
-    if (!sent || sent.expiresAt <= scope.now() || sent.wrongTries >= WRONG_TRIES_ALLOWED)
-      {return null;}
+    if (!sent || sent.expiresAt <= scope.now() || sent.wrongTries >= WRONG_TRIES_ALLOWED) {
+      return null;
+    }
     if (sent.codeHash !== hashCode(scope, email, code)) {
       await scope.signInCodes.update({ email }, { wrongTries: sent.wrongTries + 1 });
       return null;

@@ -16,8 +16,9 @@ export async function previewBroadcast(scope, { audience }) {
 export const sendBroadcast = (scope, { id = randomUUID(), audience, text }) =>
   scope.write(async () => {
     const { condition, params } = await resolveAudience(scope, audience);
-    if ((await remainingToday(scope)) <= 0)
-      {throw new Refusal('broadcast_limit', { max: BROADCASTS_PER_DAY });}
+    if ((await remainingToday(scope)) <= 0) {
+      throw new Refusal('broadcast_limit', { max: BROADCASTS_PER_DAY });
+    }
     const draft = await scope.broadcasts.create({
       id,
       audience,

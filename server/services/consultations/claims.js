@@ -9,8 +9,9 @@ export const claimThread = (scope, threadId, { takeOverFrom }) =>
     const thread = await getConsultation(scope, threadId);
     const { claimedBy, claimedByName } = thread;
     if (claimedBy === scope.user.id) return thread;
-    if (claimedBy && claimedBy !== takeOverFrom)
-      {throw new Refusal('already_claimed', { claimedBy, claimedByName });}
+    if (claimedBy && claimedBy !== takeOverFrom) {
+      throw new Refusal('already_claimed', { claimedBy, claimedByName });
+    }
     return recordEvent(
       scope,
       thread,

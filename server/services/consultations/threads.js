@@ -50,8 +50,9 @@ export async function appendToThread(scope, thread, entry, { action, changes } =
     sentAt: scope.now(),
   });
   scope.emitToStudio(message.kind === 'event' ? 'consultation:event' : 'message:new', message);
-  if (!message.internal)
-    {scope.emit({ patientIds: [thread.patientId] }, 'message:new', forPatient(message));}
+  if (!message.internal) {
+    scope.emit({ patientIds: [thread.patientId] }, 'message:new', forPatient(message));
+  }
   const consultation = await changeThread(scope, thread, {
     lastSeq: message.seq,
     ...(!message.internal && previewOf(message)),

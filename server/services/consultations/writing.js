@@ -20,8 +20,9 @@ const threadOf = async (scope, patientId) =>
 export const writeAsPatient = (scope, input) =>
   scope.write(async () => {
     const { broadcastId, imageUrl } = input;
-    if (broadcastId && !(await scope.receipts.findOne({ broadcastId })))
-      {throw new Refusal('not_found', { field: 'broadcastId' });}
+    if (broadcastId && !(await scope.receipts.findOne({ broadcastId }))) {
+      throw new Refusal('not_found', { field: 'broadcastId' });
+    }
     await attachImage(scope, imageUrl, scope.patient.id);
     const thread = await threadOf(scope, scope.patient.id);
     await markUnreadForAll(scope, thread);

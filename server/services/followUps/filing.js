@@ -24,8 +24,9 @@ async function file(scope, assignment, answers) {
     origin: { kind: 'followUp', assignmentId, lines },
   });
   const { readings, hasUnusable } = readingsIn(questions, answers);
-  for (const reading of readings)
-    {await createReading(scope, patientId, { ...reading, assignmentId });}
+  for (const reading of readings) {
+    await createReading(scope, patientId, { ...reading, assignmentId });
+  }
   if (assignment.state === 'pending') await createSuccessors(scope, [assignment]);
   if (hasUnusable) alertMembers(scope, 'followUps', { patientId, assignmentId });
   scope.changed(['assignments'], patientId);
@@ -44,8 +45,9 @@ export const submitAssignment = (scope, id, input) =>
     const assignment = await getAssignment(scope, id);
     const { state, opensOn, questions } = assignment;
     if (state === 'cancelled') throw new Refusal('assignment_cancelled');
-    if (scope.patient && state === 'pending' && opensOn > scope.today())
-      {throw new Refusal('assignment_not_open', { opensOn });}
+    if (scope.patient && state === 'pending' && opensOn > scope.today()) {
+      throw new Refusal('assignment_not_open', { opensOn });
+    }
     const { answers } = parseInput(z.object({ answers: answersSchema(questions) }), input);
     if (state !== 'submitted') return file(scope, assignment, answers);
     if (!isEqual(answers, assignment.answers)) throw new Refusal('already_submitted');

@@ -10,10 +10,12 @@ export async function attachImage(scope, url, patientId = null) {
   if (!url) return;
   const image = await scope.images.get(idOf(url));
   if (scope.patient && image.uploaderId !== scope.patient.id) throw new Refusal('not_found');
-  if (image.ownerPatientId && image.ownerPatientId !== patientId)
-    {throw new Refusal('image_of_other_patient');}
-  if (!image.isShared)
-    {await scope.images.save(image, { ownerPatientId: patientId, isShared: !patientId });}
+  if (image.ownerPatientId && image.ownerPatientId !== patientId) {
+    throw new Refusal('image_of_other_patient');
+  }
+  if (!image.isShared) {
+    await scope.images.save(image, { ownerPatientId: patientId, isShared: !patientId });
+  }
 }
 
 const wasSentToPatient = (scope, imageUrl) =>

@@ -26,8 +26,9 @@ async function convert(bytes) {
     limitInputPixels: false,
   }).metadata();
   if (!FORMATS.includes(format)) throw new Refusal('not_an_image');
-  if (width * height > MAX_MEGAPIXELS * 1e6)
-    {throw new Refusal('too_many_pixels', { max: MAX_MEGAPIXELS });}
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new Refusal('too_many_pixels', { max: MAX_MEGAPIXELS });
+  }
   const picture = compression === 'hevc' ? await decodeHeic(bytes) : sharp(bytes).autoOrient();
   const files = {};
   for (const [size, { pixels, quality }] of Object.entries(IMAGE_SIZES)) {

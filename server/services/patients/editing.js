@@ -49,8 +49,9 @@ export const updatePatient = (scope, id, edit) =>
 export const deletePatient = (scope, id, { confirmName }) =>
   scope.write(async () => {
     const { name } = await scope.patients.get(id);
-    if (matchKey(confirmName) !== matchKey(name))
-      {throw new Refusal('name_mismatch', { field: 'confirmName' });}
+    if (matchKey(confirmName) !== matchKey(name)) {
+      throw new Refusal('name_mismatch', { field: 'confirmName' });
+    }
     await endSessions(scope, { patientId: id });
     await deleteImagesOf(scope, id);
     await scope.patients.destroy({ id });

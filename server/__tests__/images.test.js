@@ -1,0 +1,46 @@
+import sharp from 'sharp';
+import { codeOf } from './support/expectations.js';
+import { blankPicture } from './support/pictures.js';
+import { createWorld } from './support/samples.js';
+import { serverForThisFile } from './support/testServer.js';
+
+const server = serverForThisFile();
+
+const download = async (client, url) =>
+  sharp((await client.http.get(url, { responseType: 'arraybuffer' })).data).metadata();
+
+test('a photo is stored upright, without its location, and with a thumbnail', async () => {
+  const { owner } = await createWorld(server);
+  const photo = await blankPicture(1200, 600)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '31/1 14/1 0/1' } })
+    .jpeg()
+    .toBuffer();
+  const { url } = await owner.upload('/images', photo);
+  const stored = await download(owner, url);
+  expect([stored.width, stored.height, stored.exif]).toEqual([600, 1200, undefined]);
+  expect((await download(owner, `${url}?size=thumb`)).height).toBe(480);
+});
+
+test('a drawing with scripts is not a picture', async () => {
+  const { owner } = await createWorld(server);
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"><script/></svg>';
+  expect(await codeOf(owner.upload('/images', svg))).toBe('not_an_image');
+});
+
+test('a patient sees a staff image once it is sent to them, and cannot pass it on', async () => {
+  const world = await createWorld(server);
+  const { app } = await world.patient();
+  const { url: imageUrl } = await world.image();
+  const neighbour = await world.addLinkedPatient();
+  const replyTo = ({ threadId }) =>
+    world.owner.post(`/consultations/${threadId}/replies`, { imageUrl });
+  expect(await codeOf(app.get(imageUrl))).toBe('not_found');
+  await replyTo(await world.message());
+  expect((await download(app, imageUrl)).format).toBe('jpeg');
+  expect(await codeOf(neighbour.app.get(imageUrl))).toBe('not_found');
+  expect(await codeOf(app.post('/companion/messages', { imageUrl }))).toBe('not_found');
+  expect(
+    await codeOf(replyTo(await neighbour.app.post('/companion/messages', { text: 'Hi' }))),
+  ).toBe('image_of_other_patient');
+});

@@ -1,0 +1,105 @@
+import { createClinic } from './support/clinic.js';
+import { codeOf, refusalOf } from './support/expectations.js';
+import { createFullWorld } from './support/samples.js';
+import { serverForThisFile } from './support/testServer.js';
+
+const server = serverForThisFile();
+
+describe('search', () => {
+  let clinic;
+  beforeAll(async () => {
+    clinic = await createClinic(server);
+    await clinic.addPatient({ name: '张伟', phone: '13800001234' });
+    await clinic.addPatient({ name: '曾小明', phone: '010-6552 9988' });
+    await clinic.addPatient({ name: "Zoë O'Neil", phone: '+44 20 7946 0018' });
+  });
+
+  test.each([
+    ['伟', ['张伟']],
+    ['Zhang Wei', ['张伟']],
+    ['ZXM', ['曾小明']],
+    ['zeng', ['曾小明']],
+    ['１２３４', ['张伟']],
+    ['+86 138 0000 1234', ['张伟']],
+    ['1380', []],
+    ['zoe', ["Zoë O'Neil"]],
+    ["o'neil", ["Zoë O'Neil"]],
+    ['%', []],
+    ['\\', []],
+    [':studioId', []],
+  ])('%s finds %j', async (q, names) => {
+    const { items } = await clinic.owner.get(`/patients?${new URLSearchParams({ q })}`);
+    expect(items.map(({ name }) => name)).toEqual(names);
+  });
+
+  test('pages run in pinyin order', async () => {
+    const first = await clinic.owner.get('/patients?limit=2');
+    const rest = await clinic.owner.get(`/patients?limit=2&cursor=${first.nextCursor}`);
+    expect([...first.items, ...rest.items].map(({ name }) => name)).toEqual([
+      '曾小明',
+      '张伟',
+      "Zoë O'Neil",
+    ]);
+    expect(rest.nextCursor).toBeNull();
+  });
+});
+
+test('messy input is stored clean, and impossible input is explained by field', async () => {
+  const { addPatient } = await createClinic(server);
+  expect(
+    await addPatient({
+      name: ' Li \n Na ',
+      birthDate: '1949/12/31',
+      phone: '+86 １３９-0000-5678',
+      idNumber: '110105 19491231 002x',
+      chadsVasc: '0',
+    }),
+  ).toMatchObject({
+    name: 'Li Na',
+    birthDate: '1949-12-31',
+    phone: '13900005678',
+    idNumber: '11010519491231002X',
+    chadsVasc: 0,
+  });
+  const wrong = { birthDate: '1950-02-30', idNumber: '110105194912310021', chadsVasc: 10 };
+  expect(Object.keys((await refusalOf(addPatient(wrong))).fields)).toEqual(Object.keys(wrong));
+  expect(await codeOf(addPatient({ birthDate: '2190-01-01' }))).toBe('future_date');
+});
+
+test('a studio has one diagnosis per term or label', async () => {
+  const { owner } = await createClinic(server);
+  const idOf = async label => (await owner.post('/diagnoses', { label })).id;
+  expect(await idOf('房颤')).toBe(await idOf(' afib '));
+  expect(await idOf('Gout')).toBe(await idOf('GOUT'));
+  expect((await owner.get('/diagnoses')).items).toHaveLength(2);
+  expect((await owner.get('/diagnoses?q=I48.9')).items).toMatchObject([
+    { id: await idOf('AF'), conceptId: 'af' },
+  ]);
+});
+
+test('a tag filters patients until it is deleted', async () => {
+  const { owner, addPatient } = await createClinic(server);
+  const tag = await owner.post('/tags', { name: 'High risk' });
+  const { id } = await addPatient({ tagIds: [tag.id] });
+  await addPatient();
+  expect(await codeOf(owner.post('/tags', { name: 'HIGH RISK' }))).toBe('tag_name_taken');
+  expect((await owner.get(`/patients?tag=${tag.id}`)).items).toMatchObject([{ id }]);
+  await owner.delete(`/tags/${tag.id}`);
+  expect((await owner.get(`/patients/${id}`)).tagIds).toEqual([]);
+});
+
+test('deleting needs the name, and leaves no row of the patient', async () => {
+  const world = await createFullWorld(server);
+  const { id, name, app } = await world.patient();
+  const remove = confirmName => world.owner.delete(`/patients/${id}`, { confirmName });
+  expect(await codeOf(remove('Someone else'))).toBe('name_mismatch');
+  await remove(name);
+  const scope = server.runtime.openScope({ studio: world.studio });
+  for (const [table, { columns }] of Object.entries(server.runtime.database.tables)) {
+    if (columns.patientId) {
+      expect([table, await scope[table].count({ patientId: id })]).toEqual([table, 0]);
+    }
+  }
+  expect(await codeOf(world.owner.get((await world.patientImage()).url))).toBe('not_found');
+  expect(await codeOf(app.get('/companion/messages'))).toBe('not_signed_in');
+});

@@ -1,0 +1,38 @@
+import { newEmail, signIn, TIME_ZONE } from '../support/clinic.js';
+
+export const makers = { member: world => world.addMember() };
+
+export default {
+  'GET /health': () => ({ access: 'public' }),
+  'POST /auth/code': () => ({ access: 'public', body: { email: newEmail() } }),
+  'POST /auth/verify': async ({ server }) => {
+    const email = newEmail();
+    await server.client().post('/auth/code', { email });
+    return { access: 'public', body: { email, code: server.codeFor(email) } };
+  },
+  'POST /auth/refresh': ({ owner }) => ({
+    access: 'public',
+    body: { refreshToken: owner.getTokens().refreshToken },
+  }),
+  'POST /auth/sign-out': () => ({ access: 'account' }),
+  'GET /me': () => ({ access: 'account' }),
+  'PATCH /me': () => ({
+    access: 'account',
+    body: { displayName: 'Dr He', title: 'GP', pushToken: 'abc', notifications: { chat: false } },
+  }),
+  'POST /studios': async ({ server }) => ({
+    access: 'account',
+    caller: await signIn(server),
+    body: { name: 'Rhythm Clinic', timeZone: TIME_ZONE },
+  }),
+  'POST /studios/join': async ({ server, studio }) => ({
+    access: 'account',
+    caller: await signIn(server),
+    body: { inviteCode: studio.inviteCode },
+  }),
+  'GET /studio': () => ({}),
+  'DELETE /studio/members/{userId}': async world => ({
+    access: 'owner',
+    params: { userId: (await world.member()).user.id },
+  }),
+};

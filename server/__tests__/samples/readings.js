@@ -1,0 +1,16 @@
+const PRESSURE = { kind: 'bp', systolic: 150, diastolic: 95, pulse: 88 };
+
+export const makers = {
+  reading: async world => (await world.patient()).app.post('/companion/readings', PRESSURE),
+};
+
+export default {
+  'GET /patients/{id}/readings': async world => ({ params: await world.patient() }),
+  'POST /patients/{id}/readings': async world => ({
+    params: await world.patient(),
+    body: PRESSURE,
+  }),
+  'POST /companion/readings': () => ({
+    body: { kind: 'spo2', spo2: 97, measuredAt: '2024-05-06T08:00:00+08:00' },
+  }),
+};

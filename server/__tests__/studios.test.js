@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { createClinic, signIn, TIME_ZONE } from './support/clinic.js';
+import { codeOf, eventually, tallyOf } from './support/expectations.js';
+import { serverForThisFile } from './support/testServer.js';
+
+const server = serverForThisFile();
+
+test('creating a studio can be repeated, and its id used for no other', async () => {
+  const user = await signIn(server);
+  const input = { id: randomUUID(), name: 'Heart Team', timeZone: TIME_ZONE };
+  const { inviteCode } = await user.post('/studios', input);
+  expect(await user.post('/studios', input)).toMatchObject({ ...input, inviteCode });
+  expect(await codeOf(user.post('/studios', { ...input, timeZone: 'UTC' }))).toBe(
+    'already_in_studio',
+  );
+  expect(await codeOf((await signIn(server)).post('/studios', input))).toBe('id_in_use');
+});
+
+test('an invite code ignores case and spaces, and only the owner sees it', async () => {
+  const { studio } = await createClinic(server);
+  const inviteCode = [...studio.inviteCode.toLowerCase()].join(' ');
+  expect(await (await signIn(server)).post('/studios/join', { inviteCode })).toMatchObject({
+    id: studio.id,
+    inviteCode: null,
+  });
+});
+
+test('removing a member ends their access, sockets and claims, but keeps their name', async () => {
+  const { owner, studio, addMember, addLinkedPatient } = await createClinic(server);
+  const nurse = await addMember();
+  const { app } = await addLinkedPatient();
+  const thread = `/consultations/${(await app.post('/companion/messages', { text: 'Hello' })).threadId}`;
+  await nurse.post(`${thread}/claim`);
+  await nurse.post(`${thread}/replies`, { text: 'Hello to you' });
+  const { socket } = await server.listen(nurse);
+
+  await owner.delete(`/studio/members/${nurse.user.id}`);
+
+  expect(await codeOf(nurse.get('/patients'))).toBe('no_studio');
+  await eventually(() => expect(socket.connected).toBe(false));
+  expect((await owner.get(thread)).claimedBy).toBeNull();
+  expect((await owner.get(`${thread}/messages`)).items[0].senderName).toBe('Nurse Wu');
+  expect(await codeOf(nurse.post('/studios/join', studio))).toBe('wrong_invite_code');
+  expect(await codeOf(owner.delete(`/studio/members/${owner.user.id}`))).toBe(
+    'owner_not_removable',
+  );
+});
+
+test('wrong invite codes are throttled by account, then by address, even when simultaneous', async () => {
+  const guess = async count => {
+    const user = await signIn(server);
+    return tallyOf(count, () => user.post('/studios/join', { inviteCode: 'OOOOOOOO' }));
+  };
+  await server.pause();
+  await server.resume();
+  expect(await guess(30)).toEqual({ wrong_invite_code: 10, too_many_requests: 20 });
+  for (let account = 0; account < 4; account++) await guess(10);
+  expect(await guess(1)).toEqual({ too_many_requests: 1 });
+});
