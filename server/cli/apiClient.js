@@ -4,22 +4,25 @@ import { io } from 'socket.io-client';
 import { keepSignedIn } from '../../rules/tokenRefresh.js';
 
 /** Calls resolve with the answer's body; a refusal rejects with axios's error. */
-export function createApiClient(url, firstTokens, onTokens) {
+export function createApiClient(url, firstTokens) {
   let tokens = firstTokens;
-  const http = axios.create({ baseURL: url, proxy: false, timeout: 60000 });
-  const refresh = keepSignedIn(http, {
+  return createApiClientOver(url, {
     getTokens: () => tokens,
-    saveTokens: fresh => {
-      tokens = fresh;
-      return onTokens?.(fresh);
-    },
+    saveTokens: fresh => (tokens = fresh),
   });
+}
+
+/** The same client, over tokens that are kept elsewhere. */
+export function createApiClientOver(url, tokenStore) {
+  const { getTokens } = tokenStore;
+  const http = axios.create({ baseURL: url, proxy: false, timeout: 60000 });
+  const refresh = keepSignedIn(http, tokenStore);
   const call = method => async (path, data) =>
     (await http.request({ method, url: path, data })).data;
 
   return {
     http,
-    getTokens: () => tokens,
+    getTokens,
     get: call('get'),
     post: call('post'),
     patch: call('patch'),
@@ -45,12 +48,12 @@ export function createApiClient(url, firstTokens, onTokens) {
 
     connect() {
       const socket = io(url, {
-        auth: send => send({ token: tokens?.accessToken }),
+        auth: send => send({ token: getTokens()?.accessToken }),
         transports: ['websocket'],
         forceNew: true,
       });
       socket.on('connect_error', ({ message }) => {
-        if (message === 'not_signed_in' && tokens?.refreshToken) {
+        if (message === 'not_signed_in' && getTokens()?.refreshToken) {
           refresh().then(
             () => socket.connect(),
             () => {},
