@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { daysBetween } from '../calendar.js';
 import { answersSchema } from '../followUps/answers.js';
 import { successorDates } from '../followUps/dueDates.js';
+import { noteBody } from '../followUps/note.js';
 import { proposeVital } from '../followUps/vitalAnswers.js';
 import { templateSchema } from '../schemas/templates.js';
 import { calendarDate, forAll } from './support/properties.js';
@@ -57,3 +58,11 @@ test.each([
   ['Pulse oximeter', 'spo2'],
   ['Systolic/diastolic', null],
 ])('%s proposes %s', (wording, vital) => expect(proposeVital(wording)).toBe(vital));
+
+test('a note is in its form’s language, with no colon after a question mark', () => {
+  const lines = [
+    { question: '有心慌吗？', answer: false },
+    { question: '脉搏', answer: null },
+  ];
+  expect(noteBody('随访', lines)).toBe('有心慌吗？ 否\n脉搏：未回答');
+});

@@ -25,10 +25,14 @@ export function answerText({ answer, unit }, language) {
   return unit ? `${answer} ${unit}` : String(answer);
 }
 
+// A question that ends in its own mark takes no colon.
+const asLabel = (question, language) =>
+  question + (/[?？:：]$/.test(question) ? ' ' : WORDS[language].colon);
+
 /** The stored body is written in the form's own language. */
 export function noteBody(title, lines) {
   const language = hasChinese(title) ? 'zh' : 'en';
   return lines
-    .map(line => line.question + WORDS[language].colon + answerText(line, language))
+    .map(line => asLabel(line.question, language) + answerText(line, language))
     .join('\n');
 }
