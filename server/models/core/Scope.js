@@ -96,14 +96,16 @@ class Scope {
 
   /** For Table alone: ESLint keeps services from calling it. */
   async send(sql, type) {
+    const { sequelize, isEmbedded } = this.runtime.database;
     try {
-      return await this.runtime.database.sequelize.query(sql, {
-        transaction: this.#transaction,
-        type,
-        raw: true,
-      });
+      // Sequelize's query() costs more than most of these statements do.
+      if (isEmbedded) return sequelize.options.dialectModule.execute(sql, this.#transaction);
+      return await sequelize.query(sql, { transaction: this.#transaction, type, raw: true });
     } catch (error) {
-      throw error instanceof UniqueConstraintError ? new Refusal('id_in_use') : error;
+      const isDuplicate =
+        error instanceof UniqueConstraintError ||
+        /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/.test(error.code);
+      throw isDuplicate ? new Refusal('id_in_use') : error;
     }
   }
 }

@@ -21,6 +21,20 @@ const bindable = parameters =>
         ]),
       );
 
+// Rows built here share one shape, so they are quicker to make, change and serialise than the driver's.
+function rowsOf(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map(name => [name, null]));
+  return statement
+    .raw()
+    .all()
+    .map(values => {
+      const row = { ...blank };
+      for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+      return row;
+    });
+}
+
 export function createSqliteDriver(file) {
   fs.closeSync(fs.openSync(file, 'a', 0o600));
   const reader = open(file);
@@ -61,5 +75,10 @@ export function createSqliteDriver(file) {
     }
   }
 
-  return { Database, closeAll: () => [reader, writer].forEach(handle => handle.close()) };
+  function execute(sql, inTransaction) {
+    const statement = (inTransaction ? writer : reader).prepare(sql);
+    return statement.reader ? rowsOf(statement) : statement.run().changes;
+  }
+
+  return { Database, execute, closeAll: () => [reader, writer].forEach(handle => handle.close()) };
 }

@@ -11,11 +11,13 @@ const THREAD_QUERY = {
 
 function present(row) {
   const thread = withPatientCard(row);
-  const unread = thread.unread?.split(',').map(pair => pair.split(' ')) ?? [];
-  thread.unread = Object.fromEntries(
-    unread.map(([userId, countBefore]) => [userId, thread.patientMessageCount - countBefore]),
-  );
-  thread.unreadFor = unread.map(([userId]) => userId);
+  const pairs = thread.unread?.split(',') ?? [];
+  thread.unread = {};
+  thread.unreadFor = pairs.map(pair => {
+    const [userId, countBefore] = pair.split(' ');
+    thread.unread[userId] = thread.patientMessageCount - countBefore;
+    return userId;
+  });
   return thread;
 }
 

@@ -28,7 +28,7 @@ export const splitIds = joined => (joined ? joined.split(',') : []);
 
 /** SQL: the patient has one of the tags or diagnoses in the named param. */
 export const inGroup = (type, param) =>
-  `patients.id IN (SELECT patientId FROM ${GROUPS[type].linkTable} WHERE ${GROUPS[type].column} IN (:${param}))`;
+  `EXISTS (SELECT 1 FROM ${GROUPS[type].linkTable} WHERE patientId = patients.id AND ${GROUPS[type].column} IN (:${param}))`;
 
 /** Replaces whichever of `tagIds` and `diagnosisIds` the input has. */
 export async function setGroups(scope, patientId, input) {

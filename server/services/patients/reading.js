@@ -46,27 +46,12 @@ export async function countPatients(scope) {
 }
 
 /** Select these from a joined `patients`, then let `withPatientCard` fold them into `patient`. */
-export const PATIENT_CARD_COLUMNS = `patients.name AS cardName, patients.sex AS cardSex, patients.birthDate AS cardBirthDate,
-  patients.phone AS cardPhone, patients.status AS cardStatus, patients.linkedPatientUserId AS cardLink`;
+export const PATIENT_CARD_COLUMNS = `CONCAT('', JSON_OBJECT('id', patients.id, 'name', patients.name, 'sex', patients.sex,
+  'birthDate', patients.birthDate, 'phone', patients.phone, 'status', patients.status,
+  'linkedPatientUserId', patients.linkedPatientUserId)) AS patient`;
 
 /** What tells two patients of the same name apart, wherever one is shown or addressed. */
-export function withPatientCard({
-  cardName,
-  cardSex,
-  cardBirthDate,
-  cardPhone,
-  cardStatus,
-  cardLink,
-  ...row
-}) {
-  row.patient = {
-    id: row.patientId,
-    name: cardName,
-    sex: cardSex,
-    birthDate: cardBirthDate,
-    phone: cardPhone,
-    status: cardStatus,
-    linkedPatientUserId: cardLink,
-  };
+export function withPatientCard(row) {
+  row.patient = JSON.parse(row.patient);
   return row;
 }
