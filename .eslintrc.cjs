@@ -36,14 +36,16 @@ module.exports = {
       files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.cjs', '*.mjs'],
       env: { node: true },
     },
-    { files: ['rules/**'], globals: { URL: 'readonly' } },
+    { files: ['rules/**'], globals: { Intl: 'readonly' } },
     { files: ['**/__tests__/**', 'e2e/**', 'mobile/jest/**'], env: { jest: true } },
     {
       files: ['mobile/**/*.js'],
       extends: ['@react-native'],
+      parserOptions: { babelOptions: { cwd: `${__dirname}/mobile` } },
       rules: {
         curly: ['error', 'multi-line'],
         'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+        'no-void': 'off',
         'react-native/no-color-literals': 'error',
         'react-native/no-unused-styles': 'error',
       },

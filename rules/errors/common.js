@@ -28,8 +28,8 @@ export default {
   },
   id_in_use: {
     status: 409,
-    en: 'This id has already been used for something else.',
-    zh: '该编号已被其他内容使用。',
+    en: 'Something else has already been saved under this id. Check whether an earlier try went through.',
+    zh: '该编号下已保存过其他内容，请先确认之前的操作是否已经成功。',
   },
   too_large: {
     status: 413,

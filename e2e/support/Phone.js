@@ -1,0 +1,88 @@
+// One user's device. It finds controls as a person or a screen reader would: by role and name.
+const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
+
+export class Phone {
+  /** Counts taps, for flows that promise a limit. */
+  taps = 0;
+  crashes = [];
+
+  constructor(page, server) {
+    Object.assign(this, { page, server });
+    page.on('pageerror', error => this.crashes.push(error.stack));
+  }
+
+  open(path) {
+    return this.page.goto(`${this.server.url}/app/${path}`);
+  }
+
+  restart() {
+    return this.page.reload();
+  }
+
+  /** The sheet or confirmation on top, or else the page. */
+  async front() {
+    const dialogs = this.page.getByRole('alertdialog').or(this.page.getByRole('dialog'));
+    return (await dialogs.count()) > 0 ? dialogs.last() : this.page;
+  }
+
+  /** A string matches the whole name, a RegExp any part. */
+  control(name, within = this.page) {
+    return TAPPABLE.map(role => within.getByRole(role, { name, exact: true })).reduce((any, next) =>
+      any.or(next),
+    );
+  }
+
+  async tap(name, within) {
+    this.taps += 1;
+    await this.control(name, within ?? (await this.front()))
+      .first()
+      .click();
+  }
+
+  /** Taps a button of the confirmation that is about to appear. */
+  confirm(name) {
+    return this.tap(name, this.page.getByRole('alertdialog'));
+  }
+
+  field(name, within = this.page) {
+    return within
+      .getByRole('textbox', { name, exact: true })
+      .or(within.getByRole('searchbox', { name, exact: true }))
+      .last();
+  }
+
+  fill(name, text, within) {
+    return this.field(name, within).fill(text);
+  }
+
+  /** A string matches a whole text, a RegExp any part. Screens underneath do not count. */
+  text(text, within = this.page) {
+    return within
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .and(this.page.locator(':not([aria-hidden="true"] *)'));
+  }
+
+  async sees(...texts) {
+    for (const text of texts) await this.text(text).first().waitFor();
+  }
+
+  seesNo(text) {
+    return this.text(text).first().waitFor({ state: 'hidden' });
+  }
+
+  /** Taps the control that opens the file chooser, and picks [{name, mimeType, buffer}]. */
+  async chooseFiles(name, files) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(name)]);
+    await chooser.setFiles(files);
+  }
+
+  async signIn(email) {
+    await this.fill(/^(E-mail|邮箱)$/, email);
+    await this.tap(/^(Send code|获取验证码)$/);
+    const code = this.field(/^(Six-digit code|六位验证码)$/);
+    await code.waitFor();
+    await code.fill(this.server.codeFor(email));
+    await this.tap(/^(Sign in|登录)$/);
+  }
+}

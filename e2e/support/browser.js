@@ -1,0 +1,63 @@
+// Drives the built browser app in Chromium, at a phone's size, against a real server.
+import { chromium } from 'playwright-core';
+import { findChromium } from '../../scripts/chromium.js';
+import { TIME_ZONE } from '../../server/__tests__/support/clinic.js';
+import { Phone } from './Phone.js';
+
+const QUIET = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+];
+
+export const launchBrowser = async () =>
+  chromium.launch({ executablePath: await findChromium(), args: QUIET });
+
+/** A new device with nothing stored. Options are Playwright's, such as `locale` or `viewport`. */
+export async function openPhone(browser, server, options) {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: TIME_ZONE,
+    permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
+    ...options,
+  });
+  context.setDefaultTimeout(15000);
+  const phone = new Phone(await context.newPage(), server);
+  await phone.open('');
+  return phone;
+}
+
+/** One browser for a test file. Each test's phones are closed after it, and must not have crashed. */
+export function phonesForThisFile(server) {
+  let browser;
+  const phones = [];
+  beforeAll(async () => {
+    browser = await launchBrowser();
+  });
+  afterEach(async () => {
+    const used = phones.splice(0);
+    await Promise.all(used.map(phone => phone.page.context().close()));
+    expect(used.flatMap(phone => phone.crashes)).toEqual([]);
+  });
+  afterAll(() => browser.close());
+
+  async function fresh(options) {
+    const phone = await openPhone(browser, server, options);
+    phones.push(phone);
+    return phone;
+  }
+
+  return {
+    fresh,
+    /** A phone on which this member has signed in, at `path` if one is given. */
+    async of(member, { path, ...options } = {}) {
+      const phone = await fresh(options);
+      await phone.signIn(member.user.email);
+      await phone.page.getByRole('tablist').waitFor();
+      if (path) await phone.open(path);
+      return phone;
+    },
+  };
+}

@@ -1,0 +1,15 @@
+// The realtime interface without a socket: a test emits the server's events itself.
+import { createEmitter } from '../src/services/emitter';
+
+const events = createEmitter();
+
+export const emitFromServer = events.emit;
+
+export const realtime = {
+  on: events.on,
+  send: jest.fn(),
+  open() {
+    events.emit('online');
+    return () => {};
+  },
+};

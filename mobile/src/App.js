@@ -1,0 +1,51 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { queryClient } from './api/queryClient';
+import { CrashBoundary } from './components/common/CrashBoundary';
+import { FeedbackHost } from './components/common/FeedbackHost';
+import { Icon } from './components/common/Icon';
+import { colors, paperTheme, sizes } from './config/theme';
+import { RootNavigator } from './navigation/RootNavigator';
+import { restoreApp } from './services/startup';
+import { store } from './store';
+
+const PAPER_SETTINGS = { icon: Icon };
+
+export function App() {
+  const [isRestored, setIsRestored] = useState(false);
+  useEffect(() => {
+    restoreApp().finally(() => setIsRestored(true));
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <View style={styles.column}>
+        <SafeAreaProvider>
+          <StoreProvider store={store}>
+            <QueryClientProvider client={queryClient}>
+              <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                <StatusBar barStyle="light-content" />
+                {isRestored && (
+                  <CrashBoundary>
+                    <RootNavigator />
+                    <FeedbackHost />
+                  </CrashBoundary>
+                )}
+              </PaperProvider>
+            </QueryClientProvider>
+          </StoreProvider>
+        </SafeAreaProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.divider },
+  column: { flex: 1, width: '100%', maxWidth: sizes.column, backgroundColor: colors.page },
+});

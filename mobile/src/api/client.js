@@ -1,0 +1,59 @@
+import axios from 'axios';
+import i18next from 'i18next';
+import { keepSignedIn } from 'rules/tokenRefresh.js';
+import { leaveStudio, suspendSession } from '../services/session';
+import { getTokens, saveTokens } from '../services/tokens';
+import { store } from '../store';
+import { selectServerAddress } from '../store/settings';
+
+const http = axios.create({ timeout: 15000 });
+
+http.interceptors.request.use(config => {
+  config.baseURL = selectServerAddress(store.getState());
+  config.headers['Accept-Language'] = i18next.language;
+  return config;
+});
+
+const refresh = keepSignedIn(http, { getTokens, saveTokens, onRefused: suspendSession });
+
+/** Resolves with whether it worked. */
+export const renewTokens = async () =>
+  Boolean(getTokens()) &&
+  refresh().then(
+    () => true,
+    () => false,
+  );
+
+// Anything but our own JSON, such as a Wi-Fi portal's page, means that our server did not answer.
+const unreachable = () =>
+  Object.assign(new Error('unreachable'), { code: 'unreachable', isTemporary: true });
+
+function asApiError({ response }) {
+  if (!response?.data?.code) return unreachable();
+  return Object.assign(new Error(), response.data, {
+    status: response.status,
+    isTemporary: response.status >= 500,
+  });
+}
+
+/** Resolves with the answer's body. Rejects with {code, message, fields?, status?, isTemporary}. */
+export async function request(config) {
+  const { data, status } = await http.request(config).catch(failure => {
+    const error = asApiError(failure);
+    if (error.code === 'no_studio') leaveStudio();
+    throw error;
+  });
+  if (status !== 204 && !config.responseType && typeof data !== 'object') throw unreachable();
+  return data;
+}
+
+export const get = (url, params) => request({ url, params });
+export const post = (url, data = {}) => request({ method: 'post', url, data });
+export const patch = (url, data) => request({ method: 'patch', url, data });
+export const remove = (url, data) => request({ method: 'delete', url, data });
+
+/** Every item of a short paged list, such as tags. */
+export async function getAll(url, cursor) {
+  const { items, nextCursor } = await get(url, { limit: 200, cursor });
+  return nextCursor ? [...items, ...(await getAll(url, nextCursor))] : items;
+}

@@ -1,0 +1,33 @@
+import { MAX_IMAGE_MEGABYTES } from 'rules/schemas/images.js';
+import { readDataUri } from '../services/dataUri';
+import { asFormFile } from '../services/imagePicker';
+import { request } from './client';
+
+const SLOW_LINE_MS = 5 * 60000;
+
+/** Resolves with the stored image's url. `onProgress` gets 0 to 1. */
+export async function uploadImage(picked, onProgress) {
+  if (picked.size > MAX_IMAGE_MEGABYTES * 2 ** 20) {
+    throw Object.assign(new Error('too_large'), {
+      code: 'too_large',
+      max: `${MAX_IMAGE_MEGABYTES} MB`,
+    });
+  }
+  const data = new FormData();
+  data.append('file', await asFormFile(picked));
+  const { url } = await request({
+    method: 'post',
+    url: '/images',
+    data,
+    timeout: SLOW_LINE_MS,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  });
+  return url;
+}
+
+/** Through the client, so that it is authorised and stays out of the system's image cache. */
+export const getImage = async ({ url, size }) =>
+  readDataUri(
+    await request({ url, params: { size }, responseType: 'blob', timeout: SLOW_LINE_MS }),
+  );

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, space } from '../../config/theme';
+import { Text } from './Text';
+
+export const badgeText = count => (count > 99 ? '99+' : count || undefined);
+
+/** A count in a wine pill; nothing for zero. `label` says what is counted. */
+export function Badge({ count, label }) {
+  if (!count) return null;
+  return (
+    <View style={styles.badge} role="img" aria-label={label ?? String(count)}>
+      <Text variant="tag" color="onPrimary">
+        {badgeText(count)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: sizes.badge,
+    minHeight: sizes.badge,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.danger,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,108 @@
+// Built on Paper's ripple rather than its Button, whose label cannot wrap at large text sizes.
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { colors, opacity, radius, sizes, space } from '../../config/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** `mode` is filled, outlined or text. `grows` shares a row's width. */
+export function Button({
+  label,
+  icon,
+  onPress,
+  mode = 'filled',
+  isDangerous,
+  isBusy,
+  disabled,
+  grows,
+  ...props
+}) {
+  const accent = isDangerous ? 'danger' : 'primary';
+  const color = mode === 'filled' ? 'onPrimary' : accent;
+  const look = {
+    filled: { backgroundColor: colors[accent] },
+    outlined: { borderColor: colors[accent], backgroundColor: colors.card },
+  }[mode];
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={() => onPress()}
+      borderless
+      style={[styles.button, look, grows && styles.grows, disabled && styles.disabled]}
+      {...props}
+    >
+      <View style={[styles.content, mode === 'text' && styles.tight]}>
+        {isBusy ? (
+          <ActivityIndicator color={colors[color]} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} color={color} />
+        )}
+        <Text variant="strong" color={color} isCentered style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  color = 'primary',
+  isFilled,
+  disabled,
+  ...props
+}) {
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      borderless
+      style={[
+        styles.round,
+        isFilled && { backgroundColor: colors[color] },
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    >
+      <Icon name={icon} color={isFilled ? 'onPrimary' : color} />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    borderWidth: sizes.line,
+    borderColor: colors.transparent,
+  },
+  grows: { flexGrow: 1 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.smd,
+    paddingVertical: space.sm,
+  },
+  tight: { paddingHorizontal: space.sm },
+  label: { flexShrink: 1 },
+  round: {
+    width: sizes.touch,
+    height: sizes.touch,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: opacity.disabled },
+});

@@ -1,0 +1,23 @@
+import { Component } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorState } from './EmptyState';
+
+/** Offers a fresh start instead of a blank screen. Drafts and unsent messages live outside it. */
+export class CrashBoundary extends Component {
+  state = { error: null };
+
+  static getDerivedStateFromError(error) {
+    return { error };
+  }
+
+  render() {
+    if (!this.state.error) return this.props.children;
+    return (
+      <View style={styles.centre}>
+        <ErrorState error={this.state.error} onRetry={() => this.setState({ error: null })} />
+      </View>
+    );
+  }
+}
+
+const styles = StyleSheet.create({ centre: { flex: 1, justifyContent: 'center' } });

@@ -1,0 +1,36 @@
+// Spacing, so that screens write no sizes. `gap` names a step of the theme.
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../config/theme';
+
+export function Stack({ gap = 'md', isPadded, style, ...props }) {
+  return <View style={[{ gap: space[gap] }, isPadded && styles.padded, style]} {...props} />;
+}
+
+export function Row({ gap = 'sm', wraps, style, ...props }) {
+  return (
+    <View style={[styles.row, { gap: space[gap] }, wraps && styles.wraps, style]} {...props} />
+  );
+}
+
+/** Takes the room that is left in a row or column. */
+export function Fill({ gap, style, ...props }) {
+  return <View style={[styles.fill, { gap: space[gap] }, style]} {...props} />;
+}
+
+export function ScrollPage(props) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { padding: space.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wraps: { flexWrap: 'wrap' },
+  fill: { flex: 1, minWidth: 0 },
+  page: { padding: space.md, gap: space.md },
+});

@@ -1,0 +1,93 @@
+// The frame of every screen: green header, offline bar, safe areas and room for the keyboard.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, sizes, space } from '../../config/theme';
+import { IconButton } from './Button';
+import { Fill } from './Layout';
+import { OfflineBar } from './OfflineBar';
+import { Text } from './Text';
+
+/** `actions` are {label, icon, onPress} for the header; `footer` stays above the keyboard. */
+export function Screen({ title, subtitle, isTab, actions = [], footer, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const hasBack = !isTab && navigation.canGoBack();
+  return (
+    // Android draws edge to edge and no longer resizes the window, so both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={[styles.header, isTab && styles.tabHeader, { paddingTop: top }]}>
+        <View style={[styles.headerRow, !hasBack && styles.withoutBack]}>
+          {hasBack && (
+            <IconButton
+              label={t('common.back')}
+              icon="arrow-left"
+              color="onPrimary"
+              onPress={navigation.goBack}
+            />
+          )}
+          <Fill>
+            <Text
+              variant={isTab ? 'title' : 'heading'}
+              color="onPrimary"
+              role="heading"
+              aria-level={1}
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+            {(isTab || subtitle) && (
+              <Text variant="detail" color="onPrimaryMuted" numberOfLines={isTab ? 1 : 2}>
+                {subtitle || ' '}
+              </Text>
+            )}
+          </Fill>
+          {actions.filter(Boolean).map(action => (
+            <IconButton key={action.icon} color="onPrimary" {...action} />
+          ))}
+        </View>
+      </View>
+      <OfflineBar />
+      <Fill style={!isTab && { paddingBottom: bottom }}>
+        <Fill>{children}</Fill>
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      </Fill>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function ScreenFooter({ children }) {
+  return <View style={styles.footer}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { backgroundColor: colors.primary },
+  tabHeader: {
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+    paddingBottom: space.sm,
+  },
+  headerRow: {
+    minHeight: sizes.touch + space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
+  withoutBack: { paddingLeft: space.md, paddingTop: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: colors.card,
+    borderTopWidth: sizes.line,
+    borderTopColor: colors.sand,
+  },
+});

@@ -1,0 +1,23 @@
+// The parts that every screen is made of.
+export { Avatar } from './Avatar';
+export { Badge, badgeText } from './Badge';
+export { Banner } from './Banner';
+export { Button, IconButton } from './Button';
+export { Card } from './Card';
+export { Chip, ChipGroup, ChoiceChips } from './Chip';
+export { EmptyState, ErrorState } from './EmptyState';
+export { Fact } from './Fact';
+export { Icon } from './Icon';
+export { InviteCode } from './InviteCode';
+export { Fill, Row, ScrollPage, Stack } from './Layout';
+export { ListItem } from './ListItem';
+export { Overlay } from './Overlay';
+export { PagedList } from './PagedList';
+export { Pill } from './Pill';
+export { ProgressLine } from './ProgressLine';
+export { QueryPlaceholder, QueryView } from './QueryView';
+export { Screen, ScreenFooter } from './Screen';
+export { SearchBar } from './SearchBar';
+export { Sheet } from './Sheet';
+export { Skeleton } from './Skeleton';
+export { Text } from './Text';

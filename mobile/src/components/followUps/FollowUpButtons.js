@@ -1,0 +1,31 @@
+// The ways into follow-ups from the Patients tab and from a patient's file.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../common';
+
+export function FollowUpsButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      mode="outlined"
+      grows
+      icon="clipboard-text-clock-outline"
+      label={t('followUps.title')}
+      onPress={() => navigation.navigate('FollowUps')}
+    />
+  );
+}
+
+export function SendFollowUpButton({ patient }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      mode="outlined"
+      grows
+      label={t('followUps.send')}
+      onPress={() => navigation.navigate('SendFollowUp', { patientId: patient.id })}
+    />
+  );
+}

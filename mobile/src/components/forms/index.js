@@ -1,0 +1,7 @@
+// Fields for useSchemaForm. Each takes the `form`, its `name` and a `label`.
+export { ChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
+export { FieldFrame } from './FieldFrame';
+export { FormActions } from './FormActions';
+export { SwitchField, SwitchRow } from './SwitchField';
+export { TextField } from './TextField';

@@ -1,0 +1,56 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePickImages } from '../../hooks/images/useImages';
+import { Button, IconButton, ProgressLine, Row } from '../common';
+import { FieldFrame } from '../forms';
+import { Thumbnail } from './Thumbnail';
+
+/** One optional picture, whose url becomes the value. `upload` is useUploadImage's, so the form can wait for it. */
+export function ImageField({ form, name, label, upload }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const pick = usePickImages();
+
+  async function attach(source) {
+    const [picked] = await pick({ source, limit: 1 });
+    if (picked) field.onChange((await upload.run(picked)) ?? null);
+  }
+
+  return (
+    <FieldFrame label={label} isOptional error={fieldState.error}>
+      {upload.isPending && (
+        <ProgressLine label={t('images.uploading')} progress={upload.progress} />
+      )}
+      {field.value ? (
+        <Row>
+          <Thumbnail url={field.value} />
+          <IconButton
+            label={t('images.remove')}
+            icon="trash-can-outline"
+            color="danger"
+            onPress={() => field.onChange(null)}
+          />
+        </Row>
+      ) : (
+        <Row wraps>
+          <Button
+            mode="outlined"
+            grows
+            label={t('images.camera')}
+            icon="camera-outline"
+            disabled={upload.isPending}
+            onPress={() => attach('camera')}
+          />
+          <Button
+            mode="outlined"
+            grows
+            label={t('images.library')}
+            icon="image-outline"
+            disabled={upload.isPending}
+            onPress={() => attach('library')}
+          />
+        </Row>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import * as api from '../../api/accounts';
+import { acceptUser, endSession } from '../../services/session';
+import { selectUser } from '../../store/session';
+import { settingsChanged } from '../../store/settings';
+import { useAction } from '../common/useAction';
+
+// Screens of a studio draw once more while a sign-out removes them.
+const NOBODY = { notifications: {} };
+
+export const useMe = () => useSelector(selectUser) ?? NOBODY;
+
+/** Follows changes made elsewhere, such as on another device or by the owner. */
+export function useAccountRefresh() {
+  const userId = useMe().id;
+  useQuery({
+    queryKey: ['studio', { userId }],
+    queryFn: () => api.getMe().then(user => acceptUser(user) ?? user),
+    enabled: Boolean(userId),
+  });
+}
+
+export const useUpdateMe = () => useAction(api.updateMe, { onSuccess: acceptUser });
+
+/** The device forgets the session even if the server cannot be told. */
+export const useSignOut = () =>
+  useAction(() =>
+    api
+      .signOut()
+      .catch(() => {})
+      .then(endSession),
+  );
+
+export function useLanguage() {
+  const { i18n } = useTranslation();
+  const dispatch = useDispatch();
+  const setLanguage = language => {
+    dispatch(settingsChanged({ language }));
+    i18n.changeLanguage(language);
+  };
+  return [i18n.language, setLanguage];
+}

@@ -1,0 +1,71 @@
+// Sending that shows a message at once, keeps it through failures and restarts, and never doubles it.
+import { useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { v4 as uuid } from 'uuid';
+import { haptics } from '../../services/haptics';
+import { serverNow } from '../../services/studioClock';
+import { messageChanged, messageQueued, messageRemoved } from '../../store/outbox';
+import { useMe } from '../accounts/useAccount';
+import { useAction } from '../common/useAction';
+
+/**
+ * `delivered` is the room's messages from the server, newest first, and `deliver(entry)` sends one.
+ * Returns them oldest first as `messages`, followed by those that are `isUnsent`.
+ */
+export function useOutbox(roomId, delivered, deliver) {
+  const dispatch = useDispatch();
+  const me = useMe();
+  const outbox = useSelector(state => state.outbox);
+
+  const { attempt } = useAction(deliver, {
+    // One at a time, so that they arrive in the order they were written.
+    scope: { id: roomId },
+    onSuccess: (_, { id }) => dispatch(messageRemoved(id)),
+    onError: (error, { id }) => {
+      haptics.error();
+      dispatch(messageChanged({ id, failure: { ...error } }));
+    },
+  });
+
+  const [messages, arrivedIds] = useMemo(() => {
+    const own = outbox.filter(entry => entry.roomId === roomId);
+    const hasArrived = entry => delivered?.some(({ id }) => id === entry.id);
+    return [
+      [...(delivered ?? [])].reverse().concat(own.filter(entry => !hasArrived(entry))),
+      own.filter(hasArrived).map(({ id }) => id),
+    ];
+  }, [outbox, roomId, delivered]);
+
+  // The server may have taken a message whose answer never came back.
+  useEffect(() => arrivedIds.forEach(id => dispatch(messageRemoved(id))), [arrivedIds, dispatch]);
+
+  const actions = useMemo(() => {
+    const start = entry => void attempt(entry).catch(() => {});
+    return {
+      send(content) {
+        const entry = {
+          ...content,
+          id: uuid(),
+          roomId,
+          isUnsent: true,
+          failure: null,
+          senderId: me.id,
+          senderKind: 'staff',
+          senderName: me.displayName,
+          senderTitle: me.title,
+          sentAt: new Date(serverNow()).toISOString(),
+        };
+        haptics.sent();
+        dispatch(messageQueued(entry));
+        start(entry);
+      },
+      retry(entry, changes) {
+        dispatch(messageChanged({ ...changes, id: entry.id, failure: null }));
+        start({ ...entry, ...changes });
+      },
+      discard: ({ id }) => dispatch(messageRemoved(id)),
+    };
+  }, [attempt, dispatch, me, roomId]);
+
+  return { messages, ...actions };
+}

@@ -1,0 +1,12 @@
+import { useCallback } from 'react';
+import { useStore } from 'react-redux';
+import { draftSaved } from '../../store/drafts';
+
+/** Reads and saves typed input that outlives its screen and a restart. An empty value clears it. */
+export function useDraft(key) {
+  const store = useStore();
+  return {
+    readDraft: useCallback(() => store.getState().drafts[key], [store, key]),
+    saveDraft: useCallback(value => void store.dispatch(draftSaved({ key, value })), [store, key]),
+  };
+}

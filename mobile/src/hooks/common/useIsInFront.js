@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function watchAppState(onChange) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription?.remove();
+}
+
+export const useIsAppActive = () =>
+  useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+
+/** Whether the user can be looking at this screen right now. */
+export function useIsInFront() {
+  const isActive = useIsAppActive();
+  return useIsFocused() && isActive;
+}

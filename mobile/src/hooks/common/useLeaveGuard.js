@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../../services/feedback';
+
+/**
+ * Asks before unsaved input is left behind. Returns `leave(go)` for after a save: it runs `go`,
+ * or goes back, without asking.
+ */
+export function useLeaveGuard(hasUnsavedInput) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    const mayLeave =
+      isSaved.current ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        message: t('common.discardHint'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        isDangerous: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return (go = navigation.goBack) => {
+    isSaved.current = true;
+    go();
+  };
+}

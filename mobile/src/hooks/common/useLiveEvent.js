@@ -1,0 +1,8 @@
+import { useEffect, useEffectEvent } from 'react';
+import { realtime } from '../../services/realtime';
+
+export function useLiveEvent(event, handler) {
+  const handle = useEffectEvent(handler);
+
+  useEffect(() => realtime.on(event, payload => handle(payload)), [event]);
+}

@@ -1,0 +1,14 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+const flatten = data => data.pages.flatMap(page => page.items);
+
+/** A paged list whose `data` is the items loaded so far. */
+export const usePagedQuery = (subject, params, list, options) =>
+  useInfiniteQuery({
+    queryKey: [subject, params],
+    queryFn: ({ pageParam }) => list({ ...params, cursor: pageParam ?? undefined }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    select: flatten,
+    ...options,
+  });

@@ -1,0 +1,30 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { diagnosisName } from 'rules/diagnosisTerms.js';
+import * as api from '../../api/diagnoses';
+import { reloadSubjects } from '../../api/queryClient';
+import { useAction } from '../common/useAction';
+
+/** Gives each diagnosis a `name` in the user's language. */
+function useNaming() {
+  const { language } = useTranslation().i18n;
+  return useCallback(
+    list => list.map(diagnosis => ({ ...diagnosis, name: diagnosisName(diagnosis, language) })),
+    [language],
+  );
+}
+
+export const useDiagnoses = () =>
+  useQuery({ queryKey: ['diagnoses'], queryFn: api.listDiagnoses, select: useNaming() });
+
+export const useDiagnosisSearch = q =>
+  useQuery({
+    queryKey: ['diagnoses', { q }],
+    queryFn: async () => (await api.searchDiagnoses(q)).items,
+    select: useNaming(),
+    placeholderData: keepPreviousData,
+  });
+
+export const useCreateDiagnosis = () =>
+  useAction(api.createDiagnosis, { onSuccess: () => reloadSubjects(['diagnoses']) });

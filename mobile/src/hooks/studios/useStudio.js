@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import * as api from '../../api/studios';
+import { acceptUser } from '../../services/session';
+import { learnClock } from '../../services/studioClock';
+import { useMe } from '../accounts/useAccount';
+import { useAction } from '../common/useAction';
+
+async function fetchStudio() {
+  const studio = await api.getStudio();
+  learnClock(studio);
+  return studio;
+}
+
+export const useStudio = () => useQuery({ queryKey: ['studio'], queryFn: fetchStudio });
+
+function useEnterStudio(enter) {
+  const me = useMe();
+  return useAction(enter, {
+    onSuccess: studio =>
+      acceptUser({
+        ...me,
+        studioId: studio.id,
+        role: studio.members.find(({ id }) => id === me.id).role,
+      }),
+  });
+}
+
+export const useCreateStudio = () => useEnterStudio(api.createStudio);
+export const useJoinStudio = () => useEnterStudio(api.joinStudio);

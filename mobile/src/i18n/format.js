@@ -1,0 +1,44 @@
+// Dates, times and patients as text. Times are the studio's, so that colleagues read the same.
+import dayjs from 'dayjs';
+import { t } from 'i18next';
+import { ageOn, DATE_FORMAT, daysBetween } from 'rules/calendar.js';
+import { phoneSuffix } from 'rules/phone.js';
+import { studioTime, studioToday } from '../services/studioClock';
+
+const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+export const dateOf = instant => studioTime(instant).format(DATE_FORMAT);
+
+export const formatDate = date => dayjs.utc(date).format(t('common.formats.date'));
+
+/** "Today", "5 Mar", or with the year where it is another one. */
+export function formatDay(date) {
+  const today = studioToday();
+  const near = NEAR_DAYS[daysBetween(today, date)];
+  if (near) return t(`common.${near}`);
+  return date.slice(0, 4) === today.slice(0, 4)
+    ? dayjs.utc(date).format(t('common.formats.day'))
+    : formatDate(date);
+}
+
+export const formatTime = instant => studioTime(instant).format('HH:mm');
+
+export const formatDayAndTime = instant => `${formatDay(dateOf(instant))} ${formatTime(instant)}`;
+
+/** For a list row: the time if it is today, otherwise the day. */
+export const formatRecent = instant =>
+  dateOf(instant) === studioToday() ? formatTime(instant) : formatDay(dateOf(instant));
+
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Sex, age and the end of the phone number: what tells two patients of one name apart. */
+export const describePatient = ({ sex, birthDate, phone }) =>
+  joinDetails(
+    t(`patients.sexes.${sex}`),
+    t('patients.age', { age: ageOn(studioToday(), birthDate) }),
+    phone && t('patients.phoneEnding', { digits: phoneSuffix(phone) }),
+  );
+
+/** Options for a picker, labelled by the texts under `path`. */
+export const optionsFrom = (values, path) =>
+  values.map(value => ({ value, label: t(`${path}.${value}`) }));

@@ -1,0 +1,27 @@
+// Each file in texts/ holds a subject's texts as [English, Chinese] pairs, so neither can be forgotten.
+import i18next from 'i18next';
+import mapValues from 'lodash/mapValues';
+import { initReactI18next } from 'react-i18next';
+import { announceLanguage, deviceLanguage } from '../services/deviceLocale';
+import { TEXTS } from './texts';
+
+export const LANGUAGES = [
+  { value: 'en', label: 'English' },
+  { value: 'zh', label: '中文' },
+];
+
+const textsAt = (position, node) =>
+  Array.isArray(node) ? node[position] : mapValues(node, child => textsAt(position, child));
+
+export function startTranslations(chosenLanguage) {
+  i18next.on('languageChanged', announceLanguage);
+  return i18next.use(initReactI18next).init({
+    lng: chosenLanguage ?? deviceLanguage,
+    fallbackLng: 'en',
+    resources: Object.fromEntries(
+      LANGUAGES.map(({ value }, position) => [value, { translation: textsAt(position, TEXTS) }]),
+    ),
+    // React never treats text as markup.
+    interpolation: { escapeValue: false },
+  });
+}

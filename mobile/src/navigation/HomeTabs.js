@@ -1,0 +1,84 @@
+// Home stays mounted under every screen of a studio, so it also holds the live connection.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { badgeText, Icon } from '../components/common';
+import { NotificationsBanner } from '../components/notifications/NotificationsBanner';
+import { colors, sizes, space, type } from '../config/theme';
+import { useLiveConnection } from '../hooks/common/useLiveConnection';
+import { usePushAlerts } from '../hooks/notifications/usePushAlerts';
+import { useStudio } from '../hooks/studios/useStudio';
+import { SUBJECTS, TABS } from './subjects';
+
+const Tabs = createBottomTabNavigator();
+
+// The list of subjects never changes, so these hooks run in the same order every time.
+const callHooks = name => SUBJECTS.map(subject => subject[name]?.());
+
+export function HomeTabs({ navigation }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  useStudio();
+  callHooks('useLiveUpdates');
+  const badges = Object.assign({}, ...callHooks('useBadges'));
+  const isPushRefused = usePushAlerts(
+    useCallback(
+      ids => {
+        const target = SUBJECTS.map(subject => subject.screenForAlert?.(ids)).find(Boolean);
+        if (target) navigation.push(...target);
+      },
+      [navigation],
+    ),
+  );
+  useLiveConnection();
+
+  return (
+    <Tabs.Navigator
+      screenLayout={({ children }) => (
+        <>
+          {children}
+          {isPushRefused && <NotificationsBanner />}
+        </>
+      )}
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarActiveTintColor: colors.onPrimary,
+        tabBarInactiveTintColor: colors.onPrimaryMuted,
+        tabBarStyle: [styles.bar, { height: sizes.tabBar + bottom }],
+        tabBarLabelStyle: type.tab,
+        tabBarBadgeStyle: styles.badge,
+      }}
+    >
+      {TABS.map(({ name, title, icon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(title),
+            tabBarBadge: badgeText(badges[name]),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.primary, borderTopWidth: 0, paddingTop: space.xs },
+  badge: {
+    backgroundColor: colors.danger,
+    color: colors.onPrimary,
+    outlineColor: colors.onPrimary,
+    outlineWidth: sizes.line,
+    outlineStyle: 'solid',
+  },
+});

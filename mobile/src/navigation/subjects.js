@@ -1,0 +1,28 @@
+// What each subject adds to a studio's navigation. Its screens/<subject>/index.js may give:
+//
+//   tab             one of Home's tabs
+//   screens         {Name: {path, component}} for the stack; the path is its URL in a browser
+//   useLiveUpdates  a hook that applies live events to the cache
+//   useBadges       a hook that returns {TabName: count}
+//   screenForAlert  a notification's ids => [screen, params]; the first subject to answer wins
+import broadcasts from '../screens/broadcasts';
+import consultations from '../screens/consultations';
+import followUps from '../screens/followUps';
+import patients from '../screens/patients';
+import records from '../screens/records';
+import settings from '../screens/settings';
+import teamChat from '../screens/teamChat';
+
+export const SUBJECTS = [
+  consultations,
+  followUps,
+  broadcasts,
+  records,
+  patients,
+  teamChat,
+  settings,
+];
+
+export const TABS = SUBJECTS.map(({ tab }) => tab).filter(Boolean);
+
+export const STUDIO_SCREENS = Object.assign({}, ...SUBJECTS.map(({ screens }) => screens));

@@ -1,0 +1,47 @@
+// Asked for on first sign-in, and reached later from Me.
+import { useTranslation } from 'react-i18next';
+import { profileSchema } from 'rules/schemas/accounts.js';
+import { SignOutButton } from '../../components/accounts/SignOutButton';
+import { Card, Screen, ScrollPage, Text } from '../../components/common';
+import { FormActions, TextField } from '../../components/forms';
+import { useMe, useUpdateMe } from '../../hooks/accounts/useAccount';
+import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+
+export function ProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { displayName, title } = useMe();
+  const isFirstTime = !displayName;
+  const form = useSchemaForm(profileSchema, { displayName, title });
+  const { attempt } = useUpdateMe();
+  const save = form.submitWith(values =>
+    attempt(values).then(() => isFirstTime || navigation.goBack()),
+  );
+  return (
+    <Screen title={t('accounts.profile')}>
+      <ScrollPage>
+        <Card gap="md">
+          <Text color="muted">{t('accounts.profileHint')}</Text>
+          <TextField
+            form={form}
+            name="displayName"
+            label={t('accounts.displayName')}
+            autoComplete="name"
+          />
+          <TextField
+            form={form}
+            name="title"
+            label={t('accounts.title')}
+            placeholder={t('accounts.titleExample')}
+            onSubmitEditing={save}
+          />
+          <FormActions
+            form={form}
+            label={t(isFirstTime ? 'accounts.continue' : 'common.save')}
+            onPress={save}
+          />
+        </Card>
+        {isFirstTime && <SignOutButton />}
+      </ScrollPage>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { SendNoticeButton } from '../../components/broadcasts/BroadcastButtons';
+import { QueryView, Screen, Stack } from '../../components/common';
+import { ConsultationsSection } from '../../components/consultations/ConsultationsSection';
+import { SendFollowUpButton } from '../../components/followUps/FollowUpButtons';
+import { FollowUpsSection } from '../../components/followUps/FollowUpsSection';
+import { PatientHeader } from '../../components/patients/PatientHeader';
+import { SectionTabs } from '../../components/patients/SectionTabs';
+import { SummarySection } from '../../components/patients/SummarySection';
+import { ReadingsSection } from '../../components/readings/ReadingsSection';
+import { TimelineSection } from '../../components/records/TimelineSection';
+import { usePatient } from '../../hooks/patients/usePatients';
+import { optionsFrom } from '../../i18n/format';
+
+// Each section is one scrolling list that starts with the file's `header`.
+const SECTIONS = {
+  summary: SummarySection,
+  timeline: TimelineSection,
+  followUps: FollowUpsSection,
+  bp: ReadingsSection,
+  spo2: ReadingsSection,
+  consultations: ConsultationsSection,
+};
+
+export function PatientFileScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const { patientId } = params;
+  const section = params.section in SECTIONS ? params.section : 'summary';
+  const Section = SECTIONS[section];
+  const query = usePatient(patientId);
+  const edit = {
+    label: t('patients.edit'),
+    icon: 'pencil-outline',
+    onPress: () => navigation.navigate('EditPatient', { patientId }),
+  };
+
+  const headerFor = patient => (
+    <Stack isPadded gap="smd">
+      <PatientHeader patient={patient}>
+        <SendFollowUpButton patient={patient} />
+        <SendNoticeButton patient={patient} />
+      </PatientHeader>
+      <SectionTabs
+        label={t('patients.sections.label')}
+        options={optionsFrom(Object.keys(SECTIONS), 'patients.sections')}
+        value={section}
+        onChange={picked => navigation.setParams({ section: picked })}
+      />
+    </Stack>
+  );
+
+  return (
+    <Screen title={t('patients.file')} subtitle={query.data?.name} actions={[query.data && edit]}>
+      <QueryView query={query}>
+        {patient => (
+          <Section
+            key={`${patientId} ${section}`}
+            section={section}
+            patient={patient}
+            header={headerFor(patient)}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BroadcastsButton } from '../../components/broadcasts/BroadcastButtons';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Row,
+  Screen,
+  SearchBar,
+  Stack,
+} from '../../components/common';
+import { FollowUpsButton } from '../../components/followUps/FollowUpButtons';
+import { PatientFilters } from '../../components/patients/PatientFilters';
+import { renderPatient } from '../../components/patients/PatientRow';
+import { usePatientCounts, usePatients } from '../../hooks/patients/usePatients';
+
+export function PatientsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [q, setQ] = useState(undefined);
+  const [filters, setFilters] = useState({});
+  const counts = usePatientCounts().data;
+  const add = {
+    label: t('patients.add'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('AddPatient'),
+  };
+
+  const header = (
+    <>
+      <Stack isPadded gap="smd">
+        <Row wraps>
+          <FollowUpsButton />
+          <BroadcastsButton />
+        </Row>
+        <SearchBar label={t('patients.search')} onSearch={setQ} />
+      </Stack>
+      <PatientFilters filters={filters} onChange={setFilters} />
+    </>
+  );
+  const empty =
+    q || Object.values(filters).some(Boolean) ? (
+      <EmptyState
+        icon="account-search-outline"
+        title={t('patients.noMatch')}
+        hint={t('patients.noMatchHint')}
+      />
+    ) : (
+      <EmptyState
+        icon="account-plus-outline"
+        title={t('patients.empty')}
+        hint={t('patients.emptyHint')}
+      >
+        <Button {...add} />
+      </EmptyState>
+    );
+
+  return (
+    <Screen
+      isTab
+      title={t('patients.title')}
+      subtitle={counts && t('patients.count', { count: counts.active })}
+      actions={[add]}
+    >
+      <PagedList
+        query={usePatients({ q, ...filters })}
+        renderItem={renderPatient}
+        header={header}
+        empty={empty}
+      />
+    </Screen>
+  );
+}

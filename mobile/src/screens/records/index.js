@@ -1,0 +1,7 @@
+import { RecordEditorScreen } from './RecordEditorScreen';
+
+export default {
+  screens: {
+    AddRecord: { path: 'patients/:patientId/records/new', component: RecordEditorScreen },
+  },
+};

@@ -1,0 +1,13 @@
+import { ProfileScreen } from '../accounts/ProfileScreen';
+import { MeScreen } from './MeScreen';
+
+export default {
+  tab: {
+    name: 'Me',
+    path: 'me',
+    title: 'settings.title',
+    icon: 'account-circle',
+    component: MeScreen,
+  },
+  screens: { EditProfile: { path: 'me/profile', component: ProfileScreen } },
+};

@@ -1,0 +1,1 @@
+export const copyText = async text => navigator.clipboard.writeText(text);

@@ -1,0 +1,6 @@
+import HapticFeedback from 'react-native-haptic-feedback';
+
+export const haptics = {
+  sent: () => HapticFeedback.trigger('impactLight'),
+  error: () => HapticFeedback.trigger('notificationError'),
+};
