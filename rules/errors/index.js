@@ -6,7 +6,9 @@ import common from './common.js';
 import consultations from './consultations.js';
 import followUps from './followUps.js';
 import images from './images.js';
+import imports from './imports.js';
 import patients from './patients.js';
+import teamChat from './teamChat.js';
 
 export const ERRORS = {
   ...common,
@@ -15,6 +17,8 @@ export const ERRORS = {
   ...images,
   ...consultations,
   ...broadcasts,
+  ...teamChat,
+  ...imports,
   ...followUps,
 };
 

@@ -1,11 +1,21 @@
 // What is wrong with one field, in words. The app's forms and the API's `fields` both use these.
 import { Refusal } from '../errors/index.js';
 import { fillIn } from '../text.js';
+import broadcasts from './broadcasts.js';
 import common from './common.js';
+import consultations from './consultations.js';
 import followUps from './followUps.js';
+import imports from './imports.js';
 import patients from './patients.js';
 
-export const PROBLEMS = { ...common, ...patients, ...followUps };
+export const PROBLEMS = {
+  ...common,
+  ...patients,
+  ...consultations,
+  ...broadcasts,
+  ...imports,
+  ...followUps,
+};
 
 const TYPE_PROBLEMS = { number: 'not_a_number', int: 'not_whole' };
 const BOUND_PROBLEMS = {

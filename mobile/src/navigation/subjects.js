@@ -5,12 +5,17 @@
 //   useLiveUpdates  a hook that applies live events to the cache
 //   useBadges       a hook that returns {TabName: count}
 //   screenForAlert  a notification's ids => [screen, params]; the first subject to answer wins
+import audit from '../screens/audit';
 import broadcasts from '../screens/broadcasts';
 import consultations from '../screens/consultations';
 import followUps from '../screens/followUps';
+import imports from '../screens/imports';
+import offline from '../screens/offline';
 import patients from '../screens/patients';
+import readings from '../screens/readings';
 import records from '../screens/records';
 import settings from '../screens/settings';
+import tags from '../screens/tags';
 import teamChat from '../screens/teamChat';
 
 export const SUBJECTS = [
@@ -18,6 +23,11 @@ export const SUBJECTS = [
   followUps,
   broadcasts,
   records,
+  readings,
+  tags,
+  imports,
+  audit,
+  offline,
   patients,
   teamChat,
   settings,

@@ -1,12 +1,16 @@
 import accounts from './accounts';
 import audiences from './audiences';
+import audit from './audit';
 import broadcasts from './broadcasts';
 import chat from './chat';
 import common from './common';
 import consultations from './consultations';
 import followUps from './followUps';
 import images from './images';
+import imports from './imports';
+import lock from './lock';
 import notifications from './notifications';
+import offline from './offline';
 import patients from './patients';
 import readings from './readings';
 import records from './records';
@@ -23,6 +27,10 @@ export const TEXTS = {
   consultations,
   followUps,
   images,
+  imports,
+  audit,
+  offline,
+  lock,
   notifications,
   patients,
   readings,
