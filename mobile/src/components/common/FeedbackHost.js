@@ -1,11 +1,16 @@
 // Draws the toasts and confirmations asked for through services/feedback.
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes } from '../../config/theme';
-import { feedbackEvents } from '../../services/feedback';
+import {
+  addFeedbackHost,
+  getFeedback,
+  onFeedback,
+  toast as setToast,
+} from '../../services/feedback';
 import { Button } from './Button';
 import { Row, ScrollPage } from './Layout';
 import { Text } from './Text';
@@ -34,20 +39,15 @@ function Confirmation({ title, message, confirmLabel, cancelLabel, isDangerous, 
 }
 
 export function FeedbackHost() {
-  const [toast, setToast] = useState(null);
-  const [question, setQuestion] = useState(null);
+  const id = useId();
+  const { toast, question, hosts } = useSyncExternalStore(onFeedback, getFeedback);
   const { top } = useSafeAreaInsets();
-  useEffect(() => feedbackEvents.on('toast', setToast), []);
-  useEffect(() => feedbackEvents.on('confirm', setQuestion), []);
-
-  const answer = isConfirmed => {
-    setQuestion(null);
-    question.answer(isConfirmed);
-  };
+  useEffect(() => addFeedbackHost(id), [id]);
+  if (hosts.at(-1) !== id) return null;
 
   return (
     <Portal>
-      {question && <Confirmation {...question} onAnswer={answer} />}
+      {question && <Confirmation {...question} />}
       {/* At the top, where neither the keyboard nor a footer's button is. */}
       {toast && (
         <Snackbar

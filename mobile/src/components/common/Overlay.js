@@ -1,8 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
+import { getFeedback } from '../../services/feedback';
+import { FeedbackHost } from './FeedbackHost';
 
 /** A layer above its screen, for sheets and the picture viewer. It hides while another screen is on top. */
 export function Overlay({ label, onClose, children }) {
+  function goBack() {
+    const { question } = getFeedback();
+    if (question) question.onAnswer(false);
+    else onClose();
+  }
   return (
     <Modal
       visible={useIsFocused()}
@@ -10,9 +19,17 @@ export function Overlay({ label, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={() => onClose()}
+      onRequestClose={goBack}
     >
-      {children}
+      {/* A modal is a window of its own, which the app's gestures and feedback do not reach. */}
+      <GestureHandlerRootView style={styles.window}>
+        <Portal.Host>
+          {children}
+          <FeedbackHost />
+        </Portal.Host>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ window: { flex: 1 } });
