@@ -71,6 +71,24 @@ export class Phone {
     return this.text(text).first().waitFor({ state: 'hidden' });
   }
 
+  /** Waits until the screen has drawn its data. */
+  async settle() {
+    await this.page.getByRole('heading').first().waitFor();
+    await this.page
+      .getByRole('progressbar', { name: /^(Loading|加载中)$/ })
+      .first()
+      .waitFor({ state: 'hidden' });
+    await this.page.evaluate(() => document.fonts.ready);
+  }
+
+  async shoot(path) {
+    await this.settle();
+    await this.page.mouse.move(0, 0);
+    // Lets ripples and pictures finish.
+    await this.page.waitForTimeout(500);
+    await this.page.screenshot({ path });
+  }
+
   /** Taps the control that opens the file chooser, and picks [{name, mimeType, buffer}]. */
   async chooseFiles(name, files) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(name)]);

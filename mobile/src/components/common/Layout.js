@@ -21,6 +21,7 @@ export function ScrollPage(props) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       contentContainerStyle={styles.page}
       {...props}
     />
