@@ -15,6 +15,11 @@ export default {
     zh: '邀请码与出生日期不匹配，或邀请码已被使用。',
   },
   tag_name_taken: { status: 409, en: 'A tag with this name already exists.', zh: '已有同名标签。' },
+  diagnosis_name_taken: {
+    status: 409,
+    en: 'The studio already has this diagnosis, as “{{label}}”.',
+    zh: '工作室已有该诊断，名称为“{{label}}”。',
+  },
   record_not_editable: {
     status: 409,
     en: 'This note was filed from a follow-up, and changes only with its answers.',

@@ -7,4 +7,6 @@ export const diagnosisSchema = z.object({
   conceptId: optional(z.string().max(50)),
 });
 
+export const diagnosisPatchSchema = diagnosisSchema.pick({ label: true });
+
 export const diagnosisQuery = pageQuery.extend({ q: searchText });

@@ -45,6 +45,10 @@ export const patientSchema = patientFields.extend({ id: clientId });
 
 export const patientPatchSchema = patientFields.extend({ status }).partial();
 
+export const duplicateCheckSchema = patientFields
+  .pick({ name: true, birthDate: true, idNumber: true })
+  .extend({ exceptId: optional(id) });
+
 export const patientDeleteSchema = z.object({ confirmName: line(80) });
 
 export const patientQuery = pageQuery.extend({

@@ -103,3 +103,79 @@ test('deleting needs the name, and leaves no row of the patient', async () => {
   expect(await codeOf(world.owner.get((await world.patientImage()).url))).toBe('not_found');
   expect(await codeOf(app.get('/companion/messages'))).toBe('not_signed_in');
 });
+
+test('a search pages through each match once, and honours the filters', async () => {
+  const { owner, addPatient } = await createClinic(server);
+  const tag = await owner.post('/tags', { name: 'Warfarin' });
+  await addPatient({ name: '王伟', tagIds: [tag.id] });
+  for (const name of ['张伟', '陈伟', '吴文武', '李娜']) await addPatient({ name });
+  const { id } = await addPatient({ name: '万平' });
+  await owner.patch(`/patients/${id}`, { status: 'archived' });
+  async function namesFor(query, cursor) {
+    const { items, nextCursor } = await owner.get(
+      `/patients?${query}&limit=1${cursor ? `&cursor=${cursor}` : ''}`,
+    );
+    return [
+      ...items.map(({ name }) => name),
+      ...(nextCursor ? await namesFor(query, nextCursor) : []),
+    ];
+  }
+  expect(await namesFor('q=w')).toEqual(['王伟', '陈伟', '张伟', '吴文武']);
+  expect(await namesFor(`q=w&tag=${tag.id}`)).toEqual(['王伟']);
+  expect(await namesFor('q=w&status=archived')).toEqual(['万平']);
+  expect(await namesFor('q=1234')).toEqual(['陈伟', '李娜', '王伟', '吴文武', '张伟']);
+});
+
+test('the counts follow adding, archiving, restoring and deleting', async () => {
+  const { owner, addPatient } = await createClinic(server);
+  const counts = async () => Object.values(await owner.get('/patients/counts'));
+  expect(await Promise.all([counts(), counts()])).toEqual([
+    [0, 0],
+    [0, 0],
+  ]);
+  const { id, name } = await addPatient();
+  expect(await counts()).toEqual([1, 0]);
+  await owner.patch(`/patients/${id}`, { status: 'archived' });
+  expect(await counts()).toEqual([0, 1]);
+  await owner.patch(`/patients/${id}`, { status: 'active' });
+  expect(await counts()).toEqual([1, 0]);
+  await owner.delete(`/patients/${id}`, { confirmName: name });
+  expect(await counts()).toEqual([0, 0]);
+});
+
+test('the same ID number, or the same name and birth date, is a possible duplicate', async () => {
+  const { owner, addPatient } = await createClinic(server);
+  const { id } = await addPatient({ idNumber: 'E12345678' });
+  await owner.patch(`/patients/${id}`, { status: 'archived' });
+  const reasonsFor = async body =>
+    (
+      await owner.post('/patients/duplicates', { name: 'Li Na', birthDate: '1950-03-05', ...body })
+    ).items.map(({ reason }) => reason);
+  expect(await reasonsFor({})).toEqual([]);
+  expect(await reasonsFor({ name: 'Zhang Wei', birthDate: '1950-03-06' })).toEqual([]);
+  expect(await reasonsFor({ name: 'ZHANGWEI' })).toEqual(['nameAndBirthDate']);
+  expect(await reasonsFor({ name: 'Zhang Wei', idNumber: 'e 1234 5678' })).toEqual(['idNumber']);
+  expect(await reasonsFor({ name: 'Zhang Wei', exceptId: id })).toEqual([]);
+});
+
+test('a renamed diagnosis keeps its code and its patients, until it is removed', async () => {
+  const { owner, addPatient } = await createClinic(server);
+  const [af, gout] = [
+    await owner.post('/diagnoses', { label: 'AF' }),
+    await owner.post('/diagnoses', { label: 'Gout' }),
+  ];
+  const patient = await addPatient({ diagnosisIds: [af.id] });
+  const rename = ({ id }, label) => owner.patch(`/diagnoses/${id}`, { label });
+
+  expect(await rename(af, 'AFib')).toMatchObject({ label: 'AFib', code: 'I48.9' });
+  expect(await rename(af, 'AF, any type')).toMatchObject({ label: 'AF, any type', code: 'I48.9' });
+  for (const label of ['房颤', 'af, ANY type']) {
+    expect(await codeOf(rename(gout, label))).toBe('diagnosis_name_taken');
+    expect((await owner.post('/diagnoses', { label })).id).toBe(af.id);
+  }
+  expect(await rename(gout, 'HTN')).toMatchObject({ label: 'Hypertension', code: 'I10' });
+
+  expect((await owner.get(`/diagnoses/${af.id}`)).patientCount).toBe(1);
+  await owner.delete(`/diagnoses/${af.id}`);
+  expect((await owner.get(`/patients/${patient.id}`)).diagnosisIds).toEqual([]);
+});

@@ -42,8 +42,9 @@ export async function up({ createTable }) {
   await createTable(
     'patient_search_keys',
     { studioId: key(), searchKey: key(string(32)), patientId: key(childOf('patients')) },
-    { indexes: [['patientId']] },
+    { indexes: [['patientId', 'searchKey']] },
   );
+  await createTable('patient_counts', { studioId: key(), active: integer(), archived: integer() });
   await createTable(
     'tags',
     { id: key(), studioId: id(), name: string(20), nameKey: string(400), color: string(7) },

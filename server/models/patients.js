@@ -30,6 +30,11 @@ export default {
     createdAt: instant(),
     updatedAt: instant(),
   },
+  patientCounts: {
+    studioId: key(),
+    active: withDefault(integer(), 0),
+    archived: withDefault(integer(), 0),
+  },
   patientSearchKeys: { studioId: key(), searchKey: key(string(32)), patientId: key() },
   tags: { id: key(), studioId: id(), name: string(20), nameKey: string(400), color: string(7) },
   diagnoses: {

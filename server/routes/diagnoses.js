@@ -1,6 +1,17 @@
-import { diagnosisQuery, diagnosisSchema } from '../../rules/schemas/diagnoses.js';
-import { findOrCreateDiagnosis, getDiagnosis, listDiagnoses } from '../services/diagnoses.js';
-import { get, post } from './core/route.js';
+import {
+  diagnosisPatchSchema,
+  diagnosisQuery,
+  diagnosisSchema,
+} from '../../rules/schemas/diagnoses.js';
+import {
+  deleteDiagnosis,
+  findOrCreateDiagnosis,
+  getDiagnosis,
+  getDiagnosisWithCount,
+  listDiagnoses,
+  renameDiagnosis,
+} from '../services/diagnoses.js';
+import { get, patch, post, remove } from './core/route.js';
 
 export default [
   get('/diagnoses', {
@@ -13,5 +24,18 @@ export default [
     body: diagnosisSchema,
     creates: getDiagnosis,
     handle: (scope, { body }) => findOrCreateDiagnosis(scope, body),
+  }),
+  get('/diagnoses/:id', {
+    summary: 'One diagnosis, with how many patients have it',
+    handle: (scope, { id }) => getDiagnosisWithCount(scope, id),
+  }),
+  patch('/diagnoses/:id', {
+    summary: 'Rename a diagnosis',
+    body: diagnosisPatchSchema,
+    handle: (scope, { id, body }) => renameDiagnosis(scope, id, body),
+  }),
+  remove('/diagnoses/:id', {
+    summary: 'Remove a diagnosis from the studio and from its patients',
+    handle: (scope, { id }) => deleteDiagnosis(scope, id),
   }),
 ];

@@ -1,17 +1,21 @@
 import {
+  duplicateCheckSchema,
   patientDeleteSchema,
   patientPatchSchema,
   patientQuery,
   patientSchema,
 } from '../../rules/schemas/patients.js';
+import { countPatients } from '../services/patients/counts.js';
+import { findDuplicates } from '../services/patients/duplicates.js';
 import { createPatient, deletePatient, updatePatient } from '../services/patients/editing.js';
 import { renewInviteCode } from '../services/patients/linking.js';
-import { countPatients, getPatient, listPatients } from '../services/patients/reading.js';
+import { getPatient, listPatients } from '../services/patients/reading.js';
 import { get, patch, post, remove } from './core/route.js';
 
 export default [
   get('/patients', {
-    summary: 'Patients by name; q matches name, pinyin, initials or the end of the phone',
+    summary:
+      'Patients by name or, with q, by the name, pinyin, initials or phone ending that matched',
     query: patientQuery,
     handle: (scope, { query }) => listPatients(scope, query),
   }),
@@ -21,6 +25,11 @@ export default [
     body: patientSchema,
     creates: getPatient,
     handle: (scope, { body }) => createPatient(scope, body),
+  }),
+  post('/patients/duplicates', {
+    summary: 'Patients with this ID number, or this name and birth date; changes nothing',
+    body: duplicateCheckSchema,
+    handle: (scope, { body }) => findDuplicates(scope, body),
   }),
   get('/patients/:id', {
     summary: 'One patient',

@@ -1,6 +1,13 @@
 import { pageQuery } from '../../rules/schemas/fields.js';
 import { tagPatchSchema, tagSchema } from '../../rules/schemas/tags.js';
-import { createTag, deleteTag, getTag, listTags, updateTag } from '../services/tags.js';
+import {
+  createTag,
+  deleteTag,
+  getTag,
+  getTagWithCount,
+  listTags,
+  updateTag,
+} from '../services/tags.js';
 import { get, patch, post, remove } from './core/route.js';
 
 export default [
@@ -14,6 +21,10 @@ export default [
     body: tagSchema,
     creates: getTag,
     handle: (scope, { body }) => createTag(scope, body),
+  }),
+  get('/tags/:id', {
+    summary: 'One tag, with how many patients have it',
+    handle: (scope, { id }) => getTagWithCount(scope, id),
   }),
   patch('/tags/:id', {
     summary: 'Rename or recolour a tag',

@@ -14,6 +14,11 @@ const labelFor = (term, typed) => (hasChinese(typed) ? term.zh : term.en);
 
 export const getDiagnosis = async (scope, id) => present(await scope.diagnoses.get(id));
 
+export const getDiagnosisWithCount = async (scope, id) => ({
+  ...(await getDiagnosis(scope, id)),
+  patientCount: await scope.patientDiagnoses.count({ diagnosisId: id }),
+});
+
 /** Without `q`, the studio's own. With it, matching terms too; one not yet in use has no id. */
 export async function listDiagnoses(scope, { q, ...page }) {
   if (!q) return scope.diagnoses.page({ orderBy: ['labelKey'], present }, page);
@@ -34,19 +39,47 @@ export async function listDiagnoses(scope, { q, ...page }) {
   };
 }
 
+const namingOf = (term, label) =>
+  term
+    ? {
+        label: labelFor(term, label),
+        labelKey: matchKey(term.en),
+        conceptId: term.conceptId,
+        source: SOURCE,
+      }
+    : { label, labelKey: cutText(matchKey(label), 100) };
+
+const findNamed = (scope, { conceptId, labelKey }) =>
+  scope.diagnoses.findOne(conceptId ? { conceptId } : { labelKey });
+
 /** The studio's one diagnosis for this term or label, made if it is new. */
 export const findOrCreateDiagnosis = (scope, { id, label, conceptId }) =>
   scope.write(async () => {
     const term = conceptId ? termById(conceptId) : termNamed(label);
     if (conceptId && !term) throw new Refusal('unknown_term', { field: 'conceptId' });
-    const labelKey = term ? matchKey(term.en) : cutText(matchKey(label), 100);
-    const existing = await scope.diagnoses.findOne(
-      term ? { conceptId: term.conceptId } : { labelKey },
-    );
+    const naming = namingOf(term, label);
+    const existing = await findNamed(scope, naming);
     if (existing) return present(existing);
     scope.changed(['diagnoses']);
-    const naming = term
-      ? { label: labelFor(term, label), conceptId: term.conceptId, source: SOURCE }
-      : { label };
-    return present(await scope.diagnoses.create({ id, labelKey, ...naming }));
+    return present(await scope.diagnoses.create({ id, ...naming }));
+  });
+
+/** It keeps its code, unless the new label is another term's name. */
+export const renameDiagnosis = (scope, id, { label }) =>
+  scope.write(async () => {
+    const diagnosis = await scope.diagnoses.get(id);
+    const naming = namingOf(termNamed(label), label);
+    const holder = await findNamed(scope, naming);
+    if (holder && holder.id !== id) {
+      throw new Refusal('diagnosis_name_taken', { field: 'label', label: holder.label });
+    }
+    scope.changed(['diagnoses']);
+    return present(await scope.diagnoses.save(diagnosis, { ...naming, ...(holder && { label }) }));
+  });
+
+export const deleteDiagnosis = (scope, id) =>
+  scope.write(async () => {
+    await scope.diagnoses.get(id);
+    await scope.diagnoses.destroy({ id });
+    scope.changed(['diagnoses', 'patients']);
   });

@@ -8,6 +8,11 @@ export const listTags = (scope, page) => scope.tags.page({ orderBy: ['nameKey'],
 
 export const getTag = async (scope, id) => present(await scope.tags.get(id));
 
+export const getTagWithCount = async (scope, id) => ({
+  ...(await getTag(scope, id)),
+  patientCount: await scope.patientTags.count({ tagId: id }),
+});
+
 async function freeNameKey(scope, name, ownId) {
   const nameKey = matchKey(name);
   const holder = await scope.tags.findOne({ nameKey });

@@ -26,6 +26,10 @@ export default {
   'GET /patients': () => ({ query: { q: 'zhang' } }),
   'GET /patients/counts': () => ({}),
   'POST /patients': patientForm,
+  'POST /patients/duplicates': async world => {
+    const { name, birthDate } = await world.patient();
+    return { body: { name, birthDate, idNumber: 'E12345678' } };
+  },
   'GET /patients/{id}': ofPatient,
   'PATCH /patients/{id}': async world => ({
     ...(await ofPatient(world)),
@@ -42,6 +46,7 @@ export default {
   },
   'GET /tags': () => ({}),
   'POST /tags': () => ({ body: { name: 'Warfarin', color: '#006657' } }),
+  'GET /tags/{id}': async world => ({ params: await world.tag() }),
   'PATCH /tags/{id}': async world => ({
     params: await world.tag(),
     body: { name: 'Watch', color: '#006657' },
@@ -49,4 +54,10 @@ export default {
   'DELETE /tags/{id}': async world => ({ params: await world.tag() }),
   'GET /diagnoses': () => ({}),
   'POST /diagnoses': () => ({ body: { label: '心衰', conceptId: 'heart-failure' } }),
+  'GET /diagnoses/{id}': async world => ({ params: await world.diagnosis() }),
+  'PATCH /diagnoses/{id}': async world => ({
+    params: await world.diagnosis(),
+    body: { label: 'AF, any type' },
+  }),
+  'DELETE /diagnoses/{id}': async world => ({ params: await world.diagnosis() }),
 };

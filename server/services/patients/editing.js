@@ -5,6 +5,7 @@ import { cancelOpenAssignments } from '../followUps/series.js';
 import { deleteImagesOf } from '../images/storage.js';
 import { winningChanges } from '../lastWriteWins.js';
 import { refuseFutureDate } from '../refuseFutureDate.js';
+import { forgetPatientCounts } from './counts.js';
 import { setGroups } from './groups.js';
 import { unusedInviteCode } from './linking.js';
 import { getPatient } from './reading.js';
@@ -21,6 +22,7 @@ export const createPatient = (scope, input) =>
     });
     await scope.patientSearchKeys.createMany(searchKeysOf(patient));
     await setGroups(scope, patient.id, input);
+    await forgetPatientCounts(scope);
     scope.changed(['patients'], patient.id);
     return getPatient(scope, patient.id);
   });
@@ -40,6 +42,7 @@ export const updatePatient = (scope, id, edit) =>
       await scope.patientSearchKeys.createMany(searchKeysOf(patient));
     }
     await setGroups(scope, id, changes);
+    if (changes.status) await forgetPatientCounts(scope);
     if (changes.status === 'archived') await cancelOpenAssignments(scope, id);
     scope.changed(['patients', 'consultations'], id);
     return getPatient(scope, id);
@@ -55,5 +58,7 @@ export const deletePatient = (scope, id, { confirmName }) =>
     await endSessions(scope, { patientId: id });
     await deleteImagesOf(scope, id);
     await scope.patients.destroy({ id });
-    scope.changed(['patients', 'consultations', 'assignments'], id);
+    await forgetPatientCounts(scope);
+    scope.emitToStudio('patient:deleted', { patientId: id });
+    scope.changed(['patients', 'consultations', 'assignments', 'chatMessages'], id);
   });

@@ -1,8 +1,8 @@
 // Patients as the API shows them.
 import { GROUP_COLUMNS, inGroup, splitIds } from './groups.js';
-import { matchingPatients } from './search.js';
+import { matchesInKeyOrder } from './search.js';
 
-const COLUMNS = `id, studioId, name, sortName, sex, birthDate, phone, idNumber, chadsVasc, linkedPatientUserId,
+const COLUMNS = `id, patients.studioId, name, sortName, sex, birthDate, phone, idNumber, chadsVasc, linkedPatientUserId,
   inviteCode, status, createdAt, updatedAt, ${GROUP_COLUMNS}`;
 
 function present(row) {
@@ -14,35 +14,32 @@ function present(row) {
 export const getPatient = async (scope, id) =>
   present(await scope.patients.get(id, { columns: COLUMNS }));
 
+const presentMatch = ({ searchKey, patientId, ...row }) => present(row);
+
 export function listPatients(scope, { q, tag, diagnosis, status, ...page }) {
-  const search = q && matchingPatients('patients.id', q);
-  return scope.patients.page(
+  const where = [
+    'patients.status = :status',
+    tag && inGroup('tag', 'tag'),
+    diagnosis && inGroup('diagnosis', 'diagnosis'),
+  ];
+  const params = { status: status ?? 'active', tag, diagnosis };
+  if (!q) {
+    return scope.patients.page(
+      { columns: COLUMNS, where, params, orderBy: ['sortName', 'id'], present },
+      page,
+    );
+  }
+  const search = matchesInKeyOrder(q);
+  return scope.patientSearchKeys.page(
     {
-      columns: COLUMNS,
-      match: { status: status ?? 'active' },
-      where: [
-        search?.condition,
-        tag && inGroup('tag', 'tag'),
-        diagnosis && inGroup('diagnosis', 'diagnosis'),
-      ],
-      params: { ...search?.params, tag, diagnosis },
-      orderBy: ['sortName', 'id'],
-      present,
+      ...search,
+      columns: `${COLUMNS}, ${search.orderBy.join()}`,
+      where: [...search.where, ...where],
+      params: { ...search.params, ...params },
+      present: presentMatch,
     },
     page,
   );
-}
-
-export async function countPatients(scope) {
-  const rows = await scope.patients.select({
-    columns: 'status, COUNT(*) AS total',
-    groupBy: 'status',
-  });
-  return {
-    active: 0,
-    archived: 0,
-    ...Object.fromEntries(rows.map(({ status, total }) => [status, total])),
-  };
 }
 
 /** Select these from a joined `patients`, then let `withPatientCard` fold them into `patient`. */

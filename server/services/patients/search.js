@@ -39,27 +39,56 @@ export function searchKeysOf({ id, name, phone }) {
     syllables.map(([initial]) => initial).join(''),
     phoneKey(digitsOf(phone)),
   ];
-  return [...new Set(keys.map(key => cutText(key, KEY_LENGTH)))].map(searchKey => ({
-    patientId: id,
-    searchKey,
-  }));
+  // No query holds a space, so what follows one only puts equal keys in order of name.
+  const ordered = keys.map(key => cutText([key, ...syllables].join(' '), KEY_LENGTH).trimEnd());
+  return [...new Set(ordered)].map(searchKey => ({ patientId: id, searchKey }));
 }
 
-/** An SQL condition, with its params, on a column that holds a patient's id. */
-export function matchingPatients(column, query) {
+/** The keys that a query begins: `within(column)` is the SQL condition that takes `params`. */
+function keyRanges(query) {
   const name = cutText(plain(query), KEY_LENGTH);
   const isPhone = /^[+(]*\d[\d()-]*$/.test(name);
   const prefixes = isPhone ? [name, phoneKey(digitsOf(name.replace(/^\+86/, '')))] : [name];
-  const ranges = prefixes.map(
-    (_, index) => `(studioId = :studioId AND searchKey BETWEEN :from${index} AND :to${index})`,
-  );
   return {
-    condition: `${column} IN (SELECT patientId FROM patient_search_keys WHERE ${ranges.join(' OR ')})`,
+    within: (column, also = '') =>
+      prefixes
+        .map((_, index) => `(${also} ${column} BETWEEN :from${index} AND :to${index})`)
+        .join(' OR '),
     params: Object.fromEntries(
       prefixes.flatMap((prefix, index) => [
         [`from${index}`, prefix],
         [`to${index}`, prefix + LAST_CHARACTER],
       ]),
     ),
+  };
+}
+
+const IN_STUDIO = 'patient_search_keys.studioId = :studioId AND';
+
+/**
+ * A query on `patientSearchKeys`, joined to `patients`, that meets each match once, at its first
+ * key. It walks the index in order, so a page costs the same however many patients match.
+ */
+export function matchesInKeyOrder(query) {
+  const { within, params } = keyRanges(query);
+  return {
+    join: 'CROSS JOIN patients ON patients.id = patient_search_keys.patientId',
+    where: [
+      within('patient_search_keys.searchKey', IN_STUDIO),
+      `NOT EXISTS (SELECT 1 FROM patient_search_keys AS earlier
+        WHERE earlier.patientId = patient_search_keys.patientId
+        AND earlier.searchKey < patient_search_keys.searchKey AND (${within('earlier.searchKey')}))`,
+    ],
+    params,
+    orderBy: ['patient_search_keys.searchKey', 'patient_search_keys.patientId'],
+  };
+}
+
+/** An SQL condition, with its params, on a column that holds a patient's id. */
+export function matchingPatients(column, query) {
+  const { within, params } = keyRanges(query);
+  return {
+    condition: `${column} IN (SELECT patientId FROM patient_search_keys WHERE ${within('searchKey', IN_STUDIO)})`,
+    params,
   };
 }

@@ -53,4 +53,31 @@ export default {
     '归档后该患者不再出现在列表中，也不再接收群发；所有待填写和已逾期的随访（包括今后的）都会取消。',
   ],
   restore: ['Restore', '恢复'],
+  archivedFilter: ['Archived ({{total}})', '已归档（{{total}}）'],
+  duplicateTitle: ['This patient may already have a file', '该患者可能已有档案'],
+  duplicateReasons: {
+    idNumber: ['same ID number', '证件号码相同'],
+    nameAndBirthDate: ['same name and birth date', '姓名和出生日期相同'],
+  },
+  saveAnyway: ['Save anyway', '仍然保存'],
+  companionApp: ['Patient’s app', '患者端'],
+  linkedHint: [
+    'Linked. If the patient changes phone, issue a new code.',
+    '已绑定。患者更换手机时，请重新生成邀请码。',
+  ],
+  renew: ['Issue a new code', '重新生成邀请码'],
+  renewTitle: ['Issue a new code for {{name}}?', '为{{name}}重新生成邀请码？'],
+  renewHint: ['The present code stops working.', '当前邀请码将失效。'],
+  renewLinkedHint: [
+    'Their phone is signed out, and gets no messages or follow-ups until they enter the new code.',
+    '患者的手机将退出登录，输入新邀请码之前无法收到消息和随访。',
+  ],
+  delete: ['Delete patient', '删除患者'],
+  deleteHint: [
+    'Their records, readings, follow-ups, consultations and pictures are deleted for good. To keep the file, archive it instead.',
+    '该患者的病情记录、测量数据、随访、咨询和图片将被永久删除，无法恢复。如需保留档案，请改用归档。',
+  ],
+  typeName: ['Type “{{name}}” to confirm', '请输入“{{name}}”以确认'],
+  deleteForGood: ['Delete for good', '永久删除'],
+  deleted: ['Patient deleted', '患者已删除'],
 };
