@@ -20,6 +20,7 @@ export async function openPhone(browser, server, options) {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: TIME_ZONE,
+    serviceWorkers: 'block',
     permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
     ...options,
   });
