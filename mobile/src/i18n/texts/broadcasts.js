@@ -14,6 +14,7 @@ export default {
   confirmTitle_other: ['Send to {{count}} patients?', '发送给 {{count}} 位患者？'],
   sentTo_one: ['Sent to {{count}} patient', '已发送给 {{count}} 位患者'],
   sentTo_other: ['Sent to {{count}} patients', '已发送给 {{count}} 位患者'],
+  clock: { open: ['Pick a time', '选择时间'], placeholder: ['HH:MM', '时:分'] },
   counts: {
     sent: ['{{count}} sent', '已发送 {{count}}'],
     delivered: ['{{count}} delivered', '已送达 {{count}}'],
