@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ids, withProblem } from './fields.js';
+import { ids, pageQuery, searchText, withProblem } from './fields.js';
 
 export const AUDIENCE_TYPES = ['all', 'tag', 'diagnosis', 'list'];
 
@@ -24,3 +24,11 @@ export const audienceSchema = z
   );
 
 export const audiencePreviewSchema = z.object({ audience: audienceSchema });
+
+export const REACH_GROUPS = ['reachable', 'unlinked', 'archived'];
+
+export const audienceNamesSchema = pageQuery.extend({
+  audience: audienceSchema,
+  group: z.enum(REACH_GROUPS),
+  q: searchText,
+});

@@ -1,0 +1,3 @@
+import { post } from './client';
+
+export const listAudiencePatients = body => post('/audiences/patients', body);
