@@ -18,6 +18,33 @@ const pure = {
   message: 'Rules run on both the server and the phone.',
 };
 
+const notInHermes = 'Hermes, the phones’ JavaScript engine, lacks this.';
+const missingOnPhones = {
+  'no-restricted-globals': [
+    'error',
+    ...['structuredClone', 'TextDecoder'].map(name => ({ name, message: notInHermes })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      'toSorted',
+      'toBase64',
+      'fromBase64',
+      'fromAsync',
+      'throwIfAborted',
+      'randomUUID',
+      'subtle',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'ListFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ].map(property => ({ property, message: notInHermes })),
+    ...['Object', 'Map'].map(object => ({ object, property: 'groupBy', message: notInHermes })),
+    { object: 'AbortSignal', property: 'timeout', message: notInHermes },
+  ],
+};
+
 module.exports = {
   root: true,
   ignorePatterns: ['mobile/web/dist', 'mobile/android', 'mobile/ios', 'tmp', 'data', '!.*.cjs'],
@@ -60,6 +87,11 @@ module.exports = {
           { property: 'sequelize', message: onlyThroughScope.message },
         ],
       },
+    },
+    {
+      files: ['mobile/src/**', 'rules/**'],
+      excludedFiles: ['*.web.js', '**/__tests__/**'],
+      rules: missingOnPhones,
     },
     forbid(['rules/**'], above('server', 'mobile'), pure),
     forbid(['server/routes/**', 'server/jobs/**'], above('cli', 'mobile'), onlyThroughScope),
