@@ -19,6 +19,20 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  saveDocuments: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  types: { allFiles: '*/*' },
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+}));
+jest.mock('react-native-biometrics', () => {
+  const sensor = {
+    isSensorAvailable: jest.fn(async () => ({ available: true })),
+    simplePrompt: jest.fn(async () => ({ success: true })),
+  };
+  return jest.fn(() => sensor);
+});
 jest.mock('react-native-skeleton-placeholder', () => require('react-native').View);
 
 jest.mock('react-native-encrypted-storage', () => {

@@ -15,6 +15,10 @@ export default [
     creates: getRecord,
     handle: (scope, { id, body }) => createRecord(scope, id, body),
   }),
+  get('/records/:id', {
+    summary: 'One condition record',
+    handle: (scope, { id }) => getRecord(scope, id),
+  }),
   patch('/records/:id', {
     summary: 'Edit a record; the later edit of each field wins',
     body: recordPatchSchema,

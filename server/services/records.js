@@ -33,6 +33,14 @@ export const createRecord = (scope, patientId, input) =>
     );
   });
 
+/** Rewrites a filed note, after its submission was corrected or voided. */
+export const refileRecord = (scope, id, { body, origin }) =>
+  scope.write(async () => {
+    const record = await scope.records.get(id);
+    scope.changed(['records'], record.patientId);
+    await scope.records.save(record, { body, origin });
+  });
+
 export const updateRecord = (scope, id, edit) =>
   scope.write(async () => {
     const record = await scope.records.get(id);

@@ -15,6 +15,7 @@ export default {
     params: await world.patient(),
     ...(await recordForm(world)),
   }),
+  'GET /records/{id}': async world => ({ params: await world.record() }),
   'PATCH /records/{id}': async world => ({
     params: await world.record(),
     ...(await recordForm(world, { editedAt: '2024-05-06T08:00:00Z' })),

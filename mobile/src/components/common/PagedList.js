@@ -52,6 +52,7 @@ export function PagedList({
       refreshing={isPulled}
       maintainVisibleContentPosition={FOLLOW_CHANGES}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
     />
   );
 }

@@ -1,0 +1,4 @@
+export default {
+  'GET /patient-copy': () => ({}),
+  'GET /patient-copy/rows': () => ({ query: { from: '00', to: 'ff' } }),
+};
