@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { THREAD_STATES } from '../threadState.js';
+import { INBOX_FILTERS, THREAD_STATES } from '../threadState.js';
 import {
   clientId,
   id,
+  ids,
   imageUrl,
   optional,
   pageQuery,
@@ -13,8 +14,15 @@ import {
   wholeNumber,
   withProblem,
 } from './fields.js';
+import { RECORD_TYPES } from './records.js';
 
 export const MESSAGE_LIMIT = 2000;
+export const MAX_FILED_MESSAGES = 50;
+
+const seq = wholeNumber({ min: 0, max: 1e9 });
+
+// Either says how far the caller had read. Only a seq can say "nothing yet".
+const lastSeen = { lastSeenMessageId: optional(id), lastSeenSeq: optional(seq) };
 
 const message = extraFields =>
   z
@@ -26,7 +34,7 @@ const message = extraFields =>
     })
     .refine(body => body.text || body.imageUrl, withProblem('empty_message', ['text']));
 
-export const replySchema = message({ lastSeenMessageId: optional(id) });
+export const replySchema = message(lastSeen);
 
 export const patientMessageSchema = message({ broadcastId: optional(id) });
 
@@ -34,14 +42,46 @@ export const noteSchema = z.object({ id: clientId, text: requiredText(MESSAGE_LI
 
 export const claimSchema = z.object({ takeOverFrom: optional(id) });
 
-export const closeSchema = z.object({ lastSeenMessageId: optional(id) });
+export const handoverSchema = claimSchema.extend({
+  id: clientId,
+  toUserId: id,
+  note: text(MESSAGE_LIMIT).default(''),
+});
 
-export const readSchema = z.object({ seq: wholeNumber({ min: 0, max: 1e9 }) });
+export const marksSchema = z.object({ isUrgent: z.boolean(), needsDoctor: z.boolean() }).partial();
+
+export const filingSchema = z
+  .object({
+    id: clientId,
+    type: z.enum(RECORD_TYPES).default('note'),
+    summary: text(MESSAGE_LIMIT).default(''),
+    messageIds: ids(MAX_FILED_MESSAGES).default([]),
+  })
+  .refine(
+    ({ summary, messageIds }) => summary || messageIds.length > 0,
+    withProblem('nothing_to_file', ['summary']),
+  );
+
+export const closeSchema = z.object({ ...lastSeen, record: filingSchema.nullish() });
+
+export const readSchema = z.object({ seq });
+
+export const presenceSchema = z.object({
+  status: z.enum(['arrived', 'viewing', 'typing', 'left']),
+});
 
 export const inboxQuery = pageQuery.extend({
   state: optional(z.enum(THREAD_STATES)),
+  ...Object.fromEntries(INBOX_FILTERS.map(filter => [filter, queryFlag])),
+  withNeedsDoctor: queryFlag,
   q: searchText,
+  searchIn: optional(z.enum(['patients', 'messages'])),
   patientId: optional(id),
 });
 
-export const messageQuery = pageQuery.extend({ events: queryFlag });
+export const messageQuery = pageQuery.extend({
+  events: queryFlag,
+  q: searchText,
+  fromSeq: optional(seq),
+  toSeq: optional(seq),
+});

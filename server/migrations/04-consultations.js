@@ -22,10 +22,16 @@ export async function up({ createTable }) {
       claimedBy: nullable(id()),
       claimedByName: nullable(string(50)),
       waitingSince: nullable(instant()),
+      wasGivenNotice: flag(),
+      isUrgent: flag(),
+      alarms: nullable(json()),
+      needsDoctor: flag(),
       lastMessageAt: instant(),
       lastMessage: nullable(json()),
       lastSeq: integer(),
       lastPatientSeq: integer(),
+      patientReadSeq: integer(),
+      closedSeq: integer(),
       patientMessageCount: integer(),
       revision: integer(),
       inboxKey: string(16),
@@ -35,18 +41,21 @@ export async function up({ createTable }) {
       indexes: [
         ['studioId', 'inboxKey', 'id'],
         ['studioId', 'state', 'inboxKey', 'id'],
-        ['claimedBy'],
+        ['claimedBy', 'studioId'],
+        ['isUrgent', 'studioId'],
+        ['needsDoctor', 'studioId'],
       ],
     },
   );
   await createTable(
     'messages',
     {
-      id: key(),
+      // MySQL stores rows in key order, so a thread's messages lie together.
+      threadId: key(childOf('consultations')),
+      seq: key(integer()),
+      id: id(),
       studioId: id(),
       patientId: id(),
-      threadId: childOf('consultations'),
-      seq: integer(),
       kind: string(10),
       internal: flag(),
       senderId: nullable(id()),
@@ -54,12 +63,13 @@ export async function up({ createTable }) {
       senderName: string(80),
       senderTitle: string(50),
       text: text(),
+      searchText: text(),
       imageUrl: nullable(string(50)),
-      broadcastId: nullable(id()),
-      event: nullable(json()),
+      extras: nullable(json()),
+      withdrawnAt: nullable(instant()),
       sentAt: instant(),
     },
-    { unique: [['threadId', 'seq']] },
+    { unique: [['id']] },
   );
   await createTable(
     'unreads',
@@ -69,7 +79,41 @@ export async function up({ createTable }) {
       studioId: id(),
       fromSeq: integer(),
       countBefore: integer(),
+      mentionSeq: integer(),
     },
     { indexes: [['userId', 'studioId']] },
+  );
+  await createTable(
+    'episodes',
+    {
+      id: key(),
+      studioId: id(),
+      patientId: childOf('patients'),
+      threadId: id(),
+      firstSeq: integer(),
+      opening: text(),
+      summary: text(),
+      startedAt: instant(),
+      closedAt: instant(),
+      closedByName: string(50),
+    },
+    { unique: [['patientId', 'firstSeq']] },
+  );
+  await createTable(
+    'reply_times',
+    {
+      threadId: key(childOf('consultations')),
+      seq: key(integer()),
+      studioId: id(),
+      repliedAt: instant(),
+      seconds: integer(),
+    },
+    { indexes: [['studioId', 'repliedAt', 'seconds']] },
+  );
+  await createTable('inbox_settings', { studioId: key(), settings: json() });
+  await createTable(
+    'quick_replies',
+    { id: key(), studioId: id(), title: string(40), text: text(), createdAt: instant() },
+    { indexes: [['studioId', 'createdAt', 'id']] },
   );
 }

@@ -22,23 +22,32 @@ export default {
     claimedBy: nullable(id()),
     claimedByName: nullable(string(50)),
     waitingSince: nullable(instant()),
+    // The out-of-hours notice goes out once in a waiting period.
+    wasGivenNotice: flag(),
+    isUrgent: flag(),
+    // The alarm phrases that made it urgent.
+    alarms: nullable(json()),
+    needsDoctor: flag(),
     lastMessageAt: instant(),
     // The inbox's preview line, kept here so that a page is one query.
     lastMessage: nullable(json()),
     lastSeq: counter(),
     lastPatientSeq: counter(),
+    patientReadSeq: counter(),
+    // Where the last episode ended.
+    closedSeq: counter(),
     patientMessageCount: counter(),
     // Rises with every change, so that a client can ignore an update that arrives late.
     revision: counter(),
     inboxKey: string(16),
   },
-  // Everything in a thread: a `message`, a staff `note`, or an `event` such as a claim.
+  // Everything in a thread: a `message`, a staff `note`, the automatic `notice`, or an `event`.
   messages: {
-    id: key(),
+    threadId: key(),
+    seq: key(integer()),
+    id: id(),
     studioId: id(),
     patientId: id(),
-    threadId: id(),
-    seq: integer(),
     kind: string(10),
     internal: flag(),
     senderId: nullable(id()),
@@ -46,9 +55,11 @@ export default {
     senderName: string(80),
     senderTitle: withDefault(string(50), ''),
     text: withDefault(text(), ''),
+    searchText: withDefault(text(), ''),
     imageUrl: nullable(string(50)),
-    broadcastId: nullable(id()),
-    event: nullable(json()),
+    // Fields that few messages have: event, alarms, mentionIds, broadcastId, quote.
+    extras: nullable(json()),
+    withdrawnAt: nullable(instant()),
     sentAt: instant(),
   },
   // A row exists while a member has unread messages in a thread.
@@ -57,6 +68,37 @@ export default {
     userId: key(),
     studioId: id(),
     fromSeq: integer(),
+    // The thread's patientMessageCount less this is the number unread.
     countBefore: integer(),
+    mentionSeq: counter(),
+  },
+  // A stretch of a thread that ended with its closing.
+  episodes: {
+    id: key(),
+    studioId: id(),
+    patientId: id(),
+    threadId: id(),
+    firstSeq: integer(),
+    opening: text(),
+    summary: text(),
+    startedAt: instant(),
+    closedAt: instant(),
+    closedByName: string(50),
+  },
+  // How long each answered waiting period lasted.
+  replyTimes: {
+    threadId: key(),
+    seq: key(integer()),
+    studioId: id(),
+    repliedAt: instant(),
+    seconds: integer(),
+  },
+  inboxSettings: { studioId: key(), settings: json() },
+  quickReplies: {
+    id: key(),
+    studioId: id(),
+    title: string(40),
+    text: text(),
+    createdAt: instant(),
   },
 };

@@ -1,46 +1,48 @@
 import {
   claimSchema,
   closeSchema,
-  inboxQuery,
+  filingSchema,
+  handoverSchema,
+  marksSchema,
   messageQuery,
   noteSchema,
   patientMessageSchema,
+  presenceSchema,
   readSchema,
   replySchema,
 } from '../../rules/schemas/consultations.js';
 import { pageQuery } from '../../rules/schemas/fields.js';
-import { claimThread } from '../services/consultations/claims.js';
-import {
-  countConsultations,
-  getConsultation,
-  listConsultations,
-} from '../services/consultations/inbox.js';
+import { claimThread, handOver, releaseThread } from '../services/consultations/claims.js';
+import { getThreadContext } from '../services/consultations/context.js';
+import { closeThread, listEpisodes } from '../services/consultations/episodes.js';
+import { fileToRecord } from '../services/consultations/filing.js';
+import { writeAsPatient } from '../services/consultations/fromPatient.js';
+import { markThread } from '../services/consultations/marks.js';
 import {
   getMessage,
   getOwnMessage,
   listMessages,
   listOwnMessages,
 } from '../services/consultations/messages.js';
-import { markRead } from '../services/consultations/unread.js';
-import { addNote, closeThread, reply, writeAsPatient } from '../services/consultations/writing.js';
-import { get, post } from './core/route.js';
+import { announcePresence } from '../services/consultations/presence.js';
+import { getConsultation, startThread } from '../services/consultations/threads.js';
+import { markRead, markReadByPatient } from '../services/consultations/unread.js';
+import { addNote, reply, withdrawReply } from '../services/consultations/writing.js';
+import { getRecord } from '../services/records.js';
+import { get, patch, post } from './core/route.js';
 
 export default [
-  get('/consultations', {
-    summary: 'The inbox: open threads by longest wait, then the newest',
-    query: inboxQuery,
-    handle: (scope, { query }) => listConsultations(scope, query),
-  }),
-  get('/consultations/counts', {
-    summary: 'Threads per state, and unread for the caller',
-    handle: countConsultations,
-  }),
   get('/consultations/:id', {
     summary: 'One thread',
     handle: (scope, { id }) => getConsultation(scope, id),
   }),
+  patch('/consultations/:id', {
+    summary: 'Set or clear "urgent" and "needs a doctor"',
+    body: marksSchema,
+    handle: (scope, { id, body }) => markThread(scope, id, body),
+  }),
   get('/consultations/:id/messages', {
-    summary: 'Messages and notes, newest first; events=true adds claims and closings',
+    summary: 'Messages and notes, newest first; events=true adds claims, marks and closings',
     query: messageQuery,
     handle: (scope, { id, query }) => listMessages(scope, id, query),
   }),
@@ -51,25 +53,63 @@ export default [
     handle: (scope, { id, body }) => reply(scope, id, body),
   }),
   post('/consultations/:id/notes', {
-    summary: 'Add a note that only staff see',
+    summary: 'Add a note that only staff see; "@name" alerts a colleague',
     body: noteSchema,
     creates: getMessage,
     handle: (scope, { id, body }) => addNote(scope, id, body),
+  }),
+  post('/messages/:id/withdraw', {
+    summary: 'Withdraw one’s own reply, and mark its thread "needs a doctor"',
+    handle: (scope, { id }) => withdrawReply(scope, id),
   }),
   post('/consultations/:id/claim', {
     summary: 'Claim a thread; takeOverFrom names the colleague who holds it',
     body: claimSchema,
     handle: (scope, { id, body }) => claimThread(scope, id, body),
   }),
+  post('/consultations/:id/release', {
+    summary: 'Give up one’s own claim',
+    handle: (scope, { id }) => releaseThread(scope, id),
+  }),
+  post('/consultations/:id/handover', {
+    summary: 'Give the claim to a colleague, with a note',
+    body: handoverSchema,
+    creates: getConsultation,
+    handle: (scope, { id, body }) => handOver(scope, id, body),
+  }),
   post('/consultations/:id/close', {
-    summary: 'Close a thread and release its claim',
+    summary: 'Close a thread and release its claim; `record` files a summary and messages',
     body: closeSchema,
     handle: (scope, { id, body }) => closeThread(scope, id, body),
+  }),
+  post('/consultations/:id/records', {
+    summary: 'File messages as a condition record that links back',
+    body: filingSchema,
+    creates: getRecord,
+    handle: (scope, { id, body }) => fileToRecord(scope, id, body),
   }),
   post('/consultations/:id/read', {
     summary: 'Mark a thread read by the caller, up to a message’s seq',
     body: readSchema,
     handle: (scope, { id, body }) => markRead(scope, id, body),
+  }),
+  post('/consultations/:id/presence', {
+    summary: 'Tell colleagues that the caller is viewing or typing',
+    body: presenceSchema,
+    handle: (scope, { id, body }) => announcePresence(scope, id, body),
+  }),
+  post('/patients/:id/consultation', {
+    summary: 'The patient’s thread, started if they are linked and have none',
+    handle: (scope, { id }) => startThread(scope, id),
+  }),
+  get('/patients/:id/consultation-context', {
+    summary: 'Diagnoses, tags, score, latest medications and latest readings',
+    handle: (scope, { id }) => getThreadContext(scope, id),
+  }),
+  get('/patients/:id/episodes', {
+    summary: 'The closed episodes of a patient’s thread, newest first',
+    query: pageQuery,
+    handle: (scope, { id, query }) => listEpisodes(scope, id, query),
   }),
   get('/companion/messages', {
     summary: 'The patient’s own thread, newest first',
@@ -83,5 +123,11 @@ export default [
     body: patientMessageSchema,
     creates: getOwnMessage,
     handle: (scope, { body }) => writeAsPatient(scope, body),
+  }),
+  post('/companion/messages/read', {
+    summary: 'Report that the patient has read up to a message’s seq',
+    access: 'patient',
+    body: readSchema,
+    handle: (scope, { body }) => markReadByPatient(scope, body),
   }),
 ];

@@ -9,3 +9,4 @@ export const sendReply = (id, body) => post(`/consultations/${id}/replies`, body
 export const claim = (id, body) => post(`/consultations/${id}/claim`, body);
 export const close = (id, body) => post(`/consultations/${id}/close`, body);
 export const markRead = (id, body) => post(`/consultations/${id}/read`, body);
+export const startThread = patientId => post(`/patients/${patientId}/consultation`);

@@ -1,34 +1,60 @@
 // A claim tells colleagues who is dealing with a thread. It stops nobody from replying.
 import { Refusal } from '../../../rules/errors/index.js';
-import { getConsultation } from './inbox.js';
-import { recordEvent } from './threads.js';
+import { UNCLAIMED } from '../../../rules/threadState.js';
+import { appendToThread, eventEntry, loadThread, presentThread, recordEvent } from './threads.js';
+import { mentionColleagues } from './writing.js';
 
-/** Taking over needs the holder's id, which shows that the caller saw the warning. */
+const heldBy = ({ id, displayName }) => ({ claimedBy: id, claimedByName: displayName });
+
+/** Taking a colleague's claim needs their id, which shows that the caller saw the warning. */
+function refuseIfColleagues(scope, { claimedBy, claimedByName }, takeOverFrom) {
+  if (claimedBy && ![scope.user.id, takeOverFrom].includes(claimedBy)) {
+    throw new Refusal('already_claimed', { claimedBy, claimedByName });
+  }
+}
+
 export const claimThread = (scope, threadId, { takeOverFrom }) =>
   scope.write(async () => {
-    const thread = await getConsultation(scope, threadId);
-    const { claimedBy, claimedByName } = thread;
-    if (claimedBy === scope.user.id) return thread;
-    if (claimedBy && claimedBy !== takeOverFrom) {
-      throw new Refusal('already_claimed', { claimedBy, claimedByName });
-    }
-    return recordEvent(
-      scope,
-      thread,
-      { type: 'claimed' },
-      { changes: { claimedBy: scope.user.id, claimedByName: scope.user.displayName } },
-    );
+    const thread = await loadThread(scope, threadId);
+    if (thread.claimedBy === scope.user.id) return presentThread(thread);
+    refuseIfColleagues(scope, thread, takeOverFrom);
+    const event = thread.claimedBy
+      ? { type: 'tookOver', name: thread.claimedByName }
+      : { type: 'claimed' };
+    return recordEvent(scope, thread, event, { changes: heldBy(scope.user) });
+  });
+
+const release = (scope, thread) =>
+  recordEvent(
+    scope,
+    thread,
+    { type: 'released', name: thread.claimedByName },
+    { changes: UNCLAIMED },
+  );
+
+export const releaseThread = (scope, threadId) =>
+  scope.write(async () => {
+    const thread = await loadThread(scope, threadId);
+    refuseIfColleagues(scope, thread);
+    return thread.claimedBy ? release(scope, thread) : presentThread(thread);
+  });
+
+export const handOver = (scope, threadId, { toUserId, note: text, takeOverFrom }) =>
+  scope.write(async () => {
+    const thread = await loadThread(scope, threadId);
+    const colleague = await scope.users.findOne({ id: toUserId, studioId: scope.studioId });
+    if (!colleague) throw new Refusal('not_found', { field: 'toUserId' });
+    refuseIfColleagues(scope, thread, takeOverFrom);
+    const { note, unreads } = await mentionColleagues(scope, thread, text, [toUserId]);
+    const entries = [eventEntry({ type: 'handedOver', name: colleague.displayName }), text && note];
+    const changes = { ...heldBy(colleague), unreads };
+    return (await appendToThread(scope, thread, entries, { changes })).consultation;
   });
 
 /** For a member who is being removed. */
 export async function releaseClaimsOf(scope, userId) {
   await scope.unreads.destroy({ userId });
-  for (const thread of await scope.consultations.findAll({ claimedBy: userId })) {
-    await recordEvent(
-      scope,
-      thread,
-      { type: 'released', name: thread.claimedByName },
-      { changes: { claimedBy: null, claimedByName: null } },
-    );
+  for (const { id } of await scope.consultations.findAll({ claimedBy: userId })) {
+    await release(scope, await loadThread(scope, id));
   }
 }

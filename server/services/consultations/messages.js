@@ -1,44 +1,82 @@
 // Reading a thread's messages, as staff and as the patient.
-import pick from 'lodash/pick.js';
+import { matchKey } from '../../../rules/text.js';
 
-const NEWEST_FIRST = { orderBy: ['seq'], descending: true };
+const PAGE = {
+  columns: `id, threadId, seq, kind, internal, senderId, senderKind, senderName, senderTitle, text,
+    imageUrl, extras, withdrawnAt, sentAt`,
+  orderBy: ['seq'],
+  descending: true,
+};
+
+export const CONTAINS_NEEDLE = 'INSTR(searchText, :needle) > 0';
+
+export const forStaff = row => ({
+  id: row.id,
+  threadId: row.threadId,
+  seq: row.seq,
+  kind: row.kind,
+  internal: row.internal,
+  senderId: row.senderId,
+  senderKind: row.senderKind,
+  senderName: row.senderName,
+  senderTitle: row.senderTitle,
+  text: row.text,
+  imageUrl: row.imageUrl,
+  withdrawnAt: row.withdrawnAt,
+  sentAt: row.sentAt,
+  ...row.extras,
+});
 
 /** The only fields of a message that a patient is ever sent. */
-export const forPatient = message =>
-  pick(message, [
-    'id',
-    'threadId',
-    'seq',
-    'senderId',
-    'senderKind',
-    'senderName',
-    'senderTitle',
-    'text',
-    'imageUrl',
-    'broadcastId',
-    'sentAt',
-  ]);
+export const forPatient = row => ({
+  id: row.id,
+  threadId: row.threadId,
+  seq: row.seq,
+  isAutomatic: row.kind === 'notice',
+  senderId: row.senderId,
+  senderKind: row.senderKind,
+  senderName: row.senderName,
+  senderTitle: row.senderTitle,
+  text: row.withdrawnAt ? '' : row.text,
+  imageUrl: row.withdrawnAt ? null : row.imageUrl,
+  broadcastId: row.extras?.broadcastId ?? null,
+  withdrawnAt: row.withdrawnAt,
+  sentAt: row.sentAt,
+});
 
-export const getMessage = (scope, id) => scope.messages.get(id);
+export const getMessage = async (scope, id) => forStaff(await scope.messages.get(id));
 
-export const getOwnMessage = async (scope, id) => forPatient(await getMessage(scope, id));
+export const getOwnMessage = async (scope, id) => forPatient(await scope.messages.get(id));
 
-export async function listMessages(scope, threadId, { events, ...page }) {
-  await scope.consultations.requireAll([threadId]);
-  return scope.messages.page(
-    { match: { threadId }, where: [!events && "kind <> 'event'"], ...NEWEST_FIRST },
-    page,
+export async function listMessages(scope, threadId, { events, q, fromSeq, toSeq, ...paging }) {
+  const needle = q && matchKey(q);
+  const page = await scope.messages.page(
+    {
+      ...PAGE,
+      match: { threadId },
+      where: [
+        !events && "kind <> 'event'",
+        needle && CONTAINS_NEEDLE,
+        fromSeq && 'seq >= :fromSeq',
+        toSeq != null && 'seq <= :toSeq',
+      ],
+      params: { needle, fromSeq, toSeq },
+      present: forStaff,
+    },
+    paging,
   );
+  if (page.items.length === 0) await scope.consultations.requireAll([threadId]);
+  return page;
 }
 
-export async function listOwnMessages(scope, page) {
-  const thread = await scope.consultations.findOne({});
-  return scope.messages.page(
+export const listOwnMessages = (scope, page) =>
+  scope.messages.page(
     {
-      match: { threadId: thread?.id ?? [], internal: false },
-      ...NEWEST_FIRST,
+      ...PAGE,
+      match: { internal: false },
+      where: ['threadId = (SELECT id FROM consultations WHERE patientId = :patientId)'],
+      params: { patientId: scope.patient.id },
       present: forPatient,
     },
     page,
   );
-}

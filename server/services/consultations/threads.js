@@ -1,19 +1,89 @@
-// The two steps that every change to a thread is made of. Call them inside a write.
-import { cutText } from '../../../rules/text.js';
-import { inboxKey, threadChangesFor } from '../../../rules/threadState.js';
-import { getConsultation } from './inbox.js';
-import { forPatient } from './messages.js';
+// Loading, showing and changing one thread. Every change is made inside a write.
+import pickBy from 'lodash/pickBy.js';
+import { Refusal } from '../../../rules/errors/index.js';
+import { cutText, matchKey } from '../../../rules/text.js';
+import { inboxKey, RANKS, threadChangesFor } from '../../../rules/threadState.js';
+import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
+import { forPatient, forStaff } from './messages.js';
 
 const PREVIEW_LENGTH = 80;
 
+export const WITH_PATIENT = 'JOIN patients ON patients.id = consultations.patientId';
+
+const COLUMNS = `consultations.*, ${PATIENT_CARD_COLUMNS},
+  (SELECT GROUP_CONCAT(CONCAT_WS(' ', userId, fromSeq, countBefore, mentionSeq))
+   FROM unreads WHERE threadId = consultations.id) AS unreads`;
+
+function readUnread(joined) {
+  const [userId, ...numbers] = joined.split(' ');
+  const [fromSeq, countBefore, mentionSeq] = numbers.map(Number);
+  return { userId, fromSeq, countBefore, mentionSeq };
+}
+
+/** With all that a change needs, so that nothing is read again to announce it. */
+export async function findThread(scope, match, moreColumns = []) {
+  const columns = [COLUMNS, ...moreColumns].join();
+  const row = await scope.consultations.findOne(match, { columns, join: WITH_PATIENT });
+  return row && { ...withPatientCard(row), unreads: row.unreads?.split(',').map(readUnread) ?? [] };
+}
+
+export async function loadThread(scope, id) {
+  const thread = await findThread(scope, { id });
+  if (!thread) throw new Refusal('not_found');
+  return thread;
+}
+
+/** A patient has one thread for life. */
+export async function threadOfPatient(scope, patientId, moreColumns) {
+  const thread = await findThread(scope, { patientId }, moreColumns);
+  if (thread) return thread;
+  await scope.consultations.create({
+    patientId,
+    state: 'closed',
+    lastMessageAt: scope.now(),
+    inboxKey: RANKS.blank,
+  });
+  return findThread(scope, { patientId }, moreColumns);
+}
+
+export function presentThread(thread) {
+  const { unreads, patientMessageCount, lastPatientSeq, wasGivenNotice, ...shown } = thread;
+  return {
+    ...shown,
+    inboxKey: undefined,
+    unreadFor: unreads.map(({ userId }) => userId),
+    unread: Object.fromEntries(
+      unreads.map(({ userId, fromSeq, countBefore }) => [
+        userId,
+        { fromSeq, count: patientMessageCount - countBefore },
+      ]),
+    ),
+  };
+}
+
+export const getConsultation = async (scope, id) => presentThread(await loadThread(scope, id));
+
+/** The patient's thread, for staff who want to write first. */
+export const startThread = (scope, patientId) =>
+  scope.write(async () => {
+    const { linkedPatientUserId } = await scope.patients.get(patientId);
+    const thread = await (linkedPatientUserId
+      ? threadOfPatient(scope, patientId)
+      : findThread(scope, { patientId }));
+    if (!thread) throw new Refusal('thread_needs_link');
+    return presentThread(thread);
+  });
+
 /** Saves changes to a thread and shows them on every member's screen. */
 export async function changeThread(scope, thread, changes) {
-  await scope.consultations.save(thread, {
-    ...changes,
-    inboxKey: inboxKey({ ...thread, ...changes }),
-    revision: thread.revision + 1,
-  });
-  const consultation = await getConsultation(scope, thread.id);
+  const changed = { ...thread, ...changes, revision: thread.revision + 1 };
+  changed.inboxKey = inboxKey(changed);
+  // Setting a column to its own value would still rewrite its indexes.
+  await scope.consultations.update(
+    { id: thread.id },
+    pickBy(changed, (value, name) => value !== thread[name]),
+  );
+  const consultation = presentThread(changed);
   scope.emitToStudio('consultation:update', consultation);
   return consultation;
 }
@@ -28,40 +98,55 @@ const senderOf = ({ user, patient }) =>
         senderTitle: user.title,
       };
 
-const previewOf = ({ text, imageUrl, senderKind, senderName, sentAt }) => ({
+export const shortened = text => cutText(text, PREVIEW_LENGTH);
+
+/** What the inbox shows of a thread's last message. */
+export const previewOf = ({ seq, text, imageUrl, senderKind, senderName, sentAt }) => ({
   lastMessageAt: sentAt,
   lastMessage: {
-    text: cutText(text, PREVIEW_LENGTH),
-    hasImage: Boolean(imageUrl),
-    senderKind,
-    senderName,
+    seq,
+    text: shortened(text),
+    ...(imageUrl && { hasImage: true }),
+    ...(senderKind === 'staff' && { senderName }),
   },
 });
 
-/** Adds a message, note or event at the end of a thread. `action` is one of rules/threadState. */
-export async function appendToThread(scope, thread, entry, { action, changes } = {}) {
-  const message = await scope.messages.create({
-    ...entry,
-    ...senderOf(scope),
-    threadId: thread.id,
-    patientId: thread.patientId,
-    seq: thread.lastSeq + 1,
-    internal: entry.kind !== 'message',
-    sentAt: scope.now(),
-  });
-  scope.emitToStudio(message.kind === 'event' ? 'consultation:event' : 'message:new', message);
-  if (!message.internal) {
-    scope.emit({ patientIds: [thread.patientId] }, 'message:new', forPatient(message));
-  }
-  const consultation = await changeThread(scope, thread, {
-    lastSeq: message.seq,
-    ...(!message.internal && previewOf(message)),
-    ...threadChangesFor(action, thread, message.sentAt),
-    ...changes,
-  });
-  return { message, consultation };
+export function announceMessage(scope, row, staffEvent) {
+  scope.emitToStudio(staffEvent, forStaff(row));
+  if (!row.internal) scope.emit({ patientIds: [row.patientId] }, 'message:new', forPatient(row));
 }
 
-export async function recordEvent(scope, thread, event, effect) {
-  return (await appendToThread(scope, thread, { kind: 'event', event }, effect)).consultation;
+/** Adds entries at the end of a thread, and gives the first as `row`. `action` is one of rules/threadState. */
+export async function appendToThread(scope, thread, entries, { action, changes } = {}) {
+  const sentAt = scope.now();
+  const rows = await scope.messages.createMany(
+    entries
+      .filter(Boolean)
+      .map((entry, index) => ({
+        ...senderOf(scope),
+        ...entry,
+        threadId: thread.id,
+        patientId: thread.patientId,
+        seq: thread.lastSeq + 1 + index,
+        internal: entry.kind === 'note' || entry.kind === 'event',
+        searchText: entry.kind === 'notice' ? '' : matchKey(entry.text ?? ''),
+        sentAt,
+      })),
+  );
+  for (const row of rows) {
+    announceMessage(scope, row, row.kind === 'event' ? 'consultation:event' : 'message:new');
+  }
+  const [row] = rows;
+  const consultation = await changeThread(scope, thread, {
+    lastSeq: thread.lastSeq + rows.length,
+    ...(row.kind === 'message' && previewOf(row)),
+    ...threadChangesFor(action, thread, sentAt),
+    ...changes,
+  });
+  return { row, consultation };
 }
+
+export const eventEntry = event => ({ kind: 'event', extras: { event } });
+
+export const recordEvent = async (scope, thread, event, effect) =>
+  (await appendToThread(scope, thread, [eventEntry(event)], effect)).consultation;

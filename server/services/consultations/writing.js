@@ -1,87 +1,84 @@
-// What patients and staff write in a thread.
+// What staff write in a thread, and take back.
 import { Refusal } from '../../../rules/errors/index.js';
+import { mentionedIn } from '../../../rules/mentions.js';
 import { attachImage } from '../images/access.js';
 import { alertMembers } from '../notifications.js';
-import { getConsultation } from './inbox.js';
-import { forPatient } from './messages.js';
-import { appendToThread, recordEvent } from './threads.js';
-import { markUnreadForAll } from './unread.js';
+import { forStaff } from './messages.js';
+import { recordReplyTime } from './replyTimes.js';
+import { announceMessage, appendToThread, loadThread, recordEvent } from './threads.js';
+import { clearOwnUnread, markMentioned } from './unread.js';
 
-/** A patient has one thread for life. */
-const threadOf = async (scope, patientId) =>
-  (await scope.consultations.findOne({ patientId })) ??
-  scope.consultations.create({
-    patientId,
-    state: 'closed',
-    lastMessageAt: scope.now(),
-    inboxKey: '',
-  });
-
-export const writeAsPatient = (scope, input) =>
-  scope.write(async () => {
-    const { broadcastId, imageUrl } = input;
-    if (broadcastId && !(await scope.receipts.findOne({ broadcastId }))) {
-      throw new Refusal('not_found', { field: 'broadcastId' });
-    }
-    await attachImage(scope, imageUrl, scope.patient.id);
-    const thread = await threadOf(scope, scope.patient.id);
-    await markUnreadForAll(scope, thread);
-    const { message } = await appendToThread(
-      scope,
-      thread,
-      { ...input, kind: 'message' },
-      {
-        action: 'patientMessage',
-        changes: {
-          lastPatientSeq: thread.lastSeq + 1,
-          patientMessageCount: thread.patientMessageCount + 1,
-        },
-      },
-    );
-    alertMembers(scope, 'consultations', { consultationId: thread.id });
-    return forPatient(message);
-  });
+async function seqOf(scope, thread, id) {
+  const message = await scope.messages.findOne({ id, threadId: thread.id }, { columns: 'seq' });
+  if (!message) throw new Refusal('not_found', { field: 'lastSeenMessageId' });
+  return message.seq;
+}
 
 /** Holds a reply or a close when someone else has written since the message the caller last saw. */
-async function refuseIfOvertaken(scope, thread, lastSeenMessageId) {
-  if (!lastSeenMessageId) return;
-  const seen = await scope.messages.findOne({ id: lastSeenMessageId, threadId: thread.id });
-  if (!seen) throw new Refusal('not_found', { field: 'lastSeenMessageId' });
+export async function refuseIfOvertaken(scope, thread, { lastSeenMessageId, lastSeenSeq }) {
+  const seq = lastSeenMessageId ? await seqOf(scope, thread, lastSeenMessageId) : lastSeenSeq;
+  if (seq == null || seq >= thread.lastSeq) return;
   const unseen = await scope.messages.findOne(
     { threadId: thread.id, kind: ['message', 'note'] },
-    {
-      where: ['seq > :seq', 'senderId <> :userId'],
-      params: { seq: seen.seq, userId: scope.user.id },
-    },
+    { where: ['seq > :seq', 'senderId <> :userId'], params: { seq, userId: scope.user.id } },
   );
   if (unseen) throw new Refusal('thread_changed');
 }
 
-export const reply = (scope, threadId, { lastSeenMessageId, ...input }) =>
+export const reply = (scope, threadId, { id, text, imageUrl, ...seen }) =>
   scope.write(async () => {
-    const thread = await scope.consultations.get(threadId);
-    await refuseIfOvertaken(scope, thread, lastSeenMessageId);
-    await attachImage(scope, input.imageUrl, thread.patientId);
-    await scope.unreads.destroy({ threadId, userId: scope.user.id });
-    return (await appendToThread(scope, thread, { ...input, kind: 'message' }, { action: 'reply' }))
-      .message;
+    const thread = await loadThread(scope, threadId);
+    await refuseIfOvertaken(scope, thread, seen);
+    await attachImage(scope, imageUrl, thread.patientId);
+    const { row } = await appendToThread(scope, thread, [{ id, text, imageUrl, kind: 'message' }], {
+      action: 'reply',
+      changes: { unreads: await clearOwnUnread(scope, thread) },
+    });
+    if (thread.waitingSince) await recordReplyTime(scope, thread.waitingSince, row);
+    return forStaff(row);
   });
 
-export const addNote = (scope, threadId, input) =>
+/** Alerts the colleagues whom a note names, and those in `alsoIds`. Call it before appending. */
+export async function mentionColleagues(scope, thread, text, alsoIds = []) {
+  const members = await scope.users.findAll({ studioId: scope.studioId });
+  const named = mentionedIn(text, members).map(({ id }) => id);
+  const mentionIds = [...new Set([...named, ...alsoIds])].filter(id => id !== scope.user.id);
+  if (mentionIds.length > 0) {
+    alertMembers(scope, 'consultations', { consultationId: thread.id }, mentionIds);
+  }
+  return {
+    note: { kind: 'note', text, extras: { mentionIds } },
+    unreads: await markMentioned(scope, thread, mentionIds),
+  };
+}
+
+export const addNote = (scope, threadId, { id, text }) =>
   scope.write(async () => {
-    const thread = await scope.consultations.get(threadId);
-    return (await appendToThread(scope, thread, { ...input, kind: 'note' })).message;
+    const thread = await loadThread(scope, threadId);
+    const { note, unreads } = await mentionColleagues(scope, thread, text);
+    const { row } = await appendToThread(scope, thread, [{ ...note, id }], {
+      changes: { unreads },
+    });
+    return forStaff(row);
   });
 
-export const closeThread = (scope, threadId, { lastSeenMessageId }) =>
+/** The patient may already have acted on the reply, so a doctor has to look at the thread. */
+export const withdrawReply = (scope, messageId) =>
   scope.write(async () => {
-    const thread = await getConsultation(scope, threadId);
-    if (thread.state === 'closed' && !thread.claimedBy) return thread;
-    await refuseIfOvertaken(scope, thread, lastSeenMessageId);
-    return recordEvent(
-      scope,
-      thread,
-      { type: 'closed' },
-      { action: 'close', changes: { claimedByName: null } },
-    );
+    const message = await scope.messages.get(messageId);
+    if (message.kind !== 'message' || message.senderId !== scope.user.id) {
+      throw new Refusal('not_own_reply');
+    }
+    if (message.withdrawnAt) return forStaff(message);
+    const withdrawn = await scope.messages.save(message, { withdrawnAt: scope.now() });
+    announceMessage(scope, withdrawn, 'message:update');
+
+    const thread = await loadThread(scope, message.threadId);
+    const isPreviewed = thread.lastMessage.seq === message.seq;
+    const changes = {
+      needsDoctor: true,
+      ...(isPreviewed && { lastMessage: { ...thread.lastMessage, isWithdrawn: true } }),
+    };
+    await recordEvent(scope, thread, { type: 'withdrawn' }, { changes });
+    return forStaff(withdrawn);
   });

@@ -20,7 +20,7 @@ export async function attachImage(scope, url, patientId = null) {
 
 const wasSentToPatient = (scope, imageUrl) =>
   scope.messages.findOne(
-    { imageUrl, internal: false },
+    { imageUrl, internal: false, withdrawnAt: null },
     {
       where: ['threadId IN (SELECT id FROM consultations WHERE patientId = :patientId)'],
       params: { patientId: scope.patient.id },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../hooks/accounts/useAccount';
+
 import { describePatient } from '../../i18n/format';
 import { ConversationRow } from '../chat/ConversationRow';
 import { ThreadPills } from './ThreadPills';
@@ -9,16 +9,16 @@ import { ThreadPills } from './ThreadPills';
 const ConsultationRow = memo(function Row({ consultation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, patient, lastMessage, lastMessageAt, unread } = consultation;
+  const { id, patient, lastMessage, lastMessageAt, unreadCount } = consultation;
   const text = lastMessage.text || t('images.picture');
   return (
     <ConversationRow
       name={patient.name}
       detail={describePatient(patient)}
       at={lastMessageAt}
-      unreadCount={unread[useMe().id]}
+      unreadCount={unreadCount}
       preview={
-        lastMessage.senderKind === 'staff'
+        lastMessage.senderName
           ? t('consultations.preview', { name: lastMessage.senderName, text })
           : text
       }

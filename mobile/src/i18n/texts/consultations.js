@@ -18,6 +18,7 @@ export default {
   preview: ['{{name}}: {{text}}', '{{name}}：{{text}}'],
   openFile: ['Open patient file', '打开患者档案'],
   replyTo: ['Reply to {{name}}', '回复{{name}}'],
+  message: ['Message', '发消息'],
   claim: ['Claim', '认领'],
   takeOver: ['Take over', '接手'],
   claimedBy: ['Claimed by {{name}}', '{{name}}已认领'],

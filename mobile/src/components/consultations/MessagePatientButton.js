@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenThread } from '../../hooks/consultations/useOpenThread';
+import { Button } from '../common';
+
+/** Opens or starts the thread of a linked patient. Other props go to the button. */
+export function MessagePatientButton({ patient, ...button }) {
+  const { t } = useTranslation();
+  const { open, isPending } = useOpenThread();
+  if (!patient.linkedPatientUserId) return null;
+  return (
+    <Button
+      mode="outlined"
+      grows
+      label={t('consultations.message')}
+      isBusy={isPending}
+      onPress={() => open(patient.id)}
+      {...button}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+// Closing divides a thread into episodes.
+import { getRecord } from '../records.js';
+import { createOnce } from '../requests.js';
+import { fileToRecord } from './filing.js';
+import { loadThread, presentThread, recordEvent, shortened } from './threads.js';
+import { refuseIfOvertaken } from './writing.js';
+
+async function endEpisode(scope, thread, summary = '') {
+  const first = await scope.messages.findOne(
+    { threadId: thread.id, kind: 'message' },
+    { where: ['seq > :closedSeq'], params: thread, orderBy: ['seq'] },
+  );
+  await scope.episodes.create({
+    threadId: thread.id,
+    patientId: thread.patientId,
+    firstSeq: first.seq,
+    opening: shortened(first.text),
+    summary,
+    startedAt: first.sentAt,
+    closedAt: scope.now(),
+    closedByName: scope.user.displayName,
+  });
+  scope.changed(['episodes'], thread.patientId);
+}
+
+function fileOnce(scope, threadId, record) {
+  const create = () => fileToRecord(scope, threadId, record);
+  if (!record.id) return create();
+  return createOnce(scope, {
+    id: record.id,
+    request: [threadId, record],
+    create,
+    replay: getRecord,
+  });
+}
+
+/** A summary is filed even if a colleague closed the thread first. */
+export const closeThread = (scope, threadId, { record, ...seen }) =>
+  scope.write(async () => {
+    const thread = await loadThread(scope, threadId);
+    const isClosed = thread.state === 'closed';
+    if (!isClosed) await refuseIfOvertaken(scope, thread, seen);
+    if (record) await fileOnce(scope, threadId, record);
+    if (isClosed && !thread.claimedBy && !thread.isUrgent) return presentThread(thread);
+    if (!isClosed) await endEpisode(scope, thread, record?.summary);
+    const changes = { closedSeq: thread.lastSeq + 1 };
+    return recordEvent(scope, thread, { type: 'closed' }, { action: 'close', changes });
+  });
+
+export async function listEpisodes(scope, patientId, page) {
+  await scope.patients.requireAll([patientId]);
+  return scope.episodes.page(
+    { match: { patientId }, orderBy: ['firstSeq'], descending: true },
+    page,
+  );
+}
