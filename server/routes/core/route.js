@@ -1,4 +1,5 @@
-// How a route is declared. The same declaration is served, guarded and documented.
+// How a route is declared. The same declaration is served, guarded, audited (auditRules.js) and
+// documented.
 //
 //   summary  one line for the API reference
 //   access   public, account, member (the default), owner, patient or memberOrPatient

@@ -3,6 +3,7 @@ import { importFolder } from '../../config/importFolder.js';
 import { requireAccess } from '../../middlewares/access.js';
 import { checkInput, readJson, readUpload } from '../../middlewares/input.js';
 import { createOnce } from '../../services/requests.js';
+import { audited } from './audited.js';
 
 const hasParams = ({ path }) => Number(path.includes(':'));
 
@@ -41,7 +42,7 @@ export function createRouter(runtime, routes) {
       route.upload && readUpload(route.upload),
       checkInput(route),
       ...route.limits.map(limit => limit(runtime)),
-      respond(route),
+      respond({ ...route, handle: audited(route, runtime.database.tables) }),
     ];
     router[route.method](route.path, steps.filter(Boolean));
   }

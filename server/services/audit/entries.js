@@ -1,0 +1,51 @@
+// Writes the audit trail. An entry says who, what, whose file and when, and holds none of its content.
+import { randomUUID } from 'node:crypto';
+
+let lastMillis = 0;
+let serial = 0;
+
+const hex = (number, length) => number.toString(16).padStart(length, '0');
+
+/** A version 7 UUID, which sorts by time. The serial keeps one millisecond's entries in order. */
+function idAt(millis) {
+  serial = millis === lastMillis ? (serial + 1) % 0x1000 : 0;
+  lastMillis = millis;
+  const time = hex(millis, 12);
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${hex(serial, 3)}${randomUUID().slice(18)}`;
+}
+
+/** An entry by the scope's member, about no file yet. */
+export function newEntry(scope, { action, part = null }) {
+  return {
+    id: idAt(scope.runtime.clock()),
+    at: scope.now(),
+    userId: scope.user.id,
+    userName: scope.user.displayName,
+    action,
+    part,
+    fileId: null,
+    fileCount: 0,
+  };
+}
+
+/** Adds patients to an entry about many, storing the entry with the first of them. */
+export const addFilesToEntry = (scope, entry, patientIds) =>
+  scope.write(async () => {
+    if (patientIds.length === 0) return;
+    const { id } = entry;
+    if (!(await scope.auditEntries.findOne({ id }))) await scope.auditEntries.create(entry);
+    await scope.auditEntries.update({ id }, {}, { add: { fileCount: patientIds.length } });
+    await scope.execute(
+      `INSERT INTO audit_files (entryId, fileId, studioId)
+       SELECT :id, id, studioId FROM patients WHERE studioId = :studioId AND id IN (:patientIds)`,
+      { id, patientIds },
+    );
+  });
+
+/** One entry for one deed, however many files it touched. Inside a write, it commits with it. */
+export function recordDeed(scope, deed, patientIds) {
+  const entry = newEntry(scope, deed);
+  return patientIds.length === 1
+    ? scope.auditEntries.create({ ...entry, fileId: patientIds[0], fileCount: 1 })
+    : addFilesToEntry(scope, entry, patientIds);
+}
