@@ -40,6 +40,7 @@ const EXCEPTIONS = {
   'POST /patients': { action: 'created', filesAfter: (_scope, _input, { id }) => [id] },
   'DELETE /patients/:id': { action: 'deleted' },
   'DELETE /tags/:id': membersOf('patientTags', 'tagId'),
+  'DELETE /diagnoses/:id': membersOf('patientDiagnoses', 'diagnosisId'),
   'POST /consultations/:id/read': { action: 'opened' },
   'POST /assignments': {
     filesAfter: (scope, { body }, _result, startedAt) =>
