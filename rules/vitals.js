@@ -13,9 +13,14 @@ export const VITAL_UNITS = { systolic: 'mmHg', diastolic: 'mmHg', pulse: '/min',
 
 export const THRESHOLDS = { systolicHigh: 140, systolicLow: 90, diastolicHigh: 90, spo2Low: 94 };
 
-export const isFlagged = ({ kind, systolic, diastolic, spo2 }) =>
-  kind === 'spo2'
-    ? spo2 < THRESHOLDS.spo2Low
-    : systolic >= THRESHOLDS.systolicHigh ||
-      systolic < THRESHOLDS.systolicLow ||
-      diastolic >= THRESHOLDS.diastolicHigh;
+/** What each kind of reading must have. Either may also have a pulse. */
+export const VITALS_OF = { bp: ['systolic', 'diastolic'], spo2: ['spo2'] };
+
+export const CROSSES_THRESHOLD = {
+  systolic: value => value >= THRESHOLDS.systolicHigh || value < THRESHOLDS.systolicLow,
+  diastolic: value => value >= THRESHOLDS.diastolicHigh,
+  spo2: value => value < THRESHOLDS.spo2Low,
+};
+
+export const isFlagged = reading =>
+  VITALS_OF[reading.kind].some(vital => CROSSES_THRESHOLD[vital](reading[vital]));

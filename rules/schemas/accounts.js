@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isSafeAddress, parseServerAddress } from '../serverAddress.js';
 import { matchKey } from '../text.js';
-import { clientId, code, line, optional, readWith, text, withProblem } from './fields.js';
+import { clientId, code, id, line, optional, readWith, text, withProblem } from './fields.js';
 
 export const NOTIFICATION_TOPICS = ['consultations', 'readings', 'followUps', 'chat'];
 
@@ -36,6 +36,10 @@ export const studioSchema = z.object({
   name: line(60),
   timeZone: readWith(readTimeZone, 'bad_time_zone'),
 });
+
+export const studioPatchSchema = studioSchema.pick({ timeZone: true });
+
+export const handOverSchema = z.object({ userId: id });
 
 export const joinStudioSchema = z.object({ inviteCode: code(8) });
 

@@ -8,6 +8,7 @@ import {
   date,
   id,
   ids,
+  instant,
   line,
   optional,
   pageQuery,
@@ -43,7 +44,7 @@ const patientFields = z.object({
 
 export const patientSchema = patientFields.extend({ id: clientId });
 
-export const patientPatchSchema = patientFields.extend({ status }).partial();
+export const patientPatchSchema = patientFields.extend({ status, editedAt: instant }).partial();
 
 export const duplicateCheckSchema = patientFields
   .pick({ name: true, birthDate: true, idNumber: true })

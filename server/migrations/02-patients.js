@@ -34,6 +34,7 @@ export async function up({ createTable }) {
       unique: [['inviteCode']],
       indexes: [
         ['studioId', 'status', 'sortName', 'id'],
+        ['studioId', 'status', 'linkedPatientUserId', 'id'],
         ['studioId', 'idNumber'],
         ['studioId', 'birthDate'],
       ],

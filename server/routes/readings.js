@@ -1,5 +1,5 @@
-import { readingQuery, readingSchema } from '../../rules/schemas/readings.js';
-import { createReading, getReading, listReadings } from '../services/readings.js';
+import { readingQuery, readingSchema, trendQuery } from '../../rules/schemas/readings.js';
+import { createReading, getReading, getTrend, listReadings } from '../services/readings.js';
 import { get, post } from './core/route.js';
 
 export default [
@@ -7,6 +7,15 @@ export default [
     summary: 'A patient’s readings, newest first',
     query: readingQuery,
     handle: (scope, { id, query }) => listReadings(scope, id, query),
+  }),
+  get('/patients/:id/readings/trend', {
+    summary: 'The values of the last days, for a chart',
+    query: trendQuery,
+    handle: (scope, { id, query }) => getTrend(scope, id, query),
+  }),
+  get('/readings/:id', {
+    summary: 'One reading',
+    handle: (scope, { id }) => getReading(scope, id),
   }),
   post('/patients/:id/readings', {
     summary: 'Enter a blood pressure or blood oxygen reading',

@@ -1,7 +1,19 @@
-import { joinStudioSchema, studioSchema } from '../../rules/schemas/accounts.js';
+import {
+  handOverSchema,
+  joinStudioSchema,
+  studioPatchSchema,
+  studioSchema,
+} from '../../rules/schemas/accounts.js';
 import { byAddress, byCaller, limitWrongGuesses } from '../middlewares/limits.js';
-import { createStudio, getStudio, joinStudio, removeMember } from '../services/studios.js';
-import { get, post, remove } from './core/route.js';
+import {
+  changeTimeZone,
+  createStudio,
+  getStudio,
+  handOverStudio,
+  joinStudio,
+  removeMember,
+} from '../services/studios.js';
+import { get, patch, post, remove } from './core/route.js';
 
 export default [
   post('/studios', {
@@ -24,6 +36,18 @@ export default [
   get('/studio', {
     summary: 'The caller’s studio and its members',
     handle: scope => getStudio(scope),
+  }),
+  patch('/studio', {
+    summary: 'Change the studio’s time zone',
+    access: 'owner',
+    body: studioPatchSchema,
+    handle: (scope, { body }) => changeTimeZone(scope, body),
+  }),
+  post('/studio/owner', {
+    summary: 'Hand the studio to another member',
+    access: 'owner',
+    body: handOverSchema,
+    handle: (scope, { body }) => handOverStudio(scope, body),
   }),
   remove('/studio/members/:userId', {
     summary: 'Remove a member, release their claims and replace the invite code',

@@ -1,10 +1,13 @@
 // Blood pressure and blood oxygen readings.
+import { DateTime } from 'luxon';
 import { Refusal } from '../../rules/errors/index.js';
-import { isFlagged } from '../../rules/vitals.js';
+import { isFlagged, VITALS_OF } from '../../rules/vitals.js';
 import { alertMembers } from './notifications.js';
 
 // A phone whose clock is slightly fast should not have its reading refused.
 const CLOCK_TOLERANCE_MS = 5 * 60000;
+
+const MOST_CHARTED = 3000;
 
 export const getReading = (scope, id) => scope.readings.get(id);
 
@@ -20,17 +23,66 @@ export async function listReadings(scope, patientId, { kind, ...page }) {
   );
 }
 
+/** The values of today and the days before it, `days` in all, newest first. */
+export async function getTrend(scope, patientId, { kind, days }) {
+  await scope.patients.requireAll([patientId]);
+  const from = scope
+    .localTime()
+    .minus({ days: days - 1 })
+    .startOf('day')
+    .toUTC()
+    .toISO();
+  const rows = await scope.readings.findAll(
+    { patientId, kind },
+    {
+      columns: `measuredAt, ${VITALS_OF[kind].join()}`,
+      where: ['measuredAt >= :from'],
+      params: { from },
+      orderBy: ['measuredAt'],
+      descending: true,
+      limit: MOST_CHARTED + 1,
+    },
+  );
+  return {
+    from,
+    to: scope.now(),
+    points: rows.slice(0, MOST_CHARTED),
+    isCutShort: rows.length > MOST_CHARTED,
+  };
+}
+
+/** A time typed by hand gets no tolerance: it was not read off a fast clock. */
+function timeOfMeasuring(scope, { measuredAt, date, time }) {
+  const now = scope.now();
+  if (date) {
+    const typed = DateTime.fromISO(`${date}T${time}`, { zone: scope.studio.timeZone });
+    if (typed > scope.localTime()) {
+      throw new Refusal('future_date', { field: date > scope.today() ? 'date' : 'time' });
+    }
+    return typed.toUTC().toISO();
+  }
+  if (Date.parse(measuredAt) > Date.parse(now) + CLOCK_TOLERANCE_MS) {
+    throw new Refusal('future_date', { field: 'measuredAt' });
+  }
+  return measuredAt < now ? measuredAt : now;
+}
+
+export const readingsOfForm = (scope, { id, patientId }) =>
+  scope.readings.findAll({ patientId, assignmentId: id }, { orderBy: ['kind'] });
+
+export const removeReading = (scope, { id, patientId }) =>
+  scope.write(async () => {
+    await scope.readings.destroy({ id });
+    scope.changed(['readings'], patientId);
+  });
+
 export const createReading = (scope, patientId, input) =>
   scope.write(async () => {
     await scope.patients.requireAll([patientId]);
-    const now = scope.now();
-    if (Date.parse(input.measuredAt) > Date.parse(now) + CLOCK_TOLERANCE_MS) {
-      throw new Refusal('future_date', { field: 'measuredAt' });
-    }
     const reading = await scope.readings.create({
       ...input,
       patientId,
-      measuredAt: input.measuredAt < now ? input.measuredAt : now,
+      measuredAt: timeOfMeasuring(scope, input),
       source: scope.patient ? 'patient' : 'staff',
       flagged: isFlagged(input),
     });

@@ -3,6 +3,7 @@ import { Refusal } from '../../rules/errors/index.js';
 import { roleOf } from './accounts/profile.js';
 import { randomCode } from './accounts/secrets.js';
 import { releaseClaimsOf } from './consultations/claims.js';
+import { leaveConversations } from './teamChat/conversations.js';
 
 const newInviteCode = () => randomCode(8);
 
@@ -65,14 +66,38 @@ export const joinStudio = (scope, { inviteCode }) =>
     },
   );
 
+export const changeTimeZone = (scope, { timeZone }) =>
+  scope.write(async () => {
+    await scope.studios.update({ id: scope.studioId }, { timeZone });
+    scope.changed(['studio', 'readings', 'assignments']);
+    return getStudio(scope);
+  });
+
+/** Ownership is read again inside the write, since it may have just been handed over. */
+async function memberForOwner(scope, userId) {
+  const { ownerId } = await scope.studios.get(scope.studioId);
+  if (ownerId !== scope.user.id) throw new Refusal('owner_only');
+  const member = await scope.users.findOne({ id: userId, studioId: scope.studioId });
+  if (!member) throw new Refusal('not_found');
+  return member;
+}
+
+export const handOverStudio = (scope, { userId }) =>
+  scope.write(async () => {
+    await memberForOwner(scope, userId);
+    await scope.studios.update({ id: scope.studioId }, { ownerId: userId });
+    scope.changed(['studio']);
+    return getStudio(scope);
+  });
+
 export const removeMember = (scope, userId) =>
   scope.write(async () => {
-    const member = await scope.users.findOne({ id: userId, studioId: scope.studioId });
-    if (!member) throw new Refusal('not_found');
-    if (member.id === scope.studio.ownerId) throw new Refusal('owner_not_removable');
+    const member = await memberForOwner(scope, userId);
+    if (member.id === scope.user.id) throw new Refusal('owner_not_removable');
     await scope.users.save(member, { studioId: null });
     await scope.studios.update({ id: scope.studioId }, { inviteCode: newInviteCode() });
     scope.afterCommit(() => scope.runtime.realtime.disconnect({ userIds: [userId] }));
     await releaseClaimsOf(scope, userId);
-    scope.changed(['studio']);
+    await leaveConversations(scope, member);
+    scope.changed(['studio', 'conversations']);
   });

@@ -31,6 +31,12 @@ export default {
     body: { inviteCode: studio.inviteCode },
   }),
   'GET /studio': () => ({}),
+  'PATCH /studio': () => ({ access: 'owner', body: { timeZone: 'Europe/London' } }),
+  'POST /studio/owner': async world => ({
+    access: 'owner',
+    body: { userId: (await world.member()).user.id },
+    foreign: other => [{ userId: other.owner.user.id }],
+  }),
   'DELETE /studio/members/{userId}': async world => ({
     access: 'owner',
     params: { userId: (await world.member()).user.id },

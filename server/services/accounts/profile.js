@@ -25,6 +25,7 @@ export const updateProfile = (scope, changes) =>
       ...changes,
       notifications: { ...user.notifications, ...changes.notifications },
     });
-    if (scope.studioId && (changes.displayName || changes.title)) scope.changed(['studio']);
+    if (scope.studioId && (changes.displayName || changes.title))
+      {scope.changed(['studio', 'conversations']);}
     return getProfile(scope);
   });

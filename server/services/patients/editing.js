@@ -6,23 +6,35 @@ import { deleteImagesOf } from '../images/storage.js';
 import { winningChanges } from '../lastWriteWins.js';
 import { refuseFutureDate } from '../refuseFutureDate.js';
 import { forgetPatientCounts } from './counts.js';
-import { setGroups } from './groups.js';
-import { unusedInviteCode } from './linking.js';
+import { addToGroups, setGroups } from './groups.js';
+import { unusedInviteCodes } from './linking.js';
 import { getPatient } from './reading.js';
 import { searchKeysOf, sortNameOf } from './search.js';
+
+/** Adds valid patients in a fixed number of statements. Call it inside a write. */
+export async function insertPatients(scope, inputs) {
+  const inviteCodes = await unusedInviteCodes(scope, inputs.length);
+  const patients = await scope.patients.createMany(
+    inputs.map((input, index) => ({
+      ...input,
+      sortName: sortNameOf(input.name),
+      inviteCode: inviteCodes[index],
+      updatedAt: scope.now(),
+    })),
+  );
+  await scope.patientSearchKeys.createMany(patients.flatMap(searchKeysOf));
+  await addToGroups(
+    scope,
+    inputs.map((input, index) => ({ ...input, id: patients[index].id })),
+  );
+  await forgetPatientCounts(scope);
+  return patients;
+}
 
 export const createPatient = (scope, input) =>
   scope.write(async () => {
     refuseFutureDate(scope, input, 'birthDate');
-    const patient = await scope.patients.create({
-      ...input,
-      sortName: sortNameOf(input.name),
-      inviteCode: await unusedInviteCode(scope),
-      updatedAt: scope.now(),
-    });
-    await scope.patientSearchKeys.createMany(searchKeysOf(patient));
-    await setGroups(scope, patient.id, input);
-    await forgetPatientCounts(scope);
+    const [patient] = await insertPatients(scope, [input]);
     scope.changed(['patients'], patient.id);
     return getPatient(scope, patient.id);
   });

@@ -1,4 +1,5 @@
 // A patient's tags and diagnoses.
+import uniq from 'lodash/uniq.js';
 
 export const GROUPS = {
   tag: {
@@ -30,12 +31,21 @@ export const splitIds = joined => (joined ? joined.split(',') : []);
 export const inGroup = (type, param) =>
   `EXISTS (SELECT 1 FROM ${GROUPS[type].linkTable} WHERE patientId = patients.id AND ${GROUPS[type].column} IN (:${param}))`;
 
+/** Links each {id, tagIds?, diagnosisIds?} to groups that it is not yet in. */
+export async function addToGroups(scope, patients) {
+  for (const { field, column, table, links } of Object.values(GROUPS)) {
+    const rows = patients.flatMap(patient =>
+      uniq(patient[field]).map(id => ({ patientId: patient.id, [column]: id })),
+    );
+    await scope[table].requireAll(uniq(rows.map(row => row[column])), field);
+    await scope[links].createMany(rows);
+  }
+}
+
 /** Replaces whichever of `tagIds` and `diagnosisIds` the input has. */
 export async function setGroups(scope, patientId, input) {
-  for (const { field, column, table, links } of Object.values(GROUPS)) {
-    if (!input[field]) continue;
-    await scope[table].requireAll(input[field], field);
-    await scope[links].destroy({ patientId });
-    await scope[links].createMany(input[field].map(id => ({ patientId, [column]: id })));
+  for (const { field, links } of Object.values(GROUPS)) {
+    if (input[field]) await scope[links].destroy({ patientId });
   }
+  await addToGroups(scope, [{ ...input, id: patientId }]);
 }

@@ -1,28 +1,28 @@
 // Links a patient's companion app to their file.
 import { randomUUID } from 'node:crypto';
+
+import times from 'lodash/times.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { randomCode } from '../accounts/secrets.js';
 import { endSessions, startSession } from '../accounts/sessions.js';
 import { getPatient } from './reading.js';
 
 // The one look across studios: a code is all that says which studio a patient belongs to.
-const studioWithPatientCode = (scope, inviteCode) =>
-  scope.studios.findOne(
-    {},
-    {
-      join: 'JOIN patients ON patients.studioId = studios.id',
-      where: ['patients.inviteCode = :inviteCode'],
-      params: { inviteCode },
-    },
-  );
+const studiosWithPatientCodes = (scope, codes) =>
+  scope.studios.select({
+    join: 'JOIN patients ON patients.studioId = studios.id',
+    where: ['patients.inviteCode IN (:codes)'],
+    params: { codes },
+  });
 
-export async function unusedInviteCode(scope) {
-  const inviteCode = randomCode(6);
-  return (await studioWithPatientCode(scope, inviteCode)) ? unusedInviteCode(scope) : inviteCode;
+export async function unusedInviteCodes(scope, count) {
+  const codes = [...new Set(times(count, () => randomCode(6)))];
+  const taken = await studiosWithPatientCodes(scope, codes);
+  return codes.length === count && taken.length === 0 ? codes : unusedInviteCodes(scope, count);
 }
 
 export async function linkPatient(anonymous, { inviteCode, birthDate }) {
-  const studio = await studioWithPatientCode(anonymous, inviteCode);
+  const [studio] = await studiosWithPatientCodes(anonymous, [inviteCode]);
   if (!studio) throw new Refusal('wrong_link_details');
   const scope = anonymous.runtime.openScope({ studio });
   return scope.write(async () => {
@@ -45,8 +45,9 @@ export async function linkPatient(anonymous, { inviteCode, birthDate }) {
 export const renewInviteCode = (scope, id) =>
   scope.write(async () => {
     const patient = await scope.patients.get(id);
+    const [inviteCode] = await unusedInviteCodes(scope, 1);
     await scope.patients.save(patient, {
-      inviteCode: await unusedInviteCode(scope),
+      inviteCode,
       linkedPatientUserId: null,
       updatedAt: scope.now(),
     });

@@ -15,6 +15,9 @@ const tails = parts => parts.map((_, start) => parts.slice(start).join(''));
 // Reversed, so that a suffix is a prefix; marked, so that it matches no name.
 const phoneKey = digits => `\t${[...digits].reverse().join('')}`;
 
+// Marked too, so that only namedAnyOf finds it.
+const wholeNameKey = name => cutText(`\r${plain(name)}`, KEY_LENGTH);
+
 const syllablesOf = name =>
   (hasChinese(name)
     ? pinyin(name, {
@@ -41,8 +44,15 @@ export function searchKeysOf({ id, name, phone }) {
   ];
   // No query holds a space, so what follows one only puts equal keys in order of name.
   const ordered = keys.map(key => cutText([key, ...syllables].join(' '), KEY_LENGTH).trimEnd());
-  return [...new Set(ordered)].map(searchKey => ({ patientId: id, searchKey }));
+  return [wholeNameKey(name), ...new Set(ordered)].map(searchKey => ({ patientId: id, searchKey }));
 }
+
+/** An SQL condition, with its params: the name is one of these, but for case, spaces and accents. */
+export const namedAnyOf = names => ({
+  condition: `patients.id IN (SELECT patientId FROM patient_search_keys
+    WHERE studioId = :studioId AND searchKey IN (:nameKeys))`,
+  params: { nameKeys: names.map(wholeNameKey) },
+});
 
 /** The keys that a query begins: `within(column)` is the SQL condition that takes `params`. */
 function keyRanges(query) {
