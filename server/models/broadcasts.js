@@ -1,5 +1,6 @@
 import {
   date,
+  flag,
   id,
   instant,
   integer,
@@ -17,27 +18,71 @@ export default {
   broadcasts: {
     id: key(),
     studioId: id(),
+    state: string(9),
     senderId: id(),
     senderName: string(50),
+    studioName: string(60),
     audience: json(),
+    // The names of its tags and diagnoses, which outlive them.
+    groupNames: json(),
+    audienceChange: nullable(json()),
     text: text(),
+    // The text as search and the warning against repeats compare it.
+    textKey: text(),
+    imageUrl: nullable(string(44)),
+    asksConfirmation: flag(),
+    correctsId: nullable(id()),
+    correctionId: nullable(id()),
+    sendAt: nullable(instant()),
     // The studio day whose limit it counts against.
     sendDay: date(),
+    sentAt: nullable(instant()),
+    // Its place in the history: when it is to go out, went out or was cancelled.
+    listedAt: instant(),
+    cancelledAt: nullable(instant()),
+    cancelReason: nullable(string(20)),
+    withdrawnAt: nullable(instant()),
+    stoppedByName: nullable(string(50)),
+    remindedAt: nullable(instant()),
+    remindedByName: nullable(string(50)),
+    remindedCount: counter(),
     recipientCount: counter(),
     deliveredCount: counter(),
     readCount: counter(),
     confirmedCount: counter(),
-    sentAt: nullable(instant()),
+    missedCount: counter(),
+    toldCount: counter(),
+    notReachedCount: counter(),
     createdAt: instant(),
   },
-  // One row per recipient.
+  // One row per recipient, and one per patient whom it was meant for but could not be sent to.
   receipts: {
     broadcastId: key(),
     patientId: key(),
     studioId: id(),
     status: string(10),
+    // Counts down from A to Z, so that a list is read from an index with no sorting.
+    place: integer(),
+    // As the text addressed them, if it did.
+    patientName: nullable(string(80)),
     deliveredAt: nullable(instant()),
     readAt: nullable(instant()),
     confirmedAt: nullable(instant()),
+    remindedAt: nullable(instant()),
+    toldAt: nullable(instant()),
+    toldById: nullable(id()),
+    toldByName: nullable(string(50)),
+  },
+  // Whom the sender saw in the audience, kept under the broadcast's id until it goes out.
+  expectedAudiences: { studioId: key(), id: key(), patientIds: json(), createdAt: instant() },
+  savedNotices: {
+    id: key(),
+    studioId: id(),
+    title: string(40),
+    titleKey: string(100),
+    text: text(),
+    imageUrl: nullable(string(44)),
+    asksConfirmation: flag(),
+    createdAt: instant(),
   },
 };

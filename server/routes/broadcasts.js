@@ -1,31 +1,87 @@
-import { audiencePreviewSchema } from '../../rules/schemas/audiences.js';
-import { broadcastSchema, receiptSchema } from '../../rules/schemas/broadcasts.js';
+import {
+  broadcastEditSchema,
+  broadcastPreviewSchema,
+  broadcastSchema,
+  historyQuery,
+  receiptSchema,
+  recipientQuery,
+} from '../../rules/schemas/broadcasts.js';
 import { pageQuery } from '../../rules/schemas/fields.js';
 import { getBroadcast, listBroadcasts } from '../services/broadcasts/history.js';
-import { listOwnNotices, recordReceipt } from '../services/broadcasts/notices.js';
-import { previewBroadcast, sendBroadcast } from '../services/broadcasts/sending.js';
-import { get, post } from './core/route.js';
+import { listNoticesOf, listOwnNotices } from '../services/broadcasts/notices.js';
+import { recordReceipt } from '../services/broadcasts/receipts.js';
+import {
+  listRecipients,
+  recordCall,
+  remindUnread,
+  takeBackCall,
+} from '../services/broadcasts/recipients.js';
+import { previewBroadcast, reviewBroadcast } from '../services/broadcasts/review.js';
+import { cancelScheduled, editScheduled } from '../services/broadcasts/scheduling.js';
+import { sendBroadcast } from '../services/broadcasts/sending.js';
+import { withdrawBroadcast } from '../services/broadcasts/withdrawal.js';
+import { get, patch, post, remove } from './core/route.js';
 
 export default [
   post('/broadcasts/preview', {
     summary: 'Count who would get a broadcast and who would not',
-    body: audiencePreviewSchema,
+    body: broadcastPreviewSchema,
     handle: (scope, { body }) => previewBroadcast(scope, body),
   }),
+  post('/broadcasts/review', {
+    summary: 'Check a broadcast without sending it; a send under the same id reports any change',
+    body: broadcastSchema,
+    handle: (scope, { body }) => reviewBroadcast(scope, body),
+  }),
   post('/broadcasts', {
-    summary: 'Send a notice; at most 10 per user and studio day',
+    summary: 'Send, schedule or correct a notice; at most 10 per user and studio day',
     body: broadcastSchema,
     creates: getBroadcast,
     handle: (scope, { body }) => sendBroadcast(scope, body),
   }),
   get('/broadcasts', {
-    summary: 'Sent notices with their counts, newest first',
-    query: pageQuery,
+    summary: 'Broadcasts with their counts, newest first; q searches texts and senders',
+    query: historyQuery,
     handle: (scope, { query }) => listBroadcasts(scope, query),
   }),
   get('/broadcasts/:id', {
     summary: 'One broadcast',
     handle: (scope, { id }) => getBroadcast(scope, id),
+  }),
+  patch('/broadcasts/:id', {
+    summary: 'Edit a scheduled broadcast; a null sendAt sends it now',
+    body: broadcastEditSchema,
+    handle: (scope, { id, body }) => editScheduled(scope, id, body),
+  }),
+  post('/broadcasts/:id/cancel', {
+    summary: 'Cancel a scheduled broadcast',
+    handle: (scope, { id }) => cancelScheduled(scope, id),
+  }),
+  post('/broadcasts/:id/withdraw', {
+    summary: 'Withdraw a sent notice',
+    handle: (scope, { id }) => withdrawBroadcast(scope, id),
+  }),
+  post('/broadcasts/:id/remind', {
+    summary: 'Remind those who have not read it, once',
+    handle: (scope, { id }) => remindUnread(scope, id),
+  }),
+  get('/broadcasts/:id/recipients', {
+    summary: 'The patients it was meant for, by status, with times',
+    query: recipientQuery,
+    handle: (scope, { id, query }) => listRecipients(scope, id, query),
+  }),
+  post('/broadcasts/:id/recipients/:patientId/told', {
+    summary: 'Record, under the caller’s name, that the patient was told by phone',
+    handle: (scope, { id, patientId }) => recordCall(scope, id, patientId),
+  }),
+  remove('/broadcasts/:id/recipients/:patientId/told', {
+    summary: 'Take back one’s own record of a call',
+    handle: (scope, { id, patientId }) => takeBackCall(scope, id, patientId),
+  }),
+  get('/patients/:id/notices', {
+    summary: 'The notices meant for one patient, newest first',
+    query: pageQuery,
+    handle: (scope, { id, query }) => listNoticesOf(scope, id, query),
   }),
   get('/companion/broadcasts', {
     summary: 'The patient’s notices, newest first',

@@ -25,14 +25,15 @@ export function audienceCondition({ type, ids, exclude }) {
 }
 
 /** The audience's lists that name something the studio does not have, with its `positions`. */
-export async function missingFrom(scope, audience) {
+export async function missingFrom(scope, audience, kinds = ['tag', 'diagnosis', 'patient']) {
   const missing = [];
-  for (const { path, kind, ids } of partsOf(audience).filter(part => part.ids.length > 0)) {
+  for (const { path, kind, ids } of partsOf(audience)) {
+    if (ids.length === 0 || !kinds.includes(kind)) continue;
     const table = scope[GROUPS[kind]?.table ?? 'patients'];
     if ((await table.count({ id: ids })) === ids.length) continue;
     const known = new Set((await table.findAll({ id: ids }, { columns: 'id' })).map(row => row.id));
     const positions = [...ids.keys()].filter(position => !known.has(ids[position]));
-    missing.push({ path, kind, positions });
+    missing.push({ path, positions });
   }
   return missing;
 }

@@ -1,3 +1,5 @@
+import { COUNTS } from '../../../rules/broadcasts/receipts.js';
+
 const BATCH_MS = 300;
 
 /** Receipts arrive in thousands, so members hear the totals a few times a second. */
@@ -6,7 +8,7 @@ export function reportProgress(scope, broadcastId) {
   scope.afterCommit(() =>
     runtime.soon.schedule(`progress:${broadcastId}`, BATCH_MS, async () => {
       const later = runtime.openScope({ studio });
-      const columns = 'id, recipientCount, deliveredCount, readCount, confirmedCount';
+      const columns = ['id', ...COUNTS].join();
       later.emitToStudio(
         'broadcast:progress',
         await later.broadcasts.get(broadcastId, { columns }),

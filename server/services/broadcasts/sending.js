@@ -1,46 +1,61 @@
+// A new broadcast: sent at once, scheduled, or sent as a correction.
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '../../../rules/errors/index.js';
-import { BROADCASTS_PER_DAY } from '../../../rules/schemas/broadcasts.js';
-import { countAudience, REACH, resolveAudience } from '../audiences.js';
-import { asNotice } from './notices.js';
+import pick from 'lodash/pick.js';
+import { matchKey } from '../../../rules/text.js';
+import { attachImage } from '../images/access.js';
+import { deliver } from './delivery.js';
+import { rememberExpected } from './expectations.js';
+import { getBroadcast } from './history.js';
+import { recipientIdsOf, selectionFor } from './selection.js';
+import { findSlot } from './slots.js';
+import { withdrawBroadcast } from './withdrawal.js';
 
-const remainingToday = async scope =>
-  BROADCASTS_PER_DAY -
-  (await scope.broadcasts.count({ senderId: scope.user.id, sendDay: scope.today() }));
-
-export async function previewBroadcast(scope, { audience }) {
-  const { reachable, ...excluded } = await countAudience(scope, audience);
-  return { recipientCount: reachable, excluded, remainingToday: await remainingToday(scope) };
+async function groupNamesOf(scope, { type, ids, exclude }) {
+  const tagsNamed = id => scope.tags.findAll({ id }, { columns: 'name', orderBy: ['name'] });
+  const columns = 'label, conceptId';
+  return {
+    tags: type === 'tag' ? (await tagsNamed(ids)).map(tag => tag.name) : [],
+    diagnoses: type === 'diagnosis' ? await scope.diagnoses.findAll({ id: ids }, { columns }) : [],
+    excludedTags: (await tagsNamed(exclude?.tagIds ?? [])).map(tag => tag.name),
+  };
 }
 
-export const sendBroadcast = (scope, { id = randomUUID(), audience, text }) =>
-  scope.write(async () => {
-    const { condition, params } = await resolveAudience(scope, audience);
-    if ((await remainingToday(scope)) <= 0) {
-      throw new Refusal('broadcast_limit', { max: BROADCASTS_PER_DAY });
-    }
-    const draft = await scope.broadcasts.create({
-      id,
-      audience,
-      text,
-      senderId: scope.user.id,
-      senderName: scope.user.displayName,
-      sendDay: scope.today(),
-      sentAt: scope.now(),
-    });
-    await scope.execute(
-      `INSERT INTO receipts (broadcastId, patientId, studioId, status)
-       SELECT :id, id, studioId, 'sent' FROM patients WHERE ${condition} AND ${REACH} = 'reachable'`,
-      { ...params, id },
-    );
-    const recipients = await scope.receipts.findAll({ broadcastId: id }, { columns: 'patientId' });
-    if (recipients.length === 0) throw new Refusal('empty_audience', { field: 'audience' });
-    const broadcast = await scope.broadcasts.save(draft, { recipientCount: recipients.length });
-    scope.emit(
-      { patientIds: recipients.map(({ patientId }) => patientId) },
-      'broadcast:new',
-      asNotice({ ...broadcast, status: 'sent' }),
-    );
-    scope.changed(['broadcasts']);
-    return broadcast;
+/** Checks a broadcast, has `store` write its columns, and sends it unless it is to wait. */
+export async function placeBroadcast(scope, input, store) {
+  const { id, audience, text, imageUrl } = input;
+  const selection = await selectionFor(scope, input);
+  const { sendAt, sendDay } = await findSlot(scope, input);
+  await attachImage(scope, imageUrl);
+  await store({
+    ...pick(input, ['id', 'text', 'imageUrl', 'asksConfirmation', 'correctsId']),
+    ...(audience
+      ? { audience, groupNames: await groupNamesOf(scope, audience) }
+      : pick(selection.original, ['audience', 'groupNames'])),
+    state: 'scheduled',
+    senderId: scope.user.id,
+    senderName: scope.user.displayName,
+    studioName: scope.studio.name,
+    textKey: matchKey(text),
+    sendAt,
+    sendDay,
+    listedAt: sendAt ?? scope.now(),
   });
+  if (sendAt) {
+    await rememberExpected(scope, id, await recipientIdsOf(scope, selection));
+    scope.changed(['broadcasts']);
+  } else {
+    await deliver(scope, input, selection);
+  }
+  return getBroadcast(scope, id);
+}
+
+export const sendBroadcast = (scope, { id = randomUUID(), ...input }) =>
+  scope.write(() =>
+    placeBroadcast(scope, { ...input, id }, async columns => {
+      await scope.broadcasts.create(columns);
+      if (!input.correctsId) return;
+      // Two versions of a notice must not stand side by side.
+      await withdrawBroadcast(scope, input.correctsId);
+      await scope.broadcasts.update({ id: input.correctsId }, { correctionId: id });
+    }),
+  );

@@ -1,0 +1,51 @@
+// Remembers whom a sender saw in the audience, so that the result can say how it changed.
+import difference from 'lodash/difference.js';
+import { RECEIPT_STATUSES } from '../../../rules/broadcasts/receipts.js';
+
+const NAMES_KEPT = 20;
+
+export const forgetExpected = (scope, id) => scope.expectedAudiences.destroy({ id });
+
+export const rememberExpected = (scope, id, patientIds) =>
+  scope.write(async () => {
+    await forgetExpected(scope, id);
+    await scope.expectedAudiences.create({ id, patientIds });
+  });
+
+export const expectedIds = async (scope, id) =>
+  (await scope.expectedAudiences.findOne({ id }))?.patientIds;
+
+export async function sentIds(scope, broadcastId) {
+  const match = { broadcastId, status: RECEIPT_STATUSES };
+  return (await scope.receipts.findAll(match, { columns: 'patientId' })).map(row => row.patientId);
+}
+
+/** Who joined and who left before it went out: null if nobody did, or nothing was expected. */
+export async function takeAudienceChange(scope, id) {
+  const expected = await expectedIds(scope, id);
+  if (!expected) return null;
+  await forgetExpected(scope, id);
+  const actual = await sentIds(scope, id);
+  const [added, removed] = [difference(actual, expected), difference(expected, actual)];
+  if (added.length + removed.length === 0) return null;
+  return {
+    expectedCount: expected.length,
+    addedCount: added.length,
+    removedCount: removed.length,
+    addedIds: added.slice(0, NAMES_KEPT),
+    removedIds: removed.slice(0, NAMES_KEPT),
+  };
+}
+
+/** Clears what was reviewed and then never sent. */
+export const forgetAbandonedReviews = scope =>
+  scope.expectedAudiences.destroy(
+    {},
+    {
+      where: [
+        'createdAt < :cutOff',
+        "id NOT IN (SELECT id FROM broadcasts WHERE studioId = :studioId AND state = 'scheduled')",
+      ],
+      params: { cutOff: scope.localTime().minus({ days: 1 }).toUTC().toISO() },
+    },
+  );

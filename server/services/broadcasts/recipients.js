@@ -1,0 +1,89 @@
+// Who a broadcast reached, and what staff do about those it did not.
+import { UNREACHED_STATUSES, UNREAD_STATUSES } from '../../../rules/broadcasts/receipts.js';
+import { Refusal } from '../../../rules/errors/index.js';
+import { HAS_REACH } from '../audiences.js';
+import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
+import { matchingPatients } from '../patients/search.js';
+import { announce } from './announcing.js';
+import { getBroadcast } from './history.js';
+import { changeReceipt } from './receipts.js';
+import { refuseUnlessStanding } from './states.js';
+
+const RECIPIENTS = {
+  columns: `patientId, receipts.status, place, deliveredAt, readAt, confirmedAt, remindedAt,
+    toldAt, toldById, toldByName, ${PATIENT_CARD_COLUMNS}`,
+  join: 'JOIN patients ON patients.id = receipts.patientId',
+};
+
+// Lists that are not one status each.
+const LISTS = {
+  notReached: 'receipts.status IN (:unreached) AND toldAt IS NULL',
+  told: 'toldAt IS NOT NULL',
+};
+
+/** By name within each status: the unlinked, then the undelivered, then the rest. */
+export async function listRecipients(scope, broadcastId, { q, status, ...page }) {
+  await scope.broadcasts.requireAll([broadcastId]);
+  const search = q && matchingPatients('receipts.patientId', q);
+  return scope.receipts.page(
+    {
+      ...RECIPIENTS,
+      match: { broadcastId },
+      where: [status && (LISTS[status] ?? 'receipts.status = :status'), search?.condition],
+      params: { ...search?.params, status, unreached: UNREACHED_STATUSES },
+      orderBy: ['receipts.status', 'place'],
+      descending: true,
+      present: withPatientCard,
+    },
+    page,
+  );
+}
+
+const changeCall = (scope, match, changesTo) =>
+  scope.write(async () => {
+    const receipt = await scope.receipts.findOne(match);
+    if (!receipt) throw new Refusal('not_found');
+    const changes = await changesTo(receipt);
+    if (changes) await changeReceipt(scope, receipt, changes);
+    return withPatientCard(await scope.receipts.findOne(match, RECIPIENTS));
+  });
+
+/** The first caller's name stands. */
+export const recordCall = (scope, broadcastId, patientId) =>
+  changeCall(scope, { broadcastId, patientId }, async ({ toldAt }) => {
+    refuseUnlessStanding(await scope.broadcasts.get(broadcastId));
+    const { id, displayName } = scope.user;
+    return !toldAt && { toldAt: scope.now(), toldById: id, toldByName: displayName };
+  });
+
+export const takeBackCall = (scope, broadcastId, patientId) =>
+  changeCall(scope, { broadcastId, patientId }, ({ toldById, toldByName }) => {
+    if (toldById && toldById !== scope.user.id) {
+      throw new Refusal('told_by_colleague', { toldByName });
+    }
+    return { toldAt: null, toldById: null, toldByName: null };
+  });
+
+export const remindUnread = (scope, broadcastId) =>
+  scope.write(async () => {
+    const broadcast = await scope.broadcasts.get(broadcastId);
+    refuseUnlessStanding(broadcast);
+    const { remindedByName } = broadcast;
+    if (broadcast.remindedAt) throw new Refusal('already_reminded', { remindedByName });
+    const unread = { broadcastId, status: UNREAD_STATUSES };
+    const where = [
+      `EXISTS (SELECT 1 FROM patients WHERE patients.id = receipts.patientId AND ${HAS_REACH.reachable})`,
+    ];
+    const remindedCount = await scope.receipts.count(unread, { where });
+    if (remindedCount === 0) throw new Refusal('nobody_to_remind');
+    const remindedAt = scope.now();
+    await scope.receipts.update(unread, { remindedAt }, { where });
+    await scope.broadcasts.save(broadcast, {
+      remindedAt,
+      remindedCount,
+      remindedByName: scope.user.displayName,
+    });
+    announce(scope, broadcastId, 'reminded');
+    scope.changed(['broadcasts', 'recipients']);
+    return getBroadcast(scope, broadcastId);
+  });
