@@ -2,7 +2,7 @@
 import intersection from 'lodash/intersection.js';
 import pick from 'lodash/pick.js';
 import { matchKey } from '../../../rules/text.js';
-import { countAudience } from '../audiences.js';
+import { audienceCondition, countByReach } from '../audiences.js';
 import { expectedIds, rememberExpected, sentIds } from './expectations.js';
 import { countSelection, recipientIdsOf, recipientsOf, selectionFor } from './selection.js';
 import { findSlot, placesLeft } from './slots.js';
@@ -13,7 +13,7 @@ const REPEATS_COMPARED = 10;
 export async function previewBroadcast(scope, input) {
   const selection = await selectionFor(scope, input);
   const { reachable, ...excluded } = await (input.audience
-    ? countAudience(scope, input.audience)
+    ? countByReach(scope, audienceCondition(input.audience))
     : countSelection(scope, selection));
   const firstByName = { ...recipientsOf(selection), columns: 'name', orderBy: ['sortName'] };
   return {
