@@ -6,8 +6,16 @@ export const ANSWER_TEXT_LIMIT = 2000;
 
 const within = (schema, { min, max }) => schema.min(min ?? -1e9).max(max ?? 1e9);
 
+const withDecimals = (schema, { decimals }) =>
+  decimals == null
+    ? schema
+    : schema.refine(
+        value => Number(value.toFixed(decimals)) === value,
+        withProblem(decimals === 0 ? 'not_whole' : 'too_many_decimals', [], { decimals }),
+      );
+
 const ANSWER_SCHEMAS = {
-  number: question => decimal(within(z.number(), question)),
+  number: question => decimal(withDecimals(within(z.number(), question), question)),
   single: ({ options }) => z.enum(options),
   multi: ({ options }) =>
     z.array(z.enum(options)).transform(picked => options.filter(option => picked.includes(option))),

@@ -1,17 +1,43 @@
-import { addDays } from '../calendar.js';
+import { addDays, addMonths } from '../calendar.js';
 
-const OPENS_DAYS_AHEAD = 7;
+/** "Due soon" means up to this many days from today. */
+export const DUE_SOON_DAYS = 7;
 
-/** The first day on which the patient is offered a form that follows an earlier one. */
+export const OPENS_DAYS_AHEAD = 7;
+
+/** How long a patient is given where nobody chose a due date. */
+export const DAYS_TO_ANSWER = 7;
+
+/** The first day on which the patient is offered a successor or a plan's step. */
 export function openingDate(dueDate, previousDueDate) {
   const weekAhead = addDays(dueDate, -OPENS_DAYS_AHEAD);
-  const afterPrevious = addDays(previousDueDate, 1);
+  const afterPrevious = previousDueDate ? addDays(previousDueDate, 1) : weekAhead;
   return afterPrevious > weekAhead ? afterPrevious : weekAhead;
 }
 
 /** The dates of the next form in a series, or null where there is none. */
-export function successorDates({ dueDate, recurrenceDays }) {
+export function successorDates({ dueDate, recurrenceDays, endsOn }) {
   if (!recurrenceDays) return null;
   const next = addDays(dueDate, recurrenceDays);
-  return { dueDate: next, opensOn: openingDate(next, dueDate) };
+  return endsOn && next > endsOn ? null : { dueDate: next, opensOn: openingDate(next, dueDate) };
+}
+
+// Always counted from the start date, so that a short month does not shorten those after it.
+const OFFSETS = { day: addDays, week: (date, weeks) => addDays(date, weeks * 7), month: addMonths };
+
+export const OFFSET_UNITS = Object.keys(OFFSETS);
+
+/** A plan's steps for one start date, soonest first. Those that are `isPast` are not sent. */
+export function planSchedule(steps, startDate, today) {
+  const dated = steps
+    .map(step => ({ ...step, dueDate: OFFSETS[step.unit](startDate, step.offset) }))
+    .sort((a, b) => Date.parse(a.dueDate) - Date.parse(b.dueDate));
+  const latestOf = {};
+  return dated.flatMap(step => {
+    const previous = latestOf[step.templateId];
+    // Four weeks and one month can be the same day.
+    if (previous === step.dueDate) return [];
+    latestOf[step.templateId] = step.dueDate;
+    return { ...step, opensOn: openingDate(step.dueDate, previous), isPast: step.dueDate < today };
+  });
 }

@@ -1,5 +1,6 @@
 // Number questions that stand for a vital sign.
 import { readingSchema } from '../schemas/readings.js';
+import { CROSSES_THRESHOLD, VITALS_OF } from '../vitals.js';
 
 const WORDINGS = {
   systolic: /systolic|\bsbp\b|(upper|top) number|收缩压|高压/i,
@@ -16,19 +17,28 @@ export function proposeVital(wording) {
   return named.length === 1 ? named[0] : null;
 }
 
-/** The readings in a set of answers, and whether some vital answers made no valid one. */
-export function readingsIn(questions, answers) {
+/** Each kind that was answered at all, with its `reading` if the answers make a valid one. */
+function attemptedReadings(questions, answers) {
   const { systolic, diastolic, pulse, spo2 } = Object.fromEntries(
     questions.filter(({ vital }) => vital).map(({ id, vital }) => [vital, answers[id]]),
   );
-  const results = [
+  return [
     (systolic ?? diastolic) !== undefined && { kind: 'bp', systolic, diastolic, pulse },
     spo2 !== undefined && { kind: 'spo2', spo2 },
   ]
     .filter(Boolean)
-    .map(reading => readingSchema.safeParse(reading));
-  return {
-    readings: results.filter(({ success }) => success).map(({ data }) => data),
-    hasUnusable: results.some(({ success }) => !success),
-  };
+    .map(given => ({ kind: given.kind, reading: readingSchema.safeParse(given).data }));
 }
+
+export const readingsIn = (questions, answers) =>
+  attemptedReadings(questions, answers).flatMap(({ reading }) => reading ?? []);
+
+/** By vital: `flagged` where it gets its reading flagged, and `unusable` where it makes none. */
+export const vitalConcerns = (questions, answers) =>
+  Object.fromEntries(
+    attemptedReadings(questions, answers).flatMap(({ kind, reading }) =>
+      VITALS_OF[kind]
+        .filter(vital => !reading || CROSSES_THRESHOLD[vital](reading[vital]))
+        .map(vital => [vital, reading ? 'flagged' : 'unusable']),
+    ),
+  );

@@ -1,5 +1,14 @@
 import { pageQuery } from '../../rules/schemas/fields.js';
-import { templatePatchSchema, templateSchema } from '../../rules/schemas/templates.js';
+import {
+  reportQuery,
+  starterSchema,
+  templatePatchSchema,
+  templateSchema,
+} from '../../rules/schemas/templates.js';
+import { exportAnswers } from '../services/followUps/exporting.js';
+import { stopTemplate } from '../services/followUps/managing.js';
+import { getReport } from '../services/followUps/reports.js';
+import { copyStarterForm } from '../services/followUps/starters.js';
 import {
   createTemplate,
   getTemplate,
@@ -7,6 +16,7 @@ import {
   retireTemplate,
   updateTemplate,
 } from '../services/followUps/templates.js';
+import { CSV_TYPE } from '../services/spreadsheet.js';
 import { get, patch, post, remove } from './core/route.js';
 
 export default [
@@ -20,6 +30,27 @@ export default [
     body: templateSchema,
     creates: getTemplate,
     handle: (scope, { body }) => createTemplate(scope, body),
+  }),
+  post('/templates/starter', {
+    summary: 'Copy a starter form into the studio',
+    body: starterSchema,
+    creates: getTemplate,
+    handle: (scope, { body }) => copyStarterForm(scope, body),
+  }),
+  get('/templates/:id/report', {
+    summary: 'Completion and on-time rates, and the spread of answers',
+    query: reportQuery,
+    handle: (scope, { id, query }) => getReport(scope, id, query),
+  }),
+  get('/templates/:id/export', {
+    summary: 'The submitted answers, as CSV for a spreadsheet',
+    query: reportQuery,
+    produces: CSV_TYPE,
+    handle: (scope, { id, query }) => exportAnswers(scope, id, query),
+  }),
+  post('/templates/:id/stop', {
+    summary: 'Stop this form for every patient, except within plans; gives {patientCount}',
+    handle: (scope, { id }) => stopTemplate(scope, id),
   }),
   get('/templates/:id', {
     summary: 'One template',

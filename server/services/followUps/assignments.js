@@ -1,72 +1,122 @@
 // Assignments as staff and patients read them.
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
+import { changedLines, noteLines } from '../../../rules/followUps/note.js';
+import { OPEN_STATES } from '../../../rules/followUps/rescheduling.js';
+import { ASSIGNMENT_STATES } from '../../../rules/schemas/assignments.js';
 import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
+import { eventsOf } from './events.js';
 import { markOverdue } from './series.js';
+import { formsOf } from './templates.js';
 
-const JOINS = `JOIN patients ON patients.id = assignments.patientId
-  JOIN template_versions ON template_versions.templateId = assignments.templateId
-    AND template_versions.version = assignments.templateVersion`;
-const COLUMNS = `assignments.*, template_versions.title, ${PATIENT_CARD_COLUMNS}`;
-const WITH_QUESTIONS = { columns: `${COLUMNS}, template_versions.questions`, join: JOINS };
+const VERSION = `JOIN template_versions ON template_versions.templateId = assignments.templateId
+  AND template_versions.version = assignments.templateVersion`;
+export const WITH_PATIENT = 'JOIN patients ON patients.id = assignments.patientId';
 const BY_DUE_DATE = ['assignments.dueDate', 'assignments.id'];
 
-const presentWithQuestions = row => ({
-  ...withPatientCard(row),
-  questions: JSON.parse(row.questions),
-});
+// What patients and staff both see of every assignment.
+const SHARED_FIELDS = [
+  'id',
+  'templateId',
+  'patientId',
+  'dueDate',
+  'recurrenceDays',
+  'state',
+  'answers',
+  'submittedAt',
+  'archivedRecordId',
+  'remindedAt',
+];
+const columnsOf = fields => fields.map(field => `assignments.${field}`).join();
+export const PATIENTS_COLUMNS = columnsOf([...SHARED_FIELDS, 'templateVersion']);
+const LIST_COLUMNS = `${columnsOf(SHARED_FIELDS)}, opensOn, planId, needsReview, endedAs, title`;
 
-export const forPatient = assignment =>
-  pick(assignment, [
-    'id',
-    'templateId',
-    'patientId',
-    'title',
-    'questions',
-    'dueDate',
-    'recurrenceDays',
-    'state',
-    'answers',
-    'submittedAt',
-    'archivedRecordId',
-    'remindedAt',
-  ]);
+export const forPatient = assignment => pick(assignment, [...SHARED_FIELDS, 'title', 'questions']);
 
-export async function getAssignment(scope, id) {
-  await markOverdue(scope);
-  return presentWithQuestions(await scope.assignments.get(id, WITH_QUESTIONS));
+export const forStaff = assignment => omit(assignment, ['noticeStage', 'headline', 'isChased']);
+
+/** The whole row, with the title and questions that it was sent with. */
+export async function loadAssignment(scope, id) {
+  const row = await scope.assignments.get(id, {
+    columns: `assignments.*, title, questions, ${PATIENT_CARD_COLUMNS}`,
+    join: `${WITH_PATIENT} ${VERSION}`,
+  });
+  return { ...withPatientCard(row), questions: JSON.parse(row.questions) };
 }
 
-export async function listAssignments(scope, { patientId, state, ...page }) {
+/** The answers that differ between two submissions, of the questions that both could ask. */
+export function changesSince(earlier, later) {
+  const linesOf = ({ questions, answers }, other) =>
+    noteLines(questions, answers).filter(line =>
+      other.questions.some(({ id, text }) => id === line.questionId && text === line.question),
+    );
+  return {
+    since: earlier.submittedAt,
+    lines: changedLines(linesOf(earlier, later), linesOf(later, earlier)),
+  };
+}
+
+async function changesOf(scope, assignment) {
+  const { patientId, templateId, submittedAt } = assignment;
+  const earlier = await scope.assignments.findOne(
+    { patientId, state: 'submitted' },
+    {
+      where: [`CONCAT(templateId, '') = :templateId AND submittedAt < :submittedAt`],
+      params: { templateId, submittedAt },
+      orderBy: ['submittedAt'],
+      descending: true,
+    },
+  );
+  if (!earlier) return null;
+  const formOf = await formsOf(scope, [earlier]);
+  return changesSince({ ...earlier, ...formOf(earlier) }, assignment);
+}
+
+/** One assignment with its log and, once submitted, what changed since the answers before. */
+export async function getAssignment(scope, id) {
+  await markOverdue(scope);
+  const assignment = await loadAssignment(scope, id);
+  return {
+    ...forStaff(assignment),
+    events: await eventsOf(scope, assignment),
+    changes: assignment.state === 'submitted' ? await changesOf(scope, assignment) : null,
+  };
+}
+
+export async function listAssignments(scope, { patientId, state, past, ...page }) {
   await markOverdue(scope);
   return scope.assignments.page(
     {
-      columns: COLUMNS,
-      join: JOINS,
+      columns: LIST_COLUMNS,
+      join: VERSION,
       match: { ...(patientId && { patientId }), ...(state && { state }) },
+      where: [past && 'assignments.state IN (:pastStates)'],
+      params: { pastStates: ASSIGNMENT_STATES.filter(name => name !== 'pending') },
       orderBy: BY_DUE_DATE,
       // What is still to do reads soonest first; a history reads latest first.
-      descending: !['pending', 'overdue'].includes(state),
-      present: withPatientCard,
+      descending: !OPEN_STATES.includes(state),
     },
     page,
   );
 }
 
-// A missed form is offered only until a later one of its series opens or is answered.
-const NOT_SUPERSEDED = `NOT EXISTS (SELECT 1 FROM assignments later
-  WHERE later.patientId = assignments.patientId AND later.seriesId = assignments.seriesId AND later.dueDate > assignments.dueDate
-    AND (later.state = 'submitted' OR later.opensOn <= :today))`;
+/** SQL: the patient can see it now. A missed one, only until a later one of its series opens. */
+export const IS_OFFERED = `assignments.opensOn <= :today AND (assignments.state = 'pending'
+  OR assignments.isChased = 1 AND NOT EXISTS (SELECT 1 FROM assignments later
+    WHERE later.patientId = assignments.patientId AND later.seriesId = assignments.seriesId
+      AND later.ordinal > assignments.ordinal AND later.opensOn <= :today))`;
 
 export async function listOwnAssignments(scope, page) {
   await markOverdue(scope);
   return scope.assignments.page(
     {
-      ...WITH_QUESTIONS,
-      match: { state: ['pending', 'overdue'] },
-      where: ['assignments.opensOn <= :today', NOT_SUPERSEDED],
+      columns: `${PATIENTS_COLUMNS}, title, questions`,
+      join: VERSION,
+      match: { state: OPEN_STATES },
+      where: [IS_OFFERED],
       params: { today: scope.today() },
       orderBy: BY_DUE_DATE,
-      present: row => forPatient(presentWithQuestions(row)),
+      present: row => forPatient({ ...row, questions: JSON.parse(row.questions) }),
     },
     page,
   );

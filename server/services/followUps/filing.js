@@ -6,53 +6,94 @@ import { answersSchema } from '../../../rules/followUps/answers.js';
 import { noteBody, noteLines } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
 import { parseInput } from '../../../rules/problems/index.js';
-import { isFlagged } from '../../../rules/vitals.js';
 import { alertMembers } from '../notifications.js';
 import { createReading } from '../readings.js';
 import { createRecord } from '../records.js';
-import { forPatient, getAssignment } from './assignments.js';
-import { createSuccessors } from './series.js';
+import { forPatient, forStaff, loadAssignment } from './assignments.js';
+import { eventsOf } from './events.js';
+import { createSuccessors, markOverdue, stopChasing } from './series.js';
+import { refreshWorklist } from './worklistRows.js';
+
+const CONCERNS_IN_A_ROW = 4;
+
+export const parseAnswers = (questions, input) =>
+  parseInput(z.object({ answers: answersSchema(questions) }), input).answers;
+
+export const concernsIn = lines => lines.filter(({ concern }) => concern);
+
+export function headlineOf(lines) {
+  const concerns = concernsIn(lines);
+  return { concerns: concerns.slice(0, CONCERNS_IN_A_ROW), concernCount: concerns.length };
+}
+
+export const alertOf = (scope, { id, patientId }) =>
+  alertMembers(scope, 'followUps', { patientId, assignmentId: id });
+
+/** What a timeline note holds. `amendments` are its corrections and voiding, oldest first. */
+export const noteOf = ({ id, title }, { lines, readings, amendments = [] }) => ({
+  body: noteBody(title, lines, amendments),
+  origin: {
+    kind: 'followUp',
+    assignmentId: id,
+    lines,
+    readingKinds: readings.map(({ kind }) => kind),
+    amendments,
+  },
+});
 
 async function file(scope, assignment, answers) {
   const { id: assignmentId, patientId, title, questions } = assignment;
   const lines = noteLines(questions, answers);
+  const readings = readingsIn(questions, answers);
   const note = await createRecord(scope, patientId, {
     date: scope.today(),
     type: 'note',
     title,
-    body: noteBody(title, lines),
-    origin: { kind: 'followUp', assignmentId, lines },
+    ...noteOf(assignment, { lines, readings }),
   });
-  const { readings, hasUnusable } = readingsIn(questions, answers);
   for (const reading of readings) {
     await createReading(scope, patientId, { ...reading, assignmentId });
   }
-  if (assignment.state === 'pending') await createSuccessors(scope, [assignment]);
-  if (hasUnusable) alertMembers(scope, 'followUps', { patientId, assignmentId });
-  scope.changed(['assignments'], patientId);
-  return scope.assignments.save(assignment, {
+  await createSuccessors(scope, [assignment]);
+  await stopChasing(scope, assignment);
+  const needsReview = concernsIn(lines).length > 0;
+  const filed = await scope.assignments.save(assignment, {
     state: 'submitted',
     answers,
     submittedAt: scope.now(),
     submittedByName: scope.user?.displayName,
     archivedRecordId: note.id,
-    needsReview: hasUnusable || readings.some(isFlagged),
+    needsReview,
+    headline: needsReview ? headlineOf(lines) : null,
   });
+  await refreshWorklist(scope, [patientId]);
+  if (needsReview) alertOf(scope, assignment);
+  return filed;
 }
 
-export const submitAssignment = (scope, id, input) =>
-  scope.write(async () => {
-    const assignment = await getAssignment(scope, id);
+// A retry that arrives after staff have corrected the answers is still only a retry.
+const wasFiled = async (scope, assignment, answers) =>
+  isEqual(answers, assignment.answers) ||
+  (await eventsOf(scope, assignment)).some(({ detail }) => isEqual(answers, detail?.answers));
+
+async function submit(scope, id, input) {
+  await markOverdue(scope);
+  return scope.write(async () => {
+    const assignment = await loadAssignment(scope, id);
     const { state, opensOn, questions } = assignment;
     if (state === 'cancelled') throw new Refusal('assignment_cancelled');
     if (scope.patient && state === 'pending' && opensOn > scope.today()) {
       throw new Refusal('assignment_not_open', { opensOn });
     }
-    const { answers } = parseInput(z.object({ answers: answersSchema(questions) }), input);
+    const answers = parseAnswers(questions, input);
     if (state !== 'submitted') return file(scope, assignment, answers);
-    if (!isEqual(answers, assignment.answers)) throw new Refusal('already_submitted');
+    if (!(await wasFiled(scope, assignment, answers))) throw new Refusal('already_submitted');
     return assignment;
   });
+}
+
+export const submitAssignment = async (scope, id, input) =>
+  forStaff(await submit(scope, id, input));
 
 export const submitOwnAssignment = async (scope, id, input) =>
-  forPatient(await submitAssignment(scope, id, input));
+  forPatient(await submit(scope, id, input));

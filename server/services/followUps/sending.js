@@ -1,46 +1,74 @@
-import { randomUUID } from 'node:crypto';
+// Sending a form, or starting a plan, for an audience.
+import { daysBetween } from '../../../rules/calendar.js';
 import { Refusal } from '../../../rules/errors/index.js';
-import { countAudience, resolveAudience } from '../audiences.js';
-import { forPatient } from './assignments.js';
-import { getTemplate } from './templates.js';
+import { idsOf, patientIdsOf } from './bulk.js';
+import { followAudience } from './enrolment.js';
+import { getPlan } from './plans.js';
+import { resolveRecipients } from './recipients.js';
+import { awaitStartDates, startPlanSteps, startSeries } from './scheduling.js';
+import { refreshWorklist } from './worklistRows.js';
 
-/** Patients without the app get the form too, for staff to fill in by telephone. */
-export async function previewFollowUp(scope, { audience }) {
-  const { reachable, unlinked, archived } = await countAudience(scope, audience);
-  return { recipientCount: reachable + unlinked, unlinkedCount: unlinked, excluded: { archived } };
+async function pickRecipients(scope, input) {
+  const patients = await resolveRecipients(scope, input);
+  // A tag can be followed before anyone has it.
+  if (patients.length === 0 && !input.follows) {
+    throw new Refusal('empty_audience', { field: 'audience' });
+  }
+  const recipientIds = idsOf(patients.filter(({ isSkipped }) => !isSkipped));
+  return {
+    audienceIds: idsOf(patients),
+    recipientIds,
+    skippedCount: patients.length - recipientIds.length,
+  };
 }
 
-export const sendFollowUp = (scope, { templateId, audience, dueDate, recurrenceDays }) =>
+export const sendFollowUp = (scope, input) =>
   scope.write(async () => {
-    const { version, title, questions } = await getTemplate(scope, templateId);
-    const { condition, params } = await resolveAudience(scope, audience);
-    const today = scope.today();
-    if (dueDate < today) throw new Refusal('due_date_past', { field: 'dueDate' });
-    const patients = await scope.patients.findAll(
-      { status: 'active' },
-      { columns: 'id', where: [condition], params },
-    );
-    if (patients.length === 0) throw new Refusal('empty_audience', { field: 'audience' });
-    const assignments = await scope.assignments.createMany(
-      patients.map(({ id }) => ({
-        patientId: id,
-        templateId,
-        templateVersion: version,
-        seriesId: randomUUID(),
-        dueDate,
-        opensOn: today,
-        recurrenceDays,
-      })),
-    );
-    scope.afterCommit(() => {
-      for (const assignment of assignments) {
-        scope.emit(
-          { patientIds: [assignment.patientId] },
-          'assignment:new',
-          forPatient({ ...assignment, title, questions }),
-        );
-      }
-    });
-    scope.changed(['assignments']);
-    return { createdCount: assignments.length };
+    const { audience, templateId, dueDate, recurrenceDays, endsOn } = input;
+    const { audienceIds, recipientIds, skippedCount } = await pickRecipients(scope, input);
+    const daysToAnswer = daysBetween(scope.today(), dueDate);
+    if (daysToAnswer < 0) throw new Refusal('due_date_past', { field: 'dueDate' });
+    await startSeries(scope, recipientIds, input);
+    if (input.follows) {
+      const rule = { audience, templateId, recurrenceDays, endsOn, daysToAnswer };
+      await followAudience(scope, rule, audienceIds);
+    }
+    return { createdCount: recipientIds.length, ...(skippedCount > 0 && { skippedCount }) };
+  });
+
+export const startPlan = (scope, input) =>
+  scope.write(async () => {
+    const { audience, planId, startDates } = input;
+    const { audienceIds, recipientIds, skippedCount } = await pickRecipients(scope, input);
+    const datedIds = new Set(patientIdsOf(startDates));
+    await scope.patients.requireAll([...datedIds], 'startDates');
+    if (audienceIds.filter(id => datedIds.has(id)).length < datedIds.size) {
+      throw new Refusal('start_date_outside_audience', { field: 'startDates' });
+    }
+    const recipients = new Set(recipientIds);
+    const starts = startDates.filter(({ patientId }) => recipients.has(patientId));
+    const undatedIds = recipientIds.filter(id => !datedIds.has(id));
+    const steps = await startPlanSteps(scope, await getPlan(scope, planId), starts);
+    const rule = input.follows && (await followAudience(scope, { audience, planId }, audienceIds));
+    await awaitStartDates(scope, undatedIds, { planId, ruleId: rule ? rule.id : null });
+    return {
+      ...steps,
+      startedCount: starts.length,
+      awaitingCount: undatedIds.length,
+      skippedCount,
+    };
+  });
+
+export const giveStartDate = (scope, id, { startDate }) =>
+  scope.write(async () => {
+    const { patientId, planId } = await scope.awaitedDates.get(id);
+    return startPlanSteps(scope, await getPlan(scope, planId), [{ patientId, startDate }]);
+  });
+
+/** The plan is not for this patient after all. */
+export const dismissStartDate = (scope, id) =>
+  scope.write(async () => {
+    const { patientId } = await scope.awaitedDates.get(id);
+    await scope.awaitedDates.destroy({ id });
+    await refreshWorklist(scope, [patientId], ['needsDate']);
   });

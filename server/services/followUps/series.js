@@ -1,55 +1,83 @@
-// How an assignment stops being pending. That moment, and no other, creates its successor,
-// which is why each one gets exactly one.
+// How an assignment stops being pending. The first such moment, and no other, creates its
+// successor, which is why each one gets exactly one.
+import groupBy from 'lodash/groupBy.js';
 import { addDays } from '../../../rules/calendar.js';
 import { successorDates } from '../../../rules/followUps/dueDates.js';
+import { OPEN_STATES } from '../../../rules/followUps/rescheduling.js';
+import { idsOf, newIdColumn, patientIdsOf, SLICE } from './bulk.js';
+import { refreshWorklist } from './worklistRows.js';
 
-const SWEEP_SLICE = 500;
+// Followed by a SELECT of the columns up to `endsOn`, and then of UNTOUCHED.
+export const INSERT_ASSIGNMENTS = `INSERT INTO assignments (id, patientId, templateId,
+  templateVersion, seriesId, scheduleId, ordinal, dueDate, opensOn, recurrenceDays, endsOn,
+  studioId, createdAt, state, wasMissed, isChased, noticeStage, revision, needsReview)`;
+export const UNTOUCHED = `:studioId, :now, 'pending', 0, 0, 0, 0, 0`;
 
+/** For assignments that are about to leave the state they were read in. */
 export async function createSuccessors(scope, assignments) {
-  const recurring = assignments.filter(successorDates);
-  if (recurring.length === 0) return;
-  const templates = await scope.templates.findAll({
-    id: [...new Set(recurring.map(({ templateId }) => templateId))],
-  });
-  await scope.assignments.createMany(
-    recurring.map(({ patientId, templateId, seriesId, recurrenceDays, dueDate }) => ({
-      patientId,
-      templateId,
-      seriesId,
-      recurrenceDays,
-      templateVersion: templates.find(({ id }) => id === templateId).version,
-      ...successorDates({ dueDate, recurrenceDays }),
-    })),
+  const alike = groupBy(
+    assignments.filter(({ wasMissed, recurrenceDays }) => recurrenceDays && !wasMissed),
+    ({ dueDate, recurrenceDays, endsOn }) => [dueDate, recurrenceDays, endsOn],
   );
+  for (const group of Object.values(alike)) {
+    const dates = successorDates(group[0]);
+    if (!dates) continue;
+    await scope.execute(
+      `${INSERT_ASSIGNMENTS} SELECT ${newIdColumn()}, a.patientId, a.templateId, templates.version,
+        a.seriesId, a.scheduleId, a.ordinal + 1, :dueDate, :opensOn, a.recurrenceDays, a.endsOn,
+        ${UNTOUCHED}
+      FROM assignments a JOIN templates ON templates.id = a.templateId WHERE a.id IN (:ids)`,
+      { ...dates, ids: idsOf(group), now: scope.now() },
+    );
+  }
 }
 
+const MINUTE_MS = 60000;
+
 /** A due date is missed from 23:59:00, studio time. */
-const lastMissedDate = scope => addDays(scope.localTime().plus({ minutes: 1 }).toISODate(), -1);
+const lastMissedDate = scope => addDays(scope.localTime().plus(MINUTE_MS).toISODate(), -1);
 
 /**
  * Runs each minute and before every read, so that nothing shows as pending too long, even
  * straight after downtime. It repeats because a successor may itself be overdue by then.
  */
 export async function markOverdue(scope) {
-  const findMissed = limit =>
+  const params = { date: lastMissedDate(scope) };
+  const findMissed = (columns, limit) =>
     scope.assignments.findAll(
       { state: 'pending' },
-      { where: ['dueDate <= :date'], params: { date: lastMissedDate(scope) }, limit },
+      { columns, where: ['dueDate <= :date'], params, limit },
     );
-  while ((await findMissed(1)).length > 0) {
+  while ((await findMissed('id', 1)).length > 0) {
     await scope.write(async () => {
-      const missed = await findMissed(SWEEP_SLICE);
-      await scope.assignments.update({ id: missed.map(({ id }) => id) }, { state: 'overdue' });
+      const missed = await findMissed(
+        'id, patientId, dueDate, recurrenceDays, endsOn, wasMissed',
+        SLICE,
+      );
+      await scope.assignments.update(
+        { id: idsOf(missed) },
+        { state: 'overdue', wasMissed: true, isChased: true },
+      );
       await createSuccessors(scope, missed);
-      scope.changed(['assignments']);
+      await refreshWorklist(scope, patientIdsOf(missed), ['overdue', 'dueSoon']);
     });
   }
 }
 
-export async function cancelOpenAssignments(scope, patientId) {
-  await scope.assignments.update(
-    { patientId, state: ['pending', 'overdue'] },
-    { state: 'cancelled' },
+/** Dealing with one form settles those missed before it: they stay overdue, but off the worklist. */
+export const stopChasing = (scope, { patientId, seriesId, ordinal }) =>
+  scope.assignments.update(
+    { patientId, seriesId },
+    { isChased: false },
+    { where: ['isChased = 1 AND ordinal <= :ordinal'], params: { ordinal } },
   );
-  scope.changed(['assignments'], patientId);
+
+export const cancelledAs = endedAs => ({ state: 'cancelled', endedAs, isChased: false });
+
+/** For a patient who has just been archived. */
+export async function cancelOpenAssignments(scope, patientId) {
+  await scope.assignments.update({ patientId, state: OPEN_STATES }, cancelledAs('archived'));
+  await scope.awaitedDates.destroy({ patientId });
+  await scope.enrolments.destroy({ patientId });
+  await refreshWorklist(scope, [patientId]);
 }

@@ -1,5 +1,6 @@
 // Follow-up templates. An edit adds a version; nothing that was sent ever changes.
 import isEqual from 'lodash/isEqual.js';
+import uniq from 'lodash/uniq.js';
 import { Refusal } from '../../../rules/errors/index.js';
 
 const NEWEST_VERSION = {
@@ -27,6 +28,25 @@ export async function getTemplate(scope, id) {
   return present(template);
 }
 
+/** Retired or not: series and plans go on with a retired template's last version. */
+export const newestVersions = async (scope, ids) =>
+  (await scope.templates.findAll({ id: uniq(ids) }, NEWEST_VERSION)).map(present);
+
+/** Returns a function from one of these assignments to the `{title, questions}` it was sent with. */
+export async function formsOf(scope, assignments) {
+  const versions = await scope.templateVersions.findAll({
+    templateId: uniq(assignments.map(({ templateId }) => templateId)),
+    version: uniq(assignments.map(({ templateVersion }) => templateVersion)),
+  });
+  const forms = new Map(
+    versions.map(({ templateId, version, title, questions }) => [
+      `${templateId} ${version}`,
+      { title, questions },
+    ]),
+  );
+  return ({ templateId, templateVersion }) => forms.get(`${templateId} ${templateVersion}`);
+}
+
 async function addVersion(scope, templateId, version, { title, questions }) {
   await scope.templateVersions.create({ templateId, version, title, questions });
   scope.changed(['templates']);
@@ -35,22 +55,26 @@ async function addVersion(scope, templateId, version, { title, questions }) {
 
 export const createTemplate = (scope, input) =>
   scope.write(async () => {
-    const { id } = await scope.templates.create({ id: input.id, version: 1 });
+    const { id } = await scope.templates.create({ ...input, version: 1 });
     return addVersion(scope, id, 1, input);
   });
 
-export const updateTemplate = (scope, id, changes) =>
+export const updateTemplate = (scope, id, { version: editedVersion, ...changes }) =>
   scope.write(async () => {
     const template = await getTemplate(scope, id);
     const edited = { ...template, ...changes };
     if (isEqual(edited, template)) return template;
+    if (editedVersion && editedVersion !== template.version) {
+      throw new Refusal('template_changed', { version: template.version });
+    }
     const { version } = await scope.templates.save(template, { version: template.version + 1 });
     return addVersion(scope, id, version, edited);
   });
 
-/** Running series go on with its last version. */
+/** Running series go on with its last version, but nobody new is enrolled. */
 export const retireTemplate = (scope, id) =>
   scope.write(async () => {
     await scope.templates.save(await getTemplate(scope, id), { retiredAt: scope.now() });
+    await scope.enrolmentRules.destroy({ templateId: id });
     scope.changed(['templates']);
   });

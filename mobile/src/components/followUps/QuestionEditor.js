@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { proposeVital } from 'rules/followUps/vitalAnswers.js';
-import { hasOptions, QUESTION_TYPES } from 'rules/schemas/templates.js';
+import { hasOptions, QUESTION_TYPES } from 'rules/followUps/questions.js';
 import { VITALS } from 'rules/vitals.js';
 import { optionsFrom } from '../../i18n/format';
 import { Button, Card, Fill, IconButton, Row } from '../common';

@@ -1,0 +1,37 @@
+// The log of what members did about an assignment.
+import { idsOf } from './bulk.js';
+
+const ATTEMPTS = ['called', 'reminded'];
+
+export const logEvents = (scope, assignments, kind, fieldsOf = () => ({})) =>
+  scope.assignmentEvents.createMany(
+    assignments.map(assignment => ({
+      ...fieldsOf(assignment),
+      kind,
+      assignmentId: assignment.id,
+      patientId: assignment.patientId,
+      seriesId: assignment.seriesId,
+      byId: scope.user.id,
+      byName: scope.user.displayName,
+    })),
+  );
+
+/** Logs a try at reaching the patients of these open forms, and shows it on their worklist rows. */
+export async function logAttempts(scope, assignments, kind) {
+  await logEvents(scope, assignments, kind);
+  const lastAttempt = { kind, byName: scope.user.displayName, at: scope.now() };
+  await scope.assignments.update({ id: idsOf(assignments) }, { headline: { lastAttempt } });
+}
+
+/** Newest first. While a form is chased, so are the attempts made for the rest of its series. */
+export const eventsOf = (scope, { id, patientId, seriesId, isChased }) =>
+  scope.assignmentEvents.findAll(
+    { patientId, seriesId },
+    {
+      columns: 'id, kind, byName, note, detail, createdAt',
+      where: ['assignmentId = :id OR kind IN (:kinds)'],
+      params: { id, kinds: isChased ? ATTEMPTS : [] },
+      orderBy: ['createdAt', 'id'],
+      descending: true,
+    },
+  );

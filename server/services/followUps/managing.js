@@ -1,0 +1,153 @@
+// What members do with open assignments, singly or in bulk. In a selection, those that an action
+// cannot apply to are left as they are; if that is all of them, the action is refused.
+import { Refusal } from '../../../rules/errors/index.js';
+import { isOpen, OPEN_STATES, reschedule } from '../../../rules/followUps/rescheduling.js';
+import { getAssignment } from './assignments.js';
+import { idsOf, inSlices, patientIdsOf } from './bulk.js';
+import { logAttempts, logEvents } from './events.js';
+import { closePlanToNewcomers, getPlan } from './plans.js';
+import { findOffered, remind, STAGES } from './reminders.js';
+import { cancelledAs, createSuccessors, markOverdue, stopChasing } from './series.js';
+import { getTemplate } from './templates.js';
+import { refreshWorklist } from './worklistRows.js';
+
+const SELECTED_PER_SLICE = 50;
+const OPEN_LISTS = ['overdue', 'dueSoon', 'unscheduled'];
+
+/** `change` gets a slice of the selection, and resolves with how many of them it changed. */
+const changeSelection = (scope, ids, change, refusal = () => new Refusal('no_longer_open')) =>
+  scope.write(async () => {
+    await scope.assignments.requireAll(ids, 'ids');
+    await markOverdue(scope);
+    let changedCount = 0;
+    const changeSlice = async id => {
+      const selected = await scope.assignments.findAll({ id }, { orderBy: ['dueDate', 'id'] });
+      changedCount += await change(selected);
+      await refreshWorklist(scope, patientIdsOf(selected), OPEN_LISTS);
+    };
+    await inSlices(ids, changeSlice, SELECTED_PER_SLICE);
+    if (changedCount === 0) throw refusal();
+    return { changedCount, unchangedCount: ids.length - changedCount };
+  });
+
+export const skipAssignments = (scope, { ids }) =>
+  changeSelection(scope, ids, async selected => {
+    const open = selected.filter(isOpen);
+    await createSuccessors(scope, open);
+    for (const missed of open.filter(({ isChased }) => isChased)) await stopChasing(scope, missed);
+    await scope.assignments.update({ id: idsOf(open) }, cancelledAs('skipped'));
+    await logEvents(scope, open, 'skipped');
+    return open.length;
+  });
+
+async function stop(scope, assignments) {
+  await scope.assignments.update({ id: idsOf(assignments) }, cancelledAs('stopped'));
+  await logEvents(scope, assignments, 'stopped');
+}
+
+/** Stopping a plan's step stops the whole plan for that patient. */
+export const stopSeries = (scope, { ids }) =>
+  changeSelection(scope, ids, async selected => {
+    const open = await scope.assignments.findAll({
+      patientId: patientIdsOf(selected),
+      scheduleId: selected.map(({ scheduleId }) => scheduleId),
+      state: OPEN_STATES,
+    });
+    await stop(scope, open);
+    return selected.filter(one => open.some(other => other.scheduleId === one.scheduleId)).length;
+  });
+
+async function stopForEveryone(scope, match) {
+  await markOverdue(scope);
+  const open = await scope.assignments.findAll(
+    { ...match, state: OPEN_STATES },
+    { columns: 'id, patientId, seriesId' },
+  );
+  await inSlices(open, slice => stop(scope, slice));
+  const patientIds = patientIdsOf(open);
+  await refreshWorklist(scope, patientIds, OPEN_LISTS);
+  return { patientCount: patientIds.length };
+}
+
+/** Plans that use the form go on. */
+export const stopTemplate = (scope, templateId) =>
+  scope.write(async () => {
+    await getTemplate(scope, templateId);
+    await scope.enrolmentRules.destroy({ templateId });
+    scope.changed(['templates']);
+    return stopForEveryone(scope, { templateId, planId: null });
+  });
+
+export const stopPlan = (scope, planId) =>
+  scope.write(async () => {
+    await getPlan(scope, planId);
+    await closePlanToNewcomers(scope, planId);
+    return stopForEveryone(scope, { planId });
+  });
+
+async function saveMove(scope, { id, dueDate, opensOn, noticeStage }) {
+  // The new date gets reminders of its own.
+  const reached = opensOn > scope.today() ? STAGES.unannounced : STAGES.announced;
+  await scope.assignments.update(
+    { id },
+    { state: 'pending', dueDate, opensOn, noticeStage: Math.min(noticeStage, reached) },
+  );
+}
+
+export function rescheduleAssignments(scope, { ids, dueDate }) {
+  let refusal = new Refusal('no_longer_open');
+
+  async function move({ id, patientId, scheduleId }) {
+    const schedule = await scope.assignments.findAll({ patientId, scheduleId });
+    const target = schedule.find(other => other.id === id);
+    const { moved, neighbourDate } = reschedule(target, schedule, dueDate);
+    if (!moved) {
+      refusal = new Refusal('reschedule_out_of_order', { field: 'dueDate', neighbourDate });
+      return 0;
+    }
+    if (target.isChased) await stopChasing(scope, target);
+    for (const assignment of moved) await saveMove(scope, assignment);
+    await logEvents(scope, moved, 'rescheduled', one => ({
+      detail: { from: schedule.find(other => other.id === one.id).dueDate, to: one.dueDate },
+    }));
+    return 1;
+  }
+
+  async function moveAll(selected) {
+    if (dueDate < scope.today()) throw new Refusal('due_date_past', { field: 'dueDate' });
+    let count = 0;
+    for (const assignment of selected.filter(isOpen)) count += await move(assignment);
+    return count;
+  }
+
+  return changeSelection(scope, ids, moveAll, () => refusal);
+}
+
+/** The reminder is for whichever form of the series the patient's app is offering. */
+export const remindPatients = (scope, { ids }) =>
+  changeSelection(
+    scope,
+    ids,
+    async selected => {
+      const open = selected.filter(isOpen);
+      const offered = await findOffered(scope, {
+        patientId: patientIdsOf(open),
+        seriesId: open.map(({ seriesId }) => seriesId),
+        state: OPEN_STATES,
+      });
+      const reached = open.filter(one => offered.some(other => other.seriesId === one.seriesId));
+      await remind(scope, offered);
+      await logAttempts(scope, reached, 'reminded');
+      return reached.length;
+    },
+    () => new Refusal('nothing_to_remind'),
+  );
+
+export const logCall = (scope, id) =>
+  scope.write(async () => {
+    const assignment = await scope.assignments.get(id);
+    if (isOpen(assignment)) await logAttempts(scope, [assignment], 'called');
+    else await logEvents(scope, [assignment], 'called');
+    await refreshWorklist(scope, [assignment.patientId], ['overdue', 'dueSoon']);
+    return getAssignment(scope, id);
+  });
