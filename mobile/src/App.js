@@ -9,6 +9,7 @@ import { queryClient } from './api/queryClient';
 import { CrashBoundary } from './components/common/CrashBoundary';
 import { FeedbackHost } from './components/common/FeedbackHost';
 import { Icon } from './components/common/Icon';
+import { LockGate } from './components/lock/LockGate';
 import { colors, paperTheme, sizes } from './config/theme';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreApp } from './services/startup';
@@ -32,8 +33,10 @@ export function App() {
                 <StatusBar barStyle="light-content" />
                 {isRestored && (
                   <CrashBoundary>
-                    <RootNavigator />
-                    <FeedbackHost />
+                    <LockGate>
+                      <RootNavigator />
+                      <FeedbackHost />
+                    </LockGate>
                   </CrashBoundary>
                 )}
               </PaperProvider>

@@ -1,6 +1,6 @@
 // Home stays mounted under every screen of a studio, so it also holds the live connection.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,12 +34,21 @@ export function HomeTabs({ navigation }) {
   );
   useLiveConnection();
 
+  // Closed, the banner stays away until the next start, but for Me, where the switches are.
+  const [isBannerClosed, setIsBannerClosed] = useState(false);
+  const bannerOn = tab =>
+    tab === 'Me' ? (
+      <NotificationsBanner />
+    ) : (
+      !isBannerClosed && <NotificationsBanner onClose={() => setIsBannerClosed(true)} />
+    );
+
   return (
     <Tabs.Navigator
-      screenLayout={({ children }) => (
+      screenLayout={({ children, route }) => (
         <>
           {children}
-          {isPushRefused && <NotificationsBanner />}
+          {isPushRefused && bannerOn(route.name)}
         </>
       )}
       screenOptions={{

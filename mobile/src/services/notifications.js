@@ -1,22 +1,40 @@
 // The phone's own notifications.
+import once from 'lodash/once';
 import notifee, {
   AndroidImportance,
   AuthorizationStatus,
   EventType,
 } from 'react-native-notify-kit';
-import { createEmitter } from './emitter';
+import { v4 as uuid } from 'uuid';
+import { listenForTaps, relayTap } from './notificationTaps';
 
-const taps = createEmitter();
-const relayTap = async ({ type, detail }) =>
-  type === EventType.PRESS && taps.emit('tap', detail.notification.data);
+let lastTappedId = null;
 
-notifee.onForegroundEvent(relayTap);
-notifee.onBackgroundEvent(relayTap);
-
-export async function requestNotificationPermission() {
-  const { authorizationStatus } = await notifee.requestPermission();
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+// The tap that starts the app can be reported both as an event and as the initial notification.
+function relayOnce({ id, data }) {
+  if (id !== lastTappedId) relayTap(data);
+  lastTappedId = id;
 }
+
+const onEvent = async ({ type, detail }) =>
+  void (type === EventType.PRESS && relayOnce(detail.notification));
+
+notifee.onForegroundEvent(onEvent);
+notifee.onBackgroundEvent(onEvent);
+
+const relayInitialTap = once(async () => {
+  const initial = await notifee.getInitialNotification();
+  if (initial) relayOnce(initial.notification);
+});
+
+const isAllowed = ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+export const requestNotificationPermission = async () =>
+  isAllowed(await notifee.requestPermission());
+
+export const hasNotificationPermission = async () =>
+  isAllowed(await notifee.getNotificationSettings());
 
 export async function showNotification({ title, data }) {
   const channelId = await notifee.createChannel({
@@ -25,6 +43,7 @@ export async function showNotification({ title, data }) {
     importance: AndroidImportance.HIGH,
   });
   await notifee.displayNotification({
+    id: uuid(),
     title,
     data,
     android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
@@ -32,6 +51,6 @@ export async function showNotification({ title, data }) {
 }
 
 export function onNotificationTap(handler) {
-  notifee.getInitialNotification().then(initial => initial && handler(initial.notification.data));
-  return taps.on('tap', handler);
+  relayInitialTap();
+  return listenForTaps(handler);
 }

@@ -1,16 +1,16 @@
-import { createEmitter } from './emitter';
-
-const taps = createEmitter();
+import { listenForTaps, relayTap } from './notificationTaps';
 
 export const requestNotificationPermission = async () =>
   (await window.Notification?.requestPermission()) === 'granted';
 
+export const hasNotificationPermission = async () => window.Notification?.permission === 'granted';
+
 export async function showNotification({ title, data }) {
-  if (window.Notification?.permission !== 'granted') return;
+  if (!(await hasNotificationPermission())) return;
   new window.Notification(title).onclick = () => {
     window.focus();
-    taps.emit('tap', data);
+    relayTap(data);
   };
 }
 
-export const onNotificationTap = handler => taps.on('tap', handler);
+export const onNotificationTap = listenForTaps;

@@ -11,4 +11,6 @@ export const settingsSlice = createSlice({
 
 export const { settingsChanged } = settingsSlice.actions;
 
+export const selectIsAppLockOn = state => Boolean(state.settings.isAppLockOn);
+
 export const selectServerAddress = state => state.settings.serverAddress ?? DEFAULT_SERVER_ADDRESS;

@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { canOpenSystemSettings, openSystemSettings } from '../../services/systemSettings';
-import { settingsChanged } from '../../store/settings';
 import { Banner, IconButton } from '../common';
 
-export function NotificationsBanner() {
+export function NotificationsBanner({ onClose }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  if (useSelector(state => state.settings.isPushBannerClosed)) return null;
   return (
     <Banner icon="bell-off-outline" text={t('notifications.refused')}>
       {canOpenSystemSettings && (
@@ -18,12 +14,9 @@ export function NotificationsBanner() {
           onPress={openSystemSettings}
         />
       )}
-      <IconButton
-        label={t('common.close')}
-        icon="close"
-        color="caution"
-        onPress={() => dispatch(settingsChanged({ isPushBannerClosed: true }))}
-      />
+      {onClose && (
+        <IconButton label={t('common.close')} icon="close" color="caution" onPress={onClose} />
+      )}
     </Banner>
   );
 }

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { maskIdNumber } from 'rules/idNumber.js';
-import { useUpdatePatient } from '../../hooks/patients/usePatients';
-import { useStudio } from '../../hooks/studios/useStudio';
 import { formatDate } from '../../i18n/format';
-import { confirm } from '../../services/feedback';
-import { Button, Card, Fact, Icon, InviteCode, ListItem, Row, Stack, Text } from '../common';
+import { Button, Card, Fact, Icon, ListItem, Row, Stack } from '../common';
+import { ArchiveButton } from './ArchiveButton';
 import { GroupPills } from './GroupPills';
+import { InviteCard } from './InviteCard';
 
 function IdNumber({ idNumber }) {
   const { t } = useTranslation();
@@ -24,41 +23,9 @@ function IdNumber({ idNumber }) {
   );
 }
 
-function ArchiveButton({ patient }) {
+export function SummarySection({ patient, header, onDelete }) {
   const { t } = useTranslation();
-  const { run, isPending } = useUpdatePatient(patient.id);
-  async function archive() {
-    const question = {
-      title: t('patients.archiveTitle', patient),
-      message: t('patients.archiveHint'),
-      confirmLabel: t('patients.archive'),
-      isDangerous: true,
-    };
-    if (await confirm(question)) run({ status: 'archived' });
-  }
-  return patient.status === 'archived' ? (
-    <Button
-      mode="outlined"
-      icon="archive-arrow-up-outline"
-      label={t('patients.restore')}
-      isBusy={isPending}
-      onPress={() => run({ status: 'active' })}
-    />
-  ) : (
-    <Button
-      mode="outlined"
-      icon="archive-outline"
-      label={t('patients.archive')}
-      isBusy={isPending}
-      onPress={archive}
-    />
-  );
-}
-
-export function SummarySection({ patient, header }) {
-  const { t } = useTranslation();
-  const studio = useStudio().data?.name;
-  const { inviteCode: code, diagnosisIds, tagIds } = patient;
+  const { diagnosisIds, tagIds } = patient;
   const groups = (label, ids, pills) => (
     <Fact label={label} value={t('common.none')}>
       {ids.length > 0 ? (
@@ -72,14 +39,7 @@ export function SummarySection({ patient, header }) {
     <ScrollView>
       {header}
       <Stack isPadded>
-        {!patient.linkedPatientUserId && (
-          <Card title={t('patients.inviteCode')}>
-            <InviteCode code={code} message={t('patients.inviteMessage', { studio, code })} />
-            <Text variant="detail" color="muted">
-              {t('patients.inviteHint')}
-            </Text>
-          </Card>
-        )}
+        {!patient.linkedPatientUserId && <InviteCard patient={patient} />}
         <Card gap="smd">
           {groups(t('tags.diagnoses'), diagnosisIds, <GroupPills diagnosisIds={diagnosisIds} />)}
           {groups(t('tags.tags'), tagIds, <GroupPills tagIds={tagIds} />)}
@@ -95,7 +55,15 @@ export function SummarySection({ patient, header }) {
             </Fact>
           )}
         </Card>
+        {patient.linkedPatientUserId && <InviteCard patient={patient} />}
         <ArchiveButton patient={patient} />
+        <Button
+          mode="text"
+          isDangerous
+          icon="trash-can-outline"
+          label={t('patients.delete')}
+          onPress={onDelete}
+        />
       </Stack>
     </ScrollView>
   );

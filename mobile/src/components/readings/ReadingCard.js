@@ -1,31 +1,38 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VITAL_UNITS } from 'rules/vitals.js';
 import { formatDayAndTime, joinDetails } from '../../i18n/format';
-import { Card, Fill, Pill, Row, Text } from '../common';
+import { Card, Pill, Row, Stack, Text } from '../common';
 
 export const readingValue = ({ kind, systolic, diastolic, spo2 }) =>
   kind === 'bp' ? `${systolic}/${diastolic} ${VITAL_UNITS.systolic}` : `${spo2}${VITAL_UNITS.spo2}`;
 
-export function ReadingCard({ reading }) {
+export function ReadingFacts({ reading, variant = 'heading' }) {
   const { t } = useTranslation();
-  const { pulse, measuredAt, source, flagged } = reading;
+  const { pulse, measuredAt, source, flagged, assignmentId } = reading;
   return (
-    <Card>
-      <Row>
-        <Fill>
-          <Text variant="heading" color={flagged ? 'danger' : 'text'}>
-            {readingValue(reading)}
-          </Text>
-          <Text variant="detail" color="muted">
-            {joinDetails(
-              formatDayAndTime(measuredAt),
-              pulse && t('readings.pulse', { pulse }),
-              t(`readings.sources.${source}`),
-            )}
-          </Text>
-        </Fill>
+    <Stack gap="xxs">
+      <Row wraps>
+        <Text variant={variant} color={flagged ? 'danger' : 'text'}>
+          {readingValue(reading)}
+        </Text>
         {flagged && <Pill tone="danger" icon="flag" label={t('readings.flagged')} />}
       </Row>
-    </Card>
+      <Text variant="detail" color="muted">
+        {joinDetails(
+          formatDayAndTime(measuredAt),
+          pulse && t('readings.pulse', { pulse }),
+          t(`readings.sources.${assignmentId ? 'followUp' : source}`),
+        )}
+      </Text>
+    </Stack>
   );
 }
+
+export const ReadingCard = memo(function Entry({ reading }) {
+  return (
+    <Card>
+      <ReadingFacts reading={reading} />
+    </Card>
+  );
+});

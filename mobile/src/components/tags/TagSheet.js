@@ -1,32 +1,51 @@
 import { useTranslation } from 'react-i18next';
-import { tagSchema } from 'rules/schemas/tags.js';
+import { TAG_COLORS, tagSchema } from 'rules/schemas/tags.js';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
-import { useCreateTag } from '../../hooks/tags/useTags';
+import { useCreateTag, useTags, useUpdateTag } from '../../hooks/tags/useTags';
 import { Sheet } from '../common';
-import { FormActions, TextField } from '../forms';
+import { ChoiceField, FormActions, TextField } from '../forms';
 
-export function TagSheet({ onSaved, onClose }) {
+// In the order of TAG_COLORS.
+const COLOR_NAMES = ['wine', 'green', 'brown', 'blue', 'purple', 'grey'];
+
+/** Edits `tag`, or creates one. */
+export function TagSheet({ tag, onSaved, onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(tagSchema, { id: useClientId(), name: '' });
-  const { attempt } = useCreateTag();
+  const blank = {
+    id: useClientId(),
+    name: '',
+    color: TAG_COLORS[(useTags().data?.length ?? 0) % TAG_COLORS.length],
+  };
+  const form = useSchemaForm(tagSchema, tag ?? blank);
+  const [creating, updating] = [useCreateTag(), useUpdateTag()];
   const save = form.submitWith(async values => {
-    onSaved(await attempt(values));
+    const saved = await (tag ? updating : creating).attempt(values);
+    onSaved?.(saved);
     onClose();
   });
+  const colorOptions = TAG_COLORS.map((color, index) => ({
+    value: color,
+    label: t(`tags.colors.${COLOR_NAMES[index]}`),
+    icon: 'tag',
+    iconColor: color,
+  }));
   return (
     <Sheet
-      title={t('tags.newTag')}
+      title={t(tag ? 'tags.editTag' : 'tags.newTag')}
       onClose={onClose}
-      footer={<FormActions form={form} label={t('tags.createTag')} onPress={save} />}
+      footer={
+        <FormActions form={form} label={t(tag ? 'common.save' : 'tags.createTag')} onPress={save} />
+      }
     >
       <TextField
         form={form}
         name="name"
         label={t('tags.tagName')}
-        autoFocus
+        autoFocus={!tag}
         onSubmitEditing={save}
       />
+      <ChoiceField form={form} name="color" label={t('tags.color')} options={colorOptions} />
     </Sheet>
   );
 }

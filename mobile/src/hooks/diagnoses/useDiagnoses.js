@@ -5,6 +5,7 @@ import { diagnosisName } from 'rules/diagnosisTerms.js';
 import * as api from '../../api/diagnoses';
 import { reloadSubjects } from '../../api/queryClient';
 import { useAction } from '../common/useAction';
+import { useGroupRemoval } from '../tags/useGroupRemoval';
 
 /** Gives each diagnosis a `name` in the user's language. */
 function useNaming() {
@@ -28,3 +29,9 @@ export const useDiagnosisSearch = q =>
 
 export const useCreateDiagnosis = () =>
   useAction(api.createDiagnosis, { onSuccess: () => reloadSubjects(['diagnoses']) });
+
+export const useRenameDiagnosis = id =>
+  useAction(changes => api.renameDiagnosis(id, changes), { reloads: ['diagnoses'] });
+
+export const useDeleteDiagnosis = () =>
+  useGroupRemoval('diagnoses', { get: api.getDiagnosis, remove: api.deleteDiagnosis });

@@ -1,21 +1,42 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateMe } from '../../api/accounts';
-import { showNotification } from '../../services/notifications';
+import { hasNotificationPermission, showNotification } from '../../services/notifications';
 import { pushGateway } from '../../services/pushGateway';
+import { useIsAppActive } from '../common/useIsInFront';
 import { useLiveEvent } from '../common/useLiveEvent';
+import { useLockState } from '../lock/useLockState';
 
-/** Registers for alerts, shows them, and hands a tapped one's ids to `onOpen`. True if refused. */
+/** Gives the server this device's token. True while notifications are refused. */
+function usePushRegistration() {
+  const [isRefused, setIsRefused] = useState(false);
+  const hasAsked = useRef(false);
+
+  // The user is asked once a start. After that the app only looks at what they have allowed.
+  async function register() {
+    const mayRegister = !hasAsked.current || (await hasNotificationPermission());
+    hasAsked.current = true;
+    const pushToken = mayRegister && (await pushGateway.register());
+    setIsRefused(!pushToken);
+    if (pushToken) await updateMe({ pushToken });
+  }
+  // A failure is mended by the next connection.
+  const tryToRegister = () => register().catch(() => {});
+  useLiveEvent('online', tryToRegister);
+
+  const isActive = useIsAppActive();
+  const followSystemSettings = useEffectEvent(() => hasAsked.current && tryToRegister());
+  useEffect(() => {
+    if (isActive) followSystemSettings();
+  }, [isActive]);
+
+  return isRefused;
+}
+
+/** Shows alerts, and hands a tapped one's ids to `onOpen` once unlocked. True if they are refused. */
 export function usePushAlerts(onOpen) {
   const { t } = useTranslation();
-  const [isRefused, setIsRefused] = useState(false);
-
-  useLiveEvent('online', async () => {
-    const pushToken = await pushGateway.register();
-    setIsRefused(!pushToken);
-    // A failure here is mended by the next connection.
-    if (pushToken) await updateMe({ pushToken }).catch(() => {});
-  });
+  const isOpen = useLockState() === 'open';
 
   useEffect(
     () =>
@@ -24,7 +45,9 @@ export function usePushAlerts(onOpen) {
       ),
     [t],
   );
-  useEffect(() => pushGateway.openFromNotification(onOpen), [onOpen]);
+  useEffect(() => {
+    if (isOpen) return pushGateway.openFromNotification(onOpen);
+  }, [isOpen, onOpen]);
 
-  return isRefused;
+  return usePushRegistration();
 }

@@ -1,5 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
 import * as api from '../../api/readings';
+import { useAction } from '../common/useAction';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 export const useReadings = (patientId, kind) =>
   usePagedQuery('readings', { patientId, kind }, api.listReadings);
+
+/** Params are patientId, kind and days. */
+export const useTrend = params =>
+  useQuery({ queryKey: ['readings', params], queryFn: () => api.getTrend(params) });
+
+export const useReading = (patientId, readingId) =>
+  useQuery({
+    queryKey: ['readings', { patientId, readingId }],
+    queryFn: () => api.getReading(readingId),
+    enabled: Boolean(readingId),
+  });
+
+export const useCreateReading = patientId =>
+  useAction(body => api.createReading(patientId, body), { reloads: ['readings'] });

@@ -27,3 +27,9 @@ function useEnterStudio(enter) {
 
 export const useCreateStudio = () => useEnterStudio(api.createStudio);
 export const useJoinStudio = () => useEnterStudio(api.joinStudio);
+
+const useOwnerAction = action => useAction(action, { reloads: ['studio'] });
+
+export const useUpdateStudio = () => useOwnerAction(api.updateStudio);
+export const useHandOver = () => useOwnerAction(api.handOverStudio);
+export const useRemoveMember = () => useOwnerAction(api.removeMember);

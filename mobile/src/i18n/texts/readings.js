@@ -7,7 +7,12 @@ export default {
   add: ['Add reading', '录入数据'],
   flagged: ['Flagged', '异常'],
   pulse: ['Pulse {{pulse}}', '脉搏 {{pulse}}'],
-  sources: { patient: ['From the patient', '患者上传'], staff: ['Entered by staff', '医护录入'] },
+  sources: {
+    patient: ['From the patient', '患者上传'],
+    staff: ['Entered by staff', '医护录入'],
+    followUp: ['From a follow-up', '来自随访'],
+  },
+  range: ['{{min}} to {{max}} {{unit}}', '{{min}} 至 {{max}} {{unit}}'],
   vitals: {
     systolic: ['Systolic', '收缩压'],
     diastolic: ['Diastolic', '舒张压'],

@@ -44,7 +44,14 @@ export function SignInScreen() {
             />
           </Stack>
         )}
-        {step === 'code' && <CodeStep email={email} onOtherEmail={askEmail} />}
+        {step === 'code' && (
+          <CodeStep
+            email={email}
+            title={t('accounts.signIn')}
+            backLabel={t('accounts.otherEmail')}
+            onBack={askEmail}
+          />
+        )}
       </ScrollPage>
     </Screen>
   );

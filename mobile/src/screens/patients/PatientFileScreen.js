@@ -1,16 +1,21 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SendNoticeButton } from '../../components/broadcasts/BroadcastButtons';
 import { QueryView, Screen, Stack } from '../../components/common';
 import { ConsultationsSection } from '../../components/consultations/ConsultationsSection';
+import { MessagePatientButton } from '../../components/consultations/MessagePatientButton';
 import { SendFollowUpButton } from '../../components/followUps/FollowUpButtons';
 import { FollowUpsSection } from '../../components/followUps/FollowUpsSection';
+import { DeletePatientSheet } from '../../components/patients/DeletePatientSheet';
 import { PatientHeader } from '../../components/patients/PatientHeader';
 import { SectionTabs } from '../../components/patients/SectionTabs';
 import { SummarySection } from '../../components/patients/SummarySection';
 import { ReadingsSection } from '../../components/readings/ReadingsSection';
 import { TimelineSection } from '../../components/records/TimelineSection';
 import { usePatient } from '../../hooks/patients/usePatients';
+import { useReading } from '../../hooks/readings/useReadings';
 import { optionsFrom } from '../../i18n/format';
+import { toast } from '../../services/feedback';
 
 // Each section is one scrolling list that starts with the file's `header`.
 const SECTIONS = {
@@ -25,7 +30,9 @@ const SECTIONS = {
 export function PatientFileScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { patientId } = params;
-  const section = params.section in SECTIONS ? params.section : 'summary';
+  // An alert names only its reading, whose kind is the section to open.
+  const alerted = useReading(patientId, params.readingId).data?.kind;
+  const section = params.section in SECTIONS ? params.section : (alerted ?? 'summary');
   const Section = SECTIONS[section];
   const query = usePatient(patientId);
   const edit = {
@@ -34,9 +41,18 @@ export function PatientFileScreen({ navigation, route: { params } }) {
     onPress: () => navigation.navigate('EditPatient', { patientId }),
   };
 
+  // Kept here, since the file itself goes as soon as the server announces the deletion.
+  const [deleting, setDeleting] = useState(null);
+  function leaveDeleted() {
+    setDeleting(null);
+    toast(t('patients.deleted'));
+    navigation.popToTop();
+  }
+
   const headerFor = patient => (
     <Stack isPadded gap="smd">
       <PatientHeader patient={patient}>
+        <MessagePatientButton patient={patient} />
         <SendFollowUpButton patient={patient} />
         <SendNoticeButton patient={patient} />
       </PatientHeader>
@@ -58,9 +74,17 @@ export function PatientFileScreen({ navigation, route: { params } }) {
             section={section}
             patient={patient}
             header={headerFor(patient)}
+            onDelete={() => setDeleting(patient)}
           />
         )}
       </QueryView>
+      {deleting && (
+        <DeletePatientSheet
+          patient={deleting}
+          onDeleted={leaveDeleted}
+          onClose={() => setDeleting(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BroadcastsButton } from '../../components/broadcasts/BroadcastButtons';
@@ -11,19 +12,30 @@ import {
   Stack,
 } from '../../components/common';
 import { FollowUpsButton } from '../../components/followUps/FollowUpButtons';
-import { PatientFilters } from '../../components/patients/PatientFilters';
+import { PatientFilters, useFilterOptions } from '../../components/patients/PatientFilters';
 import { renderPatient } from '../../components/patients/PatientRow';
 import { usePatientCounts, usePatients } from '../../hooks/patients/usePatients';
 
 export function PatientsScreen({ navigation }) {
   const { t } = useTranslation();
   const [q, setQ] = useState(undefined);
-  const [filters, setFilters] = useState({});
+  const [picked, setPicked] = useState({});
+  const options = useFilterOptions();
+  // A filter ends with its chip, such as when its tag is deleted.
+  const filters = pickBy(picked, (value, filter) =>
+    options[filter].some(option => option.value === value),
+  );
   const counts = usePatientCounts().data;
   const add = {
     label: t('patients.add'),
     icon: 'plus',
     onPress: () => navigation.navigate('AddPatient'),
+  };
+
+  const manage = {
+    label: t('tags.manager'),
+    icon: 'tag-multiple-outline',
+    onPress: () => navigation.navigate('TagManager'),
   };
 
   const header = (
@@ -35,7 +47,7 @@ export function PatientsScreen({ navigation }) {
         </Row>
         <SearchBar label={t('patients.search')} onSearch={setQ} />
       </Stack>
-      <PatientFilters filters={filters} onChange={setFilters} />
+      <PatientFilters options={options} filters={filters} onChange={setPicked} />
     </>
   );
   const empty =
@@ -60,7 +72,7 @@ export function PatientsScreen({ navigation }) {
       isTab
       title={t('patients.title')}
       subtitle={counts && t('patients.count', { count: counts.active })}
-      actions={[add]}
+      actions={[manage, add]}
     >
       <PagedList
         query={usePatients({ q, ...filters })}

@@ -1,1 +1,9 @@
-export default {};
+import { AddReadingScreen } from './AddReadingScreen';
+
+export default {
+  screens: {
+    AddReading: { path: 'patients/:patientId/readings/new', component: AddReadingScreen },
+  },
+  screenForAlert: ({ patientId, readingId }) =>
+    readingId && ['PatientFile', { patientId, readingId }],
+};

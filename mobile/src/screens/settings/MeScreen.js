@@ -1,58 +1,54 @@
 import { useTranslation } from 'react-i18next';
 import { LanguageChoice } from '../../components/accounts/LanguageChoice';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
-import {
-  Card,
-  Icon,
-  InviteCode,
-  QueryView,
-  Screen,
-  ScrollPage,
-  Text,
-} from '../../components/common';
+import { Card, Icon, ListItem, Screen, ScrollPage } from '../../components/common';
+import { FieldFrame } from '../../components/forms';
+import { AppLockSwitch } from '../../components/lock/AppLockSwitch';
+import { NotificationSwitches } from '../../components/notifications/NotificationSwitches';
 import { MemberItem } from '../../components/studios/MemberItem';
+import { TimeZoneItem } from '../../components/studios/TimeZoneItem';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useStudio } from '../../hooks/studios/useStudio';
+
+const STUDIO_LINKS = [
+  { screen: 'Members', icon: 'account-group-outline', title: 'settings.members' },
+  { screen: 'TagManager', icon: 'tag-multiple-outline', title: 'tags.manager' },
+];
 
 export function MeScreen({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
-  const studio = useStudio();
+  const studio = useStudio().data;
+  const isOwner = me.role === 'owner';
   return (
-    <Screen isTab title={t('settings.title')} subtitle={studio.data?.name}>
+    <Screen isTab title={t('settings.title')} subtitle={studio?.name}>
       <ScrollPage>
         <Card>
           <MemberItem
             member={me}
-            aria-label={t('settings.editProfile')}
+            accessibilityHint={t('settings.editProfile')}
             right={<Icon name="pencil-outline" />}
             onPress={() => navigation.navigate('EditProfile')}
           />
         </Card>
-        <Card title={t('settings.members')}>
-          <QueryView query={studio} rows={2}>
-            {({ name, members, inviteCode: code }) => (
-              <>
-                {members.map(member => (
-                  <MemberItem key={member.id} member={member} />
-                ))}
-                {code && (
-                  <InviteCode
-                    code={code}
-                    message={t('settings.inviteMessage', { studio: name, code })}
-                  />
-                )}
-                {code && (
-                  <Text variant="detail" color="muted">
-                    {t('settings.inviteHint')}
-                  </Text>
-                )}
-              </>
-            )}
-          </QueryView>
+        <Card title={t('settings.studio')} gap="xs">
+          {STUDIO_LINKS.filter(link => isOwner || !link.isForOwner).map(link => (
+            <ListItem
+              key={link.screen}
+              icon={link.icon}
+              title={t(link.title)}
+              right={<Icon name="chevron-right" />}
+              onPress={() => navigation.navigate(link.screen)}
+            />
+          ))}
+          {studio && <TimeZoneItem studio={studio} canChange={isOwner} />}
         </Card>
-        <Card title={t('settings.language')}>
-          <LanguageChoice />
+        <NotificationSwitches />
+        <Card title={t('settings.device')}>
+          <AppLockSwitch />
+          <FieldFrame label={t('settings.language')}>
+            <LanguageChoice />
+          </FieldFrame>
         </Card>
         <SignOutButton />
       </ScrollPage>

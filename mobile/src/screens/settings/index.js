@@ -1,4 +1,5 @@
 import { ProfileScreen } from '../accounts/ProfileScreen';
+import { MembersScreen } from './MembersScreen';
 import { MeScreen } from './MeScreen';
 
 export default {
@@ -9,5 +10,8 @@ export default {
     icon: 'account-circle',
     component: MeScreen,
   },
-  screens: { EditProfile: { path: 'me/profile', component: ProfileScreen } },
+  screens: {
+    EditProfile: { path: 'me/profile', component: ProfileScreen },
+    Members: { path: 'me/members', component: MembersScreen },
+  },
 };

@@ -1,1 +1,3 @@
-export default {};
+import { TagManagerScreen } from './TagManagerScreen';
+
+export default { screens: { TagManager: { path: 'tags', component: TagManagerScreen } } };

@@ -1,0 +1,30 @@
+// Stands between the user and the whole app while the lock is on.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { colors } from '../../config/theme';
+import { useAppLock } from '../../hooks/lock/useAppLock';
+import { LockStateContext } from '../../hooks/lock/useLockState';
+import { Concealed } from './Concealed';
+import { UnlockPage } from './UnlockPage';
+
+export function LockGate({ children }) {
+  const { state, unlock } = useAppLock();
+  const [hasOpened, setHasOpened] = useState(false);
+  if (state === 'open' && !hasOpened) setHasOpened(true);
+  return (
+    <LockStateContext value={state}>
+      <Concealed>
+        {/* Dialogs and toasts may name a patient, so they are drawn in here too. */}
+        <Portal.Host>{hasOpened && children}</Portal.Host>
+      </Concealed>
+      {state !== 'open' && (
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
+          {state === 'locked' && <UnlockPage onPassed={unlock} />}
+        </View>
+      )}
+    </LockStateContext>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { backgroundColor: colors.primary } });

@@ -1,0 +1,104 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, space } from '../../config/theme';
+import { useMe } from '../../hooks/accounts/useAccount';
+import { useRequestCode } from '../../hooks/accounts/useSignIn';
+import { useIsAppActive } from '../../hooks/common/useIsInFront';
+import { useOwnerCheck } from '../../hooks/lock/useAppLock';
+import { errorMessage } from '../../i18n/errors';
+import { CodeStep } from '../accounts/CodeStep';
+import { Banner, Button, Card, Icon, ScrollPage, Stack, Text } from '../common';
+
+/** Keeps the keyboard and Android's back button from acting on the screen underneath. */
+function useShutOut() {
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+/** Asks the phone once by itself: its prompt takes the app out of the foreground and back. */
+function useDevicePrompt(onPassed) {
+  const checkOwner = useOwnerCheck();
+  const isActive = useIsAppActive();
+  const [isUnavailable, setIsUnavailable] = useState(false);
+  const hasAsked = useRef(false);
+
+  async function ask() {
+    hasAsked.current = true;
+    const outcome = await checkOwner();
+    setIsUnavailable(outcome === 'unavailable');
+    if (outcome === 'passed') onPassed();
+  }
+  const askOnce = useEffectEvent(() => hasAsked.current || ask());
+  useEffect(() => {
+    if (isActive) askOnce();
+  }, [isActive]);
+
+  return { ask, isUnavailable };
+}
+
+export function UnlockPage({ onPassed }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const { email } = useMe();
+  const { ask, isUnavailable } = useDevicePrompt(onPassed);
+  const request = useRequestCode();
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [error, setError] = useState(null);
+  useShutOut();
+
+  function sendCode() {
+    setError(null);
+    request.attempt({ email }).then(() => setIsCodeSent(true), setError);
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
+      <ScrollPage contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}>
+        <Stack gap="sm" style={styles.heading}>
+          <Icon name="lock" size={sizes.iconHero} color="onPrimary" />
+          <Text variant="title" color="onPrimary" role="heading" isCentered>
+            {t('lock.locked')}
+          </Text>
+        </Stack>
+        {isCodeSent ? (
+          <CodeStep
+            email={email}
+            title={t('lock.unlock')}
+            onVerified={onPassed}
+            backLabel={t('common.back')}
+            onBack={() => setIsCodeSent(false)}
+          />
+        ) : (
+          <Card>
+            {isUnavailable ? (
+              <Text color="muted">{t('lock.unavailable')}</Text>
+            ) : (
+              <Button icon="fingerprint" label={t('lock.unlock')} onPress={ask} />
+            )}
+            {error && <Banner tone="danger" text={errorMessage(error)} />}
+            <Button
+              mode={isUnavailable ? 'filled' : 'text'}
+              label={t('lock.useCode')}
+              isBusy={request.isPending}
+              onPress={sendCode}
+            />
+          </Card>
+        )}
+      </ScrollPage>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.md },
+  heading: { alignItems: 'center' },
+});

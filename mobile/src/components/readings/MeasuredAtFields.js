@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatTime } from '../../i18n/format';
+import { serverNow, studioToday } from '../../services/studioClock';
+import { DateField, SwitchRow } from '../forms';
+import { TimeField } from '../forms/TimeField';
+
+/** Without a `date` and `time`, the server takes the moment of saving. */
+export function MeasuredAtFields({ form }) {
+  const { t } = useTranslation();
+  const [isNow, setIsNow] = useState(true);
+  function change(becomesNow) {
+    if (becomesNow) form.unregister(['date', 'time']);
+    else {
+      form.setValue('date', studioToday());
+      form.setValue('time', formatTime(serverNow()));
+    }
+    setIsNow(becomesNow);
+  }
+  return (
+    <>
+      <SwitchRow label={t('readings.measuredNow')} value={isNow} onChange={change} />
+      {!isNow && (
+        <>
+          <DateField form={form} name="date" label={t('readings.date')} />
+          <TimeField form={form} name="time" label={t('readings.time')} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+// The latest reading of a kind, over the chart of a period.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CHART_DAYS } from 'rules/schemas/readings.js';
+import { CROSSES_THRESHOLD, THRESHOLDS, VITALS_OF } from 'rules/vitals.js';
+import { useTrend } from '../../hooks/readings/useReadings';
+import { LineChart } from '../charts/LineChart';
+import { Card, ChoiceChips, Fact, QueryView, Text } from '../common';
+import { ReadingFacts } from './ReadingCard';
+
+const THRESHOLD_LINES = {
+  bp: [...new Set([THRESHOLDS.systolicHigh, THRESHOLDS.systolicLow, THRESHOLDS.diastolicHigh])],
+  spo2: [THRESHOLDS.spo2Low],
+};
+
+function Trend({ kind, days, trend: { from, to, points, isCutShort } }) {
+  const { t } = useTranslation();
+  if (points.length === 0) return <Text color="muted">{t('readings.noneInPeriod', { days })}</Text>;
+  const series = VITALS_OF[kind].map(vital => ({
+    name: t(`readings.vitals.${vital}`),
+    points: points.map(({ measuredAt, [vital]: value }) => ({
+      at: measuredAt,
+      value,
+      isFlagged: CROSSES_THRESHOLD[vital](value),
+    })),
+  }));
+  return (
+    <>
+      <LineChart series={series} thresholds={THRESHOLD_LINES[kind]} from={from} to={to} />
+      {isCutShort && (
+        <Text variant="caption" color="muted">
+          {t('readings.cutShort', { shown: points.length })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function TrendCard({ latest }) {
+  const { t } = useTranslation();
+  const { patientId, kind } = latest;
+  const [days, setDays] = useState(30);
+  return (
+    <Card>
+      <Fact label={t('readings.latest')}>
+        <ReadingFacts reading={latest} variant="title" />
+      </Fact>
+      <ChoiceChips
+        label={t('readings.period')}
+        options={CHART_DAYS.map(value => ({ value, label: t('readings.days', { days: value }) }))}
+        value={days}
+        onChange={setDays}
+      />
+      <QueryView query={useTrend({ patientId, kind, days })} rows={3}>
+        {trend => <Trend kind={kind} days={days} trend={trend} />}
+      </QueryView>
+    </Card>
+  );
+}
