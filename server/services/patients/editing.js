@@ -1,7 +1,10 @@
 import { Refusal } from '../../../rules/errors/index.js';
 import { matchKey } from '../../../rules/text.js';
 import { endSessions } from '../accounts/sessions.js';
+import { uncountReceiptsOf } from '../broadcasts/receipts.js';
+import { enrolPatients } from '../followUps/enrolment.js';
 import { cancelOpenAssignments } from '../followUps/series.js';
+import { leaveWorklist } from '../followUps/worklistRows.js';
 import { deleteImagesOf } from '../images/storage.js';
 import { winningChanges } from '../lastWriteWins.js';
 import { refuseFutureDate } from '../refuseFutureDate.js';
@@ -28,6 +31,10 @@ export async function insertPatients(scope, inputs) {
     inputs.map((input, index) => ({ ...input, id: patients[index].id })),
   );
   await forgetPatientCounts(scope);
+  await enrolPatients(
+    scope,
+    patients.map(({ id }) => id),
+  );
   return patients;
 }
 
@@ -56,6 +63,7 @@ export const updatePatient = (scope, id, edit) =>
     await setGroups(scope, id, changes);
     if (changes.status) await forgetPatientCounts(scope);
     if (changes.status === 'archived') await cancelOpenAssignments(scope, id);
+    if (changes.status || changes.tagIds || changes.diagnosisIds) await enrolPatients(scope, [id]);
     scope.changed(['patients', 'consultations'], id);
     return getPatient(scope, id);
   });
@@ -69,6 +77,8 @@ export const deletePatient = (scope, id, { confirmName }) =>
     }
     await endSessions(scope, { patientId: id });
     await deleteImagesOf(scope, id);
+    await uncountReceiptsOf(scope, id);
+    await leaveWorklist(scope, id);
     await scope.patients.destroy({ id });
     await forgetPatientCounts(scope);
     scope.emitToStudio('patient:deleted', { patientId: id });
