@@ -8,6 +8,11 @@ const EXAMPLES = {
   threadId: { list: '/consultations' },
   patientId: { list: '/consultations', field: 'patientId' },
   templateId: { list: '/templates' },
+  recordId: { list: '/patients/:patientId/records', suits: ({ origin }) => !origin },
+  broadcastId: { list: '/broadcasts' },
+  assignmentId: { list: '/assignments' },
+  planId: { list: '/plans' },
+  conversationId: { list: '/conversations' },
 };
 
 const FILE_SECTIONS = ['timeline', 'followUps', 'bp', 'spo2', 'consultations'];
@@ -33,8 +38,10 @@ const fill = (pattern, ids) =>
 /** Returns the function from a pattern to a path that `member`, an API client, can open. */
 export async function pathFiller(member) {
   const ids = {};
-  for (const [name, { list, field = 'id' }] of Object.entries(EXAMPLES)) {
-    ids[name] = (await member.get(fill(list, ids))).items[0]?.[field];
+  for (const [name, { list, field = 'id', suits = Boolean }] of Object.entries(EXAMPLES)) {
+    ids[name] = (await member.get(fill(list, ids)).catch(() => ({ items: [] }))).items.find(
+      suits,
+    )?.[field];
   }
   return pattern => fill(pattern, ids);
 }

@@ -5,3 +5,4 @@ export { FieldFrame } from './FieldFrame';
 export { FormActions } from './FormActions';
 export { SwitchField, SwitchRow } from './SwitchField';
 export { TextField } from './TextField';
+export { TimeField } from './TimeField';
