@@ -2,11 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
+import { useLockState } from '../../hooks/lock/useLockState';
 import { getFeedback } from '../../services/feedback';
+import { Concealed } from '../lock/Concealed';
 import { FeedbackHost } from './FeedbackHost';
 
 /** A layer above its screen, for sheets and the picture viewer. It hides while another screen is on top. */
 export function Overlay({ label, onClose, children }) {
+  const isLocked = useLockState() === 'locked';
   function goBack() {
     const { question } = getFeedback();
     if (question) question.onAnswer(false);
@@ -14,20 +17,22 @@ export function Overlay({ label, onClose, children }) {
   }
   return (
     <Modal
-      visible={useIsFocused()}
+      visible={useIsFocused() && !isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={goBack}
     >
-      {/* A modal is a window of its own, which the app's gestures and feedback do not reach. */}
-      <GestureHandlerRootView style={styles.window}>
-        <Portal.Host>
-          {children}
-          <FeedbackHost />
-        </Portal.Host>
-      </GestureHandlerRootView>
+      {/* A modal is a window of its own, which the app's lock, gestures and feedback do not reach. */}
+      <Concealed>
+        <GestureHandlerRootView style={styles.window}>
+          <Portal.Host>
+            {children}
+            <FeedbackHost />
+          </Portal.Host>
+        </GestureHandlerRootView>
+      </Concealed>
     </Modal>
   );
 }
