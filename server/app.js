@@ -38,6 +38,7 @@ function apiHeaders(_request, response, next) {
 
 export function createApp(runtime, routes) {
   const app = express().disable('x-powered-by').disable('etag');
+  app.set('trust proxy', runtime.settings.trustedProxies ?? false);
   const openApi = once(() => buildOpenApi(routes));
 
   app.use(compression({ level: 1 }));
@@ -62,6 +63,9 @@ export function createApp(runtime, routes) {
       setHeaders: response =>
         response.setHeader('Cache-Control', 'public, max-age=31536000, immutable'),
     }),
+  );
+  app.get('/app/worker.js', (_request, response) =>
+    response.sendFile('worker.js', { root: WEB_APP }),
   );
   app.get('/app{/*screen}', (_request, response) =>
     response.sendFile('index.html', { root: WEB_APP }),

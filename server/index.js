@@ -7,22 +7,34 @@ import { createScheduler } from './jobs/core/scheduler.js';
 import { loadRoutes } from './routes/core/router.js';
 import { createRuntime } from './runtime.js';
 
+// Longer than a proxy keeps an idle connection, so that it never sends into one that is closing.
+const KEEP_ALIVE_MS = 65000;
+const SHUTDOWN_GRACE_MS = 30000;
+
+/** Stops listening, and resolves once the requests in flight are answered. */
+async function drain(httpServer, realtime) {
+  // A kept-alive connection would otherwise hold the server open after its last answer.
+  httpServer.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
+  const closingIdle = setInterval(() => httpServer.closeIdleConnections(), 50);
+  const givingUp = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await realtime.close();
+  clearInterval(closingIdle);
+  clearTimeout(givingUp);
+}
+
 export async function startServer(settings, { extraRoutes = [], ...parts } = {}) {
+  const routes = [...(await loadRoutes()), ...extraRoutes];
   const runtime = await createRuntime(settings, parts);
   const scheduler = await createScheduler(runtime);
   const httpServer = http.createServer(
-    createApp(runtime, [...(await loadRoutes()), ...extraRoutes]),
+    { keepAliveTimeout: KEEP_ALIVE_MS },
+    createApp(runtime, routes),
   );
   runtime.realtime.attach(httpServer);
 
   async function close() {
-    // A kept-alive connection would otherwise hold the server open after its last answer.
-    const closingIdle = setInterval(() => httpServer.closeIdleConnections(), 50);
-    await runtime.realtime.close();
-    clearInterval(closingIdle);
-    await scheduler.stop();
-    runtime.soon.cancelAll();
-    await runtime.database.close();
+    await Promise.all([drain(httpServer, runtime.realtime), scheduler.stop()]);
+    await runtime.close();
   }
 
   try {

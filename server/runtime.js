@@ -1,28 +1,49 @@
 // Everything a running server shares: settings, clock, database, sockets, mail and push.
-import fs from 'node:fs';
-import path from 'node:path';
-import { loadSecret } from './config/secret.js';
+import { prepareDataFolder } from './config/dataFolder.js';
+import { fingerprintOf, loadSecret } from './config/secret.js';
 import { openDatabase } from './models/core/database.js';
+import { pairWithKey } from './models/core/keyPairing.js';
 import { scopeOpener } from './models/core/Scope.js';
 import { createRealtime } from './realtime.js';
 import { createCodeDelivery } from './services/accounts/mail.js';
 import { createLocalPushGateway } from './services/notifications.js';
 import { SoonTasks } from './services/SoonTasks.js';
 
-/** `parts` replaces `clock`, `deliverCode` or `pushGateway`, or sets `isDemo`. */
-export async function createRuntime(settings, parts) {
-  fs.mkdirSync(path.join(settings.dataDir, 'images'), { recursive: true, mode: 0o700 });
+/**
+ * `parts` replaces `clock`, `deliverCode` or `pushGateway`, or sets `isDemo`. With
+ * `isBesideServer`, the database is opened as it is, and a server may be running on it.
+ */
+export async function createRuntime(settings, { isBesideServer, ...parts } = {}) {
+  prepareDataFolder(settings.dataDir);
+  const secret = loadSecret(settings.dataDir);
   const runtime = {
     settings,
     isDemo: false,
     clock: () => Date.now(),
-    secret: loadSecret(settings.dataDir),
-    database: await openDatabase(settings),
+    secret,
+    // Keeps clinics apart that share one Redis.
+    clinicKey: `afib:${fingerprintOf(secret)}`,
     deliverCode: createCodeDelivery(settings),
     soon: new SoonTasks(),
+    database: await openDatabase(settings, { isBesideServer }),
+
+    async close() {
+      await runtime.soon.finish();
+      await runtime.database.close();
+      runtime.redis?.close();
+    },
   };
-  runtime.openScope = scopeOpener(runtime);
-  runtime.realtime = createRealtime(runtime);
+  try {
+    await pairWithKey(runtime.database, fingerprintOf(secret));
+    if (settings.redisUrl) {
+      runtime.redis = await (await import('./config/redis.js')).connectRedis(settings.redisUrl);
+    }
+    runtime.openScope = scopeOpener(runtime);
+    runtime.realtime = await createRealtime(runtime);
+  } catch (error) {
+    await runtime.close();
+    throw error;
+  }
   runtime.pushGateway = createLocalPushGateway(runtime.realtime);
   return Object.assign(runtime, parts);
 }

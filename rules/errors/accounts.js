@@ -4,6 +4,11 @@ export default {
     en: 'That code is wrong or has expired. Check it, or ask for a new one.',
     zh: '验证码错误或已过期，请核对或重新获取。',
   },
+  email_not_allowed: {
+    status: 400,
+    en: 'Sign in with your work address, which ends in {{domains}}.',
+    zh: '请使用以 {{domains}} 结尾的工作邮箱登录。',
+  },
   not_signed_in: { status: 401, en: 'Sign in to continue.', zh: '请先登录。' },
   no_studio: { status: 403, en: 'You do not belong to a studio.', zh: '您尚未加入工作室。' },
   owner_only: {

@@ -46,4 +46,14 @@ export default {
     en: 'The server could not finish this. Try again.',
     zh: '服务器未能完成操作，请重试。',
   },
+  unavailable: {
+    status: 503,
+    en: 'The server cannot reach its database or Redis just now. Try again in a moment.',
+    zh: '服务器暂时无法连接数据库或 Redis，请稍后重试。',
+  },
+  storage_full: {
+    status: 507,
+    en: 'The server’s disk is full, so this was not saved. Tell your administrator.',
+    zh: '服务器磁盘已满，内容未能保存，请联系管理员。',
+  },
 };

@@ -1,10 +1,14 @@
-import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import { createHmac, createSecretKey, randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import path from 'node:path';
+import { secretFile } from './dataFolder.js';
+
+/** Tells keys apart without giving them away. */
+export const fingerprintOf = secret =>
+  createHmac('sha256', secret).update('fingerprint').digest('hex').slice(0, 16);
 
 /** The key that signs tokens and hashes codes, generated on first start. */
 export function loadSecret(dataDir) {
-  const file = path.join(dataDir, 'secret.key');
+  const file = secretFile(dataDir);
   if (!fs.existsSync(file)) {
     // A link appears whole or not at all, and servers that start together agree on one.
     const draft = `${file}.${randomUUID()}`;

@@ -6,13 +6,43 @@ import { optional, wholeNumber } from '../../rules/schemas/fields.js';
 /** A mistake that the operator can mend. The command prints its message without a stack. */
 export class SetupError extends Error {}
 
+const listOf = item =>
+  z
+    .string()
+    .transform(typed =>
+      typed
+        .normalize('NFKC')
+        .toLowerCase()
+        .match(/[^\s,;、]+/g),
+    )
+    .pipe(z.array(item));
+
+// Drivers decode the password, and fail obscurely on a stray %.
+const serverUrl = protocol =>
+  z.url({ protocol, hostname: /./ }).refine(url => !/%(?![0-9a-f]{2})/i.test(url));
+
+const databaseUrl = serverUrl(/^mysql$/).regex(/\/\/[^/]+\/[^/?#]+(\?.*)?$/);
+const domain = z
+  .string()
+  .transform(typed => typed.replace(/^@/, ''))
+  .pipe(z.string().regex(z.regexes.domain));
+// A subnet of length 0 would let every caller choose its own address.
+const proxy = z
+  .union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine(subnet => !subnet.endsWith('/0'));
+
+const ENCODED = 'with any @ : / # ? or % in the password percent-encoded';
+
 const SETTINGS = {
   HOST: [z.string().trim(), 'a host name or address, such as 127.0.0.1'],
   PORT: [wholeNumber({ min: 0, max: 65535 }), 'a port number, such as 3000'],
   DATA_DIR: [z.string(), 'a folder'],
-  DATABASE_URL: [z.url({ protocol: /^mysql$/ }), 'like mysql://user:password@host:3306/database'],
-  SMTP_URL: [z.url({ protocol: /^smtps?$/ }), 'like smtp://user:password@host:587'],
-  MAIL_FROM: [z.string(), 'an e-mail address'],
+  DATABASE_URL: [databaseUrl, `like mysql://user:password@host:3306/database, ${ENCODED}`],
+  REDIS_URL: [serverUrl(/^rediss?$/), `like redis://:password@host:6379, ${ENCODED}`],
+  SMTP_URL: [serverUrl(/^smtps?$/), `like smtp://user:password@host:587, ${ENCODED}`],
+  MAIL_FROM: [z.string().trim().pipe(z.email()), 'an e-mail address'],
+  EMAIL_DOMAINS: [listOf(domain), 'a list of domains, such as hospital.example,school.example'],
+  TRUST_PROXY: [listOf(proxy), 'a list of your proxies’ addresses, such as 127.0.0.1,10.0.0.0/24'],
 };
 
 export function readSettings(environment) {
@@ -22,12 +52,20 @@ export function readSettings(environment) {
     if (!success) throw new SetupError(`${name} must be ${expected}.`);
     return data;
   };
+  if (read('REDIS_URL') && !read('DATABASE_URL')) {
+    throw new SetupError(
+      'REDIS_URL joins several servers, which cannot share the embedded database. Set DATABASE_URL too, or unset REDIS_URL.',
+    );
+  }
   return {
     host: read('HOST') ?? '127.0.0.1',
     port: read('PORT') ?? 3000,
     dataDir: path.resolve(read('DATA_DIR') ?? 'data'),
     databaseUrl: read('DATABASE_URL'),
+    redisUrl: read('REDIS_URL'),
     smtpUrl: read('SMTP_URL'),
     mailFrom: read('MAIL_FROM'),
+    emailDomains: read('EMAIL_DOMAINS'),
+    trustedProxies: read('TRUST_PROXY'),
   };
 }

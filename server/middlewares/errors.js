@@ -3,6 +3,7 @@ import { errorText, Refusal } from '../../rules/errors/index.js';
 import { explainIssue } from '../../rules/problems/index.js';
 import { logFailure } from '../config/logger.js';
 import { JSON_LIMIT_MB } from './input.js';
+import { outageBehind } from './outages.js';
 
 const ISSUES_SHOWN = 50;
 
@@ -12,7 +13,7 @@ function asRefusal(error, request) {
   if (error.status === 404) return new Refusal('not_found');
   if (error.status >= 400 && error.status < 500) return new Refusal('malformed_request');
   logFailure(`${request.method} ${request.route?.path}`, error);
-  return new Refusal('server_error');
+  return new Refusal(outageBehind(error) ?? 'server_error');
 }
 
 export function sendError(error, request, response, _next) {

@@ -1,26 +1,56 @@
-// Request limits. Each is a function of the runtime, so that every server counts for itself.
+// Request limits. Each is a function of the runtime, whose Redis, if any, holds the counts of
+// all servers. Without its counts a limited route refuses, rather than letting guesses through.
 import { finished } from 'node:stream';
+import { setTimeout as pause } from 'node:timers/promises';
 import { ipKeyGenerator, MemoryStore, rateLimit } from 'express-rate-limit';
+import random from 'lodash/random.js';
+import { RedisStore } from 'rate-limit-redis';
 import { Refusal } from '../../rules/errors/index.js';
+import { logFailure } from '../config/logger.js';
+import { keyedHash } from '../services/accounts/secrets.js';
 
 const MINUTE = 60000;
 
-export const byAddress = request => ipKeyGenerator(request.ip ?? '');
-export const byCaller = request => request.scope.callerId;
-export const byField = name => request => request.input.body[name];
+export const byAddress = request => `address ${ipKeyGenerator(request.ip ?? '')}`;
+export const byCaller = request => `caller ${request.scope.callerId}`;
+export const byField = name => request => `${name} ${request.input.body[name]}`;
 
 const refusalUntil = resetTime =>
   new Refusal('too_many_requests', {
     minutes: Math.max(1, Math.ceil((resetTime - Date.now()) / MINUTE)),
   });
 
+/** Hashed, so that Redis holds no e-mail address or invite code. */
+const keyOf = (request, by) =>
+  keyedHash(request.scope, 'limit', `${request.method} ${request.route.path} ${by(request)}`);
+
+function createStore({ redis, clinicKey }, name, minutes) {
+  const store = redis
+    ? new RedisStore({
+        prefix: `${clinicKey}:${name}:${minutes}:`,
+        sendCommand: (...command) => redis.commands.sendCommand(command),
+      })
+    : new MemoryStore();
+  // Redis's scripts are loaded again when first needed, so a failure here does no harm.
+  store.init({ windowMs: minutes * MINUTE })?.catch(() => {});
+  const orRefuse = method => key =>
+    store[method](key).catch(error => {
+      logFailure('counting requests', error);
+      throw new Refusal('unavailable');
+    });
+  return Object.fromEntries(
+    ['get', 'increment', 'decrement', 'resetKey'].map(method => [method, orRefuse(method)]),
+  );
+}
+
 export const limitRequests =
   ({ by, max, minutes }) =>
-  () =>
+  runtime =>
     rateLimit({
+      store: createStore(runtime, 'requests', minutes),
       windowMs: minutes * MINUTE,
       limit: max,
-      keyGenerator: by,
+      keyGenerator: request => keyOf(request, by),
       validate: false,
       handler: (request, _response, next) => next(refusalUntil(request.rateLimit.resetTime)),
     });
@@ -31,30 +61,33 @@ export const limitRequests =
  */
 export const limitWrongGuesses =
   ({ by, max, minutes }) =>
-  () => {
-    const store = new MemoryStore();
-    store.init({ windowMs: minutes * MINUTE });
-    const underWay = new Set();
+  runtime => {
+    const wrongGuesses = createStore(runtime, 'wrong', minutes);
+    // Its short window frees the places of a server that died.
+    const underWay = createStore(runtime, 'guessing', 1);
 
-    function track(key, response) {
-      const guess = { key };
-      guess.counted = new Promise(resolve => finished(response, resolve))
-        .then(() => [400, 404].includes(response.statusCode) && store.increment(key))
-        .then(() => underWay.delete(guess));
-      underWay.add(guess);
+    async function takePlace(key) {
+      for (;;) {
+        const { totalHits: place } = await underWay.increment(key);
+        const wrong = await wrongGuesses.get(key);
+        const left = max - (wrong?.resetTime > Date.now() ? wrong.totalHits : 0);
+        if (place <= left) return;
+        await underWay.decrement(key);
+        if (left <= 0) throw refusalUntil(wrong.resetTime);
+        await pause(random(10, 100));
+      }
+    }
+
+    async function leavePlace(key, { statusCode }) {
+      if ([400, 404].includes(statusCode)) await wrongGuesses.increment(key);
+      await underWay.decrement(key);
     }
 
     return async (request, response, next) => {
-      const key = by(request);
-      for (;;) {
-        const wrong = await store.get(key);
-        const left = max - (wrong?.resetTime > Date.now() ? wrong.totalHits : 0);
-        if (left <= 0) throw refusalUntil(wrong.resetTime);
-        const rivals = [...underWay].filter(guess => guess.key === key);
-        if (rivals.length < left) break;
-        await Promise.race(rivals.map(({ counted }) => counted));
-      }
-      track(key, response);
+      const key = keyOf(request, by);
+      await takePlace(key);
+      // The store has logged its own failure, and the answer has gone.
+      finished(response, () => leavePlace(key, response).catch(() => {}));
       next();
     };
   };

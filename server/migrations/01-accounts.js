@@ -11,7 +11,7 @@ import {
 
 export async function up({ createTable, queryInterface }) {
   await createTable('account_lock', { id: key(integer()) });
-  await queryInterface.bulkInsert('account_lock', [{ id: 1 }]);
+  await queryInterface.bulkInsert('account_lock', [{ id: 1 }], { ignoreDuplicates: true });
   await createTable(
     'studios',
     {

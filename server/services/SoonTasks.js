@@ -2,18 +2,34 @@ import { logFailure } from '../config/logger.js';
 
 /** Runs a task shortly, once for however many times it is asked for in the meantime. */
 export class SoonTasks {
-  #timers = new Map();
+  #waiting = new Map();
+  #running = new Set();
+  #isFinished = false;
 
   schedule(key, delayMs, task) {
-    if (this.#timers.has(key)) return;
-    const run = () => {
-      this.#timers.delete(key);
-      task().catch(error => logFailure('a deferred task', error));
-    };
-    this.#timers.set(key, setTimeout(run, delayMs));
+    if (this.#isFinished || this.#waiting.has(key)) return;
+    this.#waiting.set(key, { task, timer: setTimeout(() => this.#start(key), delayMs) });
+  }
+
+  #start(key) {
+    const { task, timer } = this.#waiting.get(key);
+    clearTimeout(timer);
+    this.#waiting.delete(key);
+    const run = task()
+      .catch(error => logFailure('a deferred task', error))
+      .then(() => this.#running.delete(run));
+    this.#running.add(run);
   }
 
   cancelAll() {
-    this.#timers.forEach(clearTimeout);
+    this.#waiting.forEach(({ timer }) => clearTimeout(timer));
+    this.#waiting.clear();
+  }
+
+  /** For shutdown: runs what is waiting now, and takes no more. */
+  async finish() {
+    this.#isFinished = true;
+    for (const key of this.#waiting.keys()) this.#start(key);
+    await Promise.all(this.#running);
   }
 }

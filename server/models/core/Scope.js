@@ -1,10 +1,11 @@
 // The one way to the database and to live events. A scope belongs to one request or job and to
 // one studio: its tables (`scope.patients`, `scope.tags`…) reach that studio's rows and no other's.
-import { UniqueConstraintError } from 'sequelize';
 import { DateTime } from 'luxon';
 import { Refusal } from '../../../rules/errors/index.js';
 import { logFailure } from '../../config/logger.js';
 import { Table } from './Table.js';
+
+const DUPLICATE = /^(ER_DUP_ENTRY|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/;
 
 class Scope {
   #transaction = null;
@@ -82,7 +83,7 @@ class Scope {
   /** SQL that a table's methods cannot express. It has to confine itself with `:studioId`. */
   execute(sql, params) {
     if (!sql.includes(':studioId')) throw new Error('Hand-written SQL must use :studioId.');
-    return this.write(() => this.send(this.fill(sql, params), 'BULKUPDATE'));
+    return this.write(() => this.send(this.fill(sql, params)));
   }
 
   /** Puts escaped values at the `:name` marks of our own SQL, before any user's text is in it. */
@@ -95,17 +96,11 @@ class Scope {
   }
 
   /** For Table alone: ESLint keeps services from calling it. */
-  async send(sql, type) {
-    const { sequelize, isEmbedded } = this.runtime.database;
+  async send(sql) {
     try {
-      // Sequelize's query() costs more than most of these statements do.
-      if (isEmbedded) return sequelize.options.dialectModule.execute(sql, this.#transaction);
-      return await sequelize.query(sql, { transaction: this.#transaction, type, raw: true });
+      return await (this.#transaction ?? this.runtime.database.driver).execute(sql);
     } catch (error) {
-      const isDuplicate =
-        error instanceof UniqueConstraintError ||
-        /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/.test(error.code);
-      throw isDuplicate ? new Refusal('id_in_use') : error;
+      throw DUPLICATE.test(error.code) ? new Refusal('id_in_use') : error;
     }
   }
 }

@@ -5,57 +5,70 @@ const BATCH_SIZE = 16;
 
 export class WriteQueue {
   #lanes = new Map();
+  #draining = new Set();
 
-  constructor(sequelize, isEmbedded) {
-    Object.assign(this, { sequelize, isEmbedded });
+  constructor(driver, isEmbedded) {
+    Object.assign(this, { driver, isEmbedded });
   }
 
   /** Resolves with the work's result once it is committed. Account writes pass no studio. */
   run(studioId, work) {
     const lane = this.isEmbedded ? null : studioId;
     return new Promise((resolve, reject) => {
-      const isIdle = !this.#lanes.has(lane);
-      if (isIdle) this.#lanes.set(lane, []);
-      this.#lanes.get(lane).push({ work, resolve, reject });
-      if (isIdle) this.#drain(lane);
+      const job = { work, resolve, reject };
+      if (this.#lanes.has(lane)) {
+        this.#lanes.get(lane).push(job);
+      } else {
+        this.#lanes.set(lane, [job]);
+        const drained = this.#drain(lane).then(() => this.#draining.delete(drained));
+        this.#draining.add(drained);
+      }
     });
+  }
+
+  async whenIdle() {
+    while (this.#draining.size > 0) await Promise.all(this.#draining);
   }
 
   async #drain(lane) {
     const waiting = this.#lanes.get(lane);
     while (waiting.length > 0) {
-      const batch = waiting.splice(0, BATCH_SIZE);
+      let batch;
       try {
-        const settlers = await this.sequelize.transaction(transaction =>
-          this.#runBatch(lane, batch, transaction),
-        );
+        const settlers = await this.driver.transaction(async transaction => {
+          await this.#lock(lane, transaction);
+          batch = waiting.splice(0, BATCH_SIZE);
+          return this.#runBatch(batch, transaction);
+        });
         settlers.forEach(settle => settle());
       } catch (error) {
-        batch.forEach(({ reject }) => reject(error));
+        // If it could not even begin, the rest would only wait their turn to hear the same.
+        (batch ?? waiting.splice(0)).forEach(({ reject }) => reject(error));
       }
     }
     this.#lanes.delete(lane);
   }
 
-  async #runBatch(lane, batch, transaction) {
-    const execute = sql => this.sequelize.query(sql, { transaction, replacements: { lane } });
-    if (!this.isEmbedded) {
-      // The row lock extends the queue to other server processes.
-      await execute(
-        lane
-          ? 'SELECT id FROM studios WHERE id = :lane FOR UPDATE'
-          : 'SELECT id FROM account_lock FOR UPDATE',
-      );
-    }
+  /** The row lock extends the queue to other server processes. */
+  async #lock(lane, { execute }) {
+    if (this.isEmbedded) return;
+    await execute(
+      lane
+        ? `SELECT id FROM studios WHERE id = ${this.driver.sequelize.escape(lane)} FOR UPDATE`
+        : 'SELECT id FROM account_lock FOR UPDATE',
+    );
+  }
+
+  async #runBatch(batch, transaction) {
     const settlers = [];
     for (const { work, resolve, reject } of batch) {
-      if (batch.length > 1) await execute('SAVEPOINT job');
+      if (batch.length > 1) await transaction.execute('SAVEPOINT job');
       try {
         const result = await work(transaction);
         settlers.push(() => resolve(result));
       } catch (error) {
         if (batch.length === 1) throw error;
-        await execute('ROLLBACK TO SAVEPOINT job');
+        await transaction.execute('ROLLBACK TO SAVEPOINT job');
         settlers.push(() => reject(error));
       }
     }

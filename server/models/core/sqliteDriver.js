@@ -1,6 +1,11 @@
-// Lets Sequelize use better-sqlite3, by offering the few calls it makes of the sqlite3 package.
+// The driver (see database.js) for the embedded database.
 import fs from 'node:fs';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import { Sequelize } from 'sequelize';
+import { databaseFile } from '../../config/dataFolder.js';
+import { dialectOver } from './sqliteDialect.js';
+import { statementRunner } from './sqliteStatements.js';
 
 function open(file) {
   const handle = new Sqlite(file);
@@ -11,74 +16,67 @@ function open(file) {
   return handle;
 }
 
-const bindable = parameters =>
-  Array.isArray(parameters)
-    ? parameters
-    : Object.fromEntries(
-        Object.entries(parameters).map(([name, value]) => [
-          name.slice(1),
-          typeof value === 'boolean' ? Number(value) : value,
-        ]),
-      );
-
-// Rows built here share one shape, so they are quicker to make, change and serialise than the driver's.
-function rowsOf(statement) {
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map(name => [name, null]));
-  return statement
-    .raw()
-    .all()
-    .map(values => {
-      const row = { ...blank };
-      for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
-      return row;
-    });
+async function within(handle, begin, work) {
+  handle.exec(begin);
+  try {
+    const result = await work();
+    handle.exec('COMMIT');
+    return result;
+  } finally {
+    if (handle.inTransaction) handle.exec('ROLLBACK');
+  }
 }
 
-export function createSqliteDriver(file) {
-  fs.closeSync(fs.openSync(file, 'a', 0o600));
+function transactionOn(writer) {
+  const run = statementRunner(writer);
+  let lastFailure;
+  return {
+    async execute(sql) {
+      // A full disk makes SQLite roll back by itself. What follows must not be saved on its own.
+      if (!writer.inTransaction) throw lastFailure ?? new Error('The transaction has ended.');
+      try {
+        return run(sql);
+      } catch (error) {
+        lastFailure = error;
+        throw error;
+      }
+    },
+    insertRows(tableName, columns, rows) {
+      const insert = writer.prepare(
+        `INSERT INTO "${tableName}" ("${columns.join('","')}") VALUES (${columns.map(() => '?')})`,
+      );
+      for (const row of rows) insert.run(row);
+    },
+    suspendForeignKeys: () => writer.pragma('defer_foreign_keys = ON'),
+  };
+}
+
+export function openSqlite(dataDir, sequelizeOptions) {
+  const file = databaseFile(dataDir);
+  // Closing any handle of a file drops this process's locks on it, so an existing one is left be.
+  if (!fs.existsSync(file)) fs.writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const reader = open(file);
   const writer = open(file);
+  const read = statementRunner(reader);
+  const transaction = transactionOn(writer);
 
-  class Database {
-    constructor(_file, _mode, onOpen) {
+  return {
+    sequelize: new Sequelize({
+      ...sequelizeOptions,
+      dialect: 'sqlite',
+      dialectModule: dialectOver(reader),
+      storage: file,
+      foreignKeys: false,
+    }),
+    execute: async sql => read(sql),
+    async transaction(work) {
       // One turn of the event loop per transaction keeps timers and other requests moving.
-      setImmediate(onOpen);
-    }
-
-    all(sql, parameters, done) {
-      // Sequelize asks for column types before each SELECT, to parse kinds that no table here has.
-      if (sql.startsWith('PRAGMA table_info')) return parameters(null, []);
-      let outcome;
-      try {
-        // Only a transaction's connection has a uuid, and the write queue runs one at a time.
-        const statement = (this.uuid ? writer : reader).prepare(sql);
-        const values = bindable(parameters);
-        outcome = statement.reader ? { rows: statement.all(values) } : statement.run(values);
-      } catch (error) {
-        return done(error);
-      }
-      return done.call(outcome, null, outcome.rows ?? []);
-    }
-
-    run(...request) {
-      this.all(...request);
-    }
-
-    serialize(work) {
-      work();
-    }
-
-    close(done) {
-      if (this.uuid && writer.inTransaction) writer.exec('ROLLBACK');
-      done?.();
-    }
-  }
-
-  function execute(sql, inTransaction) {
-    const statement = (inTransaction ? writer : reader).prepare(sql);
-    return statement.reader ? rowsOf(statement) : statement.run().changes;
-  }
-
-  return { Database, execute, closeAll: () => [reader, writer].forEach(handle => handle.close()) };
+      await nextTurn();
+      return within(writer, 'BEGIN IMMEDIATE', () => work(transaction));
+    },
+    snapshot: work =>
+      within(reader, 'BEGIN', () => work(sql => reader.prepare(sql).raw().iterate())),
+    alone: work => within(reader, 'BEGIN IMMEDIATE', work),
+    close: () => [reader, writer].forEach(handle => handle.close()),
+  };
 }

@@ -2,6 +2,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { Refusal } from '../../../rules/errors/index.js';
+import { isAllowedEmail } from './emailDomains.js';
 import { keyedHash } from './secrets.js';
 
 const ACCESS_SECONDS = 15 * 60;
@@ -48,6 +49,10 @@ export const refreshSession = (scope, { refreshToken }) =>
       session.expiresAt < scope.now() ||
       ![session.tokenHash, session.previousTokenHash].includes(hash)
     ) {
+      throw new Refusal('not_signed_in');
+    }
+    // The operator may have narrowed the domains since this device signed in.
+    if (session.userId && !isAllowedEmail(scope, (await scope.users.get(session.userId)).email)) {
       throw new Refusal('not_signed_in');
     }
     // Derived from the old token, so that a refresh whose answer was lost gives the same again.

@@ -1,5 +1,6 @@
 // Sign-in by a one-time code. Nothing here answers differently for a known address.
 import { Refusal } from '../../../rules/errors/index.js';
+import { requireAllowedEmail } from './emailDomains.js';
 import { getProfile } from './profile.js';
 import { keyedHash, randomCode } from './secrets.js';
 import { endSessions, startSession } from './sessions.js';
@@ -10,6 +11,7 @@ const WRONG_TRIES_ALLOWED = 5;
 const hashCode = (scope, email, code) => keyedHash(scope, 'code', `${email} ${code}`);
 
 export async function sendSignInCode(scope, { email }) {
+  requireAllowedEmail(scope, email);
   const code = randomCode(6, '0123456789');
   await scope.write(async () => {
     await scope.signInCodes.destroy({ email });
@@ -31,6 +33,7 @@ export const signInAs = (scope, email) =>
   });
 
 export async function verifySignInCode(scope, { email, code }) {
+  requireAllowedEmail(scope, email);
   // Refusing inside the write would roll back the count of wrong tries.
   const signedIn = await scope.write(async () => {
     const sent = await scope.signInCodes.findOne({ email });

@@ -1,0 +1,64 @@
+// Brings a database's tables up to date, from the files in server/migrations.
+import difference from 'lodash/difference.js';
+import { SequelizeStorage, Umzug } from 'umzug';
+import { importFolder } from '../../config/importFolder.js';
+import { SetupError } from '../../config/settings.js';
+
+// A binary collation makes MySQL compare and sort text as SQLite does.
+const TABLE_OPTIONS = { charset: 'utf8mb4', collate: 'utf8mb4_bin' };
+
+const loadMigrations = () => importFolder(new URL('../../migrations/', import.meta.url));
+
+export const knownMigrations = async () => (await loadMigrations()).map(({ name }) => name);
+
+export async function appliedMigrations({ sequelize, execute }) {
+  const tableNames = await sequelize.getQueryInterface().showAllTables();
+  if (tableNames.length === 0) return [];
+  if (!tableNames.includes('migrations')) {
+    throw new SetupError(
+      'The database holds another program’s tables. Create an empty one, and name it in DATABASE_URL.',
+    );
+  }
+  const applied = (await execute('SELECT name FROM migrations')).map(({ name }) => name);
+  if (difference(applied, await knownMigrations()).length > 0) {
+    throw new SetupError('A newer release has upgraded this database. Install that release.');
+  }
+  return applied;
+}
+
+export async function requireMigrated(driver) {
+  if (difference(await knownMigrations(), await appliedMigrations(driver)).length > 0) {
+    throw new SetupError(
+      'The database is empty or from an older release. Use the release that last served it, or run `afib-doctor serve` once to upgrade it.',
+    );
+  }
+}
+
+// MySQL cannot roll back changes to tables, so this finishes what an interrupted try began.
+const tableCreator =
+  queryInterface =>
+  async (name, columns, { indexes = [], unique = [] } = {}) => {
+    await queryInterface.createTable(name, columns, TABLE_OPTIONS);
+    const existing = (await queryInterface.showIndex(name)).map(index => index.name);
+    for (const [position, fields] of [...unique, ...indexes].entries()) {
+      const index = { name: `${name}_${position}`, unique: position < unique.length };
+      if (!existing.includes(index.name)) await queryInterface.addIndex(name, fields, index);
+    }
+  };
+
+/** Applies those of `names` that are pending; by default, all of this release's. */
+export async function migrate(driver, names) {
+  const { sequelize } = driver;
+  const queryInterface = sequelize.getQueryInterface();
+  const tools = { queryInterface, createTable: tableCreator(queryInterface) };
+  const umzug = new Umzug({
+    migrations: (await loadMigrations())
+      .filter(({ name }) => names?.includes(name) ?? true)
+      .map(({ name, up }) => ({ name, up: () => up(tools) })),
+    storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
+  });
+  await driver.alone(async () => {
+    await appliedMigrations(driver);
+    await umzug.up();
+  });
+}
