@@ -108,7 +108,7 @@ export class Table {
         `ORDER BY ${orderBy.map(column => (descending ? `${column} DESC` : column)).join()}`,
       limit && `LIMIT ${Number(limit)}`,
     ];
-    const rows = await this.scope.send(clauses.filter(Boolean).join(' '), 'SELECT');
+    const rows = await this.scope.send(clauses.filter(Boolean).join(' '));
     return rows.map(this.#decode);
   }
 
@@ -171,10 +171,7 @@ export class Table {
           }),
         }));
         const encoded = rows.map(row => this.#encode(row));
-        await this.scope.send(
-          this.model.queryGenerator.bulkInsertQuery(this.tableName, encoded),
-          'BULKUPDATE',
-        );
+        await this.scope.send(this.model.queryGenerator.bulkInsertQuery(this.tableName, encoded));
         created.push(...rows);
       }
     });
@@ -187,7 +184,7 @@ export class Table {
 
   #change(statement, match, { where = [], params }) {
     const sql = `${statement} ${this.#whereClause(match, where, params)}`;
-    return this.scope.write(() => this.scope.send(sql, 'BULKUPDATE'));
+    return this.scope.write(() => this.scope.send(sql));
   }
 
   /** Sets columns to values. `query.add` adds to counters; `query.where` narrows as in `select`. */
