@@ -1,28 +1,33 @@
 import { useTranslation } from 'react-i18next';
-import { Card, QueryView, Screen, ScrollPage } from '../../components/common';
-import { MemberItem } from '../../components/studios/MemberItem';
+import { Button, EmptyState, PagedList, Screen } from '../../components/common';
+import { renderChat } from '../../components/teamChat/ChatRow';
 import { useStudio } from '../../hooks/studios/useStudio';
+import { useConversations } from '../../hooks/teamChat/useConversations';
 
-export function TeamChatScreen() {
+export function TeamChatScreen({ navigation }) {
   const { t } = useTranslation();
-  const studio = useStudio();
+  const studio = useStudio().data;
+  const start = {
+    label: t('teamChat.new'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('NewChat'),
+  };
   return (
     <Screen
       isTab
       title={t('teamChat.title')}
-      subtitle={studio.data && t('teamChat.memberCount', { count: studio.data.members.length })}
+      subtitle={studio && t('teamChat.memberCount', { count: studio.members.length })}
+      actions={[start]}
     >
-      <QueryView query={studio}>
-        {({ members }) => (
-          <ScrollPage>
-            <Card>
-              {members.map(member => (
-                <MemberItem key={member.id} member={member} />
-              ))}
-            </Card>
-          </ScrollPage>
-        )}
-      </QueryView>
+      <PagedList
+        query={useConversations()}
+        renderItem={renderChat}
+        empty={
+          <EmptyState icon="forum-outline" title={t('teamChat.empty')} hint={t('teamChat.privacy')}>
+            <Button {...start} />
+          </EmptyState>
+        }
+      />
     </Screen>
   );
 }

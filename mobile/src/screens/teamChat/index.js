@@ -1,3 +1,7 @@
+import { useUnreadChatCount } from '../../hooks/teamChat/useConversations';
+import { useLiveChat } from '../../hooks/teamChat/useLiveChat';
+import { ChatRoomScreen } from './ChatRoomScreen';
+import { NewChatScreen } from './NewChatScreen';
 import { TeamChatScreen } from './TeamChatScreen';
 
 export default {
@@ -8,4 +12,11 @@ export default {
     icon: 'forum',
     component: TeamChatScreen,
   },
+  screens: {
+    NewChat: { path: 'chat/new', component: NewChatScreen },
+    ChatRoom: { path: 'chat/:conversationId', component: ChatRoomScreen },
+  },
+  useLiveUpdates: useLiveChat,
+  useBadges: () => ({ TeamChat: useUnreadChatCount() }),
+  screenForAlert: ({ conversationId }) => conversationId && ['ChatRoom', { conversationId }],
 };

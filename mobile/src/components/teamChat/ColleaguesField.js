@@ -1,0 +1,31 @@
+import xor from 'lodash/xor';
+import { useController } from 'react-hook-form';
+import { Icon } from '../common';
+import { FieldFrame } from '../forms';
+import { MemberItem } from '../studios/MemberItem';
+
+export function ColleaguesField({ form, name, label, hint, colleagues }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+      {colleagues.map(member => {
+        const isPicked = field.value.includes(member.id);
+        return (
+          <MemberItem
+            key={member.id}
+            member={member}
+            role="checkbox"
+            aria-checked={isPicked}
+            right={
+              <Icon
+                name={isPicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                color="primary"
+              />
+            }
+            onPress={() => field.onChange(xor(field.value, [member.id]))}
+          />
+        );
+      })}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import sumBy from 'lodash/sumBy';
+import { useTranslation } from 'react-i18next';
+import { queryClient } from '../../api/queryClient';
+import * as api from '../../api/teamChat';
+import { useMe } from '../accounts/useAccount';
+import { useAction } from '../common/useAction';
+
+const LIST_KEY = ['conversations'];
+
+export const useConversations = () =>
+  useQuery({ queryKey: LIST_KEY, queryFn: api.listConversations });
+
+export const useUnreadChatCount = () => sumBy(useConversations().data, 'unreadCount');
+
+/** Drawn from the list's row until its own answer comes. */
+export const useConversation = conversationId =>
+  useQuery({
+    queryKey: ['conversations', { conversationId }],
+    queryFn: () => api.getConversation(conversationId),
+    initialData: () => queryClient.getQueryData(LIST_KEY)?.find(({ id }) => id === conversationId),
+    initialDataUpdatedAt: 0,
+  });
+
+export const useStartConversation = () =>
+  useAction(api.startConversation, { reloads: ['conversations'] });
+
+/** Gives conversation => its title, or else the other members' names. */
+export function useConversationName() {
+  const { t } = useTranslation();
+  const me = useMe();
+  return ({ title, members }) =>
+    title ??
+    members
+      .filter(({ id }) => id !== me.id)
+      .map(({ displayName }) => displayName)
+      .join(t('teamChat.nameSeparator'));
+}

@@ -1,0 +1,106 @@
+import pick from 'lodash/pick';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Composer } from '../../components/chat/Composer';
+import { MessageList } from '../../components/chat/MessageList';
+import {
+  Banner,
+  EmptyState,
+  Fill,
+  IconButton,
+  QueryView,
+  Screen,
+  ScreenFooter,
+} from '../../components/common';
+import { PatientPicker } from '../../components/patients/PatientPicker';
+import { ChatEntry } from '../../components/teamChat/ChatEntry';
+import { useChatMessages } from '../../hooks/teamChat/useChatMessages';
+import { useConversation, useConversationName } from '../../hooks/teamChat/useConversations';
+
+function Room({ conversation }) {
+  const { t } = useTranslation();
+  const { id, isGroup, memberIds } = conversation;
+  const { query, messages, send, retry, discard } = useChatMessages(conversation);
+  const [isPicking, setIsPicking] = useState(false);
+  const renderMessage = useCallback(
+    message => (
+      <ChatEntry message={message} isGroup={isGroup} onRetry={retry} onDiscard={discard} />
+    ),
+    [isGroup, retry, discard],
+  );
+
+  function sendCard(patient) {
+    setIsPicking(false);
+    send({
+      text: '',
+      hasPatientCard: true,
+      patientId: patient.id,
+      patient: pick(patient, ['id', 'name', 'sex', 'birthDate', 'phone']),
+    });
+  }
+
+  return (
+    <>
+      <Fill>
+        <MessageList
+          query={query}
+          messages={messages}
+          renderMessage={renderMessage}
+          empty={
+            <EmptyState
+              icon="forum-outline"
+              title={t('teamChat.noMessages')}
+              hint={t('teamChat.privacy')}
+            />
+          }
+        />
+      </Fill>
+      {memberIds.length > 1 ? (
+        <Composer
+          draftKey={`chat:${id}`}
+          label={t('teamChat.message')}
+          onSend={text => send({ text })}
+          left={
+            <IconButton
+              label={t('teamChat.sharePatient')}
+              icon="card-account-details-outline"
+              onPress={() => setIsPicking(true)}
+            />
+          }
+        />
+      ) : (
+        <ScreenFooter>
+          <Banner icon="account-off-outline" text={t('teamChat.nobodyLeft')} />
+        </ScreenFooter>
+      )}
+      {isPicking && (
+        <PatientPicker
+          title={t('teamChat.sharePatient')}
+          onPickOne={sendCard}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ChatRoomScreen({
+  route: {
+    params: { conversationId },
+  },
+}) {
+  const { t } = useTranslation();
+  const query = useConversation(conversationId);
+  const nameOf = useConversationName();
+  const { data } = query;
+  return (
+    <Screen
+      title={data ? nameOf(data) : t('teamChat.title')}
+      subtitle={data?.title && nameOf({ members: data.members.filter(({ hasLeft }) => !hasLeft) })}
+    >
+      <QueryView query={query}>
+        {conversation => <Room key={conversationId} conversation={conversation} />}
+      </QueryView>
+    </Screen>
+  );
+}
