@@ -6,7 +6,7 @@ module.exports = {
   moduleNameMapper: { '^rules/(.*)$': '<rootDir>/../rules/$1' },
   transform: { '\\.[cm]?[jt]sx?$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@reduxjs|react-redux|immer|uuid|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@noble|@reduxjs|react-redux|immer|uuid|standard-navigation))',
   ],
   testTimeout: 60000,
 };

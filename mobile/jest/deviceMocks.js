@@ -51,6 +51,7 @@ jest.mock('react-native-notify-kit', () => ({
   EventType: { PRESS: 1 },
   default: {
     requestPermission: jest.fn(async () => ({ authorizationStatus: 1 })),
+    getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
     createChannel: jest.fn(async ({ id }) => id),
     displayNotification: jest.fn(async () => {}),
     getInitialNotification: jest.fn(async () => null),

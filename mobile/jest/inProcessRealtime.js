@@ -8,6 +8,7 @@ export const emitFromServer = events.emit;
 export const realtime = {
   on: events.on,
   send: jest.fn(),
+  reconnectNow() {},
   open() {
     events.emit('online');
     return () => {};

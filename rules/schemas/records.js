@@ -18,6 +18,12 @@ const recordFields = z.object({
   attachmentUrl: optional(imageUrl),
 });
 
+/** A note filed from a follow-up changes only with its answers. */
+export const isEditableRecord = ({ origin }) => origin?.kind !== 'followUp';
+
+/** In the form, a picture may still be on the device alone. */
+export const recordFormSchema = recordFields.extend({ attachmentUrl: optional(z.string()) });
+
 export const recordSchema = recordFields.extend({ id: clientId });
 
 export const recordPatchSchema = recordFields.extend({ editedAt: instant }).partial();

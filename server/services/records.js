@@ -1,10 +1,17 @@
 // The condition timeline.
 import { Refusal } from '../../rules/errors/index.js';
+import { isEditableRecord } from '../../rules/schemas/records.js';
 import { attachImage } from './images/access.js';
 import { winningChanges } from './lastWriteWins.js';
 import { refuseFutureDate } from './refuseFutureDate.js';
 
 const present = ({ fieldTimes, ...record }) => record;
+
+/** Names the field, so that a missing picture is not taken for a deleted patient. */
+const attach = (scope, { attachmentUrl }, patientId) =>
+  attachImage(scope, attachmentUrl, patientId).catch(error => {
+    throw error instanceof Refusal ? new Refusal(error.code, { field: 'attachmentUrl' }) : error;
+  });
 
 export const getRecord = async (scope, id) => present(await scope.records.get(id));
 
@@ -21,7 +28,7 @@ export const createRecord = (scope, patientId, input) =>
   scope.write(async () => {
     await scope.patients.requireAll([patientId]);
     refuseFutureDate(scope, input, 'date');
-    await attachImage(scope, input.attachmentUrl, patientId);
+    await attach(scope, input, patientId);
     scope.changed(['records'], patientId);
     return present(
       await scope.records.create({
@@ -44,9 +51,9 @@ export const refileRecord = (scope, id, { body, origin }) =>
 export const updateRecord = (scope, id, edit) =>
   scope.write(async () => {
     const record = await scope.records.get(id);
-    if (record.origin?.kind === 'followUp') throw new Refusal('record_not_editable');
+    if (!isEditableRecord(record)) throw new Refusal('record_not_editable');
     refuseFutureDate(scope, edit, 'date');
-    await attachImage(scope, edit.attachmentUrl, record.patientId);
+    await attach(scope, edit, record.patientId);
     scope.changed(['records'], record.patientId);
     return present(await scope.records.save(record, winningChanges(scope, record, edit)));
   });

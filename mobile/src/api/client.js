@@ -1,6 +1,7 @@
 import axios from 'axios';
 import i18next from 'i18next';
 import { keepSignedIn } from 'rules/tokenRefresh.js';
+import { createEmitter } from '../services/emitter';
 import { leaveStudio, suspendSession } from '../services/session';
 import { getTokens, saveTokens } from '../services/tokens';
 import { store } from '../store';
@@ -36,14 +37,20 @@ function asApiError({ response }) {
   });
 }
 
+/** Tells of each request whether it was `answered` or went `unanswered`. */
+export const serverEvents = createEmitter();
+
 /** Resolves with the answer's body. Rejects with {code, message, fields?, status?, isTemporary}. */
 export async function request(config) {
   const { data, status } = await http.request(config).catch(failure => {
     const error = asApiError(failure);
+    serverEvents.emit(error.status ? 'answered' : 'unanswered');
     if (error.code === 'no_studio') leaveStudio();
     throw error;
   });
-  if (status !== 204 && !config.responseType && typeof data !== 'object') throw unreachable();
+  const isOurs = status === 204 || config.responseType || typeof data === 'object';
+  serverEvents.emit(isOurs ? 'answered' : 'unanswered');
+  if (!isOurs) throw unreachable();
   return data;
 }
 

@@ -1,10 +1,13 @@
 // The cache of server data. A query's key is [subject, params], so a subject reloads as a whole.
 import { QueryClient } from '@tanstack/react-query';
+import { store } from '../store';
+import { selectIsOffline } from '../store/connection';
 
 const retrying = {
   // The device's idea of "online" says nothing about our server, so always try.
   networkMode: 'always',
-  retry: (failures, error) => Boolean(error.isTemporary) && failures < 2,
+  retry: (failures, error) =>
+    Boolean(error.isTemporary) && failures < 2 && !selectIsOffline(store.getState()),
   retryDelay: failures => 500 * 2 ** failures,
 };
 
@@ -54,7 +57,10 @@ export const reloadSubjects = (subjects, patientId) =>
 export function patchQuery(queryKey, update) {
   const query = queryClient.getQueryCache().find({ queryKey });
   if (!query) return;
-  const wasStale = query.state.isInvalidated;
-  if (query.state.data) queryClient.setQueryData(queryKey, update);
+  const { data, dataUpdatedAt, isInvalidated: wasStale } = query.state;
+  // One change does not bring stale data up to date.
+  if (data) {
+    queryClient.setQueryData(queryKey, update, wasStale ? { updatedAt: dataUpdatedAt } : {});
+  }
   if (wasStale || query.state.fetchStatus === 'fetching') reloadQuery(query);
 }

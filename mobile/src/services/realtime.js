@@ -56,5 +56,7 @@ function open() {
 export const realtime = {
   open,
   on: events.on,
+  /** For when the server is known to be back, which the socket's own backoff cannot know. */
+  reconnectNow: () => socket?.disconnected && socket.disconnect().connect(),
   send: (event, payload) => socket?.volatile.emit(event, payload),
 };

@@ -1,18 +1,37 @@
 import { z } from 'zod';
 import { startTranslations } from '../i18n';
-import { restoreStore, store } from '../store';
+import { reportStorageFailure, restoreStore, store } from '../store';
 import { sendingInterrupted } from '../store/outbox';
-import { userChanged } from '../store/session';
-import { getTokens, restoreTokens } from './tokens';
+import { selectUser, userChanged } from '../store/session';
+import { storedNameOf } from '../store/sliceStorage';
+import { startSavingQueries } from './cache/savedQueries';
+import { keepAppOnDevice } from './page';
+import { sealedStorage } from './sealedStorage';
+import { wipeDevice } from './session';
+import { restartOnStoredChange } from './tabs';
+import { getTokens, restoreTokens, saveTokens } from './tokens';
 
 // Neither Hermes nor the page's security policy lets zod compile code at run time.
 z.config({ jitless: true });
+
+const dataOwner = () => store.getState().session.dataOwner;
+
+/** Also the first start, and a wipe that the app did not live to finish. */
+async function wipeOthersData() {
+  if (!(await sealedStorage.belongsTo(dataOwner()))) await wipeDevice(dataOwner());
+}
 
 /** Brings back what the device remembers. It needs no network. */
 export async function restoreApp() {
   await restoreStore();
   await startTranslations(store.getState().settings.language);
+  await wipeOthersData().catch(reportStorageFailure);
   await restoreTokens();
   if (!getTokens()) store.dispatch(userChanged(null));
+  // iOS keeps the keychain, and so the tokens, after an uninstall.
+  else if (!selectUser(store.getState())) await saveTokens(null);
   store.dispatch(sendingInterrupted());
+  startSavingQueries();
+  restartOnStoredChange(storedNameOf('session'), session => session?.dataOwner !== dataOwner());
+  keepAppOnDevice();
 }

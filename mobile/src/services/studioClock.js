@@ -5,13 +5,22 @@ import { store } from '../store';
 import { clockLearned } from '../store/session';
 
 const clock = () =>
-  store.getState().session.clock ?? { aheadMs: 0, utcOffsetMinutes: dayjs().utcOffset() };
+  store.getState().session.clock ?? {
+    aheadMs: 0,
+    learnedAt: 0,
+    utcOffsetMinutes: dayjs().utcOffset(),
+  };
 
 export function learnClock({ serverTime, utcOffsetMinutes }) {
-  store.dispatch(clockLearned({ aheadMs: Date.parse(serverTime) - Date.now(), utcOffsetMinutes }));
+  const learnedAt = Date.parse(serverTime);
+  store.dispatch(clockLearned({ aheadMs: learnedAt - Date.now(), learnedAt, utcOffsetMinutes }));
 }
 
-export const serverNow = () => Date.now() + clock().aheadMs;
+/** A moment of the phone's clock, by the server's. */
+export const onServerClock = moment => moment + clock().aheadMs;
+
+/** Never before the server last told the time, even if the phone's clock has since been set back. */
+export const serverNow = () => Math.max(onServerClock(Date.now()), clock().learnedAt);
 
 /** A moment as the studio's wall clock shows it, for formatting. */
 export const studioTime = (moment = serverNow()) =>

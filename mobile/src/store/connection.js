@@ -2,12 +2,25 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isOffline: false },
+  initialState: {
+    // Our server does not answer, whatever the device thinks of its network.
+    isOffline: false,
+    isSocketDown: false,
+    isStorageFailing: false,
+    // While offline, {screenKey, updatedAt} of each view of cached data, by the view's id.
+    shownData: {},
+  },
   reducers: {
-    offlineChanged(state, { payload }) {
-      state.isOffline = payload;
+    connectionChanged: (state, { payload }) => void Object.assign(state, payload),
+    dataShown(state, { payload: { id, ...shown } }) {
+      state.shownData[id] = shown;
+    },
+    dataHidden(state, { payload: id }) {
+      delete state.shownData[id];
     },
   },
 });
 
-export const { offlineChanged } = connectionSlice.actions;
+export const { connectionChanged, dataShown, dataHidden } = connectionSlice.actions;
+
+export const selectIsOffline = state => state.connection.isOffline;

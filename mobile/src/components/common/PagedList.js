@@ -1,14 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
+import { useIsOffline, useReportAge } from '../../hooks/common/useOffline';
 import { ErrorState } from './EmptyState';
 import { hasUsableData, QueryPlaceholder } from './QueryView';
+import { Text } from './Text';
 
 const NO_ITEMS = [];
 // A new row at the top of a list must show, not be scrolled out of the way.
 const FOLLOW_CHANGES = { disabled: true };
 const idOf = item => item.id;
+
+function NextPageFailure({ error, onRetry }) {
+  const { t } = useTranslation();
+  return useIsOffline() ? (
+    <Text variant="detail" color="muted" isCentered>
+      {t('offline.olderNotSaved')}
+    </Text>
+  ) : (
+    <ErrorState error={error} onRetry={onRetry} />
+  );
+}
 
 /** A query's list with its loading, empty and failed states, paging and pull to refresh. */
 export function PagedList({
@@ -22,6 +36,7 @@ export function PagedList({
 }) {
   const [isPulled, setIsPulled] = useState(false);
   const isLoaded = hasUsableData(query);
+  useReportAge(query);
   const renderRow = useCallback(
     ({ item }) => <View style={!isFlush && styles.row}>{renderItem(item)}</View>,
     [renderItem, isFlush],
@@ -43,7 +58,7 @@ export function PagedList({
       ListFooterComponent={
         <View style={styles.footer}>
           {query.isFetchingNextPage && <ActivityIndicator color={colors.primary} aria-hidden />}
-          {query.isFetchNextPageError && <ErrorState error={query.error} onRetry={loadMore} />}
+          {query.isFetchNextPageError && <NextPageFailure error={query.error} onRetry={loadMore} />}
         </View>
       }
       onEndReached={loadMore}

@@ -1,9 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isEditableRecord } from 'rules/schemas/records.js';
 import { formatDate, joinDetails } from '../../i18n/format';
-import { Card, Fact, Fill, Icon, Pill, Row, Text } from '../common';
+import { Card, Fact, Fill, Icon, IconButton, Pill, Row, Text } from '../common';
 import { FiledAnswers } from '../followUps/FiledAnswers';
 import { Thumbnail } from '../images/Thumbnail';
+import { Refusal } from '../offline/Refusal';
+import { SyncMark } from '../offline/SyncMark';
 
 const TYPE_ICONS = {
   visit: 'stethoscope',
@@ -20,6 +24,8 @@ export const RecordCard = memo(function Entry({ record }) {
   const { t } = useTranslation();
   const { type, title, date, authorName, rhythm, symptoms, medications, attachmentUrl, origin } =
     record;
+  const { id: recordId, patientId, isPending, refusedEdit } = record;
+  const navigation = useNavigation();
   const Filed = ORIGINS[origin?.kind];
   return (
     <Card role="article">
@@ -31,18 +37,31 @@ export const RecordCard = memo(function Entry({ record }) {
             {joinDetails(formatDate(date), authorName)}
           </Text>
         </Fill>
-        {rhythm && (
-          <Pill
-            tone={rhythm === 'AF' ? 'caution' : 'primary'}
-            icon="pulse"
-            label={t(`records.rhythms.${rhythm}`)}
+        {isEditableRecord(record) && (
+          <IconButton
+            label={t('records.edit')}
+            icon="pencil-outline"
+            onPress={() => navigation.navigate('EditRecord', { patientId, recordId })}
           />
         )}
       </Row>
+      {(rhythm || isPending || refusedEdit) && (
+        <Row wraps gap="xs">
+          {rhythm && (
+            <Pill
+              tone={rhythm === 'AF' ? 'caution' : 'primary'}
+              icon="pulse"
+              label={t(`records.rhythms.${rhythm}`)}
+            />
+          )}
+          <SyncMark item={record} />
+        </Row>
+      )}
       {Filed && <Filed record={record} />}
       {Boolean(symptoms) && <Fact label={t('records.symptoms')} value={symptoms} />}
       {Boolean(medications) && <Fact label={t('records.medications')} value={medications} />}
       {attachmentUrl && <Thumbnail url={attachmentUrl} />}
+      {refusedEdit && <Refusal edit={refusedEdit} />}
     </Card>
   );
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/records/useRecords';
-import { Button, EmptyState, PagedList, ScreenFooter } from '../common';
+import { useTimeline } from '../../hooks/records/useRecords';
+import { Button, EmptyState, PagedList, ScreenFooter, Stack } from '../common';
 import { RecordCard } from './RecordCard';
 
 const renderRecord = record => <RecordCard record={record} />;
@@ -9,11 +9,26 @@ const renderRecord = record => <RecordCard record={record} />;
 export function TimelineSection({ patient, header }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { query, records } = useTimeline(patient.id);
+  // Without the timeline, new records still show, above the note that says the rest is missing.
+  const onlyInQueue = !query.data && records.length > 0 && (
+    <Stack isPadded gap="sm">
+      {records.map(record => (
+        <RecordCard key={record.id} record={record} />
+      ))}
+    </Stack>
+  );
   return (
     <>
       <PagedList
-        query={useRecords(patient.id)}
-        header={header}
+        query={query}
+        items={records}
+        header={
+          <>
+            {header}
+            {onlyInQueue}
+          </>
+        }
         renderItem={renderRecord}
         empty={
           <EmptyState

@@ -8,7 +8,14 @@ import { toastError } from '../../services/feedback';
  */
 export function useAction(mutationFn, { reloads = [], ...options } = {}) {
   const { mutateAsync, isPending } = useMutation({
-    mutationFn: input => mutationFn(input),
+    async mutationFn(input) {
+      try {
+        return await mutationFn(input);
+      } catch (error) {
+        // So that without the server it says that this needs a connection.
+        throw Object.assign(error, { wasAction: true });
+      }
+    },
     onSettled: () => void reloadSubjects(reloads),
     ...options,
   });

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../services/feedback';
+import { askBeforeClosing } from '../../services/page';
 
 /**
  * Asks before unsaved input is left behind. Returns `leave(go)` for after a save: it runs `go`,
@@ -11,6 +12,8 @@ export function useLeaveGuard(hasUnsavedInput) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSaved = useRef(false);
+
+  useEffect(() => (hasUnsavedInput ? askBeforeClosing() : undefined), [hasUnsavedInput]);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const mayLeave =

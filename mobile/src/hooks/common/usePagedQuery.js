@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-const flatten = data => data.pages.flatMap(page => page.items);
+export const itemsOf = data => data.pages.flatMap(page => page.items);
 
 /** A paged list whose `data` is the items loaded so far. */
 export const usePagedQuery = (subject, params, list, options) =>
@@ -9,6 +9,6 @@ export const usePagedQuery = (subject, params, list, options) =>
     queryFn: ({ pageParam }) => list({ ...params, cursor: pageParam ?? undefined }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-    select: flatten,
+    select: itemsOf,
     ...options,
   });

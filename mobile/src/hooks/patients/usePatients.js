@@ -1,23 +1,44 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import * as api from '../../api/patients';
+import { applyPatientEdits } from '../../services/edits/overlay';
 import { useAction } from '../common/useAction';
-import { usePagedQuery } from '../common/usePagedQuery';
+import { useIsOffline } from '../common/useOffline';
+import { itemsOf, usePagedQuery } from '../common/usePagedQuery';
+import { useCopiedPatients } from '../offline/useCopiedPatients';
+import { useEdits } from '../offline/useEdits';
 
-/** Filters are q, tag, diagnosis and status. */
-export const usePatients = filters =>
-  usePagedQuery('patients', filters, api.listPatients, { placeholderData: keepPreviousData });
+/** Filters are q, tag, diagnosis and status. Offline, the device's copy of the list answers. */
+export function usePatients(filters) {
+  const edits = useEdits();
+  const query = usePagedQuery('patients', filters, api.listPatients, {
+    placeholderData: keepPreviousData,
+    select: useCallback(
+      data => itemsOf(data).map(patient => applyPatientEdits(patient, edits)),
+      [edits],
+    ),
+  });
+  const copied = useCopiedPatients(filters, useIsOffline());
+  if (copied.data) return { ...copied, refetch: query.refetch };
+  return copied.isRestoring ? { ...query, isRestoring: true } : query;
+}
 
 export const usePatientCounts = () =>
   useQuery({ queryKey: ['patients', { counts: true }], queryFn: api.countPatients });
 
-export const usePatient = patientId =>
-  useQuery({
+/** With the user's waiting edits applied. */
+export function usePatient(patientId) {
+  const edits = useEdits();
+  return useQuery({
     queryKey: ['patients', { patientId }],
     queryFn: () => api.getPatient(patientId),
     enabled: Boolean(patientId),
+    select: useCallback(patient => applyPatientEdits(patient, edits), [edits]),
   });
+}
 
 export const useCreatePatient = () => useAction(api.createPatient, { reloads: ['patients'] });
 
+/** For archiving and restoring, which need the server. The form's edits go through the queue. */
 export const useUpdatePatient = patientId =>
   useAction(changes => api.updatePatient(patientId, changes), { reloads: ['patients'] });

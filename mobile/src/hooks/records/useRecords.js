@@ -1,8 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import * as api from '../../api/records';
-import { useAction } from '../common/useAction';
+import { applyRecordEdits } from '../../services/edits/overlay';
+import { useMe } from '../accounts/useAccount';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useEdits } from '../offline/useEdits';
 
-export const useRecords = patientId => usePagedQuery('records', { patientId }, api.listRecords);
+const NONE = [];
 
-export const useCreateRecord = patientId =>
-  useAction(body => api.createRecord(patientId, body), { reloads: ['records'] });
+function useWithEdits(records, patientId) {
+  const edits = useEdits();
+  const authorName = useMe().displayName;
+  return useMemo(
+    () => applyRecordEdits(records, edits, { patientId, authorName }),
+    [records, edits, patientId, authorName],
+  );
+}
+
+/** The timeline's query, and its `records` with the user's waiting edits applied. */
+export function useTimeline(patientId) {
+  const query = usePagedQuery('records', { patientId }, api.listRecords);
+  return { query, records: useWithEdits(query.data ?? NONE, patientId) };
+}
+
+/** From the timeline if it is there, as it is offline; otherwise from the server. */
+export function useRecord(patientId, recordId) {
+  const isWanted = ({ id }) => id === recordId;
+  const timeline = useTimeline(patientId);
+  const listed = timeline.records.find(isWanted);
+  const query = useQuery({
+    queryKey: ['records', { patientId, recordId }],
+    queryFn: () => api.getRecord(recordId),
+    enabled: !listed && !timeline.query.isPending,
+  });
+  const fetched = useWithEdits(query.data ? [query.data] : NONE, patientId).find(isWanted);
+  return listed
+    ? { data: listed, dataUpdatedAt: timeline.query.dataUpdatedAt }
+    : { ...query, data: fetched };
+}

@@ -1,1 +1,70 @@
-export default {};
+export default {
+  reconnecting: ['Reconnecting live updates…', '正在恢复实时更新…'],
+  lastUpdated: ['Last updated {{time}}', '更新于 {{time}}'],
+  waiting_one: ['{{count}} edit waiting', '{{count}} 项修改待同步'],
+  waiting_other: ['{{count}} edits waiting', '{{count}} 项修改待同步'],
+  refused_one: ['{{count}} edit could not be saved', '{{count}} 项修改未能保存'],
+  refused_other: ['{{count}} edits could not be saved', '{{count}} 项修改未能保存'],
+  lost_one: [
+    'You were removed from the studio, so {{count}} unsynced edit was discarded.',
+    '您已被移出工作室，{{count}} 项未同步的修改已被丢弃。',
+  ],
+  lost_other: [
+    'You were removed from the studio, so {{count}} unsynced edits were discarded.',
+    '您已被移出工作室，{{count}} 项未同步的修改已被丢弃。',
+  ],
+  notStored: [
+    'This device cannot store your edits. Keep the app open until they have synced.',
+    '本机无法暂存您的修改，同步完成前请勿关闭应用。',
+  ],
+  notSaved: ['Not saved on this device', '本机没有缓存此内容'],
+  notSavedHint: ['It will load when the connection is back.', '恢复连接后会自动加载。'],
+  olderNotSaved: ['The rest needs a connection.', '更多内容需要联网查看。'],
+  needsConnection: [
+    "Can't reach the server. This needs a connection.",
+    '无法连接服务器，此操作需要联网。',
+  ],
+  pending: ['Pending', '待同步'],
+  notSynced: ['Not saved', '未保存'],
+  title: ['Unsynced edits', '未同步的修改'],
+  empty: ['Everything is synced', '已全部同步'],
+  emptyHint: [
+    'Edits made without a connection wait here until the server is back.',
+    '离线时所做的修改会在这里等待，恢复连接后自动同步。',
+  ],
+  kinds: {
+    addRecord: ['New record', '新增记录'],
+    editRecord: ['Record edit', '修改记录'],
+    editPatient: ['Patient edit', '修改患者资料'],
+  },
+  fieldReason: ['{{field}}: {{reason}}', '{{field}}：{{reason}}'],
+  patientDeleted: [
+    'This patient has been deleted, so the edit cannot be saved.',
+    '该患者已被删除，此项修改无法保存。',
+  ],
+  fix: ['Fix', '修改'],
+  discardTitle: ['Discard this edit?', '放弃这项修改？'],
+  discardHint: [
+    'It is only on this device, and cannot be brought back.',
+    '它只保存在本机，放弃后无法恢复。',
+  ],
+  signOutTitle: ['Sign out and lose unsent work?', '退出登录并丢弃未发送的内容？'],
+  signOutEdits_one: [
+    '{{count}} edit has not reached the server.',
+    '{{count}} 项修改尚未同步到服务器。',
+  ],
+  signOutEdits_other: [
+    '{{count}} edits have not reached the server.',
+    '{{count}} 项修改尚未同步到服务器。',
+  ],
+  signOutMessages_one: ['{{count}} message has not been sent.', '{{count}} 条消息尚未发出。'],
+  signOutMessages_other: ['{{count}} messages have not been sent.', '{{count}} 条消息尚未发出。'],
+  signOutHint: ['Signing out wipes this device’s copy.', '退出登录会清除本机保存的全部数据。'],
+  staySignedIn: ['Stay signed in', '暂不退出'],
+  errors: {
+    picture_lost: [
+      'The picture is no longer on this device. Attach it again.',
+      '本机已找不到这张图片，请重新添加。',
+    ],
+  },
+};

@@ -1,5 +1,6 @@
 export default {
   add: ['Add record', '添加记录'],
+  edit: ['Edit record', '编辑记录'],
   empty: ['No records yet', '暂无病情记录'],
   emptyHint: [
     'Visits, ECGs and submitted follow-ups appear here.',

@@ -1,1 +1,3 @@
-export default {};
+import { EditsScreen } from './EditsScreen';
+
+export default { screens: { Edits: { path: 'edits', component: EditsScreen } } };

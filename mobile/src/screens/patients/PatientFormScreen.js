@@ -5,12 +5,16 @@ import { patientSchema, SEXES } from 'rules/schemas/patients.js';
 import { Card, QueryView, Screen, ScreenFooter, ScrollPage } from '../../components/common';
 import { DiagnosesField } from '../../components/diagnoses/DiagnosesField';
 import { ChoiceField, DateField, FormActions, TextField } from '../../components/forms';
+import { RefusalReason } from '../../components/offline/Refusal';
 import { TagsField } from '../../components/tags/TagsField';
 import { useClientId } from '../../hooks/common/useClientId';
-import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
-import { useCreatePatient, usePatient, useUpdatePatient } from '../../hooks/patients/usePatients';
+import { useIsOffline } from '../../hooks/common/useOffline';
+import { useEditForm } from '../../hooks/offline/useEditForm';
+import { useDuplicateWarning } from '../../hooks/patients/useDuplicateWarning';
+import { useCreatePatient, usePatient } from '../../hooks/patients/usePatients';
+import { usePatientToEdit } from '../../hooks/patients/usePatientToEdit';
 import { optionsFrom } from '../../i18n/format';
+import { queueEdit } from '../../services/edits/queue';
 
 const BLANK = {
   name: '',
@@ -23,18 +27,26 @@ const BLANK = {
   chadsVasc: '',
 };
 
-/** `onSave(values, changedFields)` may resolve with where to go next; otherwise the screen goes back. */
+const IDENTIFYING = ['name', 'birthDate', 'idNumber'];
+
+/** `onSave` is as useEditForm's, and is called once any duplicate warning has been accepted. */
 function PatientForm({ patient, onSave }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(patientSchema, pick(patient, Object.keys(BLANK)));
-  const { isDirty, dirtyFields } = form.formState;
-  const leave = useLeaveGuard(isDirty);
-  const save = form.submitWith(async values =>
-    leave(await onSave(values, Object.keys(dirtyFields))),
+  const isOffline = useIsOffline();
+  const confirmNoDuplicate = useDuplicateWarning();
+  const { form, save } = useEditForm(
+    patientSchema,
+    pick(patient, Object.keys(BLANK)),
+    async (values, changedFields) => {
+      const needsCheck = !isOffline && IDENTIFYING.some(field => changedFields.includes(field));
+      if (needsCheck && !(await confirmNoDuplicate(values, patient.id))) return false;
+      return onSave(values, changedFields);
+    },
   );
   return (
     <>
       <ScrollPage>
+        {patient.refusedEdit && <RefusalReason edit={patient.refusedEdit} />}
         <Card gap="md">
           <TextField
             form={form}
@@ -97,24 +109,23 @@ export function AddPatientScreen({ navigation }) {
   }
   return (
     <Screen title={t('patients.add')}>
-      <PatientForm patient={BLANK} onSave={create} />
+      <PatientForm patient={{ ...BLANK, id }} onSave={create} />
     </Screen>
   );
 }
 
-export function EditPatientScreen({
-  route: {
-    params: { patientId },
-  },
-}) {
+function EditPatientForm({ patient }) {
+  const update = (values, changedFields) =>
+    queueEdit({ kind: 'editPatient', patient, targetId: patient.id, values, changedFields });
+  return <PatientForm patient={usePatientToEdit(patient)} onSave={update} />;
+}
+
+export function EditPatientScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const { attempt } = useUpdatePatient(patientId);
-  // Only what changed, so that a colleague's edit of another field stands.
-  const update = async (values, changedFields) => void (await attempt(pick(values, changedFields)));
   return (
     <Screen title={t('patients.edit')}>
-      <QueryView query={usePatient(patientId)}>
-        {patient => <PatientForm patient={patient} onSave={update} />}
+      <QueryView query={usePatient(params.patientId)}>
+        {patient => <EditPatientForm patient={patient} />}
       </QueryView>
     </Screen>
   );

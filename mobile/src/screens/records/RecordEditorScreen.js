@@ -1,78 +1,69 @@
+// Add record and Edit record. Both save into the queue, online or not.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RECORD_TYPES, recordSchema, RHYTHMS } from 'rules/schemas/records.js';
-import { Card, Screen, ScrollPage } from '../../components/common';
-import { ChoiceField, DateField, FormActions, TextField } from '../../components/forms';
-import { ImageField } from '../../components/images/ImageField';
+import { isEditableRecord } from 'rules/schemas/records.js';
+import { EmptyState, QueryPlaceholder, QueryView, Screen } from '../../components/common';
+import { RecordForm } from '../../components/records/RecordForm';
 import { useClientId } from '../../hooks/common/useClientId';
-import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
-import { useUploadImage } from '../../hooks/images/useImages';
 import { usePatient } from '../../hooks/patients/usePatients';
-import { useCreateRecord } from '../../hooks/records/useRecords';
-import { describePatient, joinDetails, optionsFrom } from '../../i18n/format';
+import { useRecord } from '../../hooks/records/useRecords';
+import { errorMessage } from '../../i18n/errors';
+import { describePatient, joinDetails } from '../../i18n/format';
+import { queueEdit } from '../../services/edits/queue';
 import { studioToday } from '../../services/studioClock';
 
-export function RecordEditorScreen({
-  route: {
-    params: { patientId },
-  },
-}) {
+/** No record is written without its patient's name above it. */
+function PatientScreen({ title, patientId, children }) {
+  const query = usePatient(patientId);
+  const patient = query.data;
+  return (
+    <Screen title={title} subtitle={patient && joinDetails(patient.name, describePatient(patient))}>
+      {/* A patient deleted meanwhile must not take the open form with them. */}
+      {patient ? children(patient) : <QueryPlaceholder query={query} />}
+    </Screen>
+  );
+}
+
+export function AddRecordScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const patient = usePatient(patientId).data;
-  const form = useSchemaForm(recordSchema, {
-    id: useClientId(),
+  const targetId = useClientId();
+  const [blank] = useState(() => ({
     date: studioToday(),
     type: 'visit',
     rhythm: null,
     symptoms: '',
     medications: '',
     attachmentUrl: null,
-  });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const upload = useUploadImage();
-  const { attempt } = useCreateRecord(patientId);
-  const save = form.submitWith(values => attempt(values).then(() => leave()));
-
+  }));
+  const add = (patient, values) =>
+    queueEdit({ kind: 'addRecord', patient, targetId, values, changedFields: Object.keys(blank) });
   return (
-    <Screen
-      title={t('records.add')}
-      subtitle={patient && joinDetails(patient.name, describePatient(patient))}
-      footer={
-        <FormActions
-          form={form}
-          hasLongForm
-          label={t('common.save')}
-          disabled={upload.isPending}
-          onPress={save}
-        />
-      }
-    >
-      <ScrollPage>
-        <Card gap="md">
-          <DateField form={form} name="date" label={t('records.date')} />
-          <ChoiceField
-            form={form}
-            name="type"
-            label={t('records.type')}
-            options={optionsFrom(RECORD_TYPES, 'records.types')}
-          />
-          <ChoiceField
-            form={form}
-            name="rhythm"
-            label={t('records.rhythm')}
-            isOptional
-            options={optionsFrom(RHYTHMS, 'records.rhythms')}
-          />
-          <TextField form={form} name="symptoms" label={t('records.symptoms')} multiline />
-          <TextField form={form} name="medications" label={t('records.medications')} multiline />
-          <ImageField
-            form={form}
-            name="attachmentUrl"
-            label={t('records.attachment')}
-            upload={upload}
-          />
-        </Card>
-      </ScrollPage>
-    </Screen>
+    <PatientScreen title={t('records.add')} patientId={params.patientId}>
+      {patient => <RecordForm record={blank} onSave={values => add(patient, values)} />}
+    </PatientScreen>
+  );
+}
+
+function EditRecordForm({ patient, record }) {
+  const update = (values, changedFields) =>
+    queueEdit({ kind: 'editRecord', patient, targetId: record.id, values, changedFields });
+  return isEditableRecord(record) ? (
+    <RecordForm record={record} onSave={update} />
+  ) : (
+    <EmptyState icon="lock-outline" title={errorMessage({ code: 'record_not_editable' })} />
+  );
+}
+
+export function EditRecordScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const query = useRecord(params.patientId, params.recordId);
+  return (
+    <PatientScreen title={t('records.edit')} patientId={params.patientId}>
+      {patient => (
+        <QueryView query={query}>
+          {record => <EditRecordForm patient={patient} record={record} />}
+        </QueryView>
+      )}
+    </PatientScreen>
   );
 }

@@ -1,7 +1,8 @@
-import { RecordEditorScreen } from './RecordEditorScreen';
+import { AddRecordScreen, EditRecordScreen } from './RecordEditorScreen';
 
 export default {
   screens: {
-    AddRecord: { path: 'patients/:patientId/records/new', component: RecordEditorScreen },
+    AddRecord: { path: 'patients/:patientId/records/new', component: AddRecordScreen },
+    EditRecord: { path: 'patients/:patientId/records/:recordId/edit', component: EditRecordScreen },
   },
 };

@@ -1,0 +1,38 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import min from 'lodash/min';
+import { useContext, useEffect, useId, useSyncExternalStore } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { restoring } from '../../services/cache/savedQueries';
+import { onServerClock } from '../../services/studioClock';
+import { dataHidden, dataShown, selectIsOffline } from '../../store/connection';
+
+export const useIsOffline = () => useSelector(selectIsOffline);
+
+export const useIsRestoring = () => useSyncExternalStore(restoring.subscribe, restoring.isBusy);
+
+const useScreenKey = () => useContext(NavigationRouteContext)?.key;
+
+/** Tells this screen's offline bar how old the query's data is. */
+export function useReportAge(query) {
+  const dispatch = useDispatch();
+  const id = useId();
+  const screenKey = useScreenKey();
+  const updatedAt = useIsOffline() && query.dataUpdatedAt;
+  useEffect(() => {
+    if (!updatedAt) return;
+    dispatch(dataShown({ id, screenKey, updatedAt: onServerClock(updatedAt) }));
+    return () => void dispatch(dataHidden(id));
+  }, [dispatch, id, screenKey, updatedAt]);
+}
+
+/** When the oldest data on this screen was last updated, while offline. */
+export function useLastUpdated() {
+  const screenKey = useScreenKey();
+  return useSelector(({ connection }) =>
+    min(
+      Object.values(connection.shownData)
+        .filter(shown => shown.screenKey === screenKey)
+        .map(({ updatedAt }) => updatedAt),
+    ),
+  );
+}

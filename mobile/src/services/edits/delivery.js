@@ -1,0 +1,72 @@
+// Sends one edit, and puts the server's answer where the screens and the next start will find it.
+import orderBy from 'lodash/orderBy';
+import { uploadImage } from '../../api/images';
+import { updatePatient } from '../../api/patients';
+import { patchQuery, queryClient, reloadSubjects } from '../../api/queryClient';
+import { createRecord, updateRecord } from '../../api/records';
+import { editChanged } from '../../store/edits';
+import { patchSavedQuery } from '../cache/savedQueries';
+import { isKeptPicture, readPicture } from './pictures';
+import { changeQueue } from './queue';
+
+const asPatch = ({ editedAt }, changes) => ({
+  ...changes,
+  editedAt: new Date(editedAt).toISOString(),
+});
+
+const editRecord = (edit, changes) => updateRecord(edit.targetId, asPatch(edit, changes));
+
+const SENDERS = {
+  editRecord,
+  editPatient: (edit, changes) => updatePatient(edit.targetId, asPatch(edit, changes)),
+  addRecord: (edit, changes) =>
+    createRecord(edit.patientId, { ...changes, id: edit.targetId }).catch(error => {
+      // An earlier try did arrive, though its answer never came, and has been corrected since.
+      if (error.code === 'id_in_use') return editRecord(edit, changes);
+      throw error;
+    }),
+};
+
+/** Uploads the edit's picture, once, and resolves with the changes as the server takes them. */
+export async function prepareChanges({ id, changes, uploadedUrl }) {
+  if (!isKeptPicture(changes.attachmentUrl)) return changes;
+  const attachmentUrl =
+    uploadedUrl ?? (await uploadImage(await readPicture(changes.attachmentUrl)));
+  await changeQueue(editChanged({ id, uploadedUrl: attachmentUrl }));
+  return { ...changes, attachmentUrl };
+}
+
+export const sendEdit = (edit, changes) => SENDERS[edit.kind](edit, changes);
+
+export const newestFirst = records => orderBy(records, ['date', 'createdAt'], ['desc', 'desc']);
+
+const mapPages = (data, change) => ({
+  ...data,
+  pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
+});
+
+const replacing = item => items => items.map(known => (known.id === item.id ? item : known));
+
+function putRecord(record) {
+  const { id, patientId } = record;
+  patchQuery(['records', { patientId, recordId: id }], () => record);
+  return patchSavedQuery(['records', { patientId }], data =>
+    data.pages.some(({ items }) => items.some(known => known.id === id))
+      ? mapPages(data, replacing(record))
+      : mapPages(data, (items, index) => (index === 0 ? newestFirst([record, ...items]) : items)),
+  );
+}
+
+function putPatient(patient) {
+  for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: ['patients'] })) {
+    if (data?.pages) patchQuery(queryKey, list => mapPages(list, replacing(patient)));
+  }
+  return patchSavedQuery(['patients', { patientId: patient.id }], () => patient);
+}
+
+export async function cacheAnswer({ kind, patientId }, answer) {
+  const isPatient = kind === 'editPatient';
+  await (isPatient ? putPatient(answer) : putRecord(answer));
+  // A colleague's change may have overtaken the answer on its way here.
+  reloadSubjects([isPatient ? 'patients' : 'records'], patientId);
+}
