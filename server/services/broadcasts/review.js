@@ -4,23 +4,30 @@ import pick from 'lodash/pick.js';
 import { matchKey } from '../../../rules/text.js';
 import { audienceCondition, countByReach } from '../audiences.js';
 import { expectedIds, rememberExpected, sentIds } from './expectations.js';
+import { groupNamesOf } from './groupNames.js';
 import { countSelection, recipientIdsOf, recipientsOf, selectionFor } from './selection.js';
 import { findSlot, placesLeft } from './slots.js';
 
 const REPEAT_DAYS = 7;
 const REPEATS_COMPARED = 10;
 
+/** A real recipient, the first by name, to show the notice as they will see it. */
+async function sampleNameOf(scope, selection) {
+  const query = { ...recipientsOf(selection), columns: 'name', orderBy: ['sortName'] };
+  return (await scope.patients.findOne({}, query))?.name ?? null;
+}
+
 export async function previewBroadcast(scope, input) {
   const selection = await selectionFor(scope, input);
   const { reachable, ...excluded } = await (input.audience
     ? countByReach(scope, audienceCondition(input.audience))
     : countSelection(scope, selection));
-  const firstByName = { ...recipientsOf(selection), columns: 'name', orderBy: ['sortName'] };
+
   return {
     recipientCount: reachable,
     excluded,
     remainingToday: await placesLeft(scope, scope.today()),
-    sampleName: (await scope.patients.findOne({}, firstByName))?.name ?? null,
+    sampleName: await sampleNameOf(scope, selection),
   };
 }
 
@@ -61,6 +68,8 @@ export async function reviewBroadcast(scope, input) {
   return {
     earlier,
     recipientCount: patientIds.length,
+    groupNames: input.audience && (await groupNamesOf(scope, input.audience)),
+    sampleName: await sampleNameOf(scope, selection),
     sendDay,
     remaining,
     repeat: await findRepeat(scope, input, patientIds),

@@ -5,20 +5,11 @@ import { matchKey } from '../../../rules/text.js';
 import { attachImage } from '../images/access.js';
 import { deliver } from './delivery.js';
 import { rememberExpected } from './expectations.js';
+import { groupNamesOf } from './groupNames.js';
 import { getBroadcast } from './history.js';
 import { recipientIdsOf, selectionFor } from './selection.js';
 import { findSlot } from './slots.js';
 import { withdrawBroadcast } from './withdrawal.js';
-
-async function groupNamesOf(scope, { type, ids, exclude }) {
-  const tagsNamed = id => scope.tags.findAll({ id }, { columns: 'name', orderBy: ['name'] });
-  const columns = 'label, conceptId';
-  return {
-    tags: type === 'tag' ? (await tagsNamed(ids)).map(tag => tag.name) : [],
-    diagnoses: type === 'diagnosis' ? await scope.diagnoses.findAll({ id: ids }, { columns }) : [],
-    excludedTags: (await tagsNamed(exclude?.tagIds ?? [])).map(tag => tag.name),
-  };
-}
 
 /** Checks a broadcast, has `store` write its columns, and sends it unless it is to wait. */
 export async function placeBroadcast(scope, input, store) {

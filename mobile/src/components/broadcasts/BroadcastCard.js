@@ -1,30 +1,26 @@
-import { useTranslation } from 'react-i18next';
-import { formatDayAndTime, joinDetails } from '../../i18n/format';
-import { Card, Pill, Row, Text } from '../common';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { joinDetails } from '../../i18n/format';
+import { Card, Text } from '../common';
+import { StatePills } from './BroadcastPills';
+import { DeliveryProgress } from './DeliveryProgress';
+import { describeAudience, describeSending, explainCancellation } from './wording';
 
-export function BroadcastCard({ broadcast }) {
-  const { t } = useTranslation();
-  const { text, senderName, sentAt, audience, recipientCount, deliveredCount, readCount } =
-    broadcast;
+export const BroadcastCard = memo(function Entry({ broadcast }) {
+  const navigation = useNavigation();
   return (
-    <Card role="article">
-      <Text variant="detail" color="muted">
-        {joinDetails(formatDayAndTime(sentAt), senderName, t(`audiences.types.${audience.type}`))}
+    <Card onPress={() => navigation.push('Broadcast', { broadcastId: broadcast.id })}>
+      <StatePills {...broadcast} />
+      <Text variant="detail" color="muted" numberOfLines={2}>
+        {joinDetails(describeSending(broadcast), describeAudience(broadcast))}
       </Text>
-      <Text>{text}</Text>
-      <Row wraps gap="xs">
-        <Pill icon="send" label={t('broadcasts.counts.sent', { count: recipientCount })} />
-        <Pill
-          tone="primary"
-          icon="check"
-          label={t('broadcasts.counts.delivered', { count: deliveredCount })}
-        />
-        <Pill
-          tone="primary"
-          icon="check-all"
-          label={t('broadcasts.counts.read', { count: readCount })}
-        />
-      </Row>
+      <Text numberOfLines={3}>{broadcast.text}</Text>
+      {broadcast.sentAt && <DeliveryProgress broadcast={broadcast} />}
+      {broadcast.cancelledAt && (
+        <Text variant="detail" color="danger">
+          {explainCancellation(broadcast)}
+        </Text>
+      )}
     </Card>
   );
-}
+});

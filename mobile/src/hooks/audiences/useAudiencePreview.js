@@ -6,7 +6,7 @@ export const useAudiencePreview = (purpose, body, preview) =>
   useQuery({
     queryKey: ['patients', { purpose, ...body }],
     queryFn: () => preview(body),
-    enabled: audienceSchema.safeParse(body.audience).success,
+    enabled: !body.audience || audienceSchema.safeParse(body.audience).success,
     staleTime: 0,
     gcTime: 0,
   });

@@ -1,19 +1,38 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import * as api from '../../api/broadcasts';
-import { reloadSubjects } from '../../api/queryClient';
-import { haptics } from '../../services/haptics';
-import { useAudiencePreview } from '../audiences/useAudiencePreview';
+import { patchQuery } from '../../api/queryClient';
 import { useAction } from '../common/useAction';
-import { useLiveEvent } from '../common/useLiveEvent';
 import { usePagedQuery } from '../common/usePagedQuery';
 
-export const useBroadcasts = () => usePagedQuery('broadcasts', {}, api.listBroadcasts);
+export const SUBJECTS = ['broadcasts', 'recipients'];
 
-export const useBroadcastPreview = audience =>
-  useAudiencePreview('broadcast', { audience }, api.previewBroadcast);
+export const broadcastKey = broadcastId => ['broadcasts', { broadcastId }];
 
-export const useSendBroadcast = () =>
-  useAction(api.sendBroadcast, { reloads: ['broadcasts'], onSuccess: haptics.sent });
+/** Filters are q and state. */
+export const useBroadcasts = filters =>
+  usePagedQuery('broadcasts', filters, api.listBroadcasts, { placeholderData: keepPreviousData });
 
-export function useLiveBroadcasts() {
-  useLiveEvent('broadcast:progress', () => reloadSubjects(['broadcasts']));
-}
+export const useBroadcast = broadcastId =>
+  useQuery({ queryKey: broadcastKey(broadcastId), queryFn: () => api.getBroadcast(broadcastId) });
+
+export const useRecipients = (broadcastId, filters) =>
+  usePagedQuery('recipients', { broadcastId, ...filters }, api.listRecipients);
+
+export const usePatientNotices = (patientId, limit) =>
+  usePagedQuery('recipients', { patientId, limit }, api.listPatientNotices);
+
+const useChange = (change, id) =>
+  useAction(() => change(id), {
+    reloads: SUBJECTS,
+    onSuccess: changed => patchQuery(broadcastKey(id), () => changed),
+  });
+
+export const useCancelBroadcast = id => useChange(api.cancelBroadcast, id);
+export const useWithdrawBroadcast = id => useChange(api.withdrawBroadcast, id);
+export const useRemindUnread = id => useChange(api.remindUnread, id);
+
+export const useRecordCall = id =>
+  useAction(patientId => api.recordCall(id, patientId), { reloads: SUBJECTS });
+
+export const useTakeBackCall = id =>
+  useAction(patientId => api.takeBackCall(id, patientId), { reloads: SUBJECTS });

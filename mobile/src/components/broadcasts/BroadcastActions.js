@@ -1,0 +1,97 @@
+// What can be done with a broadcast in each state.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCancelBroadcast, useWithdrawBroadcast } from '../../hooks/broadcasts/useBroadcasts';
+import { confirm } from '../../services/feedback';
+import { Button, ListItem, Row, Sheet, Stack } from '../common';
+import { SavedNoticeForm } from './SavedNoticeForm';
+
+export function ScheduledActions({ broadcast: { id } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { run, isPending } = useCancelBroadcast(id);
+  async function cancel() {
+    const question = {
+      title: t('broadcasts.cancellation.title'),
+      message: t('broadcasts.cancellation.hint'),
+      confirmLabel: t('broadcasts.cancellation.action'),
+      cancelLabel: t('broadcasts.keep'),
+      isDangerous: true,
+    };
+    if (await confirm(question)) run();
+  }
+  return (
+    <Row wraps>
+      <Button
+        mode="outlined"
+        grows
+        isDangerous
+        label={t('broadcasts.cancellation.action')}
+        isBusy={isPending}
+        onPress={cancel}
+      />
+      <Button
+        grows
+        icon="pencil-outline"
+        label={t('common.edit')}
+        onPress={() => navigation.push('EditBroadcast', { broadcastId: id })}
+      />
+    </Row>
+  );
+}
+
+export function ActionsSheet({ broadcast, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isKeeping, setIsKeeping] = useState(false);
+  const { id, state, sentAt, correctionId } = broadcast;
+  const withdrawal = useWithdrawBroadcast(id);
+  const open = screen => () => {
+    onClose();
+    navigation.push(screen, { broadcastId: id });
+  };
+  async function withdraw() {
+    const question = {
+      title: t('broadcasts.withdrawal.title'),
+      message: t('broadcasts.withdrawal.hint'),
+      confirmLabel: t('broadcasts.withdrawal.action'),
+      cancelLabel: t('broadcasts.keep'),
+      isDangerous: true,
+    };
+    if ((await confirm(question)) && (await withdrawal.run())) onClose();
+  }
+
+  return (
+    <Sheet title={t('common.more')} onClose={onClose}>
+      <Stack gap="xs">
+        <ListItem
+          icon="content-copy"
+          title={t('broadcasts.copy')}
+          onPress={open('CopyBroadcast')}
+        />
+        <ListItem
+          icon="bookmark-plus-outline"
+          title={t('broadcasts.saved.keep')}
+          onPress={() => setIsKeeping(true)}
+        />
+        {sentAt && !correctionId && (
+          <ListItem
+            icon="pencil-outline"
+            title={t('broadcasts.correct')}
+            onPress={open('CorrectBroadcast')}
+          />
+        )}
+        {state === 'sent' && (
+          <ListItem
+            icon="undo-variant"
+            isDangerous
+            title={t('broadcasts.withdrawal.action')}
+            onPress={withdraw}
+          />
+        )}
+      </Stack>
+      {isKeeping && <SavedNoticeForm notice={broadcast} onClose={onClose} />}
+    </Sheet>
+  );
+}

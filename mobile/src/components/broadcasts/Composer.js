@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useComposer } from '../../hooks/broadcasts/useComposer';
+import { useUploadImage } from '../../hooks/images/useImages';
+import { confirm } from '../../services/feedback';
+import { Banner, IconButton, Screen, ScrollPage } from '../common';
+import { FormActions } from '../forms';
+import { NoticeStep } from './NoticeStep';
+import { RecipientsStep } from './RecipientsStep';
+import { ReviewSheet } from './ReviewSheet';
+import { TimingStep } from './TimingStep';
+
+/** The whole screen for writing a broadcast. The other props are useComposer's. */
+export function Composer({ title, ...source }) {
+  const { t } = useTranslation();
+  const composer = useComposer(source);
+  const { form, preview, review } = composer;
+  const upload = useUploadImage();
+  const isCorrection = Boolean(source.start.correctsId);
+  const isLater = Boolean(form.watch('schedule'));
+
+  async function discard() {
+    const question = {
+      title: t('common.discardTitle'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDangerous: true,
+    };
+    if (await confirm(question)) composer.startOver();
+  }
+
+  const footer = (
+    <FormActions
+      form={form}
+      hasLongForm
+      icon={isLater ? 'clock-outline' : 'send'}
+      label={t(isLater ? 'broadcasts.schedule' : 'broadcasts.send')}
+      disabled={upload.isPending}
+      onPress={composer.openReview}
+    />
+  );
+
+  return (
+    <Screen title={title} footer={footer}>
+      <ScrollPage>
+        {composer.isRestored && (
+          <Banner icon="file-restore-outline" text={t('broadcasts.draft.restored')}>
+            <IconButton
+              label={t('broadcasts.draft.discard')}
+              icon="trash-can-outline"
+              color="caution"
+              onPress={discard}
+            />
+          </Banner>
+        )}
+        <RecipientsStep form={form} preview={preview} isCorrection={isCorrection} />
+        <NoticeStep form={form} upload={upload} sampleName={preview.data?.sampleName} />
+        {!isCorrection && <TimingStep form={form} />}
+      </ScrollPage>
+      {review && (
+        <ReviewSheet review={review} onSend={composer.send} onClose={composer.closeReview} />
+      )}
+    </Screen>
+  );
+}

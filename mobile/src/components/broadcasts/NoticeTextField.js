@@ -1,0 +1,58 @@
+// A notice's text, with chips that put a field where the cursor is.
+import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FIELD_MARKS } from 'rules/broadcasts/fields.js';
+import { BROADCAST_TEXT_LIMIT } from 'rules/schemas/broadcasts.js';
+import { Chip, ChipGroup, Stack } from '../common';
+import { TextField } from '../forms';
+
+export function NoticeTextField({ form, hidesLabel }) {
+  const { t, i18n } = useTranslation();
+  const text = useWatch({ control: form.control, name: 'text' });
+  const cursor = useRef(null);
+  // Held only until the input has taken it up, so that it never fights the keyboard.
+  const [movedCursor, setMovedCursor] = useState(undefined);
+
+  function insert(mark) {
+    const { start, end } = cursor.current ?? { start: text.length, end: text.length };
+    form.setValue('text', text.slice(0, start) + mark + text.slice(end), {
+      shouldDirty: true,
+      shouldValidate: form.formState.isSubmitted,
+    });
+    const after = Math.min(start, text.length) + mark.length;
+    cursor.current = { start: after, end: after };
+    setMovedCursor(cursor.current);
+    form.setFocus('text');
+  }
+
+  return (
+    <Stack gap="xxs">
+      <TextField
+        form={form}
+        name="text"
+        label={t('broadcasts.text')}
+        hidesLabel={hidesLabel}
+        placeholder={t('broadcasts.textPlaceholder')}
+        multiline
+        limit={BROADCAST_TEXT_LIMIT}
+        selection={movedCursor}
+        onTyped={() => setMovedCursor(undefined)}
+        onSelectionChange={({ nativeEvent }) => {
+          cursor.current = nativeEvent.selection;
+          setMovedCursor(undefined);
+        }}
+      />
+      <ChipGroup>
+        {Object.entries(FIELD_MARKS).map(([field, marks]) => (
+          <Chip
+            key={field}
+            icon="plus"
+            label={t(`broadcasts.fields.${field}`)}
+            onPress={() => insert(marks[i18n.language])}
+          />
+        ))}
+      </ChipGroup>
+    </Stack>
+  );
+}

@@ -1,0 +1,12 @@
+import * as api from '../../api/savedNotices';
+import { useAction } from '../common/useAction';
+import { usePagedQuery } from '../common/usePagedQuery';
+
+const reloads = ['savedNotices'];
+
+export const useSavedNotices = () => usePagedQuery('savedNotices', {}, api.listSavedNotices);
+
+export const useSaveNotice = isNew =>
+  useAction(isNew ? api.saveNotice : api.editSavedNotice, { reloads });
+
+export const useDeleteSavedNotice = () => useAction(api.deleteSavedNotice, { reloads });

@@ -1,0 +1,56 @@
+// The four ways into the composer. Each keeps a draft of its own, so none overwrites another.
+import pick from 'lodash/pick';
+import { useTranslation } from 'react-i18next';
+import { startingAudience } from '../../components/audiences/AudienceField';
+import { Composer } from '../../components/broadcasts/Composer';
+import { QueryPlaceholder, Screen } from '../../components/common';
+import { useBroadcast } from '../../hooks/broadcasts/useBroadcasts';
+
+const BLANK = { text: '', imageUrl: null, asksConfirmation: false, schedule: null };
+
+export function NewBroadcastScreen({ route }) {
+  const { t } = useTranslation();
+  const patientId = route.params?.patientId;
+  const draftKey = patientId ? `notice:${patientId}` : 'broadcast';
+  return (
+    <Composer
+      key={draftKey}
+      title={t('broadcasts.new')}
+      draftKey={draftKey}
+      start={{ ...BLANK, audience: startingAudience(patientId) }}
+    />
+  );
+}
+
+/** A composer that begins with an existing broadcast's words, and whatever `startFrom` adds. */
+const composerFrom = (purpose, startFrom) =>
+  function ComposerScreen({ route: { params } }) {
+    const { t } = useTranslation();
+    const query = useBroadcast(params.broadcastId);
+    const title = t(`broadcasts.composerTitles.${purpose}`);
+    if (!query.data) {
+      return (
+        <Screen title={title}>
+          <QueryPlaceholder query={query} />
+        </Screen>
+      );
+    }
+    return (
+      <Composer
+        title={title}
+        draftKey={`broadcast:${purpose}:${params.broadcastId}`}
+        start={{ ...BLANK, ...pick(query.data, Object.keys(BLANK)), ...startFrom(query.data) }}
+        isEdit={purpose === 'edit'}
+      />
+    );
+  };
+
+export const CopyBroadcastScreen = composerFrom('copy', ({ audience }) => ({ audience }));
+
+export const CorrectBroadcastScreen = composerFrom('correct', ({ id }) => ({ correctsId: id }));
+
+export const EditBroadcastScreen = composerFrom('edit', ({ id, audience, localSendAt }) => ({
+  id,
+  audience,
+  schedule: localSendAt && { date: localSendAt.slice(0, 10), time: localSendAt.slice(11) },
+}));

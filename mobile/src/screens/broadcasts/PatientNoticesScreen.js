@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { PatientNotice } from '../../components/broadcasts/PatientNotices';
+import { Card, EmptyState, PagedList, Screen } from '../../components/common';
+import { usePatientNotices } from '../../hooks/broadcasts/useBroadcasts';
+import { usePatient } from '../../hooks/patients/usePatients';
+import { describePatient, joinDetails } from '../../i18n/format';
+
+const renderNotice = notice => (
+  <Card>
+    <PatientNotice notice={notice} />
+  </Card>
+);
+
+export function PatientNoticesScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const patient = usePatient(params.patientId).data;
+  return (
+    <Screen
+      title={t('broadcasts.file.title')}
+      subtitle={patient && joinDetails(patient.name, describePatient(patient))}
+    >
+      <PagedList
+        query={usePatientNotices(params.patientId)}
+        renderItem={renderNotice}
+        empty={<EmptyState icon="bullhorn-outline" title={t('broadcasts.file.empty')} />}
+      />
+    </Screen>
+  );
+}
