@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useLockState } from '../lock/useLockState';
 
 function watchAppState(onChange) {
   const subscription = AppState.addEventListener('change', onChange);
@@ -13,5 +14,6 @@ export const useIsAppActive = () =>
 /** Whether the user can be looking at this screen right now. */
 export function useIsInFront() {
   const isActive = useIsAppActive();
-  return useIsFocused() && isActive;
+  const isUnlocked = useLockState() === 'open';
+  return useIsFocused() && isActive && isUnlocked;
 }
