@@ -32,6 +32,7 @@ export async function up({ createTable }) {
       correctsId: nullable(id()),
       correctionId: nullable(id()),
       sendAt: nullable(instant()),
+      plannedCount: nullable(integer()),
       sendDay: date(),
       sentAt: nullable(instant()),
       listedAt: instant(),

@@ -34,6 +34,8 @@ export default {
     correctsId: nullable(id()),
     correctionId: nullable(id()),
     sendAt: nullable(instant()),
+    // How many could receive it when it was scheduled.
+    plannedCount: nullable(integer()),
     // The studio day whose limit it counts against.
     sendDay: date(),
     sentAt: nullable(instant()),

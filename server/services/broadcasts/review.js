@@ -12,10 +12,11 @@ const REPEAT_DAYS = 7;
 const REPEATS_COMPARED = 10;
 
 /** A real recipient, the first by name, to show the notice as they will see it. */
-async function sampleNameOf(scope, selection) {
-  const query = { ...recipientsOf(selection), columns: 'name', orderBy: ['sortName'] };
-  return (await scope.patients.findOne({}, query))?.name ?? null;
-}
+const sampleOf = (scope, selection) =>
+  scope.patients.findOne(
+    {},
+    { ...recipientsOf(selection), columns: 'name, sex, birthDate, phone', orderBy: ['sortName'] },
+  );
 
 export async function previewBroadcast(scope, input) {
   const selection = await selectionFor(scope, input);
@@ -27,7 +28,7 @@ export async function previewBroadcast(scope, input) {
     recipientCount: reachable,
     excluded,
     remainingToday: await placesLeft(scope, scope.today()),
-    sampleName: await sampleNameOf(scope, selection),
+    sample: await sampleOf(scope, selection),
   };
 }
 
@@ -69,7 +70,7 @@ export async function reviewBroadcast(scope, input) {
     earlier,
     recipientCount: patientIds.length,
     groupNames: input.audience && (await groupNamesOf(scope, input.audience)),
-    sampleName: await sampleNameOf(scope, selection),
+    sample: await sampleOf(scope, selection),
     sendDay,
     remaining,
     repeat: await findRepeat(scope, input, patientIds),

@@ -16,6 +16,7 @@ export async function placeBroadcast(scope, input, store) {
   const { id, audience, text, imageUrl } = input;
   const selection = await selectionFor(scope, input);
   const { sendAt, sendDay } = await findSlot(scope, input);
+  const planned = sendAt && (await recipientIdsOf(scope, selection));
   await attachImage(scope, imageUrl);
   await store({
     ...pick(input, ['id', 'text', 'imageUrl', 'asksConfirmation', 'correctsId']),
@@ -29,10 +30,11 @@ export async function placeBroadcast(scope, input, store) {
     textKey: matchKey(text),
     sendAt,
     sendDay,
+    plannedCount: planned && planned.length,
     listedAt: sendAt ?? scope.now(),
   });
   if (sendAt) {
-    await rememberExpected(scope, id, await recipientIdsOf(scope, selection));
+    await rememberExpected(scope, id, planned);
     scope.changed(['broadcasts']);
   } else {
     await deliver(scope, input, selection);

@@ -47,9 +47,14 @@ export function BroadcastSummary({ broadcast }) {
         {imageUrl && <Thumbnail url={imageUrl} />}
         <Fact label={t('audiences.title')} value={describeAudience(broadcast)} />
         {sentAt && <DeliveryProgress broadcast={broadcast} />}
+        {broadcast.state === 'scheduled' && (
+          <Text variant="detail" color="muted">
+            {t('broadcasts.planned', { count: broadcast.plannedCount })}
+          </Text>
+        )}
         {asksConfirmation && !sentAt && (
           <Text variant="detail" color="muted">
-            {t('broadcasts.asksConfirmation')}
+            {t('broadcasts.willAskConfirmation')}
           </Text>
         )}
         <Outcome broadcast={broadcast} />

@@ -53,7 +53,7 @@ export function Composer({ title, ...source }) {
           </Banner>
         )}
         <RecipientsStep form={form} preview={preview} isCorrection={isCorrection} />
-        <NoticeStep form={form} upload={upload} sampleName={preview.data?.sampleName} />
+        <NoticeStep form={form} upload={upload} sample={preview.data?.sample} />
         {!isCorrection && <TimingStep form={form} />}
       </ScrollPage>
       {review && (

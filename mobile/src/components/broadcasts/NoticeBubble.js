@@ -4,23 +4,28 @@ import { fillFields } from 'rules/broadcasts/fields.js';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useStudio } from '../../hooks/studios/useStudio';
-import { joinDetails } from '../../i18n/format';
+import { describePatient, joinDetails } from '../../i18n/format';
 import { Pill, Row, Stack, Text } from '../common';
 import { Thumbnail } from '../images/Thumbnail';
 
-/** An unsent notice as the patient called `patientName` will see it. */
-export function NoticeBubble({ notice: { text, imageUrl, asksConfirmation }, patientName }) {
+/** An unsent notice as this patient will see it. */
+export function NoticeBubble({ notice: { text, imageUrl, asksConfirmation }, patient }) {
   const { t } = useTranslation();
   const studioName = useStudio().data?.name;
   const { displayName } = useMe();
   return (
     <Stack gap="xs">
-      <Text variant="label">{t('broadcasts.seenBy', { name: patientName })}</Text>
+      <Row wraps gap="xs">
+        <Text variant="label">{t('broadcasts.seenBy', patient)}</Text>
+        <Text variant="detail" color="muted">
+          {describePatient(patient)}
+        </Text>
+      </Row>
       <Stack gap="sm" style={styles.bubble}>
         <Text variant="tag" color="muted">
           {joinDetails(studioName, displayName)}
         </Text>
-        <Text>{fillFields(text.trim(), { patientName, studioName })}</Text>
+        <Text>{fillFields(text.trim(), { patientName: patient.name, studioName })}</Text>
         {imageUrl && <Thumbnail url={imageUrl} />}
         {asksConfirmation && (
           <Row>

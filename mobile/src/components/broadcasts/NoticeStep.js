@@ -13,7 +13,7 @@ import { Step } from './Step';
 
 const CONTENT = ['text', 'imageUrl', 'asksConfirmation'];
 
-export function NoticeStep({ form, upload, sampleName }) {
+export function NoticeStep({ form, upload, sample }) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
@@ -53,7 +53,7 @@ export function NoticeStep({ form, upload, sampleName }) {
       <NoticeTextField form={form} hidesLabel />
       <ImageField form={form} name="imageUrl" label={t('images.picture')} upload={upload} />
       <SwitchField form={form} name="asksConfirmation" label={t('broadcasts.asksConfirmation')} />
-      {hasText && sampleName && <NoticeBubble notice={notice} patientName={sampleName} />}
+      {hasText && sample && <NoticeBubble notice={notice} patient={sample} />}
       {sheet === 'pick' && <SavedNoticesSheet onPick={use} onClose={close} />}
       {sheet === 'keep' && <SavedNoticeForm notice={notice} onClose={close} />}
     </Step>

@@ -35,6 +35,7 @@ export function NoticeTextField({ form, hidesLabel }) {
         hidesLabel={hidesLabel}
         placeholder={t('broadcasts.textPlaceholder')}
         multiline
+        rows={6}
         limit={BROADCAST_TEXT_LIMIT}
         selection={movedCursor}
         onTyped={() => setMovedCursor(undefined)}

@@ -21,7 +21,10 @@ export function RecipientList({ broadcast }) {
 
   const options = Object.entries({ ...listSizes(broadcast), all: recipientCount + missedCount })
     .filter(([name, count]) => (name === 'notReached' ? isStanding : count > 0 || name === list))
-    .map(([value, count]) => ({ value, label: t(`broadcasts.lists.${value}`, { count }) }));
+    .map(([value, count]) => {
+      const name = value === 'read' && broadcast.asksConfirmation ? 'unconfirmed' : value;
+      return { value, label: t(`broadcasts.lists.${name}`, { count }) };
+    });
   const renderItem = useCallback(
     receipt => <RecipientRow broadcastId={id} isStanding={isStanding} receipt={receipt} />,
     [id, isStanding],

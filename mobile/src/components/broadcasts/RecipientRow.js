@@ -53,7 +53,7 @@ export const RecipientRow = memo(function Entry({ broadcastId, isStanding, recei
           <Button
             mode="text"
             icon="phone-check-outline"
-            label={t('broadcasts.call.told')}
+            label={t('broadcasts.call.mark')}
             onPress={recordCall}
           />
         )}

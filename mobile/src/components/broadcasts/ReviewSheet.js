@@ -13,7 +13,7 @@ import { describeAudience, formatLocalTime } from './wording';
 export function ReviewSheet({ review, onSend, onClose }) {
   const { t } = useTranslation();
   const [{ isSending, error }, setAttempt] = useState({});
-  const { body, recipientCount, remaining, sendDay, repeat, sampleName } = review;
+  const { body, recipientCount, remaining, sendDay, repeat, sample } = review;
   const question = body.sendAt
     ? t('broadcasts.review.later', { count: recipientCount, time: formatLocalTime(body.sendAt) })
     : t('broadcasts.review.now', { count: recipientCount });
@@ -62,7 +62,7 @@ export function ReviewSheet({ review, onSend, onClose }) {
       )}
       {body.correctsId && <Banner text={t('broadcasts.review.withdrawsOriginal')} />}
       <Fact label={t('audiences.title')} value={describeAudience({ ...body, ...review })} />
-      <NoticeBubble notice={body} patientName={sampleName} />
+      <NoticeBubble notice={body} patient={sample} />
     </Sheet>
   );
 }

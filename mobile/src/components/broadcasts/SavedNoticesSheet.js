@@ -5,11 +5,11 @@ import { useSavedNotices } from '../../hooks/broadcasts/useSavedNotices';
 import { EmptyState, Fill, IconButton, ListItem, PagedList, Row, Sheet } from '../common';
 import { SavedNoticeForm } from './SavedNoticeForm';
 
-const PREVIEW_LENGTH = 90;
+const PREVIEW_LENGTH = 60;
 
 function opening(text) {
   const start = cutText(text, PREVIEW_LENGTH);
-  return start === text ? text : `${start}…`;
+  return (start === text ? text : `${start}…`).replace(/\s+/g, ' ');
 }
 
 export function SavedNoticesSheet({ onPick, onClose }) {

@@ -1,6 +1,6 @@
 import cloneDeep from 'lodash/cloneDeep';
 import isEqual from 'lodash/isEqual';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { composerSchema } from 'rules/schemas/broadcasts.js';
 import { v4 as uuid } from 'uuid';
 import { useDraft } from '../common/useDraft';
@@ -16,6 +16,7 @@ export function useDraftedForm(draftKey, start) {
   const [restored, setRestored] = useState(readDraft);
   const form = useSchemaForm(composerSchema, restored ?? blank);
   const { subscribe, getValues } = form;
+  const stopKeeping = useRef(null);
 
   useEffect(() => {
     const keep = () => {
@@ -25,7 +26,8 @@ export function useDraftedForm(draftKey, start) {
       // A copy, since the store freezes what it is given and the form changes its own in place.
       saveDraft(isUntouched ? null : cloneDeep(values));
     };
-    return subscribe({ formState: { values: true }, callback: keep });
+    stopKeeping.current = subscribe({ formState: { values: true }, callback: keep });
+    return stopKeeping.current;
   }, [subscribe, getValues, saveDraft, blank]);
 
   return {
@@ -34,7 +36,10 @@ export function useDraftedForm(draftKey, start) {
     renewId: () => form.setValue('id', uuid()),
     /** Before a send, which must find its id again even if nothing was typed. */
     keepDraft: () => saveDraft(cloneDeep(getValues())),
-    dropDraft: () => saveDraft(null),
+    dropDraft() {
+      stopKeeping.current();
+      saveDraft(null);
+    },
     startOver() {
       form.reset({ id: uuid(), ...start });
       saveDraft(null);

@@ -33,6 +33,11 @@ export default {
     studioName: ['Studio’s name', '工作室名称'],
   },
   asksConfirmation: ['Ask patients to confirm they understand', '请患者确认已知晓'],
+  willAskConfirmation: ['Patients will be asked to confirm.', '将请患者确认已知晓。'],
+  planned: [
+    '{{count}} could receive it when it was scheduled. They are worked out again when it goes out.',
+    '设定时有 {{count}} 位患者可以接收，发出时将重新确定。',
+  ],
   understood: ['I understand', '我已知晓'],
   seenBy: ['As {{name}} will see it', '{{name}}将看到'],
   willNeedCall: [
@@ -134,7 +139,8 @@ export default {
     label: ['Patients by status', '按状态查看患者'],
     notReached: ['Not reached ({{count}})', '未通知到（{{count}}）'],
     sent: ['Not delivered ({{count}})', '未送达（{{count}}）'],
-    delivered: ['Unread ({{count}})', '送达未读（{{count}}）'],
+    delivered: ['Delivered, unread ({{count}})', '送达未读（{{count}}）'],
+    unconfirmed: ['Read, unconfirmed ({{count}})', '已读未确认（{{count}}）'],
     read: ['Read ({{count}})', '已读（{{count}}）'],
     confirmed: ['Confirmed ({{count}})', '已确认（{{count}}）'],
     told: ['Told by phone ({{count}})', '已电话告知（{{count}}）'],
@@ -160,13 +166,14 @@ export default {
   call: {
     dial: ['Call {{name}}', '致电{{name}}'],
     told: ['Told by phone', '已电话告知'],
+    mark: ['Mark as told', '标记已告知'],
     title: ['Did you tell {{name}} by phone?', '已电话告知{{name}}？'],
     hint: ['It is recorded under your name, {{name}}.', '将以您（{{name}}）的名义记录。'],
     record: ['Record the call', '确认记录'],
     takeBack: ['Not told after all', '撤销告知记录'],
   },
   reminder: {
-    action: ['Remind the {{count}} unread', '提醒 {{count}} 位未读患者'],
+    action: ['Remind {{count}} yet to read it', '提醒 {{count}} 位未读患者'],
     title_one: ['Remind {{count}} patient?', '提醒 {{count}} 位患者？'],
     title_other: ['Remind {{count}} patients?', '提醒 {{count}} 位患者？'],
     hint: [
