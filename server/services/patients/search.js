@@ -1,21 +1,14 @@
 // Finds patients by any part of the name, its pinyin or initials, or the end of the phone number.
 // Each is stored as keys that a query must begin, so that a search is a range of an index.
 import { pinyin } from 'pinyin-pro';
+import { KEY_LENGTH, phoneKey, plain, searchPrefixes } from '../../../rules/patientSearch.js';
 import { digitsOf } from '../../../rules/phone.js';
-import { cutText, hasChinese, matchKey } from '../../../rules/text.js';
-
-const KEY_LENGTH = 32;
+import { cutText, hasChinese } from '../../../rules/text.js';
 const LAST_CHARACTER = '\u{10FFFF}';
 
-const plain = text =>
-  matchKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
 const tails = parts => parts.map((_, start) => parts.slice(start).join(''));
-// Reversed, so that a suffix is a prefix; marked, so that it matches no name.
-const phoneKey = digits => `\t${[...digits].reverse().join('')}`;
 
-// Marked too, so that only namedAnyOf finds it.
+// Marked, so that only namedAnyOf finds it.
 const wholeNameKey = name => cutText(`\r${plain(name)}`, KEY_LENGTH);
 
 const syllablesOf = name =>
@@ -56,9 +49,7 @@ export const namedAnyOf = names => ({
 
 /** The keys that a query begins: `within(column)` is the SQL condition that takes `params`. */
 function keyRanges(query) {
-  const name = cutText(plain(query), KEY_LENGTH);
-  const isPhone = /^[+(]*\d[\d()-]*$/.test(name);
-  const prefixes = isPhone ? [name, phoneKey(digitsOf(name.replace(/^\+86/, '')))] : [name];
+  const prefixes = searchPrefixes(query);
   return {
     within: (column, also = '') =>
       prefixes

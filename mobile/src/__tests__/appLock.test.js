@@ -1,0 +1,168 @@
+// The lock, on the whole app.
+import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import Biometrics from 'react-native-biometrics';
+import notifee, { EventType } from 'react-native-notify-kit';
+import { appForThisFile, fill, tap } from '../../jest/wholeApp';
+import { App } from '../App';
+import { store } from '../store';
+import { settingsChanged } from '../store/settings';
+
+const app = appForThisFile();
+const sensor = new Biometrics();
+const [[onNotificationEvent]] = notifee.onForegroundEvent.mock.calls;
+
+const appStateListeners = new Set();
+const realNow = Date.now;
+let skippedMs = 0;
+
+beforeAll(() => {
+  Date.now = () => realNow() + skippedMs;
+  AppState.addEventListener.mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+afterEach(() => store.dispatch(settingsChanged({ isAppLockOn: false })));
+
+function moveTo(appState) {
+  AppState.currentState = appState;
+  act(() => [...appStateListeners].forEach(listener => listener(appState)));
+}
+
+function returnAfter(minutes) {
+  moveTo('background');
+  skippedMs += minutes * 60000;
+  moveTo('active');
+}
+
+/** Makes the next prompt wait, and returns the function that answers it. */
+function holdPrompt() {
+  let answer;
+  sensor.simplePrompt.mockClear();
+  sensor.simplePrompt.mockReturnValueOnce(new Promise(resolve => (answer = resolve)));
+  return success => act(async () => answer({ success }));
+}
+
+const promptAppears = () => waitFor(() => expect(sensor.simplePrompt).toHaveBeenCalledTimes(1));
+const showsPatient = () => screen.queryAllByText(/Zhang Wei/).length > 0;
+
+async function openPatientsWithLockOn() {
+  const clinic = await app.signIn();
+  await tap(/^Me/);
+  await tap('App lock', 'switch');
+  await screen.findByRole('switch', { name: 'App lock', checked: true });
+  await tap(/Patients/);
+  await screen.findByText('Zhang Wei');
+  return clinic;
+}
+
+test('check 10: after 6 minutes in the background, a biometric prompt comes before any data', async () => {
+  await openPatientsWithLockOn();
+  const answer = holdPrompt();
+
+  moveTo('inactive');
+  expect(showsPatient()).toBe(false);
+  returnAfter(4.9);
+  expect(showsPatient()).toBe(true);
+  expect(sensor.simplePrompt).not.toHaveBeenCalled();
+
+  returnAfter(6);
+  expect(showsPatient()).toBe(false);
+  await promptAppears();
+  await answer(false);
+  returnAfter(0);
+  expect(showsPatient()).toBe(false);
+
+  await tap('Unlock');
+  expect(await screen.findByText('Zhang Wei')).toBeVisible();
+  expect(sensor.simplePrompt).toHaveBeenCalledTimes(2);
+});
+
+test('the lock hides an open sheet and keeps what was typed in it', async () => {
+  await openPatientsWithLockOn();
+  await tap(/Zhang Wei/);
+  await tap('Delete patient');
+  await fill(/to confirm/, 'Zha');
+  const answer = holdPrompt();
+
+  moveTo('background');
+  expect(showsPatient()).toBe(false);
+  // A clock that was set back is no way round.
+  returnAfter(-1);
+  await promptAppears();
+  expect(screen.queryAllByText(/to confirm/, { includeHiddenElements: true })).toEqual([]);
+
+  await answer(true);
+  expect(await screen.findByDisplayValue('Zha')).toBeVisible();
+});
+
+test('a cold start from a notification opens its screen only after the lock', async () => {
+  const { patient, file } = await openPatientsWithLockOn();
+  const { id: readingId } = await patient('POST', '/companion/readings', {
+    kind: 'spo2',
+    spo2: 90,
+  });
+  cleanup();
+  const answer = holdPrompt();
+
+  const notification = { id: 'alert', data: { patientId: file.id, readingId } };
+  await onNotificationEvent({ type: EventType.PRESS, detail: { notification } });
+  render(<App />);
+  await promptAppears();
+  expect(screen.queryAllByText(/Zhang|Heart Team/, { includeHiddenElements: true })).toEqual([]);
+
+  await answer(true);
+  expect((await screen.findAllByText('90%'))[0]).toBeVisible();
+});
+
+test('a message is not marked read behind the lock', async () => {
+  const { owner, patient } = await openPatientsWithLockOn();
+  const { threadId } = await patient('POST', '/companion/messages', { text: 'I feel dizzy.' });
+  const unreadFor = async () => (await owner('GET', `/consultations/${threadId}`)).unreadFor;
+  const answer = holdPrompt();
+
+  moveTo('background');
+  const notification = { id: 'message', data: { consultationId: threadId } };
+  await act(() => onNotificationEvent({ type: EventType.PRESS, detail: { notification } }));
+  returnAfter(6);
+  await promptAppears();
+  expect(await unreadFor()).toHaveLength(1);
+
+  await answer(true);
+  await screen.findByLabelText(/Reply to Zhang Wei/);
+  await waitFor(async () => expect(await unreadFor()).toEqual([]));
+});
+
+test('on a phone with neither biometrics nor a passcode, a new e-mail code unlocks', async () => {
+  await openPatientsWithLockOn();
+  sensor.isSensorAvailable.mockResolvedValueOnce({ available: false });
+  returnAfter(5);
+  await screen.findByText(/takes a new e-mail code/);
+  await tap('E-mail me a code');
+  const code = await app.server.nextCode();
+
+  await fill('Six-digit code', code === '000000' ? '000001' : '000000');
+  await tap('Unlock');
+  await screen.findByText(/That code is wrong/);
+  expect(showsPatient()).toBe(false);
+
+  await fill('Six-digit code', code);
+  await tap('Unlock');
+  expect(await screen.findByText('Zhang Wei')).toBeVisible();
+});
+
+test('refused notifications are noticed again once allowed in the system settings', async () => {
+  notifee.requestPermission.mockResolvedValueOnce({ authorizationStatus: 0 });
+  const { owner } = await app.signIn();
+  await screen.findByText(/Notifications are off/);
+  await tap('Close');
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  await tap(/^Me/);
+  await screen.findByText(/Notifications are off/);
+
+  returnAfter(1);
+
+  await waitFor(async () => expect((await owner('GET', '/me')).pushToken).toMatch(/^local-/));
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+});

@@ -1,0 +1,51 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { hasChinese } from 'rules/text.js';
+import { TEXTS } from '../i18n/texts';
+
+const SOURCE = path.join(__dirname, '..');
+
+const entriesOf = (node, key) =>
+  node?.constructor === Object
+    ? Object.entries(node).flatMap(([name, child]) =>
+        entriesOf(child, key ? `${key}.${name}` : name),
+      )
+    : [[key, node]];
+
+const marksIn = text => [...new Set(text.match(/{{\w+}}/g))].sort().join();
+// Three small letters in a row, outside a mark: a name such as CHA₂DS₂-VASc has none.
+const hasEnglishWords = text => /[a-z]{3}/.test(text.replace(/{{\w+}}/g, ''));
+
+function isInBothLanguages(pair) {
+  if (!Array.isArray(pair) || pair.length !== 2) return false;
+  if (!pair.every(text => typeof text === 'string' && text !== '')) return false;
+  const [en, zh] = pair;
+  return marksIn(en) === marksIn(zh) && (hasChinese(zh) || !hasEnglishWords(zh));
+}
+
+const faultyKeysOf = texts =>
+  entriesOf(texts)
+    .filter(([, pair]) => !isInBothLanguages(pair))
+    .map(([key]) => key);
+
+test('every text exists in both languages, with the same marks', () => {
+  expect(faultyKeysOf(TEXTS)).toEqual([]);
+});
+
+test.each([['Save'], [['Save']], [['Save', '']], [['Save', 'Save']], [['{{count}} left', '剩余']]])(
+  '%j would be caught',
+  text => expect(faultyKeysOf({ common: { text } })).toEqual(['common.text']),
+);
+
+test('every text that the code names exists', () => {
+  const known = new Set(entriesOf(TEXTS).map(([key]) => key.replace(/_(zero|one|other)$/, '')));
+  const named = fs
+    .readdirSync(SOURCE, { recursive: true })
+    .filter(file => file.endsWith('.js') && !file.includes('__tests__'))
+    .flatMap(file => [
+      ...fs.readFileSync(path.join(SOURCE, file), 'utf8').matchAll(/\bt\(\s*'([\w.]+)'/g),
+    ])
+    .map(([, key]) => key);
+  expect(named.length).toBeGreaterThan(100);
+  expect(named.filter(key => !known.has(key))).toEqual([]);
+});
