@@ -1,5 +1,5 @@
 // The lock, on the whole app.
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import Biometrics from 'react-native-biometrics';
 import notifee, { EventType } from 'react-native-notify-kit';
@@ -103,7 +103,7 @@ test('a cold start from a notification opens its screen only after the lock', as
     kind: 'spo2',
     spo2: 90,
   });
-  cleanup();
+  await screen.unmountAsync();
   const answer = holdPrompt();
 
   const notification = { id: 'alert', data: { patientId: file.id, readingId } };

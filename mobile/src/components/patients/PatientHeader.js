@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { describePatient } from '../../i18n/format';
 import { Avatar, Card, Fill, Pill, Row, Text } from '../common';
+import { SyncMark } from '../offline/SyncMark';
 
 /** Children are the buttons that reach the patient. */
 export function PatientHeader({ patient, children }) {
@@ -23,6 +24,7 @@ export function PatientHeader({ patient, children }) {
               <Pill tone="caution" icon="cellphone-off" label={t('patients.unlinked')} />
             )}
             {isArchived && <Pill icon="archive-outline" label={t('patients.archived')} />}
+            <SyncMark item={patient} />
           </Row>
         </Fill>
       </Row>

@@ -3,12 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describePatient, joinDetails } from '../../i18n/format';
 import { Avatar, Card, Fill, Row, Text } from '../common';
+import { SyncMark } from '../offline/SyncMark';
 import { GroupPills } from './GroupPills';
 
 const PatientRow = memo(function Entry({ patient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, name, linkedPatientUserId, diagnosisIds, tagIds } = patient;
+  const { id, name, linkedPatientUserId, diagnosisIds, tagIds, isPending, refusedEdit } = patient;
   return (
     <Card onPress={() => navigation.navigate('PatientFile', { patientId: id })}>
       <Row gap="smd">
@@ -20,8 +21,9 @@ const PatientRow = memo(function Entry({ patient }) {
           <Text variant="detail" color="muted">
             {joinDetails(describePatient(patient), !linkedPatientUserId && t('patients.unlinked'))}
           </Text>
-          {diagnosisIds.length + tagIds.length > 0 && (
+          {(diagnosisIds.length + tagIds.length > 0 || isPending || refusedEdit) && (
             <Row wraps gap="xs">
+              <SyncMark item={patient} />
               <GroupPills diagnosisIds={diagnosisIds} tagIds={tagIds} />
             </Row>
           )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { maskIdNumber } from 'rules/idNumber.js';
 import { formatDate } from '../../i18n/format';
+import { PatientNotices } from '../broadcasts/PatientNotices';
 import { Button, Card, Fact, Icon, ListItem, Row, Stack } from '../common';
 import { ArchiveButton } from './ArchiveButton';
 import { GroupPills } from './GroupPills';
@@ -55,6 +56,7 @@ export function SummarySection({ patient, header, onDelete }) {
             </Fact>
           )}
         </Card>
+        <PatientNotices patient={patient} />
         {patient.linkedPatientUserId && <InviteCard patient={patient} />}
         <ArchiveButton patient={patient} />
         <Button

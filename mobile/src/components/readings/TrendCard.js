@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CHART_DAYS } from 'rules/schemas/readings.js';
 import { CROSSES_THRESHOLD, THRESHOLDS, VITALS_OF } from 'rules/vitals.js';
-import { useTrend } from '../../hooks/readings/useReadings';
+import { FIRST_CHART_DAYS, useTrend } from '../../hooks/readings/useReadings';
 import { LineChart } from '../charts/LineChart';
 import { Card, ChoiceChips, Fact, QueryView, Text } from '../common';
 import { ReadingFacts } from './ReadingCard';
@@ -39,7 +39,7 @@ function Trend({ kind, days, trend: { from, to, points, isCutShort } }) {
 export function TrendCard({ latest }) {
   const { t } = useTranslation();
   const { patientId, kind } = latest;
-  const [days, setDays] = useState(30);
+  const [days, setDays] = useState(FIRST_CHART_DAYS);
   return (
     <Card>
       <Fact label={t('readings.latest')}>
@@ -51,7 +51,7 @@ export function TrendCard({ latest }) {
         value={days}
         onChange={setDays}
       />
-      <QueryView query={useTrend({ patientId, kind, days })} rows={3}>
+      <QueryView query={useTrend(patientId, kind, days)} rows={3}>
         {trend => <Trend kind={kind} days={days} trend={trend} />}
       </QueryView>
     </Card>

@@ -6,9 +6,12 @@ import { usePagedQuery } from '../common/usePagedQuery';
 export const useReadings = (patientId, kind) =>
   usePagedQuery('readings', { patientId, kind }, api.listReadings);
 
-/** Params are patientId, kind and days. */
-export const useTrend = params =>
-  useQuery({ queryKey: ['readings', params], queryFn: () => api.getTrend(params) });
+export const FIRST_CHART_DAYS = 30;
+
+export function useTrend(patientId, kind, days = FIRST_CHART_DAYS) {
+  const params = { patientId, kind, days };
+  return useQuery({ queryKey: ['readings', params], queryFn: () => api.getTrend(params) });
+}
 
 export const useReading = (patientId, readingId) =>
   useQuery({

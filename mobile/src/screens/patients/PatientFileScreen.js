@@ -6,6 +6,7 @@ import { ConsultationsSection } from '../../components/consultations/Consultatio
 import { MessagePatientButton } from '../../components/consultations/MessagePatientButton';
 import { SendFollowUpButton } from '../../components/followUps/FollowUpButtons';
 import { FollowUpsSection } from '../../components/followUps/FollowUpsSection';
+import { WholeFile } from '../../components/offline/WholeFile';
 import { DeletePatientSheet } from '../../components/patients/DeletePatientSheet';
 import { PatientHeader } from '../../components/patients/PatientHeader';
 import { SectionTabs } from '../../components/patients/SectionTabs';
@@ -78,6 +79,7 @@ export function PatientFileScreen({ navigation, route: { params } }) {
           />
         )}
       </QueryView>
+      {query.data && <WholeFile patientId={patientId} />}
       {deleting && (
         <DeletePatientSheet
           patient={deleting}
