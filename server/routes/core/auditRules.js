@@ -38,10 +38,14 @@ const membersOf = (links, column) => ({
 const EXCEPTIONS = {
   'GET /audit': null,
   'POST /patients': { action: 'created', filesAfter: (_scope, _input, { id }) => [id] },
+  // It writes its own entry, which grows with each slice that it commits.
+  'POST /patients/import': null,
   'DELETE /patients/:id': { action: 'deleted' },
   'DELETE /tags/:id': membersOf('patientTags', 'tagId'),
   'DELETE /diagnoses/:id': membersOf('patientDiagnoses', 'diagnosisId'),
   'POST /consultations/:id/read': { action: 'opened' },
+  // A link card opens no file, and team chat is private even from the owner.
+  'POST /conversations/:id/messages': null,
   'POST /assignments': {
     filesAfter: (scope, { body }, _result, startedAt) =>
       patientIdsIn(

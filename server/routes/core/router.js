@@ -27,6 +27,7 @@ function perform({ handle, creates }, { scope, input, path }) {
 }
 
 const respond = route => async (request, response) => {
+  if (route.isLocalised) request.input.language = request.acceptsLanguages('en', 'zh') || 'en';
   const result = await perform(route, request);
   if (result === undefined) return response.status(204).end();
   if (route.produces) return response.type(route.produces).send(result);

@@ -1,1 +1,3 @@
-export default {};
+import { AuditScreen } from './AuditScreen';
+
+export default { screens: { Audit: { path: 'audit', component: AuditScreen } } };

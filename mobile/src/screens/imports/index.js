@@ -1,1 +1,3 @@
-export default {};
+import { ImportScreen } from './ImportScreen';
+
+export default { screens: { ImportPatients: { path: 'import', component: ImportScreen } } };

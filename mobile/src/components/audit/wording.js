@@ -1,0 +1,14 @@
+import { t } from 'i18next';
+
+/** A deleted patient is known by the end of the bare id. */
+export const nameOfFile = ({ patient, patientId }) =>
+  patient?.name ?? t('audit.deletedPatient', { id: patientId.slice(-6) });
+
+export function describeDeed({ action, part, patientCount }) {
+  const isOfPart = part && ['changed', 'exported'].includes(action);
+  const whole = patientCount > 1 ? 'files' : 'file';
+  return t('audit.deed', {
+    action: t(`audit.actions.${action}`),
+    part: t(`audit.parts.${isOfPart ? part : whole}`),
+  });
+}

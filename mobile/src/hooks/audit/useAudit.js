@@ -1,0 +1,9 @@
+import * as api from '../../api/audit';
+import { usePagedQuery } from '../common/usePagedQuery';
+
+// No live event tells of a new entry, so the trail is read afresh whenever it is shown.
+export const useAuditEntries = filter =>
+  usePagedQuery('audit', filter, api.listAuditEntries, { staleTime: 0 });
+
+export const usePatientsOfEntry = entryId =>
+  usePagedQuery('audit', { entryId }, api.listPatientsOfEntry, { staleTime: 0 });

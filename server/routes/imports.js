@@ -1,0 +1,16 @@
+import { importQuery, MAX_IMPORT_MEGABYTES } from '../../rules/schemas/imports.js';
+import { byCaller, limitRequests } from '../middlewares/limits.js';
+import { importPatients } from '../services/imports/importing.js';
+import { post } from './core/route.js';
+
+export default [
+  post('/patients/import', {
+    summary: 'Add the patients of an xlsx or CSV list; gives {created, duplicates, rejected}',
+    query: importQuery,
+    upload: MAX_IMPORT_MEGABYTES,
+    isLocalised: true,
+    limits: [limitRequests({ by: byCaller, max: 200, minutes: 10 })],
+    handle: (scope, { file, query, language }) =>
+      importPatients(scope, file.buffer, { ...query, language }),
+  }),
+];
