@@ -17,6 +17,6 @@ export function excerptAround(text, query) {
   return [
     start > BEFORE + 1 ? `…${part(start - BEFORE, start)}` : part(0, start),
     part(start, end),
-    part(end, end + AFTER),
+    part(end, end + AFTER) + (characters.length > end + AFTER ? '…' : ''),
   ];
 }

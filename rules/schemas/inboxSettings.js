@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { isFindable, STARTER_ALARM_PHRASES } from '../alarmPhrases.js';
-import { parseTimeOfDay, WEEKDAYS } from '../workingHours.js';
-import { line, readWith, text, wholeNumber, withProblem } from './fields.js';
+import { WEEKDAYS } from '../workingHours.js';
+import { line, text, wholeNumber, withProblem } from './fields.js';
+import { timeOfDay } from './timeOfDay.js';
 
 export const MAX_ALARM_PHRASES = 200;
 export const MAX_PERIODS = 14;
@@ -15,8 +16,6 @@ export const DEFAULT_INBOX_SETTINGS = {
   noticeText: '',
   emergencyLine: '',
 };
-
-const timeOfDay = readWith(parseTimeOfDay, 'bad_time_of_day');
 
 const period = z
   .object({

@@ -57,7 +57,7 @@ export default {
     text: withDefault(text(), ''),
     searchText: withDefault(text(), ''),
     imageUrl: nullable(string(50)),
-    // Fields that few messages have: event, alarms, mentionIds, broadcastId, quote.
+    // Fields that few messages have: event, alarms, mentionIds, broadcastId.
     extras: nullable(json()),
     withdrawnAt: nullable(instant()),
     sentAt: instant(),

@@ -1,12 +1,23 @@
-import { get, post } from './client';
+import { get, patch, post } from './client';
 
-export const listConsultations = params => get('/consultations', params);
-export const countConsultations = () => get('/consultations/counts');
+const inThread = action => (id, body) => post(`/consultations/${id}/${action}`, body);
+
 export const getConsultation = id => get(`/consultations/${id}`);
-export const listMessages = ({ threadId, ...page }) =>
-  get(`/consultations/${threadId}/messages`, { ...page, events: true });
-export const sendReply = (id, body) => post(`/consultations/${id}/replies`, body);
-export const claim = (id, body) => post(`/consultations/${id}/claim`, body);
-export const close = (id, body) => post(`/consultations/${id}/close`, body);
-export const markRead = (id, body) => post(`/consultations/${id}/read`, body);
+export const listMessages = (threadId, params) =>
+  get(`/consultations/${threadId}/messages`, { ...params, events: true });
+export const sendReply = inThread('replies');
+export const addNote = inThread('notes');
+export const claim = inThread('claim');
+export const release = inThread('release');
+export const handOver = inThread('handover');
+export const close = inThread('close');
+export const fileToRecord = inThread('records');
+export const markRead = inThread('read');
+export const announcePresence = inThread('presence');
+export const mark = (id, marks) => patch(`/consultations/${id}`, marks);
+export const withdrawReply = messageId => post(`/messages/${messageId}/withdraw`);
+
 export const startThread = patientId => post(`/patients/${patientId}/consultation`);
+export const getThreadContext = patientId => get(`/patients/${patientId}/consultation-context`);
+export const listEpisodes = ({ patientId, ...page }) =>
+  get(`/patients/${patientId}/episodes`, page);

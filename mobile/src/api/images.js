@@ -1,4 +1,3 @@
-import { MAX_IMAGE_MEGABYTES } from 'rules/schemas/images.js';
 import { readDataUri } from '../services/dataUri';
 import { asFormFile } from '../services/imagePicker';
 import { request } from './client';
@@ -7,12 +6,6 @@ const SLOW_LINE_MS = 5 * 60000;
 
 /** Resolves with the stored image's url. `onProgress` gets 0 to 1. */
 export async function uploadImage(picked, onProgress) {
-  if (picked.size > MAX_IMAGE_MEGABYTES * 2 ** 20) {
-    throw Object.assign(new Error('too_large'), {
-      code: 'too_large',
-      max: `${MAX_IMAGE_MEGABYTES} MB`,
-    });
-  }
   const data = new FormData();
   data.append('file', await asFormFile(picked));
   const { url } = await request({

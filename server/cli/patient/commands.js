@@ -13,6 +13,46 @@ const run =
     }
   };
 
+const COMMANDS = {
+  'link <invite-code> <birth-date>': {
+    about: 'link to a patient’s file',
+    options: { '--server <url>': 'the server’s address (default: from HOST and PORT)' },
+    action: run('./profiles.js', 'link'),
+  },
+  'write [text...]': {
+    about: 'write to the studio',
+    options: { '--image <file>': 'attach a picture' },
+    action: run('./messages.js', 'write'),
+  },
+  messages: {
+    about: 'show the thread, oldest first, and report it as read',
+    action: run('./messages.js', 'showMessages'),
+  },
+  forms: { about: 'list the forms to answer', action: run('./forms.js', 'showForms') },
+  'answer [form]': {
+    about: 'answer a form, by its number in the list or its id; one line per question',
+    action: run('./forms.js', 'answerForm'),
+  },
+  reading: {
+    about: 'upload blood pressure, blood oxygen or both',
+    options: {
+      '--bp <systolic/diastolic>': 'such as 128/82',
+      '--spo2 <percent>': 'such as 97',
+      '--pulse <per-minute>': 'such as 72',
+    },
+    action: run('./readings.js', 'uploadReadings'),
+  },
+  notices: {
+    about: 'show notices and report them as read',
+    options: { '--confirm': 'also confirm those that ask for it' },
+    action: run('./notices.js', 'showNotices'),
+  },
+  listen: {
+    about: 'show notices, replies and forms as they arrive',
+    action: run('./listen.js', 'listen'),
+  },
+};
+
 export function addPatientCommands(program) {
   const patient = program
     .command('patient')
@@ -20,41 +60,8 @@ export function addPatientCommands(program) {
     .option('--profile <name>', 'which of several linked patients to play', 'default')
     .configureHelp({ showGlobalOptions: true });
 
-  patient
-    .command('link <invite-code> <birth-date>')
-    .description('link to a patient’s file')
-    .option('--server <url>', 'the server’s address (default: from HOST and PORT)')
-    .action(run('./profiles.js', 'link'));
-  patient
-    .command('write [text...]')
-    .description('write to the studio')
-    .option('--image <file>', 'attach a picture')
-    .action(run('./messages.js', 'write'));
-  patient
-    .command('messages')
-    .description('show the thread, oldest first')
-    .action(run('./messages.js', 'showMessages'));
-  patient
-    .command('forms')
-    .description('list the forms to answer')
-    .action(run('./forms.js', 'showForms'));
-  patient
-    .command('answer [form]')
-    .description('answer a form, by its number in the list or its id; one line per question')
-    .action(run('./forms.js', 'answerForm'));
-  patient
-    .command('reading')
-    .description('upload blood pressure, blood oxygen or both')
-    .option('--bp <systolic/diastolic>', 'such as 128/82')
-    .option('--spo2 <percent>', 'such as 97')
-    .option('--pulse <per-minute>', 'such as 72')
-    .action(run('./readings.js', 'uploadReadings'));
-  patient
-    .command('notices')
-    .description('show notices and report them as read')
-    .action(run('./notices.js', 'showNotices'));
-  patient
-    .command('listen')
-    .description('show notices, replies and forms as they arrive')
-    .action(run('./listen.js', 'listen'));
+  for (const [usage, { about, options = {}, action }] of Object.entries(COMMANDS)) {
+    const command = patient.command(usage).description(about).action(action);
+    Object.entries(options).forEach(option => command.option(...option));
+  }
 }

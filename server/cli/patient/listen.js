@@ -1,16 +1,17 @@
 // Stays connected, and shows what the studio sends.
 import { SetupError } from '../../config/settings.js';
 import { LINK_ENDED } from './failures.js';
-import { formLine, messageLine } from './lines.js';
-import { isUnread, noticesOf, receiveNotice } from './notices.js';
+import { formLine } from './lines.js';
+import { receiveMessages } from './messages.js';
+import { isUnread, noticeKey, noticesOf, receiveNotice } from './notices.js';
 import { appOf } from './profiles.js';
 
 export async function listen(options) {
   const app = appOf(options);
   const shown = new Set();
   async function show(notice) {
-    if (shown.has(notice.id)) return;
-    shown.add(notice.id);
+    if (shown.has(noticeKey(notice))) return;
+    shown.add(noticeKey(notice));
     await receiveNotice(app, notice);
   }
   async function catchUp() {
@@ -27,7 +28,7 @@ export async function listen(options) {
       catchUp().catch(failIfRefused);
     });
     socket.on('broadcast:new', notice => show(notice).catch(failIfRefused));
-    socket.on('message:new', message => console.log(messageLine(message)));
+    socket.on('message:new', message => receiveMessages(app, [message]).catch(failIfRefused));
     socket.on('assignment:new', form => console.log(`New form: ${formLine(form)}`));
     socket.on('assignment:reminder', form => console.log(`Reminder: ${formLine(form)}`));
     socket.on('disconnect', reason => {

@@ -18,7 +18,16 @@ export async function write(options, words) {
   );
 }
 
+const lineOf = message =>
+  messageLine(message.withdrawnAt ? { ...message, text: '[withdrawn]' } : message);
+
+/** Prints messages, oldest first, and reports them as read. */
+export async function receiveMessages(app, messages) {
+  printLines(messages.map(lineOf), 'No messages yet.');
+  if (messages.length > 0) await app.post('/companion/messages/read', { seq: messages.at(-1).seq });
+}
+
 export async function showMessages(options) {
-  const messages = await appOf(options).getAll('/companion/messages');
-  printLines(messages.reverse().map(messageLine), 'No messages yet.');
+  const app = appOf(options);
+  await receiveMessages(app, (await app.getAll('/companion/messages')).reverse());
 }

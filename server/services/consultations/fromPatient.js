@@ -1,8 +1,8 @@
 // What a patient's message sets off: unread marks, alarm phrases, the out-of-hours notice, an alert.
 import union from 'lodash/union.js';
 import { alarmsIn } from '../../../rules/alarmPhrases.js';
-import { Refusal } from '../../../rules/errors/index.js';
 import { isWorkingTime } from '../../../rules/workingHours.js';
+import { acceptAnswerTo } from '../broadcasts/receipts.js';
 import { attachImage } from '../images/access.js';
 import { alertMembers } from '../notifications.js';
 import { forPatient } from './messages.js';
@@ -15,13 +15,6 @@ const ABOUT_STUDIO = [
   '(SELECT GROUP_CONCAT(id) FROM users WHERE studioId = :studioId) AS memberIds',
   '(SELECT settings FROM inbox_settings WHERE studioId = :studioId) AS settings',
 ];
-
-async function quoteOf(scope, broadcastId) {
-  if (!(await scope.receipts.findOne({ broadcastId }))) {
-    throw new Refusal('not_found', { field: 'broadcastId' });
-  }
-  return scope.broadcasts.get(broadcastId, { columns: 'id, text, senderName, sentAt' });
-}
 
 function noticeFor(scope, thread, { sendsNotice, workingHours, noticeText, emergencyLine }) {
   if (!sendsNotice || thread.wasGivenNotice) return null;
@@ -38,20 +31,20 @@ function noticeFor(scope, thread, { sendsNotice, workingHours, noticeText, emerg
 
 export const writeAsPatient = (scope, { broadcastId, ...input }) =>
   scope.write(async () => {
-    const quote = broadcastId && (await quoteOf(scope, broadcastId));
+    if (broadcastId) await acceptAnswerTo(scope, broadcastId);
     await attachImage(scope, input.imageUrl, scope.patient.id);
     const found = await threadOfPatient(scope, scope.patient.id, ABOUT_STUDIO);
     const { memberIds, settings: stored, ...thread } = found;
     const settings = withDefaults(JSON.parse(stored));
     const alarms = alarmsIn(input.text, settings.alarmPhrases);
     const isAlarming = alarms.length > 0;
-    const extras = { ...(quote && { broadcastId, quote }), ...(isAlarming && { alarms }) };
+    const extras = { ...(broadcastId && { broadcastId }), ...(isAlarming && { alarms }) };
     const notice = noticeFor(scope, thread, settings);
 
     const { row } = await appendToThread(
       scope,
       thread,
-      [{ ...input, kind: 'message', extras: quote || isAlarming ? extras : null }, notice],
+      [{ ...input, kind: 'message', extras: broadcastId || isAlarming ? extras : null }, notice],
       {
         action: 'patientMessage',
         changes: {

@@ -22,7 +22,8 @@ const ROWS = {
     waitingSince, isUrgent, alarms, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
     ${PATIENT_CARD_COLUMNS},
     (SELECT GROUP_CONCAT(userId) FROM unreads WHERE threadId = consultations.id) AS unreadFor,
-    COALESCE(patientMessageCount - own.countBefore, 0) AS unreadCount, own.mentionSeq`,
+    COALESCE(patientMessageCount - own.countBefore, 0) AS unreadCount,
+    own.fromSeq AS unreadFromSeq, own.mentionSeq`,
   join: `${WITH_PATIENT}
     LEFT JOIN unreads own ON own.threadId = consultations.id AND own.userId = :userId`,
   present(row) {

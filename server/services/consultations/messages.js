@@ -1,8 +1,9 @@
 // Reading a thread's messages, as staff and as the patient.
 import { matchKey } from '../../../rules/text.js';
+import { quotedNotices } from '../broadcasts/notices.js';
 
 const PAGE = {
-  columns: `id, threadId, seq, kind, internal, senderId, senderKind, senderName, senderTitle, text,
+  columns: `id, threadId, patientId, seq, kind, internal, senderId, senderKind, senderName, senderTitle, text,
     imageUrl, extras, withdrawnAt, sentAt`,
   orderBy: ['seq'],
   descending: true,
@@ -13,6 +14,7 @@ export const CONTAINS_NEEDLE = 'INSTR(searchText, :needle) > 0';
 export const forStaff = row => ({
   id: row.id,
   threadId: row.threadId,
+  patientId: row.patientId,
   seq: row.seq,
   kind: row.kind,
   internal: row.internal,
@@ -48,6 +50,14 @@ export const getMessage = async (scope, id) => forStaff(await scope.messages.get
 
 export const getOwnMessage = async (scope, id) => forPatient(await scope.messages.get(id));
 
+/** Quotes are read afresh, since a notice can be withdrawn after it was answered. */
+async function addQuotes(scope, messages) {
+  const answers = messages.filter(({ broadcastId }) => broadcastId);
+  const ids = answers.map(({ broadcastId }) => broadcastId);
+  const quotes = await quotedNotices(scope, answers[0]?.patientId, ids);
+  for (const answer of answers) answer.quote = quotes[answer.broadcastId];
+}
+
 export async function listMessages(scope, threadId, { events, q, fromSeq, toSeq, ...paging }) {
   const needle = q && matchKey(q);
   const page = await scope.messages.page(
@@ -66,6 +76,7 @@ export async function listMessages(scope, threadId, { events, q, fromSeq, toSeq,
     paging,
   );
   if (page.items.length === 0) await scope.consultations.requireAll([threadId]);
+  await addQuotes(scope, page.items);
   return page;
 }
 

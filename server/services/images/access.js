@@ -1,6 +1,7 @@
 // Who may attach and see an image.
 import fs from 'node:fs/promises';
 import { Refusal } from '../../../rules/errors/index.js';
+import { hasNoticeWithImage } from '../broadcasts/notices.js';
 import { imagePath } from './storage.js';
 
 const idOf = url => url.split('/').pop();
@@ -32,6 +33,7 @@ export async function readImage(scope, id, size) {
   const isAllowed =
     scope.user ||
     image.uploaderId === scope.patient.id ||
+    (image.isShared && (await hasNoticeWithImage(scope, `/images/${id}`))) ||
     (await wasSentToPatient(scope, `/images/${id}`));
   if (!isAllowed) throw new Refusal('not_found');
   return fs.readFile(imagePath(scope, image.id, size));

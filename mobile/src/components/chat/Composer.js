@@ -1,5 +1,5 @@
 // The input under a conversation. It owns its text, so that nothing arriving can disturb typing.
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MESSAGE_LIMIT } from 'rules/schemas/consultations.js';
@@ -8,26 +8,55 @@ import { colors, radius, sizes, space, type } from '../../config/theme';
 import { useDraft } from '../../hooks/common/useDraft';
 import { IconButton, Text } from '../common';
 
-/** `left` holds further buttons, and children go above the input. */
-export function Composer({ draftKey, label, onSend, left, children }) {
+const SEND_BUTTONS = {
+  message: { text: 'chat.send', icon: 'send', color: 'primary' },
+  note: { text: 'chat.addNote', icon: 'lock', color: 'caution' },
+};
+
+/**
+ * `left` holds further buttons. Children go above the input, and may be a function of the text.
+ * `ref.edit(text => text)` changes what is typed. With `hasAttachments` it can be sent empty.
+ */
+export function Composer({
+  ref,
+  draftKey,
+  label,
+  isNote,
+  hasAttachments,
+  onSend,
+  onTyped,
+  left,
+  children,
+}) {
   const { t } = useTranslation();
+  const input = useRef(null);
   const { readDraft, saveDraft } = useDraft(draftKey);
-  const [text, setText] = useState(() => readDraft() ?? '');
+  const [typed, setTyped] = useState({});
+  if (typed.draftKey !== draftKey) setTyped({ draftKey, text: readDraft() ?? '' });
+  const { text = '' } = typed;
   const used = countCodePoints(text.trim());
   const isTooLong = used > MESSAGE_LIMIT;
+  const { text: sendLabel, ...sendButton } = SEND_BUTTONS[isNote ? 'note' : 'message'];
 
-  const change = typed => {
-    setText(typed);
-    saveDraft(typed);
+  const change = changed => {
+    setTyped({ draftKey, text: changed });
+    saveDraft(changed);
+    onTyped?.(changed);
   };
   const send = () => {
     onSend(text.trim());
     change('');
   };
+  useImperativeHandle(ref, () => ({
+    edit(rewrite) {
+      change(rewrite(text));
+      input.current.focus();
+    },
+  }));
 
   return (
-    <View style={styles.composer}>
-      {children}
+    <View style={[styles.composer, isNote && styles.noteComposer]}>
+      {typeof children === 'function' ? children(text) : children}
       {isTooLong && (
         <Text variant="detail" color="danger" role="alert">
           {t('common.characters', { used, max: MESSAGE_LIMIT })}
@@ -35,20 +64,27 @@ export function Composer({ draftKey, label, onSend, left, children }) {
       )}
       <View style={styles.row}>
         {left}
-        <TextInput
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={colors.muted}
-          value={text}
-          onChangeText={change}
-          multiline
-          style={styles.input}
-        />
+        <View style={styles.field}>
+          {/* A browser's text area does not grow with its text; this unseen copy does. */}
+          <Text aria-hidden style={[styles.text, styles.unseen]}>
+            {`${text || label}\u2060`}
+          </Text>
+          <TextInput
+            ref={input}
+            aria-label={label}
+            placeholder={label}
+            placeholderTextColor={colors.muted}
+            value={text}
+            onChangeText={change}
+            multiline
+            style={[styles.text, styles.input, isNote && styles.noteInput]}
+          />
+        </View>
         <IconButton
-          label={t('chat.send')}
-          icon="send"
+          {...sendButton}
+          label={t(sendLabel)}
           isFilled
-          disabled={used === 0 || isTooLong}
+          disabled={(used === 0 && !hasAttachments) || isTooLong}
           onPress={send}
         />
       </View>
@@ -58,24 +94,36 @@ export function Composer({ draftKey, label, onSend, left, children }) {
 
 const styles = StyleSheet.create({
   composer: {
-    gap: space.sm,
+    gap: space.xs,
     padding: space.sm,
     backgroundColor: colors.card,
     borderTopWidth: sizes.line,
     borderTopColor: colors.sand,
   },
+  noteComposer: { backgroundColor: colors.cautionWash, borderTopColor: colors.caution },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  input: {
+  field: { flex: 1, minWidth: 0 },
+  text: {
     ...type.body,
-    flex: 1,
-    minWidth: 0,
     minHeight: sizes.touch,
     maxHeight: sizes.textArea,
     paddingHorizontal: space.md,
     paddingVertical: space.smd,
+    borderWidth: sizes.line,
+    borderColor: colors.transparent,
+  },
+  unseen: { opacity: 0, overflow: 'hidden' },
+  input: {
+    ...StyleSheet.absoluteFill,
     color: colors.text,
     backgroundColor: colors.page,
     borderRadius: radius.sheet,
     outlineColor: colors.primary,
+  },
+  noteInput: {
+    backgroundColor: colors.card,
+    borderColor: colors.caution,
+    borderStyle: 'dashed',
+    outlineColor: colors.caution,
   },
 });

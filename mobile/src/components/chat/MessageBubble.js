@@ -1,34 +1,83 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { formatTime, joinDetails } from '../../i18n/format';
-import { Icon, Row, Text } from '../common';
+import { Icon, ProgressLine, Row, Text } from '../common';
 import { Thumbnail } from '../images/Thumbnail';
 import { SendFailure } from './SendFailure';
 
 const LOOKS = {
   ours: { background: colors.primary, text: 'onPrimary', detail: 'onPrimaryMuted' },
   theirs: { background: colors.sand, text: 'text', detail: 'text' },
-  note: { background: colors.cautionWash, text: 'text', detail: 'caution' },
+  note: { background: colors.cautionWash, border: colors.caution, text: 'text', detail: 'caution' },
+  faint: { background: colors.card, text: 'muted', detail: 'muted' },
 };
 
-/** `look` is ours, theirs or note. Children go above the text. */
-export function MessageBubble({ message, look, showsSender, onRetry, onDiscard, children }) {
+const MARK_ICONS = { sending: 'clock-outline', sent: 'check', read: 'check-all' };
+
+function DeliveryMark({ mark, color }) {
   const { t } = useTranslation();
-  const { background, text, detail } = LOOKS[look];
-  const { isUnsent, failure } = message;
+  const icon = <Icon name={MARK_ICONS[mark]} size={sizes.iconSmall} color={color} />;
+  return mark === 'read' ? (
+    <>
+      {icon}
+      <Text variant="caption" color={color}>
+        {t('chat.read')}
+      </Text>
+    </>
+  ) : (
+    <View role="img" aria-label={t(`chat.${mark}`)}>
+      {icon}
+    </View>
+  );
+}
+
+/** `look` is ours, theirs, note or faint. Children go above the text. A failure shows with `onRetry`. */
+export function MessageBubble({
+  message,
+  look,
+  showsSender,
+  isRead,
+  onPress,
+  onLongPress,
+  onRetry,
+  onDiscard,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { background, border, text, detail } = LOOKS[look];
+  const { isUnsent, failure, imageUrl, picked } = message;
+  const hasMark = !failure && (isUnsent || look === 'ours');
   return (
     <View style={look === 'theirs' ? styles.left : styles.right}>
-      <View style={[styles.bubble, { backgroundColor: background }]}>
+      {/* Pressing is a shortcut for what the screen also offers as buttons. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={[styles.bubble, { backgroundColor: background, borderColor: border ?? background }]}
+      >
         {showsSender && (
           <Text variant="tag" color={detail}>
             {joinDetails(message.senderName, message.senderTitle)}
           </Text>
         )}
         {children}
-        {message.imageUrl && <Thumbnail url={message.imageUrl} />}
+        {(imageUrl || picked) && (
+          <Thumbnail url={imageUrl} picked={picked} onLongPress={onLongPress} />
+        )}
+        {picked && !failure && (
+          <View style={styles.progress}>
+            <ProgressLine label={t('images.uploading')} progress={message.progress ?? 0} />
+          </View>
+        )}
         {Boolean(message.text) && (
-          <Text color={text} selectable>
+          <Text
+            color={text}
+            selectable={!onLongPress}
+            style={Boolean(message.withdrawnAt) && styles.withdrawn}
+          >
             {message.text}
           </Text>
         )}
@@ -36,18 +85,14 @@ export function MessageBubble({ message, look, showsSender, onRetry, onDiscard, 
           <Text variant="caption" color={detail}>
             {formatTime(message.sentAt)}
           </Text>
-          {look === 'ours' && !failure && (
-            <View role="img" aria-label={t(isUnsent ? 'chat.sending' : 'chat.sent')}>
-              <Icon
-                name={isUnsent ? 'clock-outline' : 'check'}
-                size={sizes.iconSmall}
-                color={detail}
-              />
-            </View>
+          {hasMark && (
+            <DeliveryMark mark={isUnsent ? 'sending' : isRead ? 'read' : 'sent'} color={detail} />
           )}
         </Row>
-      </View>
-      {failure && <SendFailure message={message} onRetry={onRetry} onDiscard={onDiscard} />}
+      </Pressable>
+      {failure && onRetry && (
+        <SendFailure message={message} onRetry={onRetry} onDiscard={onDiscard} />
+      )}
     </View>
   );
 }
@@ -61,6 +106,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.smd,
     paddingVertical: space.sm,
     borderRadius: radius.bubble,
+    borderWidth: sizes.line,
+    borderStyle: 'dashed',
+    cursor: 'auto',
   },
+  progress: { padding: space.xxs, borderRadius: radius.round, backgroundColor: colors.divider },
+  withdrawn: { textDecorationLine: 'line-through' },
   footer: { justifyContent: 'flex-end' },
 });

@@ -1,62 +1,141 @@
 // A conversation, oldest at the top, opening at its end and loading older pages upwards.
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
+import { colors, sizes, space } from '../../config/theme';
 import { dateOf, formatDay } from '../../i18n/format';
-import { Pill, QueryPlaceholder } from '../common';
+import { Fill, IconButton, Pill, QueryPlaceholder, Row, Text } from '../common';
 
-const STAY_IN_PLACE = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-const keyOf = row => row.id;
-const typeOf = row => (row.day ? 'day' : `${row.kind} ${row.senderKind}`);
+const END_SHARE = 0.2;
+const STAY_IN_PLACE = { startRenderingFromBottom: true };
+const FOLLOW_THE_END = {
+  ...STAY_IN_PLACE,
+  autoscrollToBottomThreshold: END_SHARE,
+  animateAutoScrollToBottom: false,
+};
+const keyOf = ({ message }) => message.id;
+const typeOf = ({ message }) => `${message.kind} ${message.senderKind}`;
 
-function withDaySeparators(messages) {
-  let previousDay;
-  return messages.flatMap(message => {
-    const day = dateOf(message.sentAt);
-    const isNewDay = day !== previousDay;
-    previousDay = day;
-    return isNewDay ? [{ id: `day ${message.id}`, day }, message] : [message];
-  });
+// While there is an older page, the oldest message only tells whether the next begins a day.
+// No row then changes its height when that page arrives.
+const rowsOf = (messages, hasOlder) =>
+  messages
+    .map((message, index) => {
+      const day = dateOf(message.sentAt);
+      const isSameDay = index > 0 && dateOf(messages[index - 1].sentAt) === day;
+      return { message, day: isSameDay ? null : day };
+    })
+    .slice(hasOlder ? 1 : 0);
+
+function NewMessagesLine() {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Fill style={styles.rule} />
+      <Text variant="tag" color="danger">
+        {t('chat.newMessages')}
+      </Text>
+      <Fill style={styles.rule} />
+    </Row>
+  );
 }
 
-export function MessageList({ query, messages, renderMessage, empty }) {
+/**
+ * It opens at `startSeq` if given, and draws a line above `firstNewId`. `onAtEndChange` hears
+ * whether the end is in view; while `isAtEnd` is false, a button leads there. A list of old
+ * messages gives `onLatest`, which that button then calls.
+ */
+export function MessageList({
+  query,
+  messages,
+  renderMessage,
+  empty,
+  startSeq,
+  firstNewId,
+  isAtEnd = true,
+  onAtEndChange,
+  onLatest,
+}) {
+  const { t } = useTranslation();
   const list = useRef(null);
-  const rows = useMemo(() => withDaySeparators(messages), [messages]);
+  const showsEnd = useRef(!startSeq);
+  const { hasNextPage: hasOlder, hasPreviousPage: hasNewer } = query;
+  const rows = useMemo(() => rowsOf(messages, hasOlder), [messages, hasOlder]);
   const renderRow = useCallback(
-    ({ item }) => (
-      <View style={[styles.row, item.day && styles.centred]}>
-        {item.day ? <Pill label={formatDay(item.day)} /> : renderMessage(item)}
+    ({ item: { message, day } }) => (
+      <View style={styles.row}>
+        {day && (
+          <View style={styles.centred}>
+            <Pill label={formatDay(day)} />
+          </View>
+        )}
+        {message.id === firstNewId && <NewMessagesLine />}
+        {renderMessage(message)}
       </View>
     ),
-    [renderMessage],
+    [renderMessage, firstNewId],
   );
 
   const last = messages.at(-1);
-  const justSentId = last?.isUnsent && last.id;
+  const justSentId = last?.isUnsent && !last.failure && last.id;
   useEffect(() => {
     if (justSentId) list.current?.scrollToEnd({ animated: false });
   }, [justSentId]);
 
+  function noteEnd(isInView) {
+    showsEnd.current = isInView;
+    onAtEndChange?.(isInView);
+  }
+  // The keyboard or a longer draft takes room from the list, which must not hide its end.
+  const keepEnd = () => showsEnd.current && list.current?.scrollToEnd({ animated: false });
+  function noteScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    noteEnd(!hasNewer && below <= layoutMeasurement.height * END_SHARE);
+  }
+  const reachEnd = () =>
+    hasNewer ? query.fetchPreviousPage({ cancelRefetch: false }) : noteEnd(true);
+
   if (messages.length === 0) return query.data ? empty : <QueryPlaceholder query={query} />;
+  const startIndex = rows.findIndex(({ message }) => message.seq >= startSeq);
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      maintainVisibleContentPosition={STAY_IN_PLACE}
-      onStartReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-      onStartReachedThreshold={1}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-    />
+    <Fill onLayout={keepEnd}>
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        initialScrollIndex={startIndex < 0 ? undefined : startIndex}
+        maintainVisibleContentPosition={onLatest ? STAY_IN_PLACE : FOLLOW_THE_END}
+        onStartReached={() => hasOlder && query.fetchNextPage({ cancelRefetch: false })}
+        onStartReachedThreshold={1}
+        onEndReached={reachEnd}
+        onEndReachedThreshold={hasNewer ? 1 : END_SHARE}
+        onScroll={noteScroll}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+      {!isAtEnd && (
+        <View style={styles.toEnd}>
+          <IconButton
+            label={t('chat.toLatest')}
+            icon="chevron-double-down"
+            color="muted"
+            isFilled
+            onPress={onLatest ?? (() => list.current.scrollToEnd({ animated: false }))}
+          />
+        </View>
+      )}
+    </Fill>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingVertical: space.sm },
-  row: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  row: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
   centred: { alignItems: 'center' },
+  rule: { height: sizes.line, backgroundColor: colors.danger },
+  toEnd: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

@@ -1,32 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-
+import { useSelector } from 'react-redux';
 import { describePatient } from '../../i18n/format';
 import { ConversationRow } from '../chat/ConversationRow';
+import { Pill } from '../common';
 import { ThreadPills } from './ThreadPills';
 
-const ConsultationRow = memo(function Row({ consultation }) {
+function previewOf(t, lastMessage) {
+  if (!lastMessage) return t('consultations.noMessages');
+  const { isWithdrawn, senderName: name } = lastMessage;
+  const text = isWithdrawn ? t('consultations.withdrawn') : lastMessage.text || t('images.picture');
+  return name ? t('consultations.preview', { name, text }) : text;
+}
+
+// A reloaded page gives every row a new object, though few of them have changed.
+export const ConsultationRow = memo(function Row({ consultation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, patient, lastMessage, lastMessageAt, unreadCount } = consultation;
-  const text = lastMessage.text || t('images.picture');
+  const { id, patient, lastMessage, lastMessageAt, unreadCount, mentionSeq } = consultation;
+  const hasUnsent = useSelector(({ outbox }) =>
+    outbox.some(({ roomId, failure }) => roomId === id && failure),
+  );
+  const hasDraft = useSelector(({ drafts }) => `thread:${id}` in drafts || `note:${id}` in drafts);
   return (
     <ConversationRow
       name={patient.name}
       detail={describePatient(patient)}
       at={lastMessageAt}
       unreadCount={unreadCount}
-      preview={
-        lastMessage.senderName
-          ? t('consultations.preview', { name: lastMessage.senderName, text })
-          : text
-      }
+      preview={previewOf(t, lastMessage)}
       onPress={() => navigation.navigate('Thread', { threadId: id })}
     >
       <ThreadPills consultation={consultation} />
+      {mentionSeq > 0 && <Pill tone="primary" icon="at" label={t('consultations.mentionsYou')} />}
+      {hasUnsent && <Pill tone="danger" icon="alert-circle-outline" label={t('chat.unsent')} />}
+      {hasDraft && <Pill icon="pencil-outline" label={t('chat.draft')} />}
     </ConversationRow>
   );
-});
+}, isEqual);
 
 export const renderConsultation = consultation => <ConsultationRow consultation={consultation} />;

@@ -1,18 +1,19 @@
-// Under the thread's header: its state and claim, and the actions that change them.
+// Under the thread's header: the patient's summary, the thread's state, and claiming and closing.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { colors, sizes, space } from '../../config/theme';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, opacity, sizes, space } from '../../config/theme';
 import { useMe } from '../../hooks/accounts/useAccount';
-import { useClaim, useClose } from '../../hooks/consultations/useThread';
+import { useContextFold } from '../../hooks/consultations/useContextFold';
+import { useClaim, useRelease } from '../../hooks/consultations/useThread';
 import { confirm } from '../../services/feedback';
-import { Button, Row } from '../common';
+import { Button, Icon, Row, Text } from '../common';
+import { PatientContext } from './PatientContext';
 import { ThreadPills } from './ThreadPills';
 
-export function ThreadBar({ consultation }) {
+function ClaimButton({ consultation: { id, claimedBy, claimedByName } }) {
   const { t } = useTranslation();
-  const { id, state, claimedBy, claimedByName } = consultation;
   const claiming = useClaim(id);
-  const closing = useClose(id);
+  const releasing = useRelease(id);
   const isMine = claimedBy === useMe().id;
 
   async function claim() {
@@ -24,50 +25,65 @@ export function ThreadBar({ consultation }) {
     if (!claimedBy || (await confirm(warning))) claiming.run({ takeOverFrom: claimedBy });
   }
 
-  async function close() {
-    const warning = {
-      title: t('consultations.closeTitle'),
-      message: t('consultations.closeHint'),
-      confirmLabel: t('consultations.close'),
-    };
-    if (state !== 'open' || (await confirm(warning))) closing.run({});
-  }
-
+  const action = isMine ? 'release' : claimedBy ? 'takeOver' : 'claim';
   return (
-    <Row wraps gap="xs" style={styles.bar}>
-      <Row wraps gap="xs" style={styles.pills}>
+    <Button
+      mode="text"
+      label={t(`consultations.${action}`)}
+      disabled={claiming.isPending || releasing.isPending}
+      onPress={isMine ? releasing.run : claim}
+    />
+  );
+}
+
+export function ThreadBar({ consultation, onClose }) {
+  const { t } = useTranslation();
+  const { isFolded, toggle } = useContextFold();
+  const isClosed = consultation.state === 'closed';
+  return (
+    <View style={styles.bar}>
+      <Row wraps gap="xxs" style={styles.actions}>
+        <Pressable
+          role="button"
+          aria-expanded={!isFolded}
+          onPress={toggle}
+          style={({ pressed }) => [styles.fold, pressed && styles.pressed]}
+        >
+          <Text variant="label" color="muted">
+            {t('consultations.context.title')}
+          </Text>
+          <Icon name={isFolded ? 'chevron-down' : 'chevron-up'} />
+        </Pressable>
+        {(!isClosed || consultation.claimedBy) && <ClaimButton consultation={consultation} />}
+        {!isClosed && <Button mode="text" label={t('consultations.close')} onPress={onClose} />}
+      </Row>
+      {!isFolded && (
+        <ScrollView tabIndex={0} style={styles.context} contentContainerStyle={styles.padded}>
+          <PatientContext patientId={consultation.patientId} />
+        </ScrollView>
+      )}
+      <Row wraps gap="xs" style={[styles.padded, !isFolded && styles.underContext]}>
         <ThreadPills consultation={consultation} />
       </Row>
-      {state !== 'closed' && (
-        <Row gap="xxs">
-          {!isMine && (
-            <Button
-              mode="text"
-              label={t(claimedBy ? 'consultations.takeOver' : 'consultations.claim')}
-              isBusy={claiming.isPending}
-              onPress={claim}
-            />
-          )}
-          <Button
-            mode="text"
-            label={t('consultations.close')}
-            isBusy={closing.isPending}
-            onPress={close}
-          />
-        </Row>
-      )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: sizes.touch,
-    paddingLeft: space.md,
-    paddingRight: space.sm,
+    maxHeight: '45%',
     backgroundColor: colors.card,
     borderBottomWidth: sizes.line,
     borderBottomColor: colors.sand,
   },
-  pills: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
+  actions: { paddingLeft: space.md, paddingRight: space.sm },
+  fold: { flexGrow: 1, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center' },
+  pressed: { opacity: opacity.disabled },
+  context: { flexGrow: 0 },
+  padded: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  underContext: {
+    paddingTop: space.sm,
+    borderTopWidth: sizes.line,
+    borderTopColor: colors.divider,
+  },
 });

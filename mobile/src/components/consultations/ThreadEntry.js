@@ -1,13 +1,63 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../config/theme';
+import { useMe } from '../../hooks/accounts/useAccount';
+import { isHeld } from '../../hooks/consultations/useThreadMessages';
 import { formatTime, joinDetails } from '../../i18n/format';
 import { MessageBubble } from '../chat/MessageBubble';
-import { Pill, Row, Text } from '../common';
+import { Banner, Button, Fill, IconButton, Pill, Row, Text } from '../common';
+import { checkboxIcon, isFileable } from './FilingFields';
+import { NoticeQuote } from './NoticeQuote';
+import { UrgentPill } from './ThreadPills';
 
-/** One message, staff note or event of a thread. */
-export const ThreadEntry = memo(function Entry({ message, ...actions }) {
+function lookOf({ kind, senderKind, withdrawnAt }) {
+  if (kind === 'note') return 'note';
+  if (kind === 'notice' || withdrawnAt) return 'faint';
+  return senderKind === 'staff' ? 'ours' : 'theirs';
+}
+
+function Labels({ message: { kind, alarms, mentionIds, withdrawnAt } }) {
   const { t } = useTranslation();
-  const { kind, event, senderKind, senderName, sentAt } = message;
+  const me = useMe();
+  if (kind === 'message' && !alarms && !withdrawnAt) return null;
+  return (
+    <Row wraps gap="xs">
+      {kind === 'note' && <Pill icon="lock" label={t('consultations.staffOnly')} />}
+      {kind === 'notice' && <Pill icon="weather-night" label={t('consultations.automatic')} />}
+      {withdrawnAt && <Pill tone="danger" icon="undo" label={t('consultations.withdrawn')} />}
+      {alarms && <UrgentPill alarms={alarms} />}
+      {mentionIds?.includes(me.id) && (
+        <Pill tone="primary" icon="at" label={t('consultations.mentionsYou')} />
+      )}
+    </Row>
+  );
+}
+
+function Held({ onSend, onEdit }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Banner tone="danger" icon="pause-circle" text={t('consultations.replyHeld')} />
+      <Row wraps>
+        <Button mode="outlined" grows label={t('common.edit')} onPress={onEdit} />
+        <Button grows label={t('consultations.sendAnyway')} onPress={onSend} />
+      </Row>
+    </>
+  );
+}
+
+/** One message, note or event. `isSelected` is undefined unless messages are being selected. */
+export const ThreadEntry = memo(function Entry({
+  message,
+  isRead,
+  isFocused,
+  isSelected,
+  isLastHeld,
+  actions,
+}) {
+  const { t } = useTranslation();
+  const { kind, event, senderKind, senderName, sentAt, quote } = message;
   if (kind === 'event') {
     return (
       <Text variant="caption" color="muted" isCentered>
@@ -18,22 +68,51 @@ export const ThreadEntry = memo(function Entry({ message, ...actions }) {
       </Text>
     );
   }
-  if (kind === 'note') {
-    return (
-      <MessageBubble message={message} look="note" showsSender {...actions}>
-        <Row>
-          <Pill icon="lock-outline" label={t('consultations.staffOnly')} />
-        </Row>
-      </MessageBubble>
-    );
-  }
-  const isStaff = senderKind === 'staff';
+  const select = isFileable(message) ? () => actions.select(message) : undefined;
+  const hasCheckbox = select && isSelected !== undefined;
   return (
-    <MessageBubble
-      message={message}
-      look={isStaff ? 'ours' : 'theirs'}
-      showsSender={isStaff}
-      {...actions}
-    />
+    <>
+      <Row gap="xxs" style={(isFocused || isSelected) && styles.marked}>
+        {hasCheckbox && (
+          <IconButton
+            role="checkbox"
+            aria-checked={isSelected}
+            label={t('consultations.preview', {
+              name: senderName,
+              text: message.text || t('images.picture'),
+            })}
+            icon={checkboxIcon(isSelected)}
+            onPress={select}
+          />
+        )}
+        <Fill>
+          <MessageBubble
+            message={message}
+            look={lookOf(message)}
+            showsSender={senderKind === 'staff'}
+            isRead={isRead}
+            onPress={hasCheckbox ? select : undefined}
+            onLongPress={select}
+            onRetry={isHeld(message) ? undefined : actions.retry}
+            onDiscard={actions.discard}
+          >
+            <Labels message={message} />
+            {quote && <NoticeQuote quote={quote} />}
+          </MessageBubble>
+        </Fill>
+      </Row>
+      {isLastHeld && <Held onSend={actions.sendHeld} onEdit={actions.editHeld} />}
+    </>
   );
+});
+
+const styles = StyleSheet.create({
+  marked: {
+    marginHorizontal: -space.sm,
+    marginVertical: -space.xxs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.bubble,
+    backgroundColor: colors.onPrimaryMuted,
+  },
 });

@@ -1,20 +1,15 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { usePickImages } from '../../hooks/images/useImages';
-import { Button, IconButton, ProgressLine, Row } from '../common';
+import { IconButton, ProgressLine, Row } from '../common';
 import { FieldFrame } from '../forms';
+import { ImageSourceButtons } from './ImageSourceButtons';
 import { Thumbnail } from './Thumbnail';
 
 /** One optional picture, whose url becomes the value. `upload` is useUploadImage's, so the form can wait for it. */
 export function ImageField({ form, name, label, upload }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
-  const pick = usePickImages();
-
-  async function attach(source) {
-    const [picked] = await pick({ source, limit: 1 });
-    if (picked) field.onChange((await upload.run(picked)) ?? null);
-  }
+  const attach = async ([picked]) => field.onChange((await upload.run(picked)) ?? null);
 
   return (
     <FieldFrame label={label} isOptional error={fieldState.error}>
@@ -33,22 +28,7 @@ export function ImageField({ form, name, label, upload }) {
         </Row>
       ) : (
         <Row wraps>
-          <Button
-            mode="outlined"
-            grows
-            label={t('images.camera')}
-            icon="camera-outline"
-            disabled={upload.isPending}
-            onPress={() => attach('camera')}
-          />
-          <Button
-            mode="outlined"
-            grows
-            label={t('images.library')}
-            icon="image-outline"
-            disabled={upload.isPending}
-            onPress={() => attach('library')}
-          />
+          <ImageSourceButtons disabled={upload.isPending} onPicked={attach} />
         </Row>
       )}
     </FieldFrame>

@@ -6,35 +6,33 @@ import { useImage } from '../../hooks/images/useImages';
 import { Icon } from '../common';
 import { ImageViewer } from './ImageViewer';
 
-/** A stored picture that opens full screen. */
-export function Thumbnail({ url }) {
+/** A picture that opens full screen: a stored one's `url`, or one just `picked` on this device. */
+export function Thumbnail({ url, picked, size = sizes.thumbnail, onLongPress }) {
   const { t } = useTranslation();
-  const { data: uri, isError, refetch } = useImage(url, 'thumb');
-  const [isOpen, setIsOpen] = useState(false);
+  const { data, isError, refetch } = useImage(picked ? null : url, 'thumb');
+  const uri = picked?.uri ?? data;
+  // Kept apart from the props, since a list may hand this view another row meanwhile.
+  const [opened, setOpened] = useState(null);
   return (
     <>
       <Pressable
         role="button"
         aria-label={t(isError ? 'images.reload' : 'images.open')}
-        onPress={() => (isError ? refetch() : setIsOpen(true))}
-        style={styles.frame}
+        onPress={() => (isError ? refetch() : setOpened({ url, preview: uri }))}
+        onLongPress={onLongPress}
+        style={[styles.frame, { width: size, height: size }]}
       >
-        {uri ? (
-          <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-        ) : (
-          <Icon name={isError ? 'refresh' : 'image-outline'} />
-        )}
+        <Icon name={isError ? 'refresh' : 'image-outline'} />
+        {uri && <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
       </Pressable>
-      {isOpen && <ImageViewer url={url} onClose={() => setIsOpen(false)} />}
+      {opened && <ImageViewer {...opened} onClose={() => setOpened(null)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    width: sizes.thumbnail,
     maxWidth: '100%',
-    height: sizes.thumbnail,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -1,7 +1,8 @@
 // Sending that shows a message at once, keeps it through failures and restarts, and never doubles it.
-import { useEffect, useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useEffect, useMemo, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { v4 as uuid } from 'uuid';
+import { uploadImage } from '../../api/images';
 import { haptics } from '../../services/haptics';
 import { serverNow } from '../../services/studioClock';
 import { messageChanged, messageQueued, messageRemoved } from '../../store/outbox';
@@ -11,13 +12,28 @@ import { useAction } from '../common/useAction';
 /**
  * `delivered` is the room's messages from the server, newest first, and `deliver(entry)` sends one.
  * Returns them oldest first as `messages`, followed by those that are `isUnsent`.
+ * An entry's `picked` image is uploaded first, and becomes its `imageUrl`.
  */
 export function useOutbox(roomId, delivered, deliver) {
   const dispatch = useDispatch();
   const me = useMe();
   const outbox = useSelector(state => state.outbox);
 
-  const { attempt } = useAction(deliver, {
+  const store = useStore();
+  const [upload, setUpload] = useState(null);
+
+  // Each try reads the entry afresh: a second upload would make the repeat a different request.
+  async function tryToDeliver({ id }) {
+    const stored = () => store.getState().outbox.find(entry => entry.id === id);
+    const { picked, imageUrl } = stored() ?? {};
+    if (picked && !imageUrl) {
+      const url = await uploadImage(picked, progress => setUpload({ id, progress }));
+      dispatch(messageChanged({ id, imageUrl: url }));
+    }
+    if (stored()) await deliver(stored());
+  }
+
+  const { attempt } = useAction(tryToDeliver, {
     // One at a time, so that they arrive in the order they were written.
     scope: { id: roomId },
     onSuccess: (_, { id }) => dispatch(messageRemoved(id)),
@@ -28,19 +44,21 @@ export function useOutbox(roomId, delivered, deliver) {
   });
 
   const [messages, arrivedIds] = useMemo(() => {
-    const own = outbox.filter(entry => entry.roomId === roomId);
+    const own = outbox
+      .filter(entry => entry.roomId === roomId)
+      .map(entry => (entry.id === upload?.id ? { ...entry, ...upload } : entry));
     const hasArrived = entry => delivered?.some(({ id }) => id === entry.id);
     return [
       [...(delivered ?? [])].reverse().concat(own.filter(entry => !hasArrived(entry))),
       own.filter(hasArrived).map(({ id }) => id),
     ];
-  }, [outbox, roomId, delivered]);
+  }, [outbox, roomId, delivered, upload]);
 
   // The server may have taken a message whose answer never came back.
   useEffect(() => arrivedIds.forEach(id => dispatch(messageRemoved(id))), [arrivedIds, dispatch]);
 
   const actions = useMemo(() => {
-    const start = entry => void attempt(entry).catch(() => {});
+    const start = ({ id }) => void attempt({ id }).catch(() => {});
     return {
       send(content) {
         const entry = {
@@ -61,7 +79,7 @@ export function useOutbox(roomId, delivered, deliver) {
       },
       retry(entry, changes) {
         dispatch(messageChanged({ ...changes, id: entry.id, failure: null }));
-        start({ ...entry, ...changes });
+        start(entry);
       },
       discard: ({ id }) => dispatch(messageRemoved(id)),
     };

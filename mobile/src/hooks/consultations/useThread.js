@@ -1,40 +1,58 @@
+// One thread, and the actions on it as a whole.
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import * as api from '../../api/consultations';
 import { useMe } from '../accounts/useAccount';
-import { useOutbox } from '../chat/useOutbox';
 import { useAction } from '../common/useAction';
-import { useIsInFront } from '../common/useIsInFront';
 import { usePagedQuery } from '../common/usePagedQuery';
-import { putConsultation, putThreadMessage } from './threadCache';
+import {
+  consultationFromInbox,
+  putConsultation,
+  putThreadMessage,
+  reloadMessages,
+} from './threadCache';
 
-export const useConsultation = threadId =>
-  useQuery({
+export function useConsultation(threadId) {
+  const me = useMe();
+  return useQuery({
     queryKey: ['consultations', { threadId }],
     queryFn: () => api.getConsultation(threadId),
+    // Stale from the start, so the whole thread loads at once. It also stays when that fails.
+    initialData: () => consultationFromInbox(threadId, me.id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+export const useThreadContext = patientId =>
+  useQuery({
+    queryKey: ['threadContext', { patientId }],
+    queryFn: () => api.getThreadContext(patientId),
   });
 
-const useThreadAction = (threadId, action) =>
-  useAction(body => action(threadId, body), { onSuccess: putConsultation });
+export const useEpisodes = patientId => usePagedQuery('episodes', { patientId }, api.listEpisodes);
 
-export const useClaim = threadId => useThreadAction(threadId, api.claim);
-export const useClose = threadId => useThreadAction(threadId, api.close);
-
-/** The thread's messages and the means to add to them. Seeing them marks them read. */
-export function useThreadMessages({ id: threadId, unreadFor }) {
-  const query = usePagedQuery('messages', { threadId }, api.listMessages);
-  const outbox = useOutbox(threadId, query.data, async ({ id, text }) =>
-    putThreadMessage(await api.sendReply(threadId, { id, text })),
+export const useThreadSearch = (threadId, q) =>
+  usePagedQuery(
+    'messageSearch',
+    { threadId, q },
+    ({ cursor }) => api.listMessages(threadId, { q, cursor }),
+    { gcTime: 0 },
   );
 
-  const { attempt: markRead } = useThreadAction(threadId, api.markRead);
-  const isUnread = unreadFor.includes(useMe().id);
-  const isInFront = useIsInFront();
-  const seq = query.data?.[0]?.seq;
-  useEffect(() => {
-    // Failing leaves the thread unread, which is the safe side.
-    if (isUnread && isInFront && seq) markRead({ seq }).catch(() => {});
-  }, [isUnread, isInFront, seq, markRead]);
+const useThreadAction = (threadId, action, reloads) =>
+  useAction(body => action(threadId, body), {
+    reloads,
+    onSuccess: putConsultation,
+    onError: ({ code }) => code === 'thread_changed' && reloadMessages(threadId),
+  });
 
-  return { query, ...outbox };
-}
+export const useClaim = threadId => useThreadAction(threadId, api.claim);
+export const useRelease = threadId => useThreadAction(threadId, api.release);
+export const useHandOver = threadId => useThreadAction(threadId, api.handOver);
+export const useMark = threadId => useThreadAction(threadId, api.mark);
+export const useMarkRead = threadId => useThreadAction(threadId, api.markRead);
+export const useClose = threadId => useThreadAction(threadId, api.close, ['records', 'episodes']);
+
+export const useFileToRecord = threadId =>
+  useAction(body => api.fileToRecord(threadId, body), { reloads: ['records'] });
+
+export const useWithdraw = () => useAction(api.withdrawReply, { onSuccess: putThreadMessage });

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_IMAGE_MEGABYTES } from 'rules/schemas/images.js';
 import * as api from '../../api/images';
 import { confirm, toastError } from '../../services/feedback';
 import { pickImages } from '../../services/imagePicker';
@@ -12,15 +14,22 @@ export const useImage = (url, size) =>
   useQuery({
     queryKey: ['images', { url, size }],
     queryFn: () => api.getImage({ url, size }),
+    enabled: Boolean(url),
     staleTime: Infinity,
     gcTime: 60000,
   });
+
+function withoutOversized(picked) {
+  const [oversized, others] = partition(picked, ({ size }) => size > MAX_IMAGE_MEGABYTES * 2 ** 20);
+  if (oversized.length > 0) toastError({ code: 'too_large', max: `${MAX_IMAGE_MEGABYTES} MB` });
+  return others;
+}
 
 /** Returns pick({source, limit}), which resolves with the picked images and explains any failure. */
 export function usePickImages() {
   const { t } = useTranslation();
   return options =>
-    pickImages(options).catch(async error => {
+    pickImages(options).then(withoutOversized, async error => {
       if (error.code !== 'photo_permission') toastError(error);
       else if (
         await confirm({

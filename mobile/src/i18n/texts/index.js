@@ -8,10 +8,12 @@ import consultations from './consultations';
 import followUps from './followUps';
 import images from './images';
 import imports from './imports';
+import inbox from './inbox';
 import lock from './lock';
 import notifications from './notifications';
 import offline from './offline';
 import patients from './patients';
+import quickReplies from './quickReplies';
 import readings from './readings';
 import records from './records';
 import settings from './settings';
@@ -25,6 +27,8 @@ export const TEXTS = {
   chat,
   common,
   consultations,
+  inbox,
+  quickReplies,
   followUps,
   images,
   imports,

@@ -1,43 +1,77 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { THREAD_STATES } from 'rules/threadState.js';
-import { ChoiceChips, EmptyState, PagedList, Screen } from '../../components/common';
+import { StyleSheet, View } from 'react-native';
+import { Button, EmptyState, PagedList, Screen, SearchBar } from '../../components/common';
 import { renderConsultation } from '../../components/consultations/ConsultationRow';
-import { useInbox, useInboxCounts } from '../../hooks/consultations/useInbox';
-import { optionsFrom } from '../../i18n/format';
+import { countText, FilterSheet, InboxFilters } from '../../components/consultations/InboxFilters';
+import { InboxSearch } from '../../components/consultations/InboxSearch';
+import { TeamCard } from '../../components/consultations/TeamCard';
+import { space } from '../../config/theme';
+import { useInbox, useInboxCounts, useInboxFilters } from '../../hooks/consultations/useInbox';
 
-export function InboxScreen() {
+function Threads({ filters }) {
   const { t } = useTranslation();
-  const [state, setState] = useState(undefined);
-  const counts = useInboxCounts().data;
-  const filters = [
-    { value: undefined, label: t('common.all') },
-    ...optionsFrom(THREAD_STATES, 'consultations.states'),
-  ];
+  const query = useInbox(filters.params);
+  const isFiltered = Boolean(filters.state) || filters.only.length > 0;
+  return (
+    <>
+      <InboxFilters filters={filters} />
+      <PagedList
+        key={JSON.stringify(filters.params)}
+        query={query}
+        header={(isFiltered || query.data?.length > 0) && <TeamCard />}
+        renderItem={renderConsultation}
+        empty={
+          isFiltered ? (
+            <EmptyState icon="filter-outline" title={t('inbox.noneInFilter')}>
+              <Button mode="outlined" label={t('inbox.showAll')} onPress={filters.clear} />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon="message-text-outline"
+              title={t('consultations.empty')}
+              hint={t('inbox.emptyHint')}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+export function InboxScreen({ navigation }) {
+  const { t } = useTranslation();
+  const filters = useInboxFilters();
+  const [query, setQuery] = useState(undefined);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const count = useInboxCounts().data?.open;
   return (
     <Screen
       isTab
       title={t('consultations.title')}
-      subtitle={counts && t('consultations.waiting', { count: counts.open })}
+      subtitle={count >= 0 && t('inbox.waiting', { count, shown: countText(count) })}
+      actions={[
+        !query && {
+          label: t('inbox.moreFilters'),
+          icon: 'filter-variant',
+          onPress: () => setIsFiltering(true),
+        },
+        {
+          label: t('inbox.settings.title'),
+          icon: 'cog-outline',
+          onPress: () => navigation.navigate('InboxSettings'),
+        },
+      ]}
     >
-      <ChoiceChips
-        scrolls
-        label={t('consultations.filter')}
-        options={filters}
-        value={state}
-        onChange={setState}
-      />
-      <PagedList
-        query={useInbox({ state })}
-        renderItem={renderConsultation}
-        empty={
-          <EmptyState
-            icon="message-text-outline"
-            title={t(state ? 'consultations.noneInState' : 'consultations.empty')}
-            hint={t('consultations.emptyHint')}
-          />
-        }
-      />
+      <View style={styles.search}>
+        <SearchBar label={t('inbox.search')} onSearch={setQuery} />
+      </View>
+      {query ? <InboxSearch query={query} /> : <Threads filters={filters} />}
+      {isFiltering && <FilterSheet filters={filters} onClose={() => setIsFiltering(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.md, paddingTop: space.smd },
+});

@@ -1,67 +1,41 @@
-import { useCallback } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Composer } from '../../components/chat/Composer';
-import { MessageList } from '../../components/chat/MessageList';
-import { Banner, Fill, QueryView, Screen } from '../../components/common';
-import { ThreadBar } from '../../components/consultations/ThreadBar';
-import { ThreadEntry } from '../../components/consultations/ThreadEntry';
-import { useMe } from '../../hooks/accounts/useAccount';
-import { useConsultation, useThreadMessages } from '../../hooks/consultations/useThread';
+import { QueryView, Screen } from '../../components/common';
+import { Thread } from '../../components/consultations/Thread';
+import { useConsultation } from '../../hooks/consultations/useThread';
 import { describePatient } from '../../i18n/format';
 
-function Thread({ consultation }) {
+/** `seq` names the message to open at. */
+export function ThreadScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const { id, patient, claimedBy, claimedByName } = consultation;
-  const { query, messages, send, retry, discard } = useThreadMessages(consultation);
-  const renderMessage = useCallback(
-    message => <ThreadEntry message={message} onRetry={retry} onDiscard={discard} />,
-    [retry, discard],
-  );
-  const isColleagues = ![null, useMe().id].includes(claimedBy);
-  return (
-    <>
-      <ThreadBar consultation={consultation} />
-      <Fill>
-        <MessageList query={query} messages={messages} renderMessage={renderMessage} />
-      </Fill>
-      <Composer
-        draftKey={`thread:${id}`}
-        label={t('consultations.replyTo', { name: patient.name })}
-        onSend={text => send({ kind: 'message', text })}
-      >
-        {isColleagues && (
-          <Banner
-            icon="account-alert-outline"
-            text={t('consultations.claimWarning', { name: claimedByName })}
-          />
-        )}
-      </Composer>
-    </>
-  );
-}
-
-export function ThreadScreen({
-  navigation,
-  route: {
-    params: { threadId },
-  },
-}) {
-  const { t } = useTranslation();
+  const { threadId, seq } = params;
   const query = useConsultation(threadId);
+  const [sheet, setSheet] = useState(null);
   const patient = query.data?.patient;
-  const openFile = {
-    label: t('consultations.openFile'),
-    icon: 'folder-account-outline',
-    onPress: () => navigation.navigate('PatientFile', { patientId: patient.id }),
-  };
+  const actions = patient && [
+    {
+      label: t('consultations.openFile'),
+      icon: 'folder-account-outline',
+      onPress: () => navigation.navigate('PatientFile', { patientId: patient.id }),
+    },
+    { label: t('common.more'), icon: 'dots-vertical', onPress: () => setSheet('menu') },
+  ];
   return (
     <Screen
       title={patient?.name ?? t('consultations.title')}
       subtitle={patient && describePatient(patient)}
-      actions={[patient && openFile]}
+      actions={actions}
     >
       <QueryView query={query}>
-        {consultation => <Thread key={threadId} consultation={consultation} />}
+        {consultation => (
+          <Thread
+            key={`${threadId} ${seq}`}
+            consultation={consultation}
+            focusSeq={Number.parseInt(seq, 10) || undefined}
+            sheet={sheet}
+            onSheet={setSheet}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,7 +1,10 @@
 import { useInboxCounts } from '../../hooks/consultations/useInbox';
 import { useLiveConsultations } from '../../hooks/consultations/useLiveConsultations';
 import { InboxScreen } from './InboxScreen';
+import { InboxSettingsScreen } from './InboxSettingsScreen';
+import { QuickRepliesScreen } from './QuickRepliesScreen';
 import { ThreadScreen } from './ThreadScreen';
+import { WorkingHoursScreen } from './WorkingHoursScreen';
 
 export default {
   tab: {
@@ -11,7 +14,12 @@ export default {
     icon: 'message-text',
     component: InboxScreen,
   },
-  screens: { Thread: { path: 'consultations/:threadId', component: ThreadScreen } },
+  screens: {
+    Thread: { path: 'consultations/:threadId', component: ThreadScreen },
+    InboxSettings: { path: 'inbox-settings', component: InboxSettingsScreen },
+    WorkingHours: { path: 'inbox-settings/hours', component: WorkingHoursScreen },
+    QuickReplies: { path: 'quick-replies', component: QuickRepliesScreen },
+  },
   useLiveUpdates: useLiveConsultations,
   useBadges: () => ({ Consultations: useInboxCounts().data?.unread }),
   screenForAlert: ({ consultationId }) =>

@@ -1,0 +1,10 @@
+import { get, post, remove } from './client';
+
+export const listConsultations = params => get('/consultations', params);
+export const countConsultations = () => get('/consultations/counts');
+export const getReplyTimes = () => get('/consultations/reply-times');
+
+export const getInboxSettings = () => get('/inbox-settings');
+export const saveInboxSettings = body => post('/inbox-settings', body);
+export const addAlarmPhrase = body => post('/inbox-settings/alarm-phrases', body);
+export const removeAlarmPhrase = body => remove('/inbox-settings/alarm-phrases', body);

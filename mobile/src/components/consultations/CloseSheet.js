@@ -1,0 +1,77 @@
+// Closing a thread, with the offer to file its episode.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_FILED_MESSAGES } from 'rules/schemas/consultations.js';
+import { useMe } from '../../hooks/accounts/useAccount';
+import { useClose } from '../../hooks/consultations/useThread';
+import { toast, toastError } from '../../services/feedback';
+import { Banner, Sheet, Text } from '../common';
+import { FormActions, SwitchRow } from '../forms';
+import { FilingFields, isFileable, useFilingForm } from './FilingFields';
+import { QuotedMessage } from './QuotedMessage';
+
+const episodeOf = (messages, closedSeq = 0) =>
+  messages
+    .filter(message => isFileable(message) && message.seq > closedSeq)
+    .slice(-MAX_FILED_MESSAGES);
+
+export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { id, state, needsDoctor } = consultation;
+  const [openedAt] = useState({ seenSeq, closedSeq: consultation.closedSeq });
+  const episode = episodeOf(messages, openedAt.closedSeq);
+  const filing = useFilingForm(id, episode);
+  const [isFiling, setIsFiling] = useState(Boolean(filing.form.getValues('summary')));
+  const [isHeld, setIsHeld] = useState(false);
+  const closing = useClose(id);
+  const unseen = episode.filter(
+    ({ seq, senderId }) => seq > openedAt.seenSeq && senderId !== me.id,
+  );
+
+  async function close(record) {
+    try {
+      await closing.attempt({ lastSeenSeq: isHeld ? newestSeq : openedAt.seenSeq, record });
+    } catch (error) {
+      if (error.code !== 'thread_changed') throw error;
+      return setIsHeld(true);
+    }
+    if (record) {
+      filing.saveDraft('');
+      toast(t('consultations.filed'));
+    }
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('consultations.closeTitle')}
+      onClose={onClose}
+      footer={
+        <>
+          {isHeld && (
+            <Banner tone="danger" icon="pause-circle" text={t('consultations.closeHeld')} />
+          )}
+          {isHeld &&
+            unseen
+              .slice(-2)
+              .map(message => (
+                <QuotedMessage key={message.id} message={message} numberOfLines={4} />
+              ))}
+          <FormActions
+            form={filing.form}
+            label={t(isHeld ? 'consultations.closeAnyway' : 'consultations.closeNow')}
+            isBusy={closing.isPending}
+            onPress={isFiling ? filing.form.submitWith(close) : () => close().catch(toastError)}
+          />
+        </>
+      }
+    >
+      {state === 'open' && <Banner icon="clock-outline" text={t('consultations.stillWaiting')} />}
+      {needsDoctor && <Banner icon="doctor" text={t('consultations.stillNeedsDoctor')} />}
+      <Text color="muted">{t('consultations.closeHint')}</Text>
+      <SwitchRow label={t('consultations.fileOnClose')} value={isFiling} onChange={setIsFiling} />
+      {isFiling && <FilingFields filing={filing} messages={episode} />}
+    </Sheet>
+  );
+}

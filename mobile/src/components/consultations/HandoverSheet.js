@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { handoverSchema } from 'rules/schemas/consultations.js';
+import { useMe } from '../../hooks/accounts/useAccount';
+import { useClientId } from '../../hooks/common/useClientId';
+import { useDraft } from '../../hooks/common/useDraft';
+import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { useHandOver } from '../../hooks/consultations/useThread';
+import { useStudio } from '../../hooks/studios/useStudio';
+import { joinDetails } from '../../i18n/format';
+import { Banner, QueryView, Sheet } from '../common';
+import { ChoiceField, FormActions, TextField } from '../forms';
+
+export function HandoverSheet({
+  consultation: { id: threadId, claimedBy, claimedByName },
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { readDraft, saveDraft } = useDraft(`handover:${threadId}`);
+  const form = useSchemaForm(handoverSchema, {
+    id: useClientId(),
+    toUserId: null,
+    note: readDraft() ?? '',
+  });
+  // The holder that the member was warned of. A later one makes the server refuse, once.
+  const [warnedOf, setWarnedOf] = useState(claimedBy);
+  const handingOver = useHandOver(threadId);
+  const handOver = form.submitWith(async values => {
+    setWarnedOf(claimedBy);
+    await handingOver.attempt({ ...values, takeOverFrom: warnedOf });
+    saveDraft('');
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('consultations.handOver')}
+      onClose={onClose}
+      footer={<FormActions form={form} label={t('consultations.handOverNow')} onPress={handOver} />}
+    >
+      {claimedBy && claimedBy !== me.id && (
+        <Banner
+          icon="account-alert-outline"
+          text={t('consultations.claimedBy', { name: claimedByName })}
+        />
+      )}
+      <QueryView query={useStudio()} rows={1}>
+        {({ members }) => (
+          <ChoiceField
+            form={form}
+            name="toUserId"
+            label={t('consultations.colleague')}
+            hint={members.length === 1 ? t('consultations.noColleagues') : undefined}
+            options={members
+              .filter(({ id }) => id !== me.id)
+              .map(({ id, displayName, title }) => ({
+                value: id,
+                label: joinDetails(displayName, title),
+              }))}
+          />
+        )}
+      </QueryView>
+      <TextField
+        form={form}
+        name="note"
+        label={t('consultations.handOverNote')}
+        hint={t('consultations.noteHint')}
+        isOptional
+        multiline
+        onTyped={saveDraft}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,102 @@
+// In place of the composer while messages are being selected: what can be done with them.
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../hooks/accounts/useAccount';
+import { useFileToRecord, useWithdraw } from '../../hooks/consultations/useThread';
+import { copyText } from '../../services/clipboard';
+import { confirm, toast } from '../../services/feedback';
+import { Button, Fill, IconButton, Row, ScreenFooter, Sheet, Text } from '../common';
+import { FormActions } from '../forms';
+import { FilingFields, useFilingForm } from './FilingFields';
+
+function FilingSheet({ consultation: { id, patient }, messages, onFiled, onClose }) {
+  const { t } = useTranslation();
+  const filing = useFilingForm(id, messages);
+  const { attempt } = useFileToRecord(id);
+  const file = filing.form.submitWith(async values => {
+    await attempt(values);
+    filing.saveDraft('');
+    toast(t('consultations.filed'));
+    onFiled();
+  });
+  return (
+    <Sheet
+      title={t('consultations.fileFor', { name: patient.name })}
+      onClose={onClose}
+      footer={
+        <FormActions form={filing.form} hasLongForm label={t('common.save')} onPress={file} />
+      }
+    >
+      <FilingFields filing={filing} messages={messages} />
+    </Sheet>
+  );
+}
+
+export function SelectionBar({ consultation, selected, onDone }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const [isFiling, setIsFiling] = useState(false);
+  const withdrawing = useWithdraw();
+  const [{ id, kind, senderId, withdrawnAt } = {}] = selected;
+  const isOwnReply = selected.length === 1 && kind === 'message' && senderId === me.id;
+  const text = selected.flatMap(message => message.text || []).join('\n');
+  // The back button ends the selection before it leaves the thread.
+  usePreventRemove(true, onDone);
+
+  async function withdraw() {
+    const question = {
+      title: t('consultations.withdrawTitle'),
+      message: t('consultations.withdrawHint'),
+      confirmLabel: t('consultations.withdraw'),
+      isDangerous: true,
+    };
+    if ((await confirm(question)) && (await withdrawing.run(id))) onDone();
+  }
+
+  function copy() {
+    copyText(text);
+    toast(t('common.copied'));
+    onDone();
+  }
+
+  return (
+    <ScreenFooter>
+      <Row gap="xs">
+        <Fill>
+          <Text variant="label" role="status">
+            {t('consultations.selected', { count: selected.length })}
+          </Text>
+        </Fill>
+        <IconButton label={t('common.copy')} icon="content-copy" disabled={!text} onPress={copy} />
+        <IconButton label={t('common.cancel')} icon="close" color="muted" onPress={onDone} />
+      </Row>
+      <Row wraps>
+        {isOwnReply && !withdrawnAt && (
+          <Button
+            mode="outlined"
+            grows
+            isDangerous
+            label={t('consultations.withdraw')}
+            isBusy={withdrawing.isPending}
+            onPress={withdraw}
+          />
+        )}
+        <Button
+          grows
+          label={t('consultations.fileToRecord')}
+          disabled={selected.length === 0}
+          onPress={() => setIsFiling(true)}
+        />
+      </Row>
+      {isFiling && (
+        <FilingSheet
+          consultation={consultation}
+          messages={selected}
+          onFiled={onDone}
+          onClose={() => setIsFiling(false)}
+        />
+      )}
+    </ScreenFooter>
+  );
+}

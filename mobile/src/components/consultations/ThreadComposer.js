@@ -1,0 +1,161 @@
+// Writing a reply or a staff note. Each has a draft of its own, so a note cannot go out as a reply.
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { completeMention, mentionCandidates } from 'rules/mentions.js';
+import { useMe } from '../../hooks/accounts/useAccount';
+import { useDraft } from '../../hooks/common/useDraft';
+import { useAnnounceTyping } from '../../hooks/consultations/usePresence';
+import { useStudio } from '../../hooks/studios/useStudio';
+import { Composer } from '../chat/Composer';
+import { Banner, Chip, ChipGroup, Fill, IconButton, Row, Text } from '../common';
+import { ImageSourceButtons } from '../images/ImageSourceButtons';
+import { PickedImages } from '../images/PickedImages';
+import { QuickReplyPicker } from '../quickReplies/QuickReplyPicker';
+
+const MAX_IMAGES = 9;
+
+const followedBy = added => text => [text.trimEnd(), added].filter(Boolean).join('\n');
+
+function MentionChoices({ text, onPick }) {
+  const me = useMe();
+  const colleagues = useStudio().data?.members.filter(({ id }) => id !== me.id) ?? [];
+  const candidates = mentionCandidates(text, colleagues);
+  if (candidates.length === 0) return null;
+  return (
+    <ChipGroup scrolls>
+      {candidates.map(member => (
+        <Chip key={member.id} icon="at" label={member.displayName} onPress={() => onPick(member)} />
+      ))}
+    </ChipGroup>
+  );
+}
+
+function Warning({ consultation: { patient, claimedBy, claimedByName: name } }) {
+  const { t } = useTranslation();
+  const isColleagues = ![null, useMe().id].includes(claimedBy);
+  if (!patient.linkedPatientUserId) {
+    return <Banner icon="cellphone-off" text={t('consultations.unlinkedWarning')} />;
+  }
+  return (
+    isColleagues && (
+      <Banner icon="account-alert-outline" text={t('consultations.claimWarning', { name })} />
+    )
+  );
+}
+
+/** `onSend` gets a list of messages. `ref.takeBack(messages)` returns unsent ones for editing. */
+export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
+  const { t } = useTranslation();
+  const { id, patient } = consultation;
+  const composer = useRef(null);
+  const [replyKey, noteKey] = [`thread:${id}`, `note:${id}`];
+  const [replyDraft, noteDraft] = [useDraft(replyKey), useDraft(noteKey)];
+  const [isNote, setIsNote] = useState(
+    () => Boolean(noteDraft.readDraft()) && !replyDraft.readDraft(),
+  );
+  const [images, setImages] = useState([]);
+  const [isPicking, setIsPicking] = useState(false);
+  const announceTyping = useAnnounceTyping(id);
+  // What arrives while a reply is being written does not count as seen: eyes are on the keyboard.
+  const seenAtStart = useRef(null);
+
+  function onTyped(text) {
+    if (text) announceTyping();
+    if (!isNote) seenAtStart.current = text ? (seenAtStart.current ?? seenSeq) : null;
+  }
+
+  function send(text) {
+    if (isNote) return onSend([{ kind: 'note', text }]);
+    const lastSeenSeq = seenAtStart.current ?? seenSeq;
+    const parts = [...(text ? [{ text }] : []), ...images.map(picked => ({ text: '', picked }))];
+    onSend(parts.map(part => ({ ...part, kind: 'message', lastSeenSeq })));
+    setImages([]);
+  }
+
+  useImperativeHandle(ref, () => ({
+    takeBack(messages) {
+      const restore = followedBy(messages.flatMap(({ text }) => text || []).join('\n'));
+      if (isNote) replyDraft.saveDraft(restore(replyDraft.readDraft() ?? ''));
+      else composer.current.edit(restore);
+      setIsNote(false);
+      setImages([...images, ...messages.flatMap(({ picked }) => picked ?? [])]);
+    },
+  }));
+
+  const noteTools = (
+    <>
+      <Fill>
+        <Text variant="tag" color="caution">
+          {t('consultations.noteHint')}
+        </Text>
+      </Fill>
+      <IconButton
+        label={t('consultations.mention')}
+        icon="at"
+        color="caution"
+        onPress={() => composer.current.edit(text => `${text}@`)}
+      />
+    </>
+  );
+  const replyTools = (
+    <>
+      <Fill />
+      <IconButton
+        label={t('quickReplies.title')}
+        icon="lightning-bolt-outline"
+        onPress={() => setIsPicking(true)}
+      />
+      <ImageSourceButtons
+        isCompact
+        limit={MAX_IMAGES - images.length}
+        disabled={images.length >= MAX_IMAGES}
+        onPicked={picked => setImages(before => [...before, ...picked])}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Composer
+        ref={composer}
+        draftKey={isNote ? noteKey : replyKey}
+        label={isNote ? t('consultations.noteLabel') : t('consultations.replyTo', patient)}
+        isNote={isNote}
+        hasAttachments={!isNote && images.length > 0}
+        onTyped={onTyped}
+        onSend={send}
+      >
+        {text => (
+          <>
+            {isNote ? (
+              <MentionChoices
+                text={text}
+                onPick={member => composer.current.edit(typed => completeMention(typed, member))}
+              />
+            ) : (
+              <Warning consultation={consultation} />
+            )}
+            {!isNote && images.length > 0 && <PickedImages images={images} onChange={setImages} />}
+            <Row gap="xs">
+              <Chip
+                role="checkbox"
+                icon="lock-outline"
+                label={t('consultations.note')}
+                isSelected={isNote}
+                onPress={() => setIsNote(!isNote)}
+              />
+              {isNote ? noteTools : replyTools}
+            </Row>
+          </>
+        )}
+      </Composer>
+      {isPicking && (
+        <QuickReplyPicker
+          patientName={patient.name}
+          onPick={text => composer.current.edit(followedBy(text))}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

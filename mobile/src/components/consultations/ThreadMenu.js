@@ -1,0 +1,37 @@
+// A thread's further actions.
+import { useTranslation } from 'react-i18next';
+import { useMark } from '../../hooks/consultations/useThread';
+import { ListItem, Sheet, Stack } from '../common';
+import { SwitchRow } from '../forms';
+
+export function ThreadMenu({ consultation, onHandOver, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const { run: mark } = useMark(consultation.id);
+  const markRow = (name, text) => (
+    <SwitchRow
+      label={t(`consultations.${text}`)}
+      detail={t(`consultations.${text}Hint`)}
+      value={consultation[name]}
+      onChange={isOn => mark({ [name]: isOn })}
+    />
+  );
+  return (
+    <Sheet title={consultation.patient.name} onClose={onClose}>
+      <Stack gap="xs">
+        {markRow('isUrgent', 'urgent')}
+        {markRow('needsDoctor', 'needsDoctor')}
+        <ListItem
+          icon="account-arrow-right-outline"
+          title={t('consultations.handOver')}
+          onPress={onHandOver}
+        />
+        <ListItem
+          icon="checkbox-multiple-marked-outline"
+          title={t('consultations.select')}
+          detail={t('consultations.selectHint')}
+          onPress={onSelect}
+        />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { MESSAGE_LIMIT } from 'rules/schemas/consultations.js';
+import { quickReplySchema } from 'rules/schemas/quickReplies.js';
+import { useClientId } from '../../hooks/common/useClientId';
+import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { useDeleteQuickReply, useSaveQuickReply } from '../../hooks/quickReplies/useQuickReplies';
+import { confirm } from '../../services/feedback';
+import { Button, Row, Sheet } from '../common';
+import { FormActions, TextField } from '../forms';
+
+/** Edits a quick reply, or adds one that has no id yet. */
+export function QuickReplySheet({ reply: { id, title = '', text = '' }, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(quickReplySchema, { id: useClientId(), title, text });
+  const { isDirty } = form.formState;
+  const saving = useSaveQuickReply(id);
+  const deleting = useDeleteQuickReply();
+  const save = form.submitWith(values => saving.attempt(values).then(onClose));
+  const agreesTo = (question, confirmLabel) =>
+    confirm({ title: t(question, { title }), confirmLabel: t(confirmLabel), isDangerous: true });
+
+  async function leave() {
+    if (!isDirty || (await agreesTo('common.discardTitle', 'common.discard'))) onClose();
+  }
+  async function remove() {
+    if (!(await agreesTo('quickReplies.deleteTitle', 'common.delete'))) return;
+    onClose();
+    deleting.run(id);
+  }
+  const addName = () =>
+    form.setValue('text', form.getValues('text') + t('quickReplies.nameMark'), {
+      shouldDirty: true,
+    });
+
+  return (
+    <Sheet
+      title={t(id ? 'quickReplies.edit' : 'quickReplies.add')}
+      onClose={leave}
+      footer={<FormActions form={form} label={t('common.save')} onPress={save} />}
+    >
+      <TextField form={form} name="title" label={t('quickReplies.name')} />
+      <TextField
+        form={form}
+        name="text"
+        label={t('quickReplies.text')}
+        hint={t('quickReplies.textHint')}
+        limit={MESSAGE_LIMIT}
+        multiline
+      />
+      <Row wraps>
+        <Button mode="outlined" grows label={t('quickReplies.addName')} onPress={addName} />
+        {id && <Button mode="outlined" isDangerous label={t('common.delete')} onPress={remove} />}
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,17 @@
+export default {
+  title: ['Quick replies', '快捷回复'],
+  shared: ['Shared by the whole studio', '工作室全员共用'],
+  search: ['Search quick replies', '搜索快捷回复'],
+  empty: ['No quick replies yet', '暂无快捷回复'],
+  noMatch: ['No quick reply matches', '没有匹配的快捷回复'],
+  emptyHint: ['Add the answers that the team gives most often.', '可将团队常用的答复添加到这里。'],
+  manage: ['Add or edit', '添加或编辑'],
+  add: ['New quick reply', '新建快捷回复'],
+  edit: ['Edit quick reply', '编辑快捷回复'],
+  name: ['Title', '标题'],
+  text: ['Reply', '回复内容'],
+  textHint: ['{name} becomes the patient’s name.', '{姓名} 会替换为患者姓名。'],
+  addName: ['Add patient’s name', '插入患者姓名'],
+  nameMark: ['{name}', '{姓名}'],
+  deleteTitle: ['Delete “{{title}}” for everyone?', '为全体成员删除“{{title}}”？'],
+};

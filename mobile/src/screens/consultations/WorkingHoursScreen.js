@@ -1,0 +1,140 @@
+// The owner's form: target time, working hours and the out-of-hours notice.
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  DEFAULT_INBOX_SETTINGS,
+  inboxSettingsSchema,
+  MAX_PERIODS,
+  NOTICE_LIMIT,
+} from 'rules/schemas/inboxSettings.js';
+import { WEEKDAYS } from 'rules/workingHours.js';
+import {
+  Button,
+  Card,
+  IconButton,
+  QueryView,
+  Screen,
+  ScreenFooter,
+  ScrollPage,
+} from '../../components/common';
+import {
+  ChoiceField,
+  FormActions,
+  SwitchField,
+  TextField,
+  TimeField,
+} from '../../components/forms';
+import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
+import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { useInboxSettings, useSaveInboxSettings } from '../../hooks/consultations/useInboxSettings';
+import { optionsFrom } from '../../i18n/format';
+
+function PeriodCard({ form, position, onRemove }) {
+  const { t } = useTranslation();
+  const field = name => ({
+    form,
+    name: `workingHours.${position}.${name}`,
+    label: t(`inbox.settings.${name}`),
+  });
+  const title = t('inbox.settings.period', { number: position + 1 });
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      title={title}
+      action={
+        <IconButton
+          label={t('common.removeNamed', { name: title })}
+          icon="trash-can-outline"
+          color="danger"
+          onPress={onRemove}
+        />
+      }
+    >
+      <ChoiceField
+        {...field('days')}
+        picks="many"
+        options={optionsFrom(WEEKDAYS, 'inbox.weekdays')}
+      />
+      <TimeField {...field('from')} />
+      <TimeField {...field('to')} />
+    </Card>
+  );
+}
+
+function HoursForm({ settings: { alarmPhrases, ...settings } }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(inboxSettingsSchema, {
+    ...settings,
+    noticeText: settings.noticeText || t('inbox.settings.starterNotice'),
+  });
+  const periods = useFieldArray({ control: form.control, name: 'workingHours' });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const saving = useSaveInboxSettings();
+  const save = form.submitWith(values => saving.attempt(values).then(() => leave()));
+  return (
+    <>
+      <ScrollPage>
+        <Card>
+          <TextField
+            form={form}
+            name="targetMinutes"
+            label={t('inbox.settings.targetMinutes')}
+            hint={t('inbox.settings.targetHint')}
+            inputMode="numeric"
+          />
+        </Card>
+        {periods.fields.map(({ id }, position) => (
+          <PeriodCard
+            key={id}
+            form={form}
+            position={position}
+            onRemove={() => periods.remove(position)}
+          />
+        ))}
+        <Button
+          mode="outlined"
+          icon="plus"
+          label={t('inbox.settings.addPeriod')}
+          disabled={periods.fields.length >= MAX_PERIODS}
+          onPress={() => periods.append(DEFAULT_INBOX_SETTINGS.workingHours[0])}
+        />
+        <Card gap="md">
+          <SwitchField
+            form={form}
+            name="sendsNotice"
+            label={t('inbox.settings.notice')}
+            detail={t('inbox.settings.noticeHint')}
+          />
+          <TextField
+            form={form}
+            name="noticeText"
+            label={t('inbox.settings.noticeText')}
+            limit={NOTICE_LIMIT}
+            multiline
+          />
+          <TextField
+            form={form}
+            name="emergencyLine"
+            label={t('inbox.settings.emergencyLine')}
+            hint={t('inbox.settings.emergencyLineHint')}
+          />
+        </Card>
+      </ScrollPage>
+      <ScreenFooter>
+        <FormActions form={form} hasLongForm label={t('common.save')} onPress={save} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function WorkingHoursScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('inbox.settings.hours')}>
+      <QueryView query={useInboxSettings()}>
+        {settings => <HoursForm settings={settings} />}
+      </QueryView>
+    </Screen>
+  );
+}
