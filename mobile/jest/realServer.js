@@ -44,14 +44,21 @@ export async function startRealServer() {
     (method, route, body) =>
       call(method, route, body, accessToken);
 
+  /** Resolves with {accessToken, refreshToken, user}. */
+  async function signIn(email) {
+    await call('POST', '/auth/code', { email });
+    return call('POST', '/auth/verify', { email, code: await nextCode() });
+  }
+
   return {
     url,
     nextCode,
+    signIn,
+    clientOf,
 
     /** A studio's owner and one linked patient, each as a function (method, route, body). */
     async createClinic(email) {
-      await call('POST', '/auth/code', { email });
-      const owner = clientOf(await call('POST', '/auth/verify', { email, code: await nextCode() }));
+      const owner = clientOf(await signIn(email));
       await owner('PATCH', '/me', { displayName: 'Dr Lin', title: 'Cardiologist' });
       await owner('POST', '/studios', { name: 'Heart Team', timeZone: 'Asia/Shanghai' });
       const file = await owner('POST', '/patients', {

@@ -1,6 +1,6 @@
 // Removes deleted patients from everything that the device has cached, whatever its subject.
 import { queryClient } from '../../api/queryClient';
-import { store } from '../../store';
+import { flushStore, store } from '../../store';
 import { draftSaved } from '../../store/drafts';
 import { messageRemoved } from '../../store/outbox';
 import { sealedStorage } from '../sealedStorage';
@@ -19,7 +19,7 @@ const mentions = (value, ids) => (JSON.stringify(value)?.match(ID) ?? []).some(i
  */
 function scrub(queryKey, data, ids) {
   function drop(value) {
-    if (value?.patientId && ids.has(value.patientId)) ids.add(value.id);
+    if (value?.id && ids.has(value.patientId)) ids.add(value.id);
     for (const [, id] of (JSON.stringify(value) ?? '').matchAll(PICTURE_ID)) ids.add(id);
   }
   function withoutMentions(page) {
@@ -27,12 +27,13 @@ function scrub(queryKey, data, ids) {
     page.items.filter(item => !items.includes(item)).forEach(drop);
     return { ...page, items };
   }
+  const isList = data?.pages?.every(page => page.items);
   if (mentions(queryKey, ids)) {
-    data?.pages?.forEach(page => page.items.forEach(drop));
+    if (isList) data.pages.forEach(page => page.items.forEach(drop));
     return drop(data);
   }
   if (!mentions(data, ids)) return data;
-  return data.pageParams ? { ...data, pages: data.pages.map(withoutMentions) } : drop(data);
+  return isList ? { ...data, pages: data.pages.map(withoutMentions) } : drop(data);
 }
 
 function scrubMemory(ids) {
@@ -73,9 +74,10 @@ export async function forgetPatients(patientIds) {
   }
   const { drafts, outbox } = store.getState();
   outbox
-    .filter(({ patientId }) => ids.has(patientId))
+    .filter(({ roomId }) => ids.has(roomId))
     .forEach(({ id }) => store.dispatch(messageRemoved(id)));
   Object.keys(drafts)
     .filter(key => mentions(key, ids))
     .forEach(key => store.dispatch(draftSaved({ key, value: null })));
+  await flushStore();
 }
