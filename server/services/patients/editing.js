@@ -13,6 +13,7 @@ import { addToGroups, setGroups } from './groups.js';
 import { unusedInviteCodes } from './linking.js';
 import { getPatient } from './reading.js';
 import { searchKeysOf, sortNameOf } from './search.js';
+import { leaveTombstone, refuseIfDeleted } from './tombstones.js';
 
 /** Adds valid patients in a fixed number of statements. Call it inside a write. */
 export async function insertPatients(scope, inputs) {
@@ -41,6 +42,7 @@ export async function insertPatients(scope, inputs) {
 export const createPatient = (scope, input) =>
   scope.write(async () => {
     refuseFutureDate(scope, input, 'birthDate');
+    if (input.id) await refuseIfDeleted(scope, input.id);
     const [patient] = await insertPatients(scope, [input]);
     scope.changed(['patients'], patient.id);
     return getPatient(scope, patient.id);
@@ -80,6 +82,7 @@ export const deletePatient = (scope, id, { confirmName }) =>
     await uncountReceiptsOf(scope, id);
     await leaveWorklist(scope, id);
     await scope.patients.destroy({ id });
+    await leaveTombstone(scope, id);
     await forgetPatientCounts(scope);
     scope.emitToStudio('patient:deleted', { patientId: id });
     scope.changed(['patients', 'consultations', 'assignments', 'chatMessages'], id);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { colors, sizes } from '../../config/theme';
+import { colors, sizes, space } from '../../config/theme';
 import { Row, Text } from '../common';
 import { isCrowded, LINE_LOOKS, Mark } from './ChartLine';
 
@@ -26,7 +27,7 @@ export function ChartLegend({ series, thresholds }) {
   const hasBars = series.some(({ points }) => isCrowded(points));
   const hasFlags = !hasBars && series.some(({ points }) => points.some(point => point.isFlagged));
   return (
-    <Row wraps gap="smd" aria-hidden>
+    <Row wraps gap="smd" aria-hidden style={styles.legend}>
       {series.map(({ name }, index) => (
         <Entry key={name} label={name}>
           <Mark x={CENTRE} y={CENTRE} look={LINE_LOOKS[index]} />
@@ -38,7 +39,12 @@ export function ChartLegend({ series, thresholds }) {
         </Entry>
       )}
       {thresholds.length > 0 && (
-        <Entry label={t('readings.chart.thresholds', { values: thresholds.join(' / ') })}>
+        <Entry
+          label={t('readings.chart.thresholds', {
+            count: thresholds.length,
+            values: thresholds.join(' / '),
+          })}
+        >
           <Line x2={sizes.iconSmall} y1={CENTRE} y2={CENTRE} {...THRESHOLD_LOOK} />
         </Entry>
       )}
@@ -50,3 +56,5 @@ export function ChartLegend({ series, thresholds }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ legend: { rowGap: space.xs } });

@@ -36,11 +36,11 @@ function describeSeries({ name, points }) {
   });
 }
 
-function Plot({ width, series, thresholds, from, to }) {
+function Plot({ width, series, thresholds, from, to, covers = [] }) {
   const all = series.flatMap(({ points }) => points);
   const times = all.map(({ at }) => at).concat([from, to].filter(Boolean).map(millis));
   const span = timeSpan(Math.min(...times), Math.max(...times));
-  const ticks = valueTicks([...all.map(({ value }) => value), ...thresholds]);
+  const ticks = valueTicks([...all.map(({ value }) => value), ...thresholds, ...covers]);
   const [left, right, bottom] = [MARGIN.left, width - MARGIN.right, HEIGHT - MARGIN.bottom];
   const x = linearScale(span, [left + space.sm, right]);
   const y = linearScale([ticks[0], ticks.at(-1)], [bottom, MARGIN.top]);
@@ -84,9 +84,10 @@ function Plot({ width, series, thresholds, from, to }) {
 
 /**
  * `series` is one or two {name, points: [{at, value, isFlagged?}]}, each with a point at least.
- * `thresholds` are numbers. The axis covers `from`, `to` and every point; times are ISO or ms.
+ * `thresholds` are numbers. The axes hold every point, the times `from` and `to` (ISO or ms),
+ * and the values in `covers`, which keep small changes from looking large.
  */
-export function LineChart({ series, thresholds = [], from, to }) {
+export function LineChart({ series, thresholds = [], ...axes }) {
   const [width, setWidth] = useState(0);
   const ordered = series.map(({ name, points }) => ({
     name,
@@ -106,9 +107,7 @@ export function LineChart({ series, thresholds = [], from, to }) {
         }
         style={styles.plot}
       >
-        {width > 0 && (
-          <Plot width={width} series={ordered} thresholds={thresholds} from={from} to={to} />
-        )}
+        {width > 0 && <Plot width={width} series={ordered} thresholds={thresholds} {...axes} />}
       </View>
       <ChartLegend series={series} thresholds={thresholds} />
     </Stack>

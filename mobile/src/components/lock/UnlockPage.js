@@ -77,12 +77,14 @@ export function UnlockPage({ onPassed }) {
             onBack={() => setIsCodeSent(false)}
           />
         ) : (
-          <Card>
-            {isUnavailable ? (
-              <Text color="muted">{t('lock.unavailable')}</Text>
-            ) : (
-              <Button icon="fingerprint" label={t('lock.unlock')} onPress={ask} />
-            )}
+          <Card gap="smd">
+            {isUnavailable && <Text color="muted">{t('lock.unavailable')}</Text>}
+            <Button
+              mode={isUnavailable ? 'text' : 'filled'}
+              icon="fingerprint"
+              label={t(isUnavailable ? 'common.retry' : 'lock.unlock')}
+              onPress={ask}
+            />
             {error && <Banner tone="danger" text={errorMessage(error)} />}
             <Button
               mode={isUnavailable ? 'filled' : 'text'}

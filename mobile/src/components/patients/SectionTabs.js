@@ -1,6 +1,7 @@
 // The file's sections as a grid, so that all of them are in sight and none moves when picked.
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { hasChinese } from 'rules/text.js';
 import { colors, radius, shadow, sizes, space } from '../../config/theme';
 import { Text } from '../common';
 
@@ -16,7 +17,11 @@ export function SectionTabs({ label, options, value, onChange }) {
             aria-selected={isSelected}
             borderless
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              !hasChinese(option.label) && styles.longWords,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant={isSelected ? 'label' : 'detail'}
@@ -44,11 +49,12 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexBasis: '33%',
-    minWidth: sizes.tabMin,
+
     minHeight: sizes.touch,
     justifyContent: 'center',
     padding: space.xs,
     borderRadius: radius.field,
   },
+  longWords: { minWidth: sizes.tabMin },
   selected: { backgroundColor: colors.primary },
 });

@@ -8,9 +8,11 @@ import { LineChart } from '../charts/LineChart';
 import { Card, ChoiceChips, Fact, QueryView, Text } from '../common';
 import { ReadingFacts } from './ReadingCard';
 
-const THRESHOLD_LINES = {
-  bp: [...new Set([THRESHOLDS.systolicHigh, THRESHOLDS.systolicLow, THRESHOLDS.diastolicHigh])],
-  spo2: [THRESHOLDS.spo2Low],
+const { systolicHigh, systolicLow, diastolicHigh, spo2Low } = THRESHOLDS;
+
+const CHARTS = {
+  bp: { thresholds: [...new Set([systolicHigh, systolicLow, diastolicHigh])], covers: [60, 160] },
+  spo2: { thresholds: [spo2Low], covers: [90, 100] },
 };
 
 function Trend({ kind, days, trend: { from, to, points, isCutShort } }) {
@@ -26,7 +28,7 @@ function Trend({ kind, days, trend: { from, to, points, isCutShort } }) {
   }));
   return (
     <>
-      <LineChart series={series} thresholds={THRESHOLD_LINES[kind]} from={from} to={to} />
+      <LineChart series={series} from={from} to={to} {...CHARTS[kind]} />
       {isCutShort && (
         <Text variant="caption" color="muted">
           {t('readings.cutShort', { shown: points.length })}

@@ -4,10 +4,8 @@ import { useClientId } from '../../hooks/common/useClientId';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useCreateTag, useTags, useUpdateTag } from '../../hooks/tags/useTags';
 import { Sheet } from '../common';
-import { ChoiceField, FormActions, TextField } from '../forms';
-
-// In the order of TAG_COLORS.
-const COLOR_NAMES = ['wine', 'green', 'brown', 'blue', 'purple', 'grey'];
+import { FormActions, TextField } from '../forms';
+import { TagColorField } from './TagColorField';
 
 /** Edits `tag`, or creates one. */
 export function TagSheet({ tag, onSaved, onClose }) {
@@ -24,12 +22,6 @@ export function TagSheet({ tag, onSaved, onClose }) {
     onSaved?.(saved);
     onClose();
   });
-  const colorOptions = TAG_COLORS.map((color, index) => ({
-    value: color,
-    label: t(`tags.colors.${COLOR_NAMES[index]}`),
-    icon: 'tag',
-    iconColor: color,
-  }));
   return (
     <Sheet
       title={t(tag ? 'tags.editTag' : 'tags.newTag')}
@@ -45,7 +37,7 @@ export function TagSheet({ tag, onSaved, onClose }) {
         autoFocus={!tag}
         onSubmitEditing={save}
       />
-      <ChoiceField form={form} name="color" label={t('tags.color')} options={colorOptions} />
+      <TagColorField form={form} name="color" />
     </Sheet>
   );
 }

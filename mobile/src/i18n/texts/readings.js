@@ -39,7 +39,8 @@ export default {
       '{{name}}: {{count}} points from {{low}} to {{high}}; the latest is {{latest}}, on {{date}}.',
       '{{name}}：共 {{count}} 个点，最低 {{low}}，最高 {{high}}；最近一次为{{date}}的 {{latest}}。',
     ],
-    thresholds: ['Thresholds {{values}}', '警戒线 {{values}}'],
+    thresholds_one: ['Threshold {{values}}', '警戒线 {{values}}'],
+    thresholds_other: ['Thresholds {{values}}', '警戒线 {{values}}'],
     crowded: [
       'The line is the average; bars reach the lowest and highest.',
       '折线为平均值，竖条为最低至最高值。',

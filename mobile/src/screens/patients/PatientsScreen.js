@@ -1,6 +1,7 @@
 import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BroadcastsButton } from '../../components/broadcasts/BroadcastButtons';
 import {
   Button,
@@ -38,9 +39,15 @@ export function PatientsScreen({ navigation }) {
     onPress: () => navigation.navigate('TagManager'),
   };
 
+  const importing = {
+    label: t('imports.title'),
+    icon: 'file-import-outline',
+    onPress: () => navigation.navigate('ImportPatients'),
+  };
+
   const header = (
     <>
-      <Stack isPadded gap="smd">
+      <Stack isPadded gap="smd" style={styles.aboveChips}>
         <Row wraps>
           <FollowUpsButton />
           <BroadcastsButton />
@@ -63,7 +70,10 @@ export function PatientsScreen({ navigation }) {
         title={t('patients.empty')}
         hint={t('patients.emptyHint')}
       >
-        <Button {...add} />
+        <Stack gap="xs">
+          <Button {...add} />
+          <Button mode="text" {...importing} />
+        </Stack>
       </EmptyState>
     );
 
@@ -72,7 +82,7 @@ export function PatientsScreen({ navigation }) {
       isTab
       title={t('patients.title')}
       subtitle={counts && t('patients.count', { count: counts.active })}
-      actions={[manage, add]}
+      actions={[manage, importing, add]}
     >
       <PagedList
         query={usePatients({ q, ...filters })}
@@ -83,3 +93,5 @@ export function PatientsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ aboveChips: { paddingBottom: 0 } });

@@ -13,6 +13,8 @@ import { useStudio } from '../../hooks/studios/useStudio';
 const STUDIO_LINKS = [
   { screen: 'Members', icon: 'account-group-outline', title: 'settings.members' },
   { screen: 'TagManager', icon: 'tag-multiple-outline', title: 'tags.manager' },
+  { screen: 'InboxSettings', icon: 'message-cog-outline', title: 'inbox.settings.title' },
+  { screen: 'Audit', icon: 'history', title: 'audit.title', isForOwner: true },
 ];
 
 export function MeScreen({ navigation }) {
