@@ -38,7 +38,7 @@ function fingerprintSources() {
 export function ensureWebApp() {
   const fingerprint = fingerprintSources();
   if (fs.existsSync(STAMP) && fs.readFileSync(STAMP, 'utf8') === fingerprint) return;
-  console.log('Building the browser app.');
-  runOrExit('npm run build:web --workspace mobile', { NODE_ENV: 'production' });
+  console.error('Building the browser app.');
+  runOrExit('npm run build:web --workspace mobile --global=false', { NODE_ENV: 'production' });
   fs.writeFileSync(STAMP, fingerprint);
 }
