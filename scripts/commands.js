@@ -10,7 +10,8 @@ export function runOrExit(command, environment = {}) {
   const { status } = spawnSync(command, {
     cwd: ROOT,
     shell: true,
-    stdio: 'inherit',
+    // On standard error, which leaves `npm pack` alone to print its file's name.
+    stdio: ['inherit', process.stderr, process.stderr],
     env: { ...process.env, ...environment },
   });
   if (status === 0) return;

@@ -3,5 +3,13 @@
 import { ensurePackages } from './packages.js';
 import { ensureWebApp } from './webApp.js';
 
+// npm's own preparation of a git package is global too, and links to a folder that it then deletes.
+if (process.env.npm_config_global === 'true' && process.env._PACOTE_NO_PREPARE_) {
+  console.error(
+    'npm cannot install this from git with --global. Leave that out, or run `npm pack <git URL>` and install the tarball.',
+  );
+  process.exit(1);
+}
+
 ensurePackages();
 ensureWebApp();

@@ -34,7 +34,7 @@ export async function createRuntime(settings, { isBesideServer, ...parts } = {})
     },
   };
   try {
-    await pairWithKey(runtime.database, fingerprintOf(secret));
+    await runtime.database.writes.run(null, transaction => pairWithKey(transaction, secret));
     if (settings.redisUrl) {
       runtime.redis = await (await import('./config/redis.js')).connectRedis(settings.redisUrl);
     }

@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { createApiClient } from '../../cli/apiClient.js';
 import { eventually } from './expectations.js';
 
-const THIS_CHECKOUT = [
+export const THIS_CHECKOUT = [
   process.execPath,
   fileURLToPath(new URL('../../cli/index.js', import.meta.url)),
 ];

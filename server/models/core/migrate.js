@@ -11,15 +11,18 @@ const loadMigrations = () => importFolder(new URL('../../migrations/', import.me
 
 export const knownMigrations = async () => (await loadMigrations()).map(({ name }) => name);
 
-export async function appliedMigrations({ sequelize, execute }) {
-  const tableNames = await sequelize.getQueryInterface().showAllTables();
+export const tableNamesIn = async ({ sequelize }) =>
+  (await sequelize.getQueryInterface().showAllTables()).filter(name => !name.startsWith('sqlite_'));
+
+export async function appliedMigrations(driver) {
+  const tableNames = await tableNamesIn(driver);
   if (tableNames.length === 0) return [];
   if (!tableNames.includes('migrations')) {
     throw new SetupError(
       'The database holds another program’s tables. Create an empty one, and name it in DATABASE_URL.',
     );
   }
-  const applied = (await execute('SELECT name FROM migrations')).map(({ name }) => name);
+  const applied = (await driver.execute('SELECT name FROM migrations')).map(({ name }) => name);
   if (difference(applied, await knownMigrations()).length > 0) {
     throw new SetupError('A newer release has upgraded this database. Install that release.');
   }

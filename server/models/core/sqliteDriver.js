@@ -74,8 +74,16 @@ export function openSqlite(dataDir, sequelizeOptions) {
       await nextTurn();
       return within(writer, 'BEGIN IMMEDIATE', () => work(transaction));
     },
-    snapshot: work =>
-      within(reader, 'BEGIN', () => work(sql => reader.prepare(sql).raw().iterate())),
+    async snapshot(work) {
+      const frozen = open(file);
+      try {
+        return await within(frozen, 'BEGIN', () =>
+          work(sql => frozen.prepare(sql).raw().iterate()),
+        );
+      } finally {
+        frozen.close();
+      }
+    },
     alone: work => within(reader, 'BEGIN IMMEDIATE', work),
     close: () => [reader, writer].forEach(handle => handle.close()),
   };
