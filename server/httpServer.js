@@ -1,0 +1,38 @@
+// An HTTP server that can stop without cutting off an answer, and without waiting on anything else.
+import http from 'node:http';
+
+// Longer than a proxy keeps an idle connection, so that it never sends into one that is closing.
+const KEEP_ALIVE_MS = 65000;
+const GRACE_MS = 30000;
+const SWEEP_MS = 50;
+
+export function createHttpServer(app, realtime) {
+  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  realtime.attach(server);
+  const connections = new Set();
+  const webSockets = new WeakSet();
+  server.on('connection', socket =>
+    connections.add(socket.once('close', () => connections.delete(socket))),
+  );
+  server.on('upgrade', (_request, socket) => webSockets.add(socket));
+
+  // Node would wait for a browser's spare connection, and for a phone that has lost its signal.
+  function closeIdle() {
+    server.closeIdleConnections();
+    for (const socket of connections) {
+      if (socket.bytesRead === 0 || webSockets.has(socket)) socket.destroy();
+    }
+  }
+
+  /** Stops listening, and resolves once the requests in flight are answered. */
+  async function drain() {
+    server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
+    const sweeping = setInterval(closeIdle, SWEEP_MS);
+    const givingUp = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+    await realtime.close();
+    clearInterval(sweeping);
+    clearTimeout(givingUp);
+  }
+
+  return { server, drain };
+}
