@@ -162,6 +162,7 @@ test('a patient deleted while the phone was away leaves its file, thread, pictur
     type: 'drafts/draftSaved',
     payload: { key: `thread:${threadId}`, value: 'Sit down.' },
   });
+  await phone.app.flushStore();
   expect(namesOn(phone)).toContain(url);
 
   await phone.restart();

@@ -1,6 +1,6 @@
 import { useInbox } from '../../hooks/consultations/useInbox';
 import { useAssignments } from '../../hooks/followUps/useAssignments';
-import { useReadings } from '../../hooks/readings/useReadings';
+import { useReadings, useTrend } from '../../hooks/readings/useReadings';
 import { useTimeline } from '../../hooks/records/useRecords';
 
 /** Draws nothing. It loads every section, so that a file once opened can be read offline in full. */
@@ -9,6 +9,8 @@ export function WholeFile({ patientId }) {
   useAssignments({ patientId });
   useReadings(patientId, 'bp');
   useReadings(patientId, 'spo2');
+  useTrend(patientId, 'bp');
+  useTrend(patientId, 'spo2');
   useInbox({ patientId });
   return null;
 }

@@ -5,10 +5,10 @@ import { confirm } from '../../services/feedback';
 import { askBeforeClosing } from '../../services/page';
 
 /**
- * Asks before unsaved input is left behind. Returns `leave(go)` for after a save: it runs `go`,
- * or goes back, without asking.
+ * Asks before unsaved input is left behind, and calls `onDiscard` if the user agrees. Returns
+ * `leave(go)` for after a save: it runs `go`, or goes back, without asking.
  */
-export function useLeaveGuard(hasUnsavedInput) {
+export function useLeaveGuard(hasUnsavedInput, onDiscard) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSaved = useRef(false);
@@ -25,7 +25,9 @@ export function useLeaveGuard(hasUnsavedInput) {
         cancelLabel: t('common.keepEditing'),
         isDangerous: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    if (!isSaved.current) onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   return (go = navigation.goBack) => {

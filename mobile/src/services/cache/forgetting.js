@@ -42,10 +42,10 @@ function scrubMemory(ids) {
     if (queryKey[0] === 'patientCopy') continue;
     const data = queryKey[0] === 'images' ? null : state.data;
     const left = scrub(queryKey, data, ids);
-    if (left === data) continue;
-    if (left) query.setState({ data: left });
-    // A screen that shows it is about to hear from the server that it is gone.
-    else if (!query.isActive()) queryClient.getQueryCache().remove(query);
+    // What is on a screen is being reloaded, and the server knows best what remains of it.
+    if (left === data || query.isActive()) continue;
+    if (left) query.setState({ data: left, isInvalidated: true });
+    else queryClient.getQueryCache().remove(query);
   }
 }
 
