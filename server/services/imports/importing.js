@@ -1,6 +1,7 @@
 // Brings a clinic's patient list in. Each slice is one write that checks for itself who is already
 // there, so other writes get their turn, and an import that is cut off or repeated doubles nobody.
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import uniq from 'lodash/uniq.js';
 import { matchKey } from '../../../rules/text.js';
 import { addFilesToEntry, newEntry } from '../audit/entries.js';
@@ -10,6 +11,9 @@ import { namedAnyOf } from '../patients/search.js';
 import { createTag } from '../tags.js';
 import { readInWorker } from './readInWorker.js';
 import { Register } from './Register.js';
+
+// Long enough for a request that is under way to finish before the next slice.
+const BREATHER_MS = 5;
 
 /** The studio's patients, archived ones too, who may be one of these. */
 async function registerFor(scope, rows) {
@@ -63,13 +67,13 @@ async function idsOfLabels(scope, rows, field) {
   return row => uniq(row[field].map(label => ids.get(label)));
 }
 
-async function create(scope, rows, auditEntry) {
+async function create(scope, rows, { idStem, auditEntry }) {
   if (rows.length === 0) return;
   const tagIdsOf = await idsOfLabels(scope, rows, 'tags');
   const diagnosisIdsOf = await idsOfLabels(scope, rows, 'diagnoses');
   const patients = await insertPatients(
     scope,
-    rows.map(row => ({ ...row, tagIds: tagIdsOf(row), diagnosisIds: diagnosisIdsOf(row) })),
+    rows.map(row => ({ ...row, id: idStem + String(row.row).padStart(12, '0'), tagIds: tagIdsOf(row), diagnosisIds: diagnosisIdsOf(row) })),
   );
   patients.forEach(({ id, inviteCode }, index) => Object.assign(rows[index], { id, inviteCode }));
   await addFilesToEntry(
@@ -82,14 +86,18 @@ async function create(scope, rows, auditEntry) {
 /** With `dryRun` the answer is the same but for ids and invite codes, and nothing is saved. */
 export async function importPatients(scope, bytes, { dryRun, language }) {
   const { slices, ...list } = await readInWorker(bytes, { today: scope.today(), language });
-  const auditEntry = newEntry(scope, { action: 'imported' });
+  const run = {
+    // Ids that count up from one stem fill the indexes in order, which spares most page writes.
+    idStem: randomUUID().slice(0, -12),
+    auditEntry: newEntry(scope, { action: 'imported' }),
+  };
   const inFile = new Register();
   const created = [];
   const duplicates = [];
 
   async function save(rows) {
     const sorted = await sortOut(scope, rows, inFile);
-    await create(scope, sorted.fresh, auditEntry);
+    await create(scope, sorted.fresh, run);
     return sorted;
   }
 
@@ -99,7 +107,7 @@ export async function importPatients(scope, bytes, { dryRun, language }) {
       const sorted = await (dryRun ? sortOut(scope, rows, inFile) : scope.write(() => save(rows)));
       created.push(...sorted.fresh);
       duplicates.push(...sorted.duplicates);
-      await nextTurn();
+      await pause(BREATHER_MS);
     }
   } finally {
     if (!dryRun && created.length > 0) scope.changed(['patients']);
