@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { jest } from '@jest/globals';
+import mapValues from 'lodash/mapValues.js';
+import omitBy from 'lodash/omitBy.js';
 import { readArchive, writeArchive } from '../backup/archive.js';
 import { backUp } from '../backup/backUp.js';
 import { restore } from '../backup/restore.js';
@@ -33,7 +35,10 @@ async function rewritten(change) {
   const entries = [];
   for await (const entry of readArchive(file)) entries.push({ ...entry, ...change(entry) });
   const changed = newFile();
-  await writeArchive(changed, entries);
+  await writeArchive(
+    changed,
+    entries.filter(({ isDropped }) => !isDropped),
+  );
   return changed;
 }
 
@@ -78,6 +83,22 @@ test('a backup moves a clinic between databases, also within one data folder', a
   if (target.databaseUrl) target.dataDir = embedded.dataDir;
   await copyThroughBackup(embedded, target);
   expect(await contentsOf(target)).toEqual(original);
+});
+
+test('an older release’s backup is loaded as it was, then upgraded', async () => {
+  const isNewer = name => name.includes('audit');
+  const older = await rewritten(({ name, bytes }) => {
+    if (name !== 'backup.json') return { isDropped: isNewer(name) };
+    const manifest = JSON.parse(bytes);
+    manifest.migrations = manifest.migrations.filter(migration => !isNewer(migration));
+    manifest.tables = omitBy(manifest.tables, (_, table) => isNewer(table));
+    return { bytes: Buffer.from(JSON.stringify(manifest)) };
+  });
+  const settings = await newStorage();
+  await restore(settings, older);
+  expect(await rowsIn(settings)).toEqual(
+    mapValues(original.rows, (rows, table) => (isNewer(table) ? [] : rows)),
+  );
 });
 
 test('a backup taken during writes holds one moment', async () => {
