@@ -126,8 +126,10 @@ test('EMAIL_DOMAINS keeps others from signing in, and from staying signed in', a
         fields: { email: expect.stringContaining('@hospital.example / @school.example') },
       });
     }
-    limited.passTime({ minutes: 16 });
     expect(await codeOf(outsider.get('/me'))).toBe('not_signed_in');
+    const refresh = limited.client().post('/auth/refresh', outsider.getTokens());
+    expect(await codeOf(refresh)).toBe('not_signed_in');
+    limited.passTime({ minutes: 16 });
     expect((await insider.get('/me')).email).toBe('lin@hospital.example');
     expect(await app.getAll('/companion/messages')).toEqual([]);
   } finally {

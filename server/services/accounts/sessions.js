@@ -78,7 +78,7 @@ const STUDIO_COLUMNS =
 
 const HOLDER_QUERIES = {
   user: {
-    columns: `users.id, users.displayName, users.title, ${STUDIO_COLUMNS}`,
+    columns: `users.id, users.email, users.displayName, users.title, ${STUDIO_COLUMNS}`,
     join: 'JOIN users ON users.id = sessions.userId LEFT JOIN studios ON studios.id = users.studioId',
   },
   patient: {
@@ -101,8 +101,10 @@ function readClaims(runtime, accessToken) {
 /** The scope of a token's holder. Membership is read afresh each time, so removal is immediate. */
 export async function authenticate(runtime, accessToken) {
   const { sid, kind } = readClaims(runtime, accessToken);
-  const row = await runtime.openScope().sessions.findOne({ id: sid }, HOLDER_QUERIES[kind]);
-  if (!row) throw new Refusal('not_signed_in');
+  const accounts = runtime.openScope();
+  const row = await accounts.sessions.findOne({ id: sid }, HOLDER_QUERIES[kind]);
+  if (!row || (row.email && !isAllowedEmail(accounts, row.email)))
+    {throw new Refusal('not_signed_in');}
   const { studioId, studioName, ownerId, timeZone, ...holder } = row;
   const studio = studioId && { id: studioId, name: studioName, ownerId, timeZone };
   return runtime.openScope({ studio, [kind]: holder, sessionId: sid });
