@@ -34,6 +34,8 @@ export function noteLines(questions, answers) {
   });
 }
 
+export const concernsIn = lines => lines.filter(({ concern }) => concern);
+
 /** The lines whose answer differs, each with the earlier one as `before`. */
 export function changedLines(earlierLines, lines) {
   const lineOf = (list, { questionId }) => list.find(line => line.questionId === questionId);

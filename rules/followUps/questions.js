@@ -33,8 +33,9 @@ function isLinked(questions, index) {
 /** The first link that an edit would break, as the places that its two questions had before. */
 export function linkBrokenBy(before, after) {
   const placeOf = id => before.findIndex(question => question.id === id);
+  const wasLinked = id => placeOf(id) >= 0 && isLinked(before, placeOf(id));
   const broken = after.find(
-    ({ id, showIf }, index) => showIf && isLinked(before, placeOf(id)) && !isLinked(after, index),
+    ({ id, showIf }, index) => showIf && wasLinked(id) && !isLinked(after, index),
   );
   return broken && { dependent: placeOf(broken.id), parent: placeOf(broken.showIf.questionId) };
 }

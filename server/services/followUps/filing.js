@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import { z } from 'zod';
 import { Refusal } from '../../../rules/errors/index.js';
 import { answersSchema } from '../../../rules/followUps/answers.js';
-import { noteBody, noteLines } from '../../../rules/followUps/note.js';
+import { concernsIn, noteBody, noteLines } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
 import { parseInput } from '../../../rules/problems/index.js';
 import { alertMembers } from '../notifications.js';
@@ -18,8 +18,6 @@ const CONCERNS_IN_A_ROW = 4;
 
 export const parseAnswers = (questions, input) =>
   parseInput(z.object({ answers: answersSchema(questions) }), input).answers;
-
-export const concernsIn = lines => lines.filter(({ concern }) => concern);
 
 export function headlineOf(lines) {
   const concerns = concernsIn(lines);

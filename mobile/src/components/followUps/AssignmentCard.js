@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { describePatient, formatDay, joinDetails } from '../../i18n/format';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { formatDay, joinDetails } from '../../i18n/format';
 import { Card, Pill, Row, Text } from '../common';
 
 const STATE_LOOKS = {
@@ -9,30 +10,41 @@ const STATE_LOOKS = {
   cancelled: { tone: 'muted', icon: 'cancel' },
 };
 
-export function AssignmentCard({ assignment, showsPatient, onPress }) {
-  const { t } = useTranslation();
-  const { title, patient, state, dueDate, recurrenceDays, needsReview } = assignment;
+export const describeRepeat = ({ recurrenceDays, endsOn }) =>
+  joinDetails(
+    recurrenceDays && t('followUps.every', { count: recurrenceDays }),
+    endsOn && t('followUps.until', { day: formatDay(endsOn) }),
+  );
+
+/** An assignment's title, state and dates. */
+export function AssignmentSummary({ assignment }) {
+  const { title, state, endedAs, dueDate, planId, needsReview } = assignment;
   return (
-    <Card gap="xs" onPress={onPress} {...(!onPress && { role: 'article' })}>
-      {showsPatient && (
-        <Row wraps>
-          <Text variant="strong">{patient.name}</Text>
-          <Text variant="detail" color="muted">
-            {describePatient(patient)}
-          </Text>
-        </Row>
-      )}
-      <Text variant={showsPatient ? 'body' : 'strong'}>{title}</Text>
-      <Row wraps>
-        <Pill label={t(`followUps.states.${state}`)} {...STATE_LOOKS[state]} />
+    <>
+      <Text variant="strong">{title}</Text>
+      <Text variant="detail" color="muted">
+        {joinDetails(
+          t('followUps.due', { day: formatDay(dueDate) }),
+          describeRepeat(assignment),
+          planId && t('followUps.partOfPlan'),
+        )}
+      </Text>
+      <Row wraps gap="xs">
+        <Pill
+          label={t(endedAs ? `followUps.endings.${endedAs}` : `followUps.states.${state}`)}
+          {...STATE_LOOKS[state]}
+        />
         {needsReview && <Pill tone="danger" icon="flag" label={t('followUps.needsReview')} />}
-        <Text variant="detail" color="muted">
-          {joinDetails(
-            t('followUps.due', { day: formatDay(dueDate) }),
-            recurrenceDays && t('followUps.every', { count: recurrenceDays }),
-          )}
-        </Text>
       </Row>
+    </>
+  );
+}
+
+export function AssignmentCard({ assignment }) {
+  const navigation = useNavigation();
+  return (
+    <Card gap="xs" onPress={() => navigation.push('FollowUp', { assignmentId: assignment.id })}>
+      <AssignmentSummary assignment={assignment} />
     </Card>
   );
 }

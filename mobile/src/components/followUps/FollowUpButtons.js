@@ -1,17 +1,19 @@
 // The ways into follow-ups from the Patients tab and from a patient's file.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../common';
+import { useWaitingCount } from '../../hooks/followUps/useWorklist';
+import { badgeText, Button } from '../common';
 
 export function FollowUpsButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const waiting = badgeText(useWaitingCount());
   return (
     <Button
       mode="outlined"
       grows
       icon="clipboard-text-clock-outline"
-      label={t('followUps.title')}
+      label={waiting ? t('followUps.titleWaiting', { waiting }) : t('followUps.title')}
       onPress={() => navigation.navigate('FollowUps')}
     />
   );

@@ -1,61 +1,6 @@
-export default {
-  title: ['Follow-ups', '随访'],
-  filter: ['Filter by state', '按状态筛选'],
-  states: {
-    pending: ['Pending', '待填写'],
-    overdue: ['Overdue', '已逾期'],
-    submitted: ['Submitted', '已提交'],
-    cancelled: ['Cancelled', '已取消'],
-  },
-  empty: ['No follow-ups here', '暂无随访'],
-  emptyHint: [
-    'Send a form, and its answers file themselves in the patient’s record.',
-    '发送随访表后，患者的答案会自动归入档案。',
-  ],
-  due: ['Due: {{day}}', '截止：{{day}}'],
-  every: ['Every {{count}} days', '每 {{count}} 天一次'],
-  needsReview: ['Needs review', '待审核'],
-  filedByPatient: ['Follow-up, answered by the patient', '随访，患者填写'],
-  filedByStaff: ['Follow-up, filled in by {{name}}', '随访，{{name}}代填'],
-  send: ['Send follow-up', '发随访'],
-  template: ['Form', '随访表'],
-  dueDate: ['Due date', '截止日期'],
-  recurrence: ['Repeat every … days', '每隔几天重复'],
-  byPhone: ['{{count}} of them without a linked app', '其中 {{count}} 位未绑定患者端'],
-  sendNow: ['Send', '发送'],
-  sentTo_one: ['Sent to {{count}} patient', '已发送给 {{count}} 位患者'],
-  sentTo_other: ['Sent to {{count}} patients', '已发送给 {{count}} 位患者'],
-  templates: {
-    title: ['Templates', '随访模板'],
-    new: ['New template', '新建模板'],
-    edit: ['Edit template', '编辑模板'],
-    empty: ['No templates yet', '暂无模板'],
-    emptyHint: [
-      'A template is the list of questions that patients answer.',
-      '模板就是请患者回答的一组问题。',
-    ],
-    questionCount_one: ['{{count}} question', '{{count}} 道题'],
-    questionCount_other: ['{{count}} questions', '{{count}} 道题'],
-    name: ['Title', '标题'],
-    question: ['Question {{number}}', '第 {{number}} 题'],
-    wording: ['Wording', '题目'],
-    type: ['Answer type', '题型'],
-    types: {
-      number: ['Number', '数字'],
-      single: ['Single choice', '单选'],
-      multi: ['Multi choice', '多选'],
-      text: ['Text', '文字'],
-      yesno: ['Yes / no', '是 / 否'],
-    },
-    option: ['Option {{number}}', '选项 {{number}}'],
-    addOption: ['Add option', '添加选项'],
-    min: ['Minimum', '最小值'],
-    max: ['Maximum', '最大值'],
-    vital: ['Also file as a reading', '同时记为体征数据'],
-    required: ['Required', '必填'],
-    moveUp: ['Move up', '上移'],
-    moveDown: ['Move down', '下移'],
-    removeQuestion: ['Delete question', '删除题目'],
-    addQuestion: ['Add question', '添加题目'],
-  },
-};
+import assignments from './followUps/assignments';
+import sending from './followUps/sending';
+import templates from './followUps/templates';
+import worklist from './followUps/worklist';
+
+export default { ...assignments, ...worklist, ...sending, ...templates };

@@ -1,37 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { addDays } from 'rules/calendar.js';
-import { sendFollowUpSchema } from 'rules/schemas/assignments.js';
-import { AudienceCount } from '../../components/audiences/AudienceCount';
 import { AudienceField, startingAudience } from '../../components/audiences/AudienceField';
-import { Button, Card, QueryView, Screen, ScrollPage, Text } from '../../components/common';
-import { ChoiceField, DateField, FormActions, TextField } from '../../components/forms';
-import { useClientId } from '../../hooks/common/useClientId';
-import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
-import { useFollowUpPreview, useSendFollowUp } from '../../hooks/followUps/useAssignments';
-import { useTemplates } from '../../hooks/followUps/useTemplates';
-import { toast } from '../../services/feedback';
-import { studioToday } from '../../services/studioClock';
+import { Card, Screen, ScrollPage } from '../../components/common';
+import { FormOrPlanField } from '../../components/followUps/sending/FormOrPlanField';
+import { DueFields, StartDates } from '../../components/followUps/sending/ScheduleFields';
+import { SendingPreview } from '../../components/followUps/sending/SendingPreview';
+import { FormActions, SwitchField } from '../../components/forms';
+import { useSendingForm } from '../../hooks/followUps/useSendingForm';
 
-const DAYS_TO_ANSWER = 7;
-
-export function SendFollowUpScreen({ navigation, route }) {
+/** Its `patientId` param may list several ids, with commas between. */
+export function SendFollowUpScreen({ route: { params: { patientId, templateId = null } = {} } }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(sendFollowUpSchema, {
-    id: useClientId(),
-    templateId: null,
-    audience: startingAudience(route.params?.patientId),
-    dueDate: addDays(studioToday(), DAYS_TO_ANSWER),
-    recurrenceDays: '',
+  const { form, request, preview, plan, datedPatients, send } = useSendingForm({
+    templateId,
+    audience: patientId ? { type: 'list', ids: patientId.split(',') } : startingAudience(),
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const preview = useFollowUpPreview(form.watch('audience'));
-  const unlinkedCount = preview.data?.unlinkedCount;
-  const { attempt } = useSendFollowUp();
-  const send = form.submitWith(async values => {
-    toast(t('followUps.sentTo', { count: (await attempt(values)).createdCount }));
-    leave();
-  });
+  const { type } = request.audience;
 
   return (
     <Screen
@@ -41,50 +24,38 @@ export function SendFollowUpScreen({ navigation, route }) {
           form={form}
           hasLongForm
           icon="send"
-          label={t('followUps.sendNow')}
+          label={t(plan ? 'followUps.plans.start' : 'followUps.sending.send')}
+          // Start dates are read for the patients that the preview names.
+          disabled={Boolean(plan) && preview.isLoading}
           onPress={send}
         />
       }
     >
       <ScrollPage>
         <Card>
-          <QueryView query={useTemplates()} rows={1}>
-            {templates => (
-              <ChoiceField
-                form={form}
-                name="templateId"
-                label={t('followUps.template')}
-                options={templates.map(({ id, title }) => ({ value: id, label: title }))}
-              />
-            )}
-          </QueryView>
-          <Button
-            mode="text"
-            icon="plus"
-            label={t('followUps.templates.new')}
-            onPress={() => navigation.navigate('NewTemplate')}
-          />
+          <FormOrPlanField form={form} />
         </Card>
         <Card>
           <AudienceField form={form} />
-          <AudienceCount preview={preview}>
-            {unlinkedCount > 0 && (
-              <Text variant="detail" color="muted">
-                {t('followUps.byPhone', { count: unlinkedCount })}
-              </Text>
-            )}
-          </AudienceCount>
+          {type !== 'list' && (
+            <SwitchField
+              form={form}
+              name="follows"
+              label={t(`followUps.sending.follows.${type}`)}
+            />
+          )}
+          <SendingPreview form={form} preview={preview} request={request} />
         </Card>
-        <Card gap="md">
-          <DateField form={form} name="dueDate" label={t('followUps.dueDate')} />
-          <TextField
+        {plan ? (
+          <StartDates
             form={form}
-            name="recurrenceDays"
-            label={t('followUps.recurrence')}
-            isOptional
-            inputMode="numeric"
+            plan={plan}
+            patients={datedPatients}
+            recipientCount={preview.data?.recipientCount}
           />
-        </Card>
+        ) : (
+          <DueFields form={form} />
+        )}
       </ScrollPage>
     </Screen>
   );

@@ -1,67 +1,152 @@
-import { useFieldArray } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { templateSchema } from 'rules/schemas/templates.js';
-import { v4 as uuid } from 'uuid';
-import { Button, Card, QueryView, Screen, ScreenFooter, ScrollPage } from '../../components/common';
-import { QuestionEditor } from '../../components/followUps/QuestionEditor';
+import { z } from 'zod';
+import { READY_MADE_NAMES } from 'rules/followUps/starters.js';
+import { QUESTION_LIMIT, templateSchema } from 'rules/schemas/templates.js';
+import {
+  Banner,
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  ChoiceChips,
+  QueryView,
+  Screen,
+  ScreenFooter,
+  ScrollPage,
+} from '../../components/common';
+import { FormPreview } from '../../components/followUps/AnswerFields';
+import { QuestionCard } from '../../components/followUps/editor/QuestionCard';
+import { RestoredBanner } from '../../components/followUps/RestoredBanner';
 import { FormActions, TextField } from '../../components/forms';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { fromEditable, toEditable } from '../../hooks/followUps/editableQuestions';
+import { untilFresh } from '../../hooks/followUps/untilFresh';
+import { useKeptForm } from '../../hooks/followUps/useKeptForm';
+import { useQuestionList } from '../../hooks/followUps/useQuestionList';
 import { useSaveTemplate, useTemplate } from '../../hooks/followUps/useTemplates';
+import { optionsFrom } from '../../i18n/format';
+import { confirm } from '../../services/feedback';
 
-const blankQuestion = () => ({
-  id: uuid().slice(0, 8),
-  text: '',
-  type: 'yesno',
-  options: [],
-  min: null,
-  max: null,
-  required: false,
-  vital: null,
-});
+const editorSchema = z.preprocess(
+  values => ({ ...values, questions: fromEditable(values.questions) }),
+  templateSchema,
+);
+
+function Questions({ form, list }) {
+  const { t } = useTranslation();
+  const isFull = list.fields.length >= QUESTION_LIMIT;
+  return (
+    <>
+      <Card>
+        <TextField form={form} name="title" label={t('followUps.templates.name')} />
+      </Card>
+      {list.fields.map(({ key }, index) => (
+        <QuestionCard key={key} form={form} list={list} index={index} />
+      ))}
+      <Button
+        mode="outlined"
+        icon="plus"
+        label={t('followUps.editor.add')}
+        disabled={isFull}
+        onPress={list.add}
+      />
+      {!isFull && (
+        <ChipGroup>
+          {READY_MADE_NAMES.map(name => (
+            <Chip
+              key={name}
+              icon="plus"
+              label={t(`followUps.editor.readyMade.${name}`)}
+              onPress={() => list.addReadyMade(name)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </>
+  );
+}
+
+function Preview({ values: { title, questions } }) {
+  const { t } = useTranslation();
+  const drafted = fromEditable(questions).map(question => ({
+    ...question,
+    text: question.text || t('followUps.editor.untitled'),
+    options: [...new Set(question.options)].filter(Boolean),
+  }));
+  return (
+    <>
+      <Banner tone="primary" icon="cellphone" text={t('followUps.editor.previewHint')} />
+      <Card title={title} gap="md">
+        <FormPreview questions={drafted} />
+      </Card>
+    </>
+  );
+}
 
 function TemplateForm({ template }) {
   const { t } = useTranslation();
-  const newId = useClientId();
-  const form = useSchemaForm(templateSchema, {
-    id: template?.id ?? newId,
+  const id = useClientId();
+  const kept = useKeptForm(`template:${template?.id ?? 'new'}`, editorSchema, {
+    version: template?.version,
     title: template?.title ?? '',
-    questions: template?.questions ?? [blankQuestion()],
+    questions: template?.questions.map(toEditable) ?? [toEditable({ id: 'first' })],
   });
-  const { fields, append, move, remove } = useFieldArray({
-    control: form.control,
-    name: 'questions',
-    keyName: 'key',
-  });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const { form } = kept;
+  const list = useQuestionList(form);
+  const [view, setView] = useState('edit');
+  const leave = useLeaveGuard(form.formState.isDirty || kept.isRestored, kept.forget);
   const { attempt } = useSaveTemplate(template?.id);
-  const save = form.submitWith(values => attempt(values).then(() => leave()));
+
+  async function saveAs(body) {
+    try {
+      await attempt(body);
+    } catch (error) {
+      const savesOver =
+        error.code === 'template_changed' &&
+        (await confirm({
+          title: t('followUps.editor.conflict'),
+          message: t('followUps.editor.conflictHint'),
+          confirmLabel: t('followUps.editor.saveMine'),
+          cancelLabel: t('common.keepEditing'),
+        }));
+      if (!savesOver) throw error;
+      await saveAs({ ...body, version: error.version });
+    }
+  }
+
+  const save = form.submitWith(async values => {
+    await saveAs({ ...values, id, version: form.getValues('version') });
+    kept.forget();
+    leave();
+  });
+
+  function saveAndShowErrors() {
+    setView('edit');
+    save();
+  }
+
   return (
     <>
-      <ScrollPage>
-        <Card>
-          <TextField form={form} name="title" label={t('followUps.templates.name')} />
-        </Card>
-        {fields.map(({ key }, index) => (
-          <QuestionEditor
-            key={`${key} ${index}`}
-            form={form}
-            index={index}
-            count={fields.length}
-            onMove={step => move(index, index + step)}
-            onRemove={() => remove(index)}
-          />
-        ))}
-        <Button
-          mode="outlined"
-          icon="plus"
-          label={t('followUps.templates.addQuestion')}
-          onPress={() => append(blankQuestion())}
-        />
+      <ChoiceChips
+        scrolls
+        label={t('followUps.editor.view')}
+        options={optionsFrom(['edit', 'preview'], 'followUps.editor.views')}
+        value={view}
+        onChange={setView}
+      />
+      <ScrollPage key={view}>
+        <RestoredBanner kept={kept} />
+        {view === 'edit' ? (
+          <Questions form={form} list={list} />
+        ) : (
+          <Preview values={form.getValues()} />
+        )}
       </ScrollPage>
       <ScreenFooter>
-        <FormActions form={form} hasLongForm label={t('common.save')} onPress={save} />
+        {list.refusal && <Banner tone="danger" icon="source-branch" text={list.refusal} />}
+        <FormActions form={form} hasLongForm label={t('common.save')} onPress={saveAndShowErrors} />
       </ScreenFooter>
     </>
   );
@@ -70,9 +155,12 @@ function TemplateForm({ template }) {
 export function TemplateEditorScreen({ route }) {
   const { t } = useTranslation();
   const templateId = route.params?.templateId;
-  const query = useTemplate(templateId);
+  const query = untilFresh(useTemplate(templateId));
   return (
-    <Screen title={t(templateId ? 'followUps.templates.edit' : 'followUps.templates.new')}>
+    <Screen
+      title={t(templateId ? 'followUps.templates.edit' : 'followUps.templates.new')}
+      subtitle={templateId && t('followUps.editor.versionHint')}
+    >
       {templateId ? (
         <QueryView query={query}>{template => <TemplateForm template={template} />}</QueryView>
       ) : (

@@ -1,39 +1,101 @@
+// The studio's forms, its plans, and which of them follow a tag or diagnosis.
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, PagedList, Screen, Text } from '../../components/common';
+import {
+  Button,
+  Card,
+  ChoiceChips,
+  EmptyState,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from '../../components/common';
+import { describeTemplate } from '../../components/followUps/describeTemplate';
+import { PlanCard } from '../../components/followUps/plans/PlanCard';
+import { RuleCard } from '../../components/followUps/plans/RuleCard';
+import { useEnrolmentRules, usePlans } from '../../hooks/followUps/usePlans';
 import { useTemplates } from '../../hooks/followUps/useTemplates';
 
-export function TemplatesScreen({ navigation }) {
+const SHELVES = {
+  templates: {
+    useItems: useTemplates,
+    icon: 'clipboard-edit-outline',
+    newScreen: 'NewTemplate',
+    render: (template, navigation) => (
+      <Card gap="xxs" onPress={() => navigation.navigate('Template', { templateId: template.id })}>
+        <Text variant="strong">{template.title}</Text>
+        <Text variant="detail" color="muted">
+          {describeTemplate(template)}
+        </Text>
+      </Card>
+    ),
+  },
+  plans: {
+    useItems: usePlans,
+    icon: 'calendar-multiple',
+    newScreen: 'NewPlan',
+    render: (plan, navigation) => (
+      <PlanCard plan={plan} onPress={() => navigation.navigate('EditPlan', { planId: plan.id })} />
+    ),
+  },
+  rules: {
+    useItems: useEnrolmentRules,
+    icon: 'account-sync-outline',
+    newScreen: 'SendFollowUp',
+    render: rule => <RuleCard key={rule.id} rule={rule} />,
+  },
+};
+
+function Shelf({ name, navigation }) {
   const { t } = useTranslation();
-  const renderTemplate = ({ id, title, questions }) => (
-    <Card gap="xxs" onPress={() => navigation.navigate('EditTemplate', { templateId: id })}>
-      <Text variant="strong">{title}</Text>
-      <Text variant="detail" color="muted">
-        {t('followUps.templates.questionCount', { count: questions.length })}
-      </Text>
-    </Card>
-  );
+  const { useItems, icon, render } = SHELVES[name];
   return (
-    <Screen
-      title={t('followUps.templates.title')}
-      footer={
-        <Button
-          icon="plus"
-          label={t('followUps.templates.new')}
-          onPress={() => navigation.navigate('NewTemplate')}
+    <PagedList
+      query={useItems()}
+      renderItem={item => render(item, navigation)}
+      empty={
+        <EmptyState
+          icon={icon}
+          title={t(`followUps.${name}.empty`)}
+          hint={t(`followUps.${name}.emptyHint`)}
         />
       }
-    >
-      <PagedList
-        query={useTemplates()}
-        renderItem={renderTemplate}
-        empty={
-          <EmptyState
-            icon="clipboard-edit-outline"
-            title={t('followUps.templates.empty')}
-            hint={t('followUps.templates.emptyHint')}
-          />
-        }
+    />
+  );
+}
+
+export function TemplatesScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const names = Object.keys(SHELVES);
+  const shelf = names.includes(route.params?.shelf) ? route.params.shelf : 'templates';
+  const footer = (
+    <Row wraps>
+      {shelf !== 'rules' && (
+        <Button
+          grows
+          mode="outlined"
+          label={t('followUps.starters.title')}
+          onPress={() => navigation.navigate('StarterForms')}
+        />
+      )}
+      <Button
+        grows
+        icon="plus"
+        label={t(`followUps.${shelf}.new`)}
+        onPress={() => navigation.navigate(SHELVES[shelf].newScreen)}
       />
+    </Row>
+  );
+  return (
+    <Screen title={t('followUps.templates.title')} footer={footer}>
+      <ChoiceChips
+        scrolls
+        label={t('followUps.templates.title')}
+        options={names.map(value => ({ value, label: t(`followUps.${value}.shelf`) }))}
+        value={shelf}
+        onChange={picked => navigation.setParams({ shelf: picked })}
+      />
+      <Shelf key={shelf} name={shelf} navigation={navigation} />
     </Screen>
   );
 }

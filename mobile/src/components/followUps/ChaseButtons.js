@@ -1,0 +1,45 @@
+// The ways to get an open form answered. Each is logged under the member's name.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useCall, useChasing } from '../../hooks/followUps/useChasing';
+import { Button, Row } from '../common';
+
+export function CallButton({ assignmentId, patient: { phone } }) {
+  const { t } = useTranslation();
+  const call = useCall();
+  if (!phone) return null;
+  return (
+    <Button
+      grows
+      mode="outlined"
+      icon="phone-outline"
+      label={t('followUps.call')}
+      onPress={() => call(assignmentId, phone)}
+    />
+  );
+}
+
+export function ChaseButtons({ assignmentId, patient, canRemind = true }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const remind = useChasing('remind');
+  return (
+    <Row wraps>
+      <CallButton assignmentId={assignmentId} patient={patient} />
+      {canRemind && Boolean(patient.linkedPatientUserId) && (
+        <Button
+          grows
+          mode="outlined"
+          label={t('followUps.remind.label')}
+          isBusy={remind.isPending}
+          onPress={() => remind.act([assignmentId])}
+        />
+      )}
+      <Button
+        grows
+        label={t('followUps.fill.label')}
+        onPress={() => navigation.navigate('FillInFollowUp', { assignmentId })}
+      />
+    </Row>
+  );
+}

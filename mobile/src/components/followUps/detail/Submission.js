@@ -1,0 +1,86 @@
+// A submitted form: its answers, and what can be done about them.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { concernsIn, noteLines } from 'rules/followUps/note.js';
+import { readingsIn } from 'rules/followUps/vitalAnswers.js';
+import { formatDayAndTime, joinDetails } from '../../../i18n/format';
+import { Button, Card, ChipGroup, ListItem, Row, Text } from '../../common';
+import { MessagePatientButton } from '../../consultations/MessagePatientButton';
+import { AnswerLines } from '../AnswerLines';
+import { CallButton } from '../ChaseButtons';
+import { ReadingLinks } from '../ReadingLinks';
+import { VoidSheet } from './VoidSheet';
+
+export function ContactButtons({ assignment: { id, patient } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row wraps>
+      <MessagePatientButton patient={patient} />
+      <CallButton assignmentId={id} patient={patient} />
+      <Button
+        grows
+        mode="outlined"
+        label={t('records.add')}
+        onPress={() => navigation.navigate('AddRecord', { patientId: patient.id })}
+      />
+    </Row>
+  );
+}
+
+/** At the top, so that nobody marks a form reviewed with the reason still out of sight. */
+export function ReviewReasons({ assignment: { questions, answers } }) {
+  return <AnswerLines lines={concernsIn(noteLines(questions, answers))} showsReason={false} />;
+}
+
+export function SubmittedAnswers({ assignment }) {
+  const { t } = useTranslation();
+  const { questions, answers, submittedAt, submittedByName: name, endedAs, changes } = assignment;
+  const isVoided = endedAs === 'voided';
+  const lines = noteLines(questions, answers).map(line => ({
+    ...line,
+    concern: isVoided ? null : line.concern,
+    lastTime:
+      changes?.lines.find(({ questionId }) => questionId === line.questionId)?.before ?? undefined,
+  }));
+  const kinds = isVoided ? [] : readingsIn(questions, answers).map(({ kind }) => kind);
+  return (
+    <Card title={t('followUps.detail.answers')}>
+      <Text variant="detail" color="muted">
+        {joinDetails(
+          t(name ? 'followUps.detail.byStaff' : 'followUps.detail.byPatient', { name }),
+          formatDayAndTime(submittedAt),
+        )}
+      </Text>
+      <AnswerLines lines={lines} isVoided={isVoided} />
+      {kinds.length > 0 && (
+        <ChipGroup>
+          <ReadingLinks patientId={assignment.patientId} kinds={kinds} />
+        </ChipGroup>
+      )}
+    </Card>
+  );
+}
+
+export function AmendActions({ assignment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isVoiding, setIsVoiding] = useState(false);
+  return (
+    <Card gap="xxs">
+      <ListItem
+        icon="pencil-outline"
+        title={t('followUps.correct.title')}
+        onPress={() => navigation.navigate('CorrectFollowUp', { assignmentId: assignment.id })}
+      />
+      <ListItem
+        isDangerous
+        icon="cancel"
+        title={t('followUps.void.title')}
+        onPress={() => setIsVoiding(true)}
+      />
+      {isVoiding && <VoidSheet assignment={assignment} onClose={() => setIsVoiding(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+// Plans and enrolment rules show templates' titles, so they reload with that subject.
+import { useQuery } from '@tanstack/react-query';
+import * as api from '../../api/followUps';
+import { useAction } from '../common/useAction';
+
+const RELOADS = { reloads: ['templates', 'assignments'] };
+
+export const usePlans = () =>
+  useQuery({ queryKey: ['templates', { view: 'plans' }], queryFn: api.listPlans });
+
+export const usePlan = planId =>
+  useQuery({
+    queryKey: ['templates', { planId }],
+    queryFn: () => api.getPlan(planId),
+    enabled: Boolean(planId),
+  });
+
+export const useSavePlan = planId =>
+  useAction(body => (planId ? api.updatePlan(planId, body) : api.createPlan(body)), RELOADS);
+
+export const useRetirePlan = () => useAction(api.retirePlan, RELOADS);
+
+export const useStopPlan = () => useAction(api.stopPlan, RELOADS);
+
+export const useEnrolmentRules = () =>
+  useQuery({ queryKey: ['templates', { view: 'rules' }], queryFn: api.listEnrolmentRules });
+
+export const useDeleteEnrolmentRule = () => useAction(api.deleteEnrolmentRule, RELOADS);

@@ -1,0 +1,118 @@
+// The form behind Send Follow-up, which sends one template or starts one plan.
+import pick from 'lodash/pick';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { addDays } from 'rules/calendar.js';
+import { DAYS_TO_ANSWER } from 'rules/followUps/dueDates.js';
+import { sendFollowUpSchema } from 'rules/schemas/assignments.js';
+import { date, optional } from 'rules/schemas/fields.js';
+import { startPlanSchema } from 'rules/schemas/plans.js';
+import { errorMessage } from '../../i18n/errors';
+import { joinDetails } from '../../i18n/format';
+import { confirm, toast } from '../../services/feedback';
+import { studioToday } from '../../services/studioClock';
+import { useClientId } from '../common/useClientId';
+import { useLeaveGuard } from '../common/useLeaveGuard';
+import { useSchemaForm } from '../common/useSchemaForm';
+import { usePlans } from './usePlans';
+import { useSendFollowUp, useSendingPreview, useStartPlan } from './useSending';
+
+const PREVIEWED = ['audience', 'templateId', 'planId', 'includeRunning', 'includeIds'];
+
+const planFormSchema = startPlanSchema.safeExtend({ dates: z.record(z.string(), optional(date)) });
+
+/** Checks the values as what they are about to become. Dates of patients out of sight are dropped. */
+const schemaFor = datedPatients =>
+  z.any().transform((values, context) => {
+    const typed = {
+      ...values,
+      follows: values.follows && values.audience.type !== 'list',
+      dates: pick(
+        values.dates,
+        datedPatients.current.map(({ id }) => id),
+      ),
+    };
+    const { data, error } = (values.planId ? planFormSchema : sendFollowUpSchema).safeParse(typed, {
+      reportInput: true,
+    });
+    error?.issues.forEach(({ message, ...issue }) => context.addIssue(issue));
+    return data;
+  });
+
+export function useSendingForm(starting) {
+  const { t } = useTranslation();
+  const datedPatients = useRef([]);
+  const form = useSchemaForm(schemaFor(datedPatients), {
+    id: useClientId(),
+    templateId: null,
+    planId: null,
+    includeRunning: false,
+    includeIds: [],
+    follows: false,
+    dueDate: addDays(studioToday(), DAYS_TO_ANSWER),
+    recurrenceDays: '',
+    endsOn: '',
+    dates: {},
+    ...starting,
+  });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const values = form.watch();
+  const request = pick(values, PREVIEWED);
+  const preview = useSendingPreview(request);
+  const plan = usePlans().data?.find(({ id }) => id === values.planId);
+  const groups = preview.data?.groups;
+  datedPatients.current = groups ? [...groups.inApp.patients, ...groups.byPhone.patients] : [];
+  const sending = useSendFollowUp();
+  const planning = useStartPlan();
+
+  async function sendForm(body) {
+    const { createdCount, skippedCount } = await sending.attempt(body);
+    return [t('followUps.sending.sent', { count: createdCount }), skippedCount];
+  }
+
+  async function startPlan({ dates, ...body }) {
+    const startDates = Object.entries(dates)
+      .filter(([, startDate]) => startDate)
+      .map(([patientId, startDate]) => ({ patientId, startDate }));
+    const { startedCount, awaitingCount, skippedCount } = await planning.attempt({
+      ...body,
+      startDates,
+    });
+    const outcome = joinDetails(
+      t('followUps.sending.started', { count: startedCount }),
+      awaitingCount > 0 && t('followUps.sending.awaiting', { count: awaitingCount }),
+    );
+    return [outcome, skippedCount];
+  }
+
+  const agreesToSend = ({ audience, follows }, { recipientCount }) =>
+    audience.type === 'list' ||
+    confirm({
+      title: t('followUps.sending.question', { count: recipientCount }),
+      message: follows ? t('followUps.sending.followsHint') : undefined,
+      confirmLabel: t('followUps.sending.send'),
+    });
+
+  const send = form.submitWith(async body => {
+    const { data, error } = preview.data ? preview : await preview.refetch();
+    if (!data) throw error;
+    if (data.recipientCount === 0 && data.groups.running.count > 0 && !body.follows) {
+      return form.setError('root', { message: t('followUps.sending.allRunning') });
+    }
+    if (!body.planId && body.dueDate < studioToday()) {
+      return form.setError('dueDate', { message: errorMessage({ code: 'due_date_past' }) });
+    }
+    if (!(await agreesToSend(body, data))) return;
+    const [outcome, skippedCount] = await (body.planId ? startPlan(body) : sendForm(body));
+    toast(
+      joinDetails(
+        outcome,
+        skippedCount > 0 && t('followUps.sending.skipped', { count: skippedCount }),
+      ),
+    );
+    leave();
+  });
+
+  return { form, request, preview, plan, datedPatients: datedPatients.current, send };
+}

@@ -1,0 +1,141 @@
+// Staff entering a patient's answers: for the first time, or to correct them.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isOpen } from 'rules/followUps/rescheduling.js';
+import { reasonSchema, REMARK_LIMIT } from 'rules/schemas/assignments.js';
+import { Banner, Card, QueryView, Screen, ScreenFooter, ScrollPage } from '../../components/common';
+import { AnswerFields } from '../../components/followUps/AnswerFields';
+import { CallButton } from '../../components/followUps/ChaseButtons';
+import { PatientLine } from '../../components/followUps/PatientLine';
+import { RestoredBanner } from '../../components/followUps/RestoredBanner';
+import { FormActions, TextField } from '../../components/forms';
+import { useClientId } from '../../hooks/common/useClientId';
+import { toEntries, withEntries } from '../../hooks/followUps/answerEntries';
+import { untilFresh } from '../../hooks/followUps/untilFresh';
+import { useAssignment, useAssignmentAction } from '../../hooks/followUps/useAssignments';
+import { useKeptForm } from '../../hooks/followUps/useKeptForm';
+import { describePatient, joinDetails } from '../../i18n/format';
+import { toast } from '../../services/feedback';
+
+/** `closedNotice` says why nothing can be saved; what was typed stays in sight. */
+function AnswersPage({ assignment, kept, closedNotice, label, onSave, children }) {
+  const { form } = kept;
+  const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
+  const isClosed = closedNotice && !isSubmitting && !(isSubmitSuccessful && !errors.root);
+  return (
+    <>
+      <ScrollPage>
+        <Card>
+          <PatientLine patient={assignment.patient} />
+          <CallButton assignmentId={assignment.id} patient={assignment.patient} />
+        </Card>
+        <RestoredBanner kept={kept} />
+        <Card title={assignment.title} gap="md">
+          <AnswerFields form={form} questions={assignment.questions} />
+        </Card>
+        {children}
+      </ScrollPage>
+      <ScreenFooter>
+        {isClosed ? (
+          <Banner text={closedNotice} />
+        ) : (
+          <FormActions form={form} hasLongForm label={label} onPress={form.submitWith(onSave)} />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}
+
+function FillIn({ assignment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: assignmentId, patientId, questions } = assignment;
+  const kept = useKeptForm(`answers:${patientId}:${assignmentId}`, withEntries(questions), {
+    entries: toEntries(questions),
+  });
+  const { attempt } = useAssignmentAction(assignmentId, 'submit');
+
+  async function save({ entries }) {
+    const { needsReview } = await attempt({ answers: entries });
+    kept.forget();
+    toast(t(needsReview ? 'followUps.fill.doneNeedsReview' : 'followUps.fill.done'));
+    if (needsReview) navigation.popTo('FollowUp', { assignmentId });
+    else navigation.goBack();
+  }
+
+  return (
+    <AnswersPage
+      assignment={assignment}
+      kept={kept}
+      closedNotice={!isOpen(assignment) && t('followUps.fill.closed')}
+      label={t('followUps.fill.file')}
+      onSave={save}
+    />
+  );
+}
+
+function Correction({ assignment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: assignmentId, patientId, questions, answers, state } = assignment;
+  // The answers that this correction started from, whatever arrives meanwhile.
+  const [revision] = useState(assignment.revision);
+  const id = useClientId();
+  const kept = useKeptForm(
+    `answers:${patientId}:${assignmentId}:${revision}`,
+    withEntries(questions, reasonSchema),
+    { entries: toEntries(questions, answers ?? {}), reason: '' },
+  );
+  const { attempt } = useAssignmentAction(assignmentId, 'correct');
+
+  async function save({ entries, reason }) {
+    await attempt({ id, revision, reason, answers: entries });
+    kept.forget();
+    toast(t('followUps.correct.done'));
+    navigation.goBack();
+  }
+
+  return (
+    <AnswersPage
+      assignment={assignment}
+      kept={kept}
+      closedNotice={state !== 'submitted' && t('followUps.correct.closed')}
+      label={t('followUps.correct.save')}
+      onSave={save}
+    >
+      <Card>
+        <TextField
+          form={kept.form}
+          name="reason"
+          label={t('followUps.reason')}
+          hint={t('followUps.correct.hint')}
+          limit={REMARK_LIMIT}
+        />
+      </Card>
+    </AnswersPage>
+  );
+}
+
+function AnswersScreen({ title, query, Form }) {
+  const patient = query.data?.patient;
+  return (
+    <Screen title={title} subtitle={patient && joinDetails(patient.name, describePatient(patient))}>
+      <QueryView query={query}>
+        {assignment => <Form key={assignment.id} assignment={assignment} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function FillInScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useAssignment(route.params.assignmentId);
+  return <AnswersScreen title={t('followUps.fill.title')} query={query} Form={FillIn} />;
+}
+
+export function CorrectionScreen({ route }) {
+  const { t } = useTranslation();
+  const query = untilFresh(useAssignment(route.params.assignmentId));
+  return <AnswersScreen title={t('followUps.correct.title')} query={query} Form={Correction} />;
+}

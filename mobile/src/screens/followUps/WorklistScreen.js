@@ -1,0 +1,118 @@
+// The studio's follow-ups that wait for someone, by what they wait for.
+import { usePreventRemove } from '@react-navigation/native';
+import xor from 'lodash/xor';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SELECTION_LIMIT, WORKLISTS } from 'rules/schemas/assignments.js';
+import { Button, EmptyState, PagedList, Row, Screen } from '../../components/common';
+import { SelectionBar } from '../../components/followUps/worklist/SelectionBar';
+import { StartDateSheet } from '../../components/followUps/worklist/StartDateSheet';
+import { WorklistRow } from '../../components/followUps/worklist/WorklistRow';
+import { LIST_ICONS, WorklistTabs } from '../../components/followUps/worklist/WorklistTabs';
+import { useWorklist } from '../../hooks/followUps/useWorklist';
+
+// Each review is cleared by someone who has read it, and each start date is one patient's.
+const SELECTABLE = ['overdue', 'dueSoon', 'unscheduled'];
+
+function MainButtons({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <Row wraps>
+      <Button
+        grows
+        mode="outlined"
+        label={t('followUps.templates.title')}
+        onPress={() => navigation.navigate('Templates')}
+      />
+      <Button
+        grows
+        label={t('followUps.send')}
+        onPress={() => navigation.navigate('SendFollowUp')}
+      />
+    </Row>
+  );
+}
+
+export function WorklistScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const list = WORKLISTS.includes(route.params?.list) ? route.params.list : 'review';
+  const query = useWorklist(list);
+  const [ticked, setTicked] = useState(null);
+  const [datedRow, setDatedRow] = useState(null);
+  const isSelecting = ticked !== null;
+  const shownIds = (query.data ?? []).map(({ id }) => id);
+  // A row that a colleague has dealt with leaves the selection as it leaves the list.
+  const selected = ticked && shownIds.filter(id => ticked.includes(id));
+  const stopSelecting = () => setTicked(null);
+  usePreventRemove(isSelecting, stopSelecting);
+
+  const pressRow = useCallback(
+    row => {
+      if (isSelecting) setTicked(ids => xor(ids, [row.id]));
+      else if (list === 'needsDate') setDatedRow(row);
+      else if (list === 'unscheduled') {
+        navigation.navigate('PatientFile', { patientId: row.id, section: 'followUps' });
+      } else navigation.navigate('FollowUp', { assignmentId: row.id });
+    },
+    [isSelecting, list, navigation],
+  );
+
+  function showList(picked) {
+    stopSelecting();
+    navigation.setParams({ list: picked });
+  }
+
+  const selectingActions = [
+    {
+      label: t('followUps.worklist.selectAll'),
+      icon: 'checkbox-multiple-marked-outline',
+      onPress: () => setTicked(shownIds.slice(0, SELECTION_LIMIT)),
+    },
+    { label: t('common.cancel'), icon: 'close', onPress: stopSelecting },
+  ];
+  const select = SELECTABLE.includes(list) &&
+    shownIds.length > 0 && {
+      label: t('followUps.worklist.select'),
+      icon: 'format-list-checks',
+      onPress: () => setTicked([]),
+    };
+
+  return (
+    <Screen
+      title={
+        selected
+          ? t('followUps.worklist.selected', { count: selected.length })
+          : t('followUps.title')
+      }
+      actions={selected ? selectingActions : [select]}
+      footer={
+        selected ? (
+          <SelectionBar list={list} ids={selected} onDone={stopSelecting} />
+        ) : (
+          <MainButtons navigation={navigation} />
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        header={<WorklistTabs value={list} onChange={showList} />}
+        renderItem={row => (
+          <WorklistRow
+            list={list}
+            row={row}
+            isSelected={ticked?.includes(row.id)}
+            onPress={pressRow}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={LIST_ICONS[list]}
+            title={t(`followUps.worklist.${list}.empty`)}
+            hint={t(`followUps.worklist.${list}.hint`)}
+          />
+        }
+      />
+      {datedRow && <StartDateSheet row={datedRow} onClose={() => setDatedRow(null)} />}
+    </Screen>
+  );
+}
