@@ -66,6 +66,7 @@ test('a file counts as opened once per member and period, and a list opens none'
   const { id } = await addPatient();
   const opened = () => deedsOf(owner, '?action=opened');
   await nurse.getAll('/patients');
+  await nurse.get('/patient-copy');
   await nurse.getAll('/consultations');
   await nurse.getAll('/assignments');
   await nurse.get(`/assignments?patientId=${randomUUID()}`).catch(() => {});
@@ -138,4 +139,27 @@ test('a change to many files is one entry, found under each of them', async () =
     cursor = page.nextCursor;
   }
   expect(actions).toEqual(['opened', 'changed', 'created']);
+});
+
+test('sending, exporting and stopping a form each name the patients concerned', async () => {
+  const { owner, addPatient, today } = await createClinic(server);
+  const [answered, silent] = [await addPatient(), await addPatient()];
+  const questions = [{ id: 'bleeding', text: 'Any bleeding?', type: 'yesno' }];
+  const { id: templateId } = await owner.post('/templates', { title: 'Check', questions });
+  const newest = async () => (await owner.get('/audit?limit=1')).items[0];
+
+  const audience = { type: 'all', ids: [] };
+  await owner.post('/assignments', { templateId, audience, dueDate: today() });
+  expect(await newest()).toMatchObject({ action: 'changed', part: 'followUps', patientCount: 2 });
+
+  const [form] = await owner.getAll(`/assignments?patientId=${answered.id}`);
+  await owner.post(`/assignments/${form.id}/submit`, { answers: { bleeding: true } });
+  await owner.get(`/templates/${templateId}/export`);
+  expect(await newest()).toMatchObject({ action: 'exported', patientId: answered.id });
+
+  await owner.post(`/templates/${templateId}/stop`);
+  expect(await newest()).toMatchObject({ action: 'changed', patientId: silent.id });
+
+  failAuditWrites();
+  expect(await codeOf(owner.get(`/templates/${templateId}/export`))).toBe('server_error');
 });

@@ -161,3 +161,31 @@ test('reasons come in the caller’s language', async () => {
     },
   ]);
 });
+
+test('imported patients join the follow-ups that follow their tag', async () => {
+  const { owner, today } = await createClinic(server);
+  const tag = await owner.post('/tags', { name: '华法林' });
+  const questions = [{ id: 'inr', text: 'INR', type: 'number' }];
+  const { id: templateId } = await owner.post('/templates', { title: 'INR', questions });
+  const audience = { type: 'tag', ids: [tag.id] };
+  await owner.post('/assignments', { templateId, audience, dueDate: today(), follows: true });
+  const row = (name, tags) => [name, '男', '1950-03-05', '13800001234', null, null, tags];
+  const { created } = await importAs(owner, csvOf([HEADER, row('张伟', '华法林'), row('赵强')]));
+  expect(await owner.getAll('/assignments')).toMatchObject([{ patientId: created[0].id }]);
+  expect(await owner.get('/worklist/counts')).toMatchObject({ dueSoon: 1, unscheduled: 1 });
+});
+
+test('the sheet of invite codes leaves out linked patients, runs no formula and is audited', async () => {
+  const { owner, addPatient, addLinkedPatient } = await createClinic(server);
+  const waiting = await addPatient({ name: '=Zhang', phone: '010-62345678' });
+  const ids = [(await addLinkedPatient()).id, waiting.id];
+  const code = waiting.inviteCode.replace(/.{3}/, '$& ');
+  expect(await owner.post('/patients/invite-codes', { ids })).toBe(
+    `"Name","Phone","Invite code"\r\n"'=Zhang","010 6234 5678","${code}"\r\n`,
+  );
+  const link = { inviteCode: code, birthDate: waiting.birthDate };
+  expect(await server.client().post('/companion/link', link)).toHaveProperty('accessToken');
+  expect(await owner.getAll('/audit?action=exported')).toMatchObject([
+    { part: 'inviteCodes', patientId: waiting.id },
+  ]);
+});

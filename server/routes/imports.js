@@ -1,6 +1,12 @@
-import { importQuery, MAX_IMPORT_MEGABYTES } from '../../rules/schemas/imports.js';
+import {
+  importQuery,
+  inviteCodeExportSchema,
+  MAX_IMPORT_MEGABYTES,
+} from '../../rules/schemas/imports.js';
 import { byCaller, limitRequests } from '../middlewares/limits.js';
 import { importPatients } from '../services/imports/importing.js';
+import { exportInviteCodes } from '../services/imports/inviteCodes.js';
+import { CSV_TYPE } from '../services/spreadsheet.js';
 import { post } from './core/route.js';
 
 export default [
@@ -12,5 +18,12 @@ export default [
     limits: [limitRequests({ by: byCaller, max: 200, minutes: 10 })],
     handle: (scope, { file, query, language }) =>
       importPatients(scope, file.buffer, { ...query, language }),
+  }),
+  post('/patients/invite-codes', {
+    summary: 'As CSV, the invite codes of those of these patients who have yet to link an app',
+    body: inviteCodeExportSchema,
+    isLocalised: true,
+    produces: CSV_TYPE,
+    handle: (scope, { body, language }) => exportInviteCodes(scope, { ...body, language }),
   }),
 ];

@@ -14,3 +14,12 @@ export function importPatients({ formFile, dryRun }) {
     headers: { 'Content-Type': 'multipart/form-data' },
   });
 }
+
+export const exportInviteCodes = ids =>
+  request({
+    method: 'post',
+    url: '/patients/invite-codes',
+    data: { ids },
+    responseType: 'blob',
+    timeout: LONG_LIST_MS,
+  });

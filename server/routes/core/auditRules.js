@@ -5,14 +5,22 @@
 //   the path begins with, if that table's rows belong to patients.
 //
 // EXCEPTIONS lists the routes that differ. Each is null for no entry, or gives some of
-//   action   in place of the method's
-//   files    (scope, input) => the patients' ids, asked before the change
-//   filesAfter   (scope, input, result, startedAt) => the same, asked after it
+//   action, part   in place of the method's and the subject's
+//   files          (scope, input) => the patients' ids, asked before the route runs
+//   filesAfter     (scope, input, {result, startedAt}) => the same, asked afterwards
 import camelCase from 'lodash/camelCase.js';
+import {
+  createdSince,
+  onPlan,
+  ownersOf,
+  withAnswersTo,
+  withOpenForms,
+} from '../../services/audit/files.js';
+import { AWAITS_LINK } from '../../services/imports/inviteCodes.js';
 
 const PATIENT_COLUMNS = ['patientId', 'ownerPatientId'];
 
-// The part of a file that each file of routes is about.
+// The part of a file that each subject's routes are about.
 const PARTS = {
   patients: 'details',
   tags: 'details',
@@ -22,40 +30,54 @@ const PARTS = {
   consultations: 'consultation',
   assignments: 'followUps',
   templates: 'followUps',
+  plans: 'followUps',
   broadcasts: 'notices',
 };
 
-export async function patientIdsIn(table, column, match, query) {
-  const rows = await table.findAll(match, { ...query, columns: `DISTINCT ${column} AS fileId` });
-  return rows.map(({ fileId }) => fileId).filter(Boolean);
-}
-
-const membersOf = (links, column) => ({
-  action: 'changed',
-  files: (scope, { id }) => patientIdsIn(scope[links], 'patientId', { [column]: id }),
-});
-
 const EXCEPTIONS = {
   'GET /audit': null,
-  'POST /patients': { action: 'created', filesAfter: (_scope, _input, { id }) => [id] },
   // It writes its own entry, which grows with each slice that it commits.
   'POST /patients/import': null,
-  'DELETE /patients/:id': { action: 'deleted' },
-  'DELETE /tags/:id': membersOf('patientTags', 'tagId'),
-  'DELETE /diagnoses/:id': membersOf('patientDiagnoses', 'diagnosisId'),
-  'POST /consultations/:id/read': { action: 'opened' },
   // A link card opens no file, and team chat is private even from the owner.
   'POST /conversations/:id/messages': null,
+  'POST /consultations/:id/presence': { action: 'opened' },
+  'POST /consultations/:id/read': { action: 'opened' },
+  'POST /consultations/:id/records': { part: 'records' },
+
+  'POST /patients': { action: 'created', filesAfter: (_scope, _input, { result }) => [result.id] },
+  'DELETE /patients/:id': { action: 'deleted' },
+  'DELETE /tags/:id': { files: (scope, { id }) => ownersOf(scope.patientTags, { tagId: id }) },
+  'DELETE /diagnoses/:id': {
+    files: (scope, { id }) => ownersOf(scope.patientDiagnoses, { diagnosisId: id }),
+  },
+
   'POST /assignments': {
-    filesAfter: (scope, { body }, _result, startedAt) =>
-      patientIdsIn(
-        scope.assignments,
-        'patientId',
-        { templateId: body.templateId, dueDate: body.dueDate },
-        { where: ['createdAt >= :startedAt'], params: { startedAt } },
-      ),
+    filesAfter: (scope, { body: { templateId, dueDate } }, { startedAt }) =>
+      ownersOf(scope.assignments, { templateId, dueDate }, createdSince(startedAt)),
+  },
+  'POST /templates/:id/stop': {
+    files: (scope, { id }) => withOpenForms(scope, { templateId: id, planId: null }),
+  },
+  'POST /plans/start': {
+    filesAfter: (scope, { body }, { startedAt }) =>
+      onPlan(scope, body.planId, createdSince(startedAt)),
+  },
+  'POST /plans/:id/stop': { files: (scope, { id }) => onPlan(scope, id) },
+  'DELETE /plans/:id': { files: (scope, { id }) => ownersOf(scope.awaitedDates, { planId: id }) },
+
+  'GET /templates/:id/export': {
+    action: 'exported',
+    filesAfter: (scope, { id, query }) => withAnswersTo(scope, id, query.days),
+  },
+  'POST /patients/invite-codes': {
+    action: 'exported',
+    part: 'inviteCodes',
+    files: (scope, { body }) =>
+      ownersOf(scope.patients, { id: body.ids, ...AWAITS_LINK }, { column: 'id' }),
   },
 };
+
+export const EXCEPTED_ROUTES = Object.keys(EXCEPTIONS);
 
 /** Returns the function from a request's input to the rows that name its patients, if any do. */
 function sourceFinder(path, tables) {

@@ -1,11 +1,12 @@
 // Puts what staff do with a patient's file into the audit trail, for every route.
 import { recordDeed } from '../../services/audit/entries.js';
+import { ownersOf } from '../../services/audit/files.js';
 import { openingsOf } from '../../services/audit/openings.js';
-import { auditRuleOf, patientIdsIn } from './auditRules.js';
+import { auditRuleOf } from './auditRules.js';
 
 // A source without a table holds a patient's id that the route itself has to check.
 const patientIdsOf = (scope, { table, column, ids }) =>
-  table ? patientIdsIn(scope[table], column, { id: ids }) : ids;
+  table ? ownersOf(scope[table], { id: ids }, { column }) : ids;
 
 /** The route's `handle`, with its entry. A refused request leaves none. */
 export function audited(route, tables) {
@@ -24,7 +25,11 @@ export function audited(route, tables) {
     const startedAt = scope.now();
     const before = !filesAfter && (await (files?.(scope, input) ?? patientIdsOf(scope, source)));
     const result = await handle(scope, input);
-    await recordDeed(scope, rule, before || (await filesAfter(scope, input, result, startedAt)));
+    await recordDeed(
+      scope,
+      rule,
+      before || (await filesAfter(scope, input, { result, startedAt })),
+    );
     return result;
   }
 

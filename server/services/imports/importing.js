@@ -17,7 +17,7 @@ const BREATHER_MS = 5;
 
 /** The studio's patients, archived ones too, who may be one of these. */
 async function registerFor(scope, rows) {
-  const columns = 'id, name, birthDate, idNumber, status';
+  const columns = 'id, name, birthDate, idNumber, status, linkedPatientUserId';
   const named = namedAnyOf(uniq(rows.map(({ name }) => name)));
   const idNumber = rows.map(row => row.idNumber).filter(Boolean);
   const birthDate = uniq(rows.map(row => row.birthDate));
@@ -42,7 +42,11 @@ async function sortOut(scope, rows, inFile) {
       const { person, reason } = match;
       const sameAs = person.row
         ? { sameAsRow: person.row }
-        : { patientId: person.id, isArchived: person.status === 'archived' };
+        : {
+            patientId: person.id,
+            isArchived: person.status === 'archived',
+            isLinked: Boolean(person.linkedPatientUserId),
+          };
       duplicates.push({ row, name, sex, birthDate, phone, reason, ...sameAs });
     } else {
       inFile.add(patient);
@@ -73,7 +77,12 @@ async function create(scope, rows, { idStem, auditEntry }) {
   const diagnosisIdsOf = await idsOfLabels(scope, rows, 'diagnoses');
   const patients = await insertPatients(
     scope,
-    rows.map(row => ({ ...row, id: idStem + String(row.row).padStart(12, '0'), tagIds: tagIdsOf(row), diagnosisIds: diagnosisIdsOf(row) })),
+    rows.map(row => ({
+      ...row,
+      id: idStem + String(row.row).padStart(12, '0'),
+      tagIds: tagIdsOf(row),
+      diagnosisIds: diagnosisIdsOf(row),
+    })),
   );
   patients.forEach(({ id, inviteCode }, index) => Object.assign(rows[index], { id, inviteCode }));
   await addFilesToEntry(

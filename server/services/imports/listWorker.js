@@ -4,7 +4,7 @@ import chunk from 'lodash/chunk.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { readPatientList } from './patientList.js';
 
-const ROWS_PER_SLICE = 100;
+const ROWS_PER_SLICE = 50;
 
 try {
   const { patients, ...others } = await readPatientList(workerData.bytes, workerData.options);

@@ -32,6 +32,9 @@ export default {
   saving: ['Importing…', '正在导入…'],
   confirm_one: ['Import {{count}} patient', '导入 {{count}} 位患者'],
   confirm_other: ['Import {{count}} patients', '导入 {{count}} 位患者'],
+  saveCodes_one: ['Save {{count}} invite code', '导出 {{count}} 个邀请码'],
+  saveCodes_other: ['Save {{count}} invite codes', '导出 {{count}} 个邀请码'],
+  codesFile: ['invite-codes', '患者邀请码'],
   preview: ['This is a preview. Nothing is saved yet.', '以下为预览，尚未保存。'],
   previewWithRefused: [
     'Nothing is saved yet. Refused rows can be corrected and imported later; nobody is added twice.',
