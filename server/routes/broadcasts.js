@@ -9,7 +9,7 @@ import {
 import { pageQuery } from '../../rules/schemas/fields.js';
 import { getBroadcast, listBroadcasts } from '../services/broadcasts/history.js';
 import { listNoticesOf, listOwnNotices } from '../services/broadcasts/notices.js';
-import { recordReceipt } from '../services/broadcasts/receipts.js';
+import { recordReceipt } from '../services/broadcasts/receiptQueue.js';
 import {
   listRecipients,
   recordCall,

@@ -4,47 +4,54 @@ import { hasComeTo, RECEIPT_STATUSES, tally } from '../../../rules/broadcasts/re
 import { Refusal } from '../../../rules/errors/index.js';
 import { reportProgress } from './progress.js';
 
-export async function changeReceipt(scope, receipt, changes) {
-  const { broadcastId, patientId } = receipt;
-  const add = tally([
-    [receipt, -1],
-    [{ ...receipt, ...changes }, 1],
-  ]);
+/** Makes the same change to some of one broadcast's receipts. */
+export async function changeReceipts(scope, broadcastId, receipts, changes) {
+  const add = tally(
+    receipts.flatMap(receipt => [
+      [receipt, -1],
+      [{ ...receipt, ...changes }, 1],
+    ]),
+  );
+  const patientId = receipts.map(receipt => receipt.patientId);
   await scope.receipts.update({ broadcastId, patientId }, changes);
   await scope.broadcasts.update({ id: broadcastId }, {}, { add });
   reportProgress(scope, broadcastId);
 }
 
 /**
- * Moves the calling patient's status forward, through any steps that it skips. It stands still
- * once the notice is withdrawn: opening the withdrawal is not reading the notice.
+ * Moves patients' statuses forward, through any steps that they skip, and returns a Map of each
+ * recipient's status. A withdrawn notice's stand still: opening the withdrawal is not reading it.
  */
-const advance = (scope, broadcastId, status, field) =>
-  scope.write(async () => {
-    const receipt = await scope.receipts.findOne(
-      { broadcastId, status: RECEIPT_STATUSES },
-      {
-        columns: 'broadcastId, patientId, status, toldAt, withdrawnAt',
-        join: 'JOIN broadcasts ON broadcasts.id = receipts.broadcastId',
-      },
+export async function advanceReceipts(scope, broadcastId, patientIds, status) {
+  const receipts = await scope.receipts.findAll(
+    { broadcastId, patientId: patientIds },
+    {
+      columns: 'patientId, status, toldAt, withdrawnAt',
+      join: 'JOIN broadcasts ON broadcasts.id = receipts.broadcastId',
+    },
+  );
+  const statuses = new Map();
+  for (const [from, alike] of Object.entries(groupBy(receipts, 'status'))) {
+    if (!RECEIPT_STATUSES.includes(from)) continue;
+    const steps = RECEIPT_STATUSES.filter(
+      step => hasComeTo(status, step) && !hasComeTo(from, step),
     );
-    if (!receipt) throw new Refusal('not_found', { field });
-    if (receipt.withdrawnAt || hasComeTo(receipt.status, status)) return receipt.status;
-    const times = RECEIPT_STATUSES.filter(
-      step => hasComeTo(status, step) && !hasComeTo(receipt.status, step),
-    ).map(step => [`${step}At`, scope.now()]);
-    await changeReceipt(scope, receipt, { status, ...Object.fromEntries(times) });
-    return status;
-  });
-
-export const recordReceipt = async (scope, id, { status }) => ({
-  id,
-  status: await advance(scope, id, status),
-});
+    const moves = steps.length > 0 && !alike[0].withdrawnAt;
+    if (moves) {
+      const times = Object.fromEntries(steps.map(step => [`${step}At`, scope.now()]));
+      await changeReceipts(scope, broadcastId, alike, { status, ...times });
+    }
+    alike.forEach(({ patientId }) => statuses.set(patientId, moves ? status : from));
+  }
+  return statuses;
+}
 
 /** A patient can answer only a notice of their own, and by answering shows that they read it. */
 export const acceptAnswerTo = (scope, broadcastId) =>
-  advance(scope, broadcastId, 'read', 'broadcastId');
+  scope.write(async () => {
+    const statuses = await advanceReceipts(scope, broadcastId, [scope.patient.id], 'read');
+    if (statuses.size === 0) throw new Refusal('not_found', { field: 'broadcastId' });
+  });
 
 /** Before a patient is deleted with their receipts, so that counts and lists go on agreeing. */
 export async function uncountReceiptsOf(scope, patientId) {

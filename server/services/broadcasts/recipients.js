@@ -6,7 +6,7 @@ import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 import { matchingPatients } from '../patients/search.js';
 import { announce } from './announcing.js';
 import { getBroadcast } from './history.js';
-import { changeReceipt } from './receipts.js';
+import { changeReceipts } from './receipts.js';
 import { refuseUnlessStanding } from './states.js';
 
 const RECIPIENTS = {
@@ -44,7 +44,7 @@ const changeCall = (scope, match, changesTo) =>
     const receipt = await scope.receipts.findOne(match);
     if (!receipt) throw new Refusal('not_found');
     const changes = await changesTo(receipt);
-    if (changes) await changeReceipt(scope, receipt, changes);
+    if (changes) await changeReceipts(scope, match.broadcastId, [receipt], changes);
     return withPatientCard(await scope.receipts.findOne(match, RECIPIENTS));
   });
 
