@@ -19,7 +19,6 @@ async function mixedClinic() {
     idsOf(await Promise.all(values.map(value => clinic.owner.post(path, { [field]: value }))));
   const tags = await create('/tags', 'name', ['A', 'B', 'C']);
   const diagnoses = await create('/diagnoses', 'label', ['AF', 'HF', 'CKD']);
-  // Ids are random, so picks are made by position to keep the cases the same on every run.
   const groups = fc.record({ tagIds: fc.subarray(tags), diagnosisIds: fc.subarray(diagnoses) });
   const patients = [];
   for (const [index, fields] of fc.sample(groups, { seed: SEED, numRuns: PATIENTS }).entries()) {

@@ -77,9 +77,6 @@ export async function countByReach(scope, { condition, params }) {
   };
 }
 
-export const countAudience = async (scope, audience) =>
-  countByReach(scope, await resolveAudience(scope, audience));
-
 /** A page, by name, of the patients that meet all of `where`. */
 export function pageOfPatients(scope, { where, params }, { q, ...page }) {
   const search = q && matchingPatients('patients.id', q);
