@@ -16,12 +16,14 @@ test('an open thread has waited since its first unanswered message', () =>
     expect(thread.waitingSince).toBe(unanswered >= 0 ? minute(unanswered) : null);
   }));
 
-test('the inbox runs from the longest wait to the oldest settled thread', () =>
+test('the inbox runs from urgent threads and the longest wait to the oldest settled thread', () =>
   forAll(fc.nat(1e7), fc.integer({ min: 1, max: 1e7 }), (start, gap) => {
     const [earlier, later] = [minute(start), minute(start + gap)];
     const keys = [
+      { state: 'open', isUrgent: true, waitingSince: later },
       { state: 'open', waitingSince: earlier },
       { state: 'open', waitingSince: later },
+      { state: 'answered', needsDoctor: true, lastMessageAt: earlier },
       { state: 'closed', lastMessageAt: later },
       { state: 'answered', lastMessageAt: earlier },
     ].map(inboxKey);

@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import sharp from 'sharp';
 import { codeOf } from './support/expectations.js';
 import { blankPicture } from './support/pictures.js';
@@ -20,6 +21,31 @@ test('a photo is stored upright, without its location, and with a thumbnail', as
   const stored = await download(owner, url);
   expect([stored.width, stored.height, stored.exif]).toEqual([600, 1200, undefined]);
   expect((await download(owner, `${url}?size=thumb`)).height).toBe(480);
+});
+
+test('a HEIC photo arrives as a picture', async () => {
+  const { owner } = await createWorld(server);
+  const photo = await fs.readFile(new URL('./support/redAndBlue.heic', import.meta.url));
+  const { url } = await owner.upload('/images', photo);
+  expect(await download(owner, url)).toMatchObject({ format: 'jpeg', width: 96, height: 64 });
+  const { data } = await owner.http.get(url, { responseType: 'arraybuffer' });
+  const pixels = await sharp(data).raw().toBuffer();
+  const isLit = pixel => [...pixel].map(value => value > 127);
+  expect([pixels.subarray(0, 3), pixels.subarray(-3)].map(isLit)).toEqual([
+    [true, false, false],
+    [false, false, true],
+  ]);
+  expect(await codeOf(owner.upload('/images', photo.subarray(0, -60)))).toBe('not_an_image');
+});
+
+test('a picture of more than 60 megapixels is refused', async () => {
+  const { owner } = await createWorld(server);
+  const jpeg = await blankPicture().jpeg().toBuffer();
+  // Only the size in the header is raised: the refusal has to come before any decoding.
+  const size = jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 5;
+  jpeg.writeUInt16BE(7000, size);
+  jpeg.writeUInt16BE(9000, size + 2);
+  expect(await codeOf(owner.upload('/images', jpeg))).toBe('too_many_pixels');
 });
 
 test('a drawing with scripts is not a picture', async () => {

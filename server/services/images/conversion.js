@@ -18,7 +18,7 @@ sharp.cache(false);
 async function decodeHeic(bytes) {
   const worker = new Worker(new URL('./heicWorker.js', import.meta.url), { workerData: bytes });
   const [{ width, height, data }] = await once(worker, 'message');
-  return sharp(data, { raw: { width, height, channels: 4 } });
+  return sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } });
 }
 
 async function convert(bytes) {
