@@ -63,6 +63,8 @@ test('check 9: a record added offline shows as pending, also after a restart, an
     await phone.tap('Save');
     await phone.sees(/…7777/, /^2 edits waiting/);
 
+    expect(await phone.text(/cannot store/).count()).toBe(0);
+
     await phone.restart();
     await phone.sees(OFFLINE, /^2 edits waiting · Last updated Today \d\d:\d\d$/, /…7777/);
     await phone.sees('Palpitations on the ward', 'Pending');

@@ -22,7 +22,8 @@ export async function getCopyVersions(scope) {
 function present(row) {
   row.tagIds = splitIds(row.tagIds);
   row.diagnosisIds = splitIds(row.diagnosisIds);
-  row.searchKeys = row.searchKeys.replaceAll(',\n', '\n');
+  // What follows a space in a key only orders the server's matches.
+  row.searchKeys = row.searchKeys.replace(/( .*|,)(?=\n)| .*$/g, '');
   return row;
 }
 

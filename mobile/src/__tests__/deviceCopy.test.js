@@ -65,6 +65,7 @@ test('signing out leaves no cache and a new key, and a new install is not signed
   phone.disk.bulk.clear();
   await phone.restart();
   expect(phone.app.store.getState().session.user).toBeNull();
+  expect(phone.app.store.getState().connection.isStorageFailing).toBe(false);
   expect(phone.app.getTokens()).toBeNull();
   expect(JSON.parse(phone.disk.keychain.get('tokens'))).toBeNull();
 });

@@ -180,6 +180,7 @@ test('when the device cannot store an edit it says so, and still sends it', asyn
   phone.disk.bulk.isFull = true;
   const attachmentUrl = await phone.app.holdPicture(PICTURE);
   await phone.edit('addRecord', file, randomUUID(), { ...VISIT, attachmentUrl });
+  phone.app.releasePicture(attachmentUrl);
   expect(phone.app.store.getState().connection.isStorageFailing).toBe(true);
   await phone.sync();
   expect((await owner('GET', `/patients/${file.id}/records`)).items).toHaveLength(1);

@@ -3,8 +3,8 @@
 import range from 'lodash/range';
 import { loadCipher } from './cipher';
 
-// Far below Android's 2 MB a row, and short enough to encrypt between two frames' work.
-const PIECE_BYTES = 48 * 1024;
+// Far below Android's 2 MB a row, and small enough that encrypting one does not hold up a tap.
+const PIECE_BYTES = 32 * 1024;
 const ARGUMENTS_PER_CALL = 8192;
 
 const slicesOf = (bytes, size) =>

@@ -81,11 +81,12 @@ export const sealedStorage = {
     return keys.map((key, index) => ({ name: nameIn(key), ...JSON.parse(heads[index]) }));
   },
 
-  /** Whether what is stored is this owner's, and its key is still there. */
-  async belongsTo(owner) {
-    const [stored, cipher] = await Promise.all([bulkStorage.getItem(OWNER), loadCipher()]);
-    return stored === String(owner) && Boolean(cipher);
+  /** Comes before any other call. Without a key, as on a first start, nothing stored is of use. */
+  async open() {
+    if (!(await loadCipher())) await sealedStorage.wipe(null);
   },
+
+  belongsTo: async owner => (await bulkStorage.getItem(OWNER)) === String(owner),
 
   /** Empties it for `owner`. With nothing to keep the key goes too, which voids any remnant on disk. */
   wipe(owner, keptNames = []) {

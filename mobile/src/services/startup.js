@@ -5,6 +5,7 @@ import { sendingInterrupted } from '../store/outbox';
 import { selectUser, userChanged } from '../store/session';
 import { storedNameOf } from '../store/sliceStorage';
 import { startSavingQueries } from './cache/savedQueries';
+import { removeAbandonedPictures } from './edits/pictures';
 import { keepAppOnDevice } from './page';
 import { sealedStorage } from './sealedStorage';
 import { wipeDevice } from './session';
@@ -16,13 +17,14 @@ z.config({ jitless: true });
 
 const dataOwner = () => store.getState().session.dataOwner;
 
-/** Also the first start, and a wipe that the app did not live to finish. */
+/** Finishes a wipe that the app did not live to finish. */
 async function wipeOthersData() {
   if (!(await sealedStorage.belongsTo(dataOwner()))) await wipeDevice(dataOwner());
 }
 
 /** Brings back what the device remembers. It needs no network. */
 export async function restoreApp() {
+  await sealedStorage.open().catch(reportStorageFailure);
   await restoreStore();
   await startTranslations(store.getState().settings.language);
   await wipeOthersData().catch(reportStorageFailure);
@@ -34,4 +36,5 @@ export async function restoreApp() {
   startSavingQueries();
   restartOnStoredChange(storedNameOf('session'), session => session?.dataOwner !== dataOwner());
   keepAppOnDevice();
+  removeAbandonedPictures(store.getState().edits.queue).catch(reportStorageFailure);
 }

@@ -17,11 +17,11 @@ function Bar({ tone = 'caution', icon, title, detail, onPress, actionIcon = 'che
     <Row style={[styles.bar, onPress && styles.tappable]}>
       <Icon name={icon} size={sizes.iconSmall} color={tone} />
       <Fill style={styles.words}>
-        <Text variant="tag" color={tone}>
+        <Text variant="tag" color={tone} style={styles.text}>
           {title}
         </Text>
         {Boolean(detail) && (
-          <Text variant="caption" color={tone}>
+          <Text variant="caption" color={tone} style={styles.text}>
             {detail}
           </Text>
         )}
@@ -97,5 +97,6 @@ export function OfflineBar() {
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.md, paddingVertical: space.xs },
   tappable: { minHeight: sizes.touch },
+  text: { flexShrink: 1 },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -13,7 +13,8 @@ const isPatientDeleted = ({ code, fields }) => code === 'not_found' && !fields;
 function reasonFor(refusal) {
   if (isPatientDeleted(refusal)) return translate('offline.patientDeleted');
   const [field] = Object.keys(refusal.fields ?? {});
-  const reason = errorMessage(refusal);
+  const reason =
+    refusal.code === 'not_found' ? translate('offline.pickDeleted') : errorMessage(refusal);
   return field ? translate('offline.fieldReason', { field: fieldLabel(field), reason }) : reason;
 }
 

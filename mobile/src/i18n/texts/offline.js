@@ -38,6 +38,7 @@ export default {
     editPatient: ['Patient edit', '修改患者资料'],
   },
   fieldReason: ['{{field}}: {{reason}}', '{{field}}：{{reason}}'],
+  pickDeleted: ['something you picked has since been deleted.', '所选内容已被删除。'],
   patientDeleted: [
     'This patient has been deleted, so the edit cannot be saved.',
     '该患者已被删除，此项修改无法保存。',
@@ -48,7 +49,7 @@ export default {
     'It is only on this device, and cannot be brought back.',
     '它只保存在本机，放弃后无法恢复。',
   ],
-  signOutTitle: ['Sign out and lose unsent work?', '退出登录并丢弃未发送的内容？'],
+  signOutTitle: ['Sign out and lose unsent work?', '仍要退出登录？'],
   signOutEdits_one: [
     '{{count}} edit has not reached the server.',
     '{{count}} 项修改尚未同步到服务器。',
@@ -59,7 +60,7 @@ export default {
   ],
   signOutMessages_one: ['{{count}} message has not been sent.', '{{count}} 条消息尚未发出。'],
   signOutMessages_other: ['{{count}} messages have not been sent.', '{{count}} 条消息尚未发出。'],
-  signOutHint: ['Signing out wipes this device’s copy.', '退出登录会清除本机保存的全部数据。'],
+  signOutHint: ['Once you sign out, this cannot be brought back.', '退出后这些内容将无法找回。'],
   staySignedIn: ['Stay signed in', '暂不退出'],
   errors: {
     picture_lost: [

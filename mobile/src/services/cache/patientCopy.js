@@ -1,4 +1,5 @@
 // The device's copy of the whole patient list, kept in parts so that a change moves little data.
+import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
@@ -14,6 +15,9 @@ import { PATIENT_COPY } from './names';
 
 // {versions, isWhole}: the version of each stored part, and whether all were ever fetched.
 const CONTENTS = `${PATIENT_COPY}contents`;
+
+// More at once would queue their decryption ahead of the user's taps.
+const PARTS_AT_ONCE = 8;
 
 const readPart = async part => (await sealedStorage.read(PATIENT_COPY + part))?.value ?? [];
 const idsOf = rows => rows.map(({ id }) => id);
@@ -70,12 +74,15 @@ export const PATIENT_COPY_QUERY = {
     if (!contents?.value.isWhole) return null;
     const known = queryClient.getQueryData(queryKey)?.parts ?? {};
     const parts = {};
-    for (const [part, version] of Object.entries(contents.value.versions)) {
+    async function load([part, version]) {
       parts[part] =
         known[part]?.version === version ? known[part] : { version, rows: await readPart(part) };
     }
+    for (const batch of chunk(Object.entries(contents.value.versions), PARTS_AT_ONCE)) {
+      await Promise.all(batch.map(load));
+    }
     const rows = Object.values(parts).flatMap(part => part.rows);
-    return { parts, patients: sortBy(rows, 'sortName'), savedAt: contents.savedAt };
+    return { parts, patients: sortBy(rows, ['sortName', 'id']), savedAt: contents.savedAt };
   },
 };
 

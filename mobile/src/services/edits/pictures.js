@@ -1,11 +1,13 @@
 // An edit's picture stays on the device, under a `kept:` url, until the edit has reached the server.
+import noop from 'lodash/noop';
 import { v4 as uuid } from 'uuid';
 import { readDataUri } from '../dataUri';
 import { sealedStorage } from '../sealedStorage';
 
 const SCHEME = 'kept:';
+const ABANDONED_AFTER_MS = 24 * 3600000;
 
-// Pictures that are not in storage: their form is still open, or storing them failed.
+// {picture, storing, isQueued} while a picture's form is open, or if storing it failed.
 const held = new Map();
 
 export const isKeptPicture = url => Boolean(url?.startsWith(SCHEME));
@@ -19,21 +21,25 @@ export async function holdPicture(picked) {
   const uri = picked.uri.startsWith('data:')
     ? picked.uri
     : await readDataUri(await (await fetch(picked.uri)).blob());
-  held.set(url, { ...picked, uri });
+  const picture = { ...picked, uri };
+  // Encrypting a photo takes a phone seconds, so it starts while the form is being filled in.
+  const storing = sealedStorage.write(url, picture);
+  storing.catch(noop);
+  held.set(url, { picture, storing });
   return url;
 }
 
-export const releasePicture = url => held.delete(url);
-
+/** For the queue: resolves once the picture would survive a restart. */
 export async function storePicture(url) {
   if (!held.has(url)) return;
-  await sealedStorage.write(url, held.get(url));
+  held.get(url).isQueued = true;
+  await held.get(url).storing;
   held.delete(url);
 }
 
 /** Resolves with the picture as the picker gave it. */
 export async function readPicture(url) {
-  const picture = held.get(url) ?? (await sealedStorage.read(url).catch(() => null))?.value;
+  const picture = held.get(url)?.picture ?? (await sealedStorage.read(url).catch(noop))?.value;
   if (!picture) throw Object.assign(new Error('picture_lost'), { code: 'picture_lost' });
   return picture;
 }
@@ -41,4 +47,19 @@ export async function readPicture(url) {
 export function removePicture(url) {
   held.delete(url);
   return sealedStorage.remove(url);
+}
+
+/** For a form that is done with a picture, whether or not it was saved. */
+export function releasePicture(url) {
+  if (held.has(url) && !held.get(url).isQueued) removePicture(url).catch(noop);
+}
+
+/** Those whose form was open when the app was closed. A recent one may be another tab's. */
+export async function removeAbandonedPictures(queue) {
+  const wanted = storedPicturesOf(queue);
+  for (const { name, savedAt } of await sealedStorage.list(SCHEME)) {
+    if (!wanted.includes(name) && savedAt < Date.now() - ABANDONED_AFTER_MS) {
+      await removePicture(name);
+    }
+  }
 }
