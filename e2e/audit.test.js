@@ -24,17 +24,22 @@ test('the owner reads in Me who opened, imported and deleted which file', async 
   const phone = await phones.of(owner);
   await phone.tap('Me');
   await phone.tap('Audit trail');
-  await phone.sees('Opened the file', 'Deleted the file', 'Imported files', 'Added the file');
+  await phone.sees(
+    'Opened the file',
+    'Deleted the file',
+    'Imported patient files',
+    'Added the file',
+  );
   // The phones' background copies of the patient list opened nobody else's file.
   expect(await owner.getAll('/audit?action=opened')).toMatchObject([
     { userName: 'Nurse Wu', patient: { name: 'Zhang Wei' } },
   ]);
 
-  await phone.tap(/Imported files/);
+  await phone.tap(/Imported patient files/);
   await phone.sees('Patient 0');
   await phone.tap(/^Deleted patient/);
   await phone.seesNo('Opened the file');
-  await phone.sees('Deleted the file', 'Imported files');
+  await phone.sees('Deleted the file', 'Imported patient files');
   await phone.tap('Exported');
   await phone.sees('No entries match');
 
@@ -43,6 +48,6 @@ test('the owner reads in Me who opened, imported and deleted which file', async 
   await phone.tap('One patient');
   await phone.page.getByRole('dialog').waitFor();
   await phone.tap(/Zhang Wei/);
-  await phone.seesNo('Imported files');
+  await phone.seesNo('Imported patient files');
   await phone.sees('Opened the file', /^Nurse Wu · Today/);
 });

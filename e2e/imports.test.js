@@ -36,9 +36,9 @@ test('a member previews a list, imports it and saves the invite codes', async ()
   });
   await phone.chooseFiles('Choose another file', fileOf('名单.xlsx', workbook));
   await phone.sees('李娜', 'Female · 31 Dec 1949 · 13900005678', 'Columns left out: 住院号');
-  await phone.tap('Already there 1');
+  await phone.tap('1 Already there');
   await phone.sees('张伟', 'Same name and birth date as a patient of the studio');
-  await phone.tap('Refused 1');
+  await phone.tap('1 Refused');
   await phone.sees('Row 5', 'Birth date · 03/05/1950', /Day and month could be either way round/);
   expect(await accessProblems(phone)).toEqual([]);
   expect(await owner.getAll('/patients')).toHaveLength(1);
@@ -58,7 +58,7 @@ test('after a lost answer, importing again doubles nobody and still gives the co
   const { owner } = await createClinic(server);
   const phone = await phones.of(owner, { path: 'import', locale: 'zh-CN' });
   await phone.chooseFiles('选择文件', fileOf('list.csv', csvOf(longList(3))));
-  await phone.sees('新增 3');
+  await phone.sees('Patient 2');
   const loseAnswer = async route => {
     await owner.upload('/patients/import', csvOf(longList(3)));
     await route.abort();
@@ -67,7 +67,7 @@ test('after a lost answer, importing again doubles nobody and still gives the co
   await phone.tap('导入 3 位患者');
   await phone.sees(/^导入未完成/);
   await phone.tap('导入 3 位患者');
-  await phone.sees('已添加 0', '已存在 3');
+  await phone.control('3 已存在').waitFor();
   expect(await savedText(phone, '导出 3 个邀请码')).toMatch(/邀请码.*Patient 0.*Patient 2/s);
   expect(await owner.getAll('/patients')).toHaveLength(3);
 });

@@ -7,7 +7,7 @@ export const nameOfFile = ({ patient, patientId }) =>
 export function describeDeed({ action, part, patientCount }) {
   const isOfPart = part && ['changed', 'exported'].includes(action);
   const whole = patientCount > 1 ? 'files' : 'file';
-  return t('audit.deed', {
+  return t([`audit.${action}.${part}`, 'audit.deed'], {
     action: t(`audit.actions.${action}`),
     part: t(`audit.parts.${isOfPart ? part : whole}`),
   });

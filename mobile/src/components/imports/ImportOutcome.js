@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
-import { Banner, ChoiceChips, EmptyState, Stack } from '../common';
+import { Banner, EmptyState, Stack } from '../common';
+import { CountTabs } from './CountTabs';
 import { DuplicateRow, NewRow, RefusedRow } from './ImportRows';
 
 const LISTS = {
@@ -44,15 +45,15 @@ export function ImportOutcome({ outcome, isSaved }) {
           text={t(`imports.${kind}`, { names: outcome[kind].join(t('imports.comma')) })}
         />
       ))}
-      <ChoiceChips
+      <CountTabs
         label={t('imports.rows')}
         value={shown}
         onChange={setShown}
         options={NAMES.map(name => ({
           value: name,
-          icon: LISTS[name].icon,
-          iconColor: name === 'rejected' && outcome.rejected.length > 0 ? 'danger' : undefined,
-          label: t(`imports.lists.${labelOf(name)}`, { total: outcome[name].length }),
+          label: t(`imports.lists.${labelOf(name)}`),
+          count: outcome[name].length,
+          isAlarming: name === 'rejected' && outcome.rejected.length > 0,
         }))}
       />
     </Stack>

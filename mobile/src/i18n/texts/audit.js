@@ -10,15 +10,19 @@ export default {
     deleted: ['Deleted', '删除'],
   },
   deed: ['{{action}} {{part}}', '{{action}}{{part}}'],
+  // In place of `deed`: a reply or a reminder alters nothing that was there.
+  changed: {
+    consultation: ['Handled the consultation', '处理咨询'],
+    followUps: ['Handled follow-ups', '处理随访'],
+    notices: ['Followed up a notice', '跟进群发通知'],
+  },
   parts: {
     file: ['the file', '档案'],
-    files: ['files', '档案'],
+    files: ['patient files', '档案'],
     details: ['patient details', '基本信息'],
     records: ['condition records', '病情记录'],
     readings: ['readings', '测量数据'],
-    consultation: ['the consultation', '咨询'],
     followUps: ['follow-ups', '随访'],
-    notices: ['notices', '群发通知'],
     inviteCodes: ['invite codes', '邀请码'],
   },
   patients_one: ['{{count}} patient', '{{count}} 位患者'],

@@ -21,8 +21,8 @@ export default {
     limits: {
       label: ['Size', '文件大小'],
       text: [
-        'Up to {{rows}} patients and {{megabytes}} MB',
-        '最多 {{rows}} 位患者、{{megabytes}} MB',
+        'Up to {{rows, number}} patients and {{megabytes}} MB',
+        '最多 {{rows, number}} 位患者、{{megabytes}} MB',
       ],
     },
   },
@@ -58,10 +58,10 @@ export default {
   row: ['Row {{row}}', '第 {{row}} 行'],
   noName: ['No name', '没有姓名'],
   lists: {
-    created: ['New {{total}}', '新增 {{total}}'],
-    added: ['Added {{total}}', '已添加 {{total}}'],
-    duplicates: ['Already there {{total}}', '已存在 {{total}}'],
-    rejected: ['Refused {{total}}', '无法导入 {{total}}'],
+    created: ['New', '新增'],
+    added: ['Added', '已添加'],
+    duplicates: ['Already there', '已存在'],
+    rejected: ['Refused', '无法导入'],
   },
   empty: {
     created: ['No new patients in this file', '文件中没有新患者'],
@@ -78,7 +78,7 @@ export default {
     archive: ['Same {{what}} as an archived patient', '{{what}}与已归档患者相同'],
   },
   phonesLeftOut: [
-    'A file holds one phone number. Left out: {{phones}}',
+    'One phone number is kept. Left out: {{phones}}',
     '档案只保存一个电话，未保存：{{phones}}',
   ],
   fields: {
