@@ -78,6 +78,11 @@ test('the owner changes settings, hands the studio over and signs out', async ()
   const phone = await phones.of(owner, { path: 'me' });
   await phone.sees(/The lock is for phones/);
 
+  await phone.tap(/Cardiologist · Owner/);
+  await phone.fill('Title', 'Consultant');
+  await phone.tap('Save');
+  await phone.sees('Consultant · Owner');
+
   await phone.tap('Flagged readings');
   await phone.page.getByRole('switch', { name: 'Flagged readings', checked: false }).waitFor();
   expect((await owner.get('/me')).notifications).toMatchObject({ readings: false, chat: true });

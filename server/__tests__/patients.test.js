@@ -161,6 +161,8 @@ test('a search pages through each match once, and honours the filters', async ()
   expect(await namesFor(`q=w&tag=${tag.id}`)).toEqual(['王伟']);
   expect(await namesFor('q=w&status=archived')).toEqual(['万平']);
   expect(await namesFor('q=1234')).toEqual(['陈伟', '李娜', '王伟', '吴文武', '张伟']);
+  await addPatient({ name: 'Bed 34', phone: '13900005678' });
+  expect((await namesFor('q=34')).slice(4)).toEqual(['张伟', 'Bed 34']);
 });
 
 test('the counts follow adding, archiving, restoring and deleting', async () => {

@@ -61,6 +61,7 @@ test('check 10: after 6 minutes in the background, a biometric prompt comes befo
   await openPatientsWithLockOn();
   const answer = holdPrompt();
 
+  // The app switcher gets a cover, and a short absence no prompt.
   moveTo('inactive');
   expect(showsPatient()).toBe(false);
   returnAfter(4.9);

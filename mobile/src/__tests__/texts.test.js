@@ -13,19 +13,25 @@ const entriesOf = (node, key) =>
     : [[key, node]];
 
 const marksIn = text => [...new Set(text.match(/{{\w+}}/g))].sort().join();
+// English may spell out a count of one, where Chinese has a single form for every count.
+const comparable = (key, text) => (key.endsWith('_one') ? `${text}{{count}}` : text);
 // Three small letters in a row, outside a mark: a name such as CHA₂DS₂-VASc has none.
 const hasEnglishWords = text => /[a-z]{3}/.test(text.replace(/{{\w+}}/g, ''));
 
-function isInBothLanguages(pair) {
-  if (!Array.isArray(pair) || pair.length !== 2) return false;
-  if (!pair.every(text => typeof text === 'string' && text !== '')) return false;
+function isInBothLanguages(key, pair) {
+  if (!Array.isArray(pair) || pair.map(text => typeof text).join() !== 'string,string')
+    {return false;}
   const [en, zh] = pair;
-  return marksIn(en) === marksIn(zh) && (hasChinese(zh) || !hasEnglishWords(zh));
+  return (
+    Boolean(en.trim()) === Boolean(zh.trim()) &&
+    marksIn(comparable(key, en)) === marksIn(comparable(key, zh)) &&
+    (hasChinese(zh) || !hasEnglishWords(zh))
+  );
 }
 
 const faultyKeysOf = texts =>
   entriesOf(texts)
-    .filter(([, pair]) => !isInBothLanguages(pair))
+    .filter(([key, pair]) => !isInBothLanguages(key, pair))
     .map(([key]) => key);
 
 test('every text exists in both languages, with the same marks', () => {

@@ -16,7 +16,7 @@ export const getPatient = async (scope, id) =>
 
 const presentMatch = ({ searchKey, patientId, ...row }) => present(row);
 
-export function listPatients(scope, { q, tag, diagnosis, status, ...page }) {
+export async function listPatients(scope, { q, tag, diagnosis, status, ...page }) {
   const where = [
     'patients.status = :status',
     tag && inGroup('tag', 'tag'),
@@ -29,7 +29,7 @@ export function listPatients(scope, { q, tag, diagnosis, status, ...page }) {
       page,
     );
   }
-  const search = matchesInKeyOrder(q);
+  const search = await matchesInKeyOrder(scope, q);
   return scope.patientSearchKeys.page(
     {
       ...search,

@@ -47,9 +47,8 @@ export const namedAnyOf = names => ({
   params: { nameKeys: names.map(wholeNameKey) },
 });
 
-/** The keys that a query begins: `within(column)` is the SQL condition that takes `params`. */
-function keyRanges(query) {
-  const prefixes = searchPrefixes(query);
+/** The keys that begin with a prefix: `within(column)` is the SQL condition that takes `params`. */
+function keyRanges(prefixes) {
   return {
     within: (column, also = '') =>
       prefixes
@@ -66,12 +65,24 @@ function keyRanges(query) {
 
 const IN_STUDIO = 'patient_search_keys.studioId = :studioId AND';
 
+/** Digits could begin a name but hardly ever do, and SQLite walks only a lone range in order. */
+async function prefixesInUse(scope, query) {
+  const [name, phone] = searchPrefixes(query);
+  if (!phone) return [name];
+  const { within, params } = keyRanges([name]);
+  const isInName = await scope.patientSearchKeys.findOne(
+    {},
+    { where: [within('searchKey')], params },
+  );
+  return isInName ? [name, phone] : [phone];
+}
+
 /**
  * A query on `patientSearchKeys`, joined to `patients`, that meets each match once, at its first
  * key. It walks the index in order, so a page costs the same however many patients match.
  */
-export function matchesInKeyOrder(query) {
-  const { within, params } = keyRanges(query);
+export async function matchesInKeyOrder(scope, query) {
+  const { within, params } = keyRanges(await prefixesInUse(scope, query));
   return {
     join: 'CROSS JOIN patients ON patients.id = patient_search_keys.patientId',
     where: [
@@ -87,7 +98,7 @@ export function matchesInKeyOrder(query) {
 
 /** An SQL condition, with its params, on a column that holds a patient's id. */
 export function matchingPatients(column, query) {
-  const { within, params } = keyRanges(query);
+  const { within, params } = keyRanges(searchPrefixes(query));
   return {
     condition: `${column} IN (SELECT patientId FROM patient_search_keys WHERE ${within('searchKey', IN_STUDIO)})`,
     params,

@@ -5,17 +5,17 @@ import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { Card, Screen, ScrollPage, Text } from '../../components/common';
 import { FormActions, TextField } from '../../components/forms';
 import { useMe, useUpdateMe } from '../../hooks/accounts/useAccount';
+import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 
-export function ProfileScreen({ navigation }) {
+export function ProfileScreen() {
   const { t } = useTranslation();
   const { displayName, title } = useMe();
   const isFirstTime = !displayName;
   const form = useSchemaForm(profileSchema, { displayName, title });
   const { attempt } = useUpdateMe();
-  const save = form.submitWith(values =>
-    attempt(values).then(() => isFirstTime || navigation.goBack()),
-  );
+  const leave = useLeaveGuard(!isFirstTime && form.formState.isDirty);
+  const save = form.submitWith(values => attempt(values).then(() => isFirstTime || leave()));
   return (
     <Screen title={t('accounts.profile')}>
       <ScrollPage>
