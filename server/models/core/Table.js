@@ -68,16 +68,17 @@ export class Table {
 
   /** `match` maps columns to a value, null or a list of values. */
   #whereClause(match, where, params) {
-    const matched = [...Object.entries(match), ...Object.entries(this.#confinement)].map(
-      ([name, value]) => {
-        const column = `${this.tableName}.${name}`;
-        if (value === undefined) throw new Error(`No value to match ${column} with.`);
-        if (value === null) return `${column} IS NULL`;
-        return Array.isArray(value)
-          ? `${column} IN (${this.#escape(value) || 'NULL'})`
-          : `${column} = ${this.#escape(value)}`;
-      },
-    );
+    const conditioned = [...Object.entries(match), ...Object.entries(this.#confinement)];
+    // The plus sign keeps SQLite from walking a whole studio to find a few rows or patients.
+    const isNarrow = conditioned.some(([name]) => name === 'id' || name === 'patientId');
+    const matched = conditioned.map(([name, value]) => {
+      const column = `${isNarrow && name === 'studioId' ? '+' : ''}${this.tableName}.${name}`;
+      if (value === undefined) throw new Error(`No value to match ${column} with.`);
+      if (value === null) return `${column} IS NULL`;
+      return Array.isArray(value)
+        ? `${column} IN (${this.#escape(value) || 'NULL'})`
+        : `${column} = ${this.#escape(value)}`;
+    });
     const conditions = [
       ...matched,
       ...where.filter(Boolean).map(sql => `(${this.scope.fill(sql, params)})`),
