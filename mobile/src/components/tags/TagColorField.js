@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TAG_COLORS } from 'rules/schemas/tags.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { radius, sizes } from '../../config/theme';
-import { Icon, Row } from '../common';
+import { Icon } from '../common';
 import { FieldFrame } from '../forms';
 
 // In the order of TAG_COLORS.
@@ -15,7 +15,7 @@ export function TagColorField({ form, name }) {
   const { field } = useController({ control: form.control, name });
   return (
     <FieldFrame label={t('tags.color')}>
-      <Row wraps role="radiogroup" aria-label={t('tags.color')}>
+      <View role="radiogroup" aria-label={t('tags.color')} style={styles.swatches}>
         {TAG_COLORS.map((color, index) => (
           <TouchableRipple
             key={color}
@@ -24,17 +24,22 @@ export function TagColorField({ form, name }) {
             aria-checked={field.value === color}
             borderless
             onPress={() => field.onChange(color)}
-            style={[styles.swatch, { backgroundColor: color }]}
+            style={styles.swatch}
           >
-            <Icon name="check" color={field.value === color ? 'onPrimary' : 'transparent'} />
+            <Icon
+              name={field.value === color ? 'check-circle' : 'circle'}
+              size={sizes.touch}
+              color={color}
+            />
           </TouchableRipple>
         ))}
-      </Row>
+      </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
   swatch: {
     width: sizes.touch,
     height: sizes.touch,
