@@ -147,6 +147,19 @@ test('the result names who joined and who left since the review, even at the sam
   const steady = { ...body, id: randomUUID() };
   await owner.post('/broadcasts/review', steady);
   expect((await send(owner, steady)).audienceChange).toBeNull();
+
+  const { id } = await send(owner, { sendAt: new Date(server.runtime.clock() + 3600000) });
+  await owner.post('/broadcasts/review', { ...body, id });
+  await addLinked(clinic, ['Fei']);
+  expect((await owner.patch(`/broadcasts/${id}`, { sendAt: null })).audienceChange).toMatchObject({
+    added: [{ name: 'Fei' }],
+  });
+
+  const abandoned = { ...body, id: randomUUID() };
+  await owner.post('/broadcasts/review', abandoned);
+  server.passTime({ days: 2 });
+  await server.runJobs();
+  expect(await server.runtime.openScope(clinic).expectedAudiences.count({})).toBe(0);
 });
 
 test('a review warns of the same text sent to the same patients within a week', async () => {

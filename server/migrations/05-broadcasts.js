@@ -82,6 +82,7 @@ export async function up({ createTable }) {
   await createTable('expected_audiences', {
     studioId: key(),
     id: key(),
+    stage: key(string(9)),
     patientIds: json(),
     createdAt: instant(),
   });

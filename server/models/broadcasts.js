@@ -75,8 +75,14 @@ export default {
     toldById: nullable(id()),
     toldByName: nullable(string(50)),
   },
-  // Whom the sender saw in the audience, kept under the broadcast's id until it goes out.
-  expectedAudiences: { studioId: key(), id: key(), patientIds: json(), createdAt: instant() },
+  // Whom the sender saw in the audience, when it was `reviewed` or `scheduled`, until it goes out.
+  expectedAudiences: {
+    studioId: key(),
+    id: key(),
+    stage: key(string(9)),
+    patientIds: json(),
+    createdAt: instant(),
+  },
   savedNotices: {
     id: key(),
     studioId: id(),

@@ -5,7 +5,8 @@ import { Refusal } from '../../../rules/errors/index.js';
 import { announce } from './announcing.js';
 import { takeAudienceChange } from './expectations.js';
 
-export async function deliver(scope, { id, text }, { join, condition, params, reach }) {
+export async function deliver(scope, broadcast, { join, condition, params, reach }) {
+  const { id, text } = broadcast;
   await scope.execute(
     `INSERT INTO receipts (broadcastId, patientId, studioId, status, place, patientName)
      SELECT :id, patients.id, :studioId, REPLACE(${reach}, 'reachable', 'sent'),
@@ -29,7 +30,7 @@ export async function deliver(scope, { id, text }, { join, condition, params, re
       sentAt,
       listedAt: sentAt,
       studioName: scope.studio.name,
-      audienceChange: await takeAudienceChange(scope, id),
+      audienceChange: await takeAudienceChange(scope, broadcast),
     },
   );
   announce(scope, id, 'sent');

@@ -6,14 +6,15 @@ const NAMES_KEPT = 20;
 
 export const forgetExpected = (scope, id) => scope.expectedAudiences.destroy({ id });
 
-export const rememberExpected = (scope, id, patientIds) =>
+/** `stage` is reviewed or scheduled: an edit that is reviewed and abandoned changes nothing. */
+export const rememberExpected = (scope, id, stage, patientIds) =>
   scope.write(async () => {
-    await forgetExpected(scope, id);
-    await scope.expectedAudiences.create({ id, patientIds });
+    await scope.expectedAudiences.destroy({ id, stage });
+    await scope.expectedAudiences.create({ id, stage, patientIds });
   });
 
-export const expectedIds = async (scope, id) =>
-  (await scope.expectedAudiences.findOne({ id }))?.patientIds;
+export const expectedIds = async (scope, id, stage) =>
+  (await scope.expectedAudiences.findOne({ id, stage }))?.patientIds;
 
 export async function sentIds(scope, broadcastId) {
   const match = { broadcastId, status: RECEIPT_STATUSES };
@@ -21,10 +22,10 @@ export async function sentIds(scope, broadcastId) {
 }
 
 /** Who joined and who left before it went out: null if nobody did, or nothing was expected. */
-export async function takeAudienceChange(scope, id) {
-  const expected = await expectedIds(scope, id);
-  if (!expected) return null;
+export async function takeAudienceChange(scope, { id, sendAt }) {
+  const expected = await expectedIds(scope, id, sendAt ? 'scheduled' : 'reviewed');
   await forgetExpected(scope, id);
+  if (!expected) return null;
   const actual = await sentIds(scope, id);
   const [added, removed] = [difference(actual, expected), difference(expected, actual)];
   if (added.length + removed.length === 0) return null;
@@ -40,12 +41,9 @@ export async function takeAudienceChange(scope, id) {
 /** Clears what was reviewed and then never sent. */
 export const forgetAbandonedReviews = scope =>
   scope.expectedAudiences.destroy(
-    {},
+    { stage: 'reviewed' },
     {
-      where: [
-        'createdAt < :cutOff',
-        "id NOT IN (SELECT id FROM broadcasts WHERE studioId = :studioId AND state = 'scheduled')",
-      ],
+      where: ['createdAt < :cutOff'],
       params: { cutOff: scope.localTime().minus({ days: 1 }).toUTC().toISO() },
     },
   );

@@ -46,7 +46,9 @@ async function findRepeat(scope, { id, text }, patientIds) {
     },
   );
   for (const other of candidates) {
-    const theirs = await (other.state === 'sent' ? sentIds : expectedIds)(scope, other.id);
+    const theirs = await (other.state === 'sent'
+      ? sentIds(scope, other.id)
+      : expectedIds(scope, other.id, 'scheduled'));
     const sharedCount = intersection(theirs, patientIds).length;
     if (sharedCount > 0) return { ...other, sharedCount };
   }
@@ -65,7 +67,7 @@ export async function reviewBroadcast(scope, input) {
   const selection = await selectionFor(scope, input);
   const { sendDay, remaining } = await findSlot(scope, input);
   const patientIds = await recipientIdsOf(scope, selection);
-  if (input.id && !earlier) await rememberExpected(scope, input.id, patientIds);
+  if (input.id) await rememberExpected(scope, input.id, 'reviewed', patientIds);
   return {
     earlier,
     recipientCount: patientIds.length,

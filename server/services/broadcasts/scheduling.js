@@ -13,7 +13,6 @@ export const editScheduled = (scope, id, changes) =>
   scope.write(async () => {
     const broadcast = await scope.broadcasts.get(id);
     refuseUnlessScheduled(broadcast);
-    await forgetExpected(scope, id);
     return placeBroadcast(scope, { ...broadcast, ...changes }, columns =>
       scope.broadcasts.update({ id }, columns),
     );

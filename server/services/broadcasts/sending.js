@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 import { matchKey } from '../../../rules/text.js';
 import { attachImage } from '../images/access.js';
 import { deliver } from './delivery.js';
-import { rememberExpected } from './expectations.js';
+import { forgetExpected, rememberExpected } from './expectations.js';
 import { groupNamesOf } from './groupNames.js';
 import { getBroadcast } from './history.js';
 import { recipientIdsOf, selectionFor } from './selection.js';
@@ -34,7 +34,8 @@ export async function placeBroadcast(scope, input, store) {
     listedAt: sendAt ?? scope.now(),
   });
   if (sendAt) {
-    await rememberExpected(scope, id, planned);
+    await forgetExpected(scope, id);
+    await rememberExpected(scope, id, 'scheduled', planned);
     scope.changed(['broadcasts']);
   } else {
     await deliver(scope, input, selection);

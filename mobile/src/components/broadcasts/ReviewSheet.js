@@ -36,7 +36,13 @@ export function ReviewSheet({ review, onSend, onClose }) {
           {t(`broadcasts.review.${allowance}`, { count: remaining, max: BROADCASTS_PER_DAY })}
         </Text>
       </Stack>
-      {error && <Banner tone="danger" icon="alert-circle-outline" text={errorMessage(error)} />}
+      {error && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          text={error.isTemporary ? t('broadcasts.review.noAnswer') : errorMessage(error)}
+        />
+      )}
       <Button
         icon={body.sendAt ? 'clock-outline' : 'send'}
         label={t(repeat ? `broadcasts.review.${action}Anyway` : `broadcasts.${action}`)}

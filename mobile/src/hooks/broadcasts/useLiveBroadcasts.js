@@ -23,4 +23,8 @@ export function useLiveBroadcasts() {
     showCounts(counts);
     reloadSoon();
   });
+  // A list of people to call must not keep a number that has just been corrected.
+  useLiveEvent('data:changed', ({ subjects, patientId }) => {
+    if (subjects.includes('patients')) reloadSubjects(['recipients'], patientId);
+  });
 }

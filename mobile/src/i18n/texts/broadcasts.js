@@ -96,6 +96,10 @@ export default {
         '{{name}}已安排于{{time}} 向其中 {{count}} 位患者发送相同内容。',
       ],
     },
+    noAnswer: [
+      'The server did not answer, so this may or may not have gone through. Try again: it cannot go twice.',
+      '服务器没有响应，暂时无法确定是否成功。请重试，不会重复发送。',
+    ],
     sendAnyway: ['Send again anyway', '仍然发送'],
     scheduleAnyway: ['Schedule anyway', '仍然定时发送'],
     withdrawsOriginal: [
