@@ -20,7 +20,7 @@ test('a time from the picker schedules a notice on the studio’s clock', async 
   await tap('Done');
   await tap('Schedule');
   await screen.findByText('Schedule for 1 patient: Tomorrow 14:45?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Schedule' }).at(-1));
+  fireEvent.press(screen.getAllByRole('button', { name: 'Schedule' })[0]);
 
   await screen.findByText(/1 could receive it/);
   expect((await owner('GET', '/broadcasts')).items).toMatchObject([
