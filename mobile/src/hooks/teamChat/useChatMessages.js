@@ -4,7 +4,7 @@ import { useOutbox } from '../chat/useOutbox';
 import { useAction } from '../common/useAction';
 import { useIsInFront } from '../common/useIsInFront';
 import { usePagedQuery } from '../common/usePagedQuery';
-import { putChatMessage } from './chatCache';
+import { putChatMessage } from './useLiveChat';
 
 /** A room's messages and the means to add to them. Seeing them marks them read. */
 export function useChatMessages({ id: conversationId, unreadCount }) {

@@ -1,7 +1,10 @@
+import { reloadSubjects } from '../../api/queryClient';
+import { putMessage } from '../chat/messageCache';
 import { useLiveEvent } from '../common/useLiveEvent';
-import { blankCardsOf, putChatMessage } from './chatCache';
 
-export function useLiveChat() {
-  useLiveEvent('chat:message', putChatMessage);
-  useLiveEvent('patient:deleted', blankCardsOf);
+export function putChatMessage(message) {
+  putMessage(['chatMessages', { conversationId: message.threadId }], message);
+  reloadSubjects(['conversations']);
 }
+
+export const useLiveChat = () => useLiveEvent('chat:message', putChatMessage);
