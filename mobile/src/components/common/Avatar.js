@@ -7,6 +7,7 @@ import { Text } from './Text';
 function initialsOf(name) {
   if (hasChinese(name)) return Array.from(name)[0];
   return name
+    .replace(/^(Dr|Prof)\.? /i, '')
     .split(' ')
     .slice(0, 2)
     .map(word => Array.from(word)[0])
