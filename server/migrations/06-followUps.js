@@ -85,7 +85,7 @@ async function createAssignments(createTable) {
         ['patientId', 'state', 'dueDate'],
         ['studioId', 'state', 'dueDate', 'id'],
         ['studioId', 'dueDate', 'id'],
-        ['templateId', 'studioId', 'dueDate', 'id'],
+        ['templateId', 'dueDate', 'id'],
       ],
     },
   );

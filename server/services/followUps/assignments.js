@@ -9,9 +9,10 @@ import { eventsOf } from './events.js';
 import { markOverdue } from './series.js';
 import { formsOf } from './templates.js';
 
-const VERSION = `JOIN template_versions ON template_versions.templateId = assignments.templateId
+// CROSS JOIN makes SQLite start from the assignments.
+const VERSION = `CROSS JOIN template_versions ON template_versions.templateId = assignments.templateId
   AND template_versions.version = assignments.templateVersion`;
-export const WITH_PATIENT = 'JOIN patients ON patients.id = assignments.patientId';
+export const WITH_PATIENT = 'CROSS JOIN patients ON patients.id = assignments.patientId';
 const BY_DUE_DATE = ['assignments.dueDate', 'assignments.id'];
 
 // What patients and staff both see of every assignment.
@@ -59,10 +60,10 @@ export function changesSince(earlier, later) {
 async function changesOf(scope, assignment) {
   const { patientId, templateId, submittedAt } = assignment;
   const earlier = await scope.assignments.findOne(
-    { patientId, state: 'submitted' },
+    { patientId, templateId, state: 'submitted' },
     {
-      where: [`CONCAT(templateId, '') = :templateId AND submittedAt < :submittedAt`],
-      params: { templateId, submittedAt },
+      where: ['submittedAt < :submittedAt'],
+      params: { submittedAt },
       orderBy: ['submittedAt'],
       descending: true,
     },

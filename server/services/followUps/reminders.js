@@ -2,7 +2,7 @@
 import { addDays } from '../../../rules/calendar.js';
 import { OPENS_DAYS_AHEAD } from '../../../rules/followUps/dueDates.js';
 import { forPatient, IS_OFFERED, PATIENTS_COLUMNS, WITH_PATIENT } from './assignments.js';
-import { idsOf, inSlices, SLICE } from './bulk.js';
+import { idsOf, inSlices } from './bulk.js';
 import { markOverdue } from './series.js';
 import { formsOf } from './templates.js';
 
@@ -17,13 +17,13 @@ const EVENTS_PER_TURN = 25;
 export const STAGES = { unannounced: 0, announced: 1, remindedBefore: 2, remindedAfter: 3 };
 
 /** The forms that a linked patient's app is offering now. */
-export const findOffered = (scope, match, { where = [], params, limit } = {}) =>
+export const findOffered = (scope, match, { where = [], params, ...query } = {}) =>
   scope.assignments.findAll(match, {
     columns: `${PATIENTS_COLUMNS}, seriesId`,
     join: WITH_PATIENT,
     where: [...where, IS_OFFERED, 'patients.linkedPatientUserId IS NOT NULL'],
     params: { ...params, today: scope.today() },
-    limit,
+    ...query,
   });
 
 async function tell(scope, event, assignments, changes) {
@@ -59,31 +59,28 @@ export const announceOpenForms = async (scope, patientIds) =>
 async function sendStage(scope, { stage, state, dueIn: [first, last] }) {
   const isReminder = stage > STAGES.announced;
   const today = scope.today();
-  const find = limit =>
-    findOffered(
-      scope,
-      { state },
-      {
-        where: [
-          'noticeStage < :stage AND dueDate >= :from AND dueDate <= :to',
-          isReminder && 'COALESCE(remindedAt, assignments.createdAt) <= :quietSince',
-        ],
-        params: {
-          stage,
-          from: addDays(today, first),
-          to: addDays(today, last),
-          quietSince: scope.localTime().minus({ hours: QUIET_HOURS }).toUTC().toISO(),
-        },
-        limit,
-      },
-    );
-  while ((await find(1)).length > 0) {
+  const query = {
+    where: [
+      'noticeStage < :stage AND dueDate >= :from AND dueDate <= :to',
+      isReminder && 'COALESCE(remindedAt, assignments.createdAt) <= :quietSince',
+    ],
+    params: {
+      stage,
+      from: addDays(today, first),
+      to: addDays(today, last),
+      quietSince: scope.localTime().minus({ hours: QUIET_HOURS }).toUTC().toISO(),
+    },
+  };
+  const candidates = await findOffered(scope, { state }, { ...query, columns: 'assignments.id' });
+  await inSlices(idsOf(candidates), id =>
     // Found again inside the write, so that nobody who has just answered is reminded.
-    await scope.write(async () => {
-      const assignments = await find(SLICE);
+    scope.write(async () => {
+      const assignments = (await findOffered(scope, { id }, query)).filter(
+        found => found.state === state,
+      );
       await (isReminder ? remind(scope, assignments, stage) : announce(scope, assignments));
-    });
-  }
+    }),
+  );
 }
 
 const SCHEDULE = [

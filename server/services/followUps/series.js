@@ -1,10 +1,10 @@
 // How an assignment stops being pending. The first such moment, and no other, creates its
 // successor, which is why each one gets exactly one.
 import groupBy from 'lodash/groupBy.js';
-import { addDays } from '../../../rules/calendar.js';
 import { successorDates } from '../../../rules/followUps/dueDates.js';
 import { OPEN_STATES } from '../../../rules/followUps/rescheduling.js';
 import { idsOf, newIdColumn, patientIdsOf, SLICE } from './bulk.js';
+import { studioDates } from './studioDates.js';
 import { refreshWorklist } from './worklistRows.js';
 
 // Followed by a SELECT of the columns up to `endsOn`, and then of UNTOUCHED.
@@ -26,23 +26,18 @@ export async function createSuccessors(scope, assignments) {
       `${INSERT_ASSIGNMENTS} SELECT ${newIdColumn()}, a.patientId, a.templateId, templates.version,
         a.seriesId, a.scheduleId, a.ordinal + 1, :dueDate, :opensOn, a.recurrenceDays, a.endsOn,
         ${UNTOUCHED}
-      FROM assignments a JOIN templates ON templates.id = a.templateId WHERE a.id IN (:ids)`,
+      FROM assignments a CROSS JOIN templates ON templates.id = a.templateId WHERE a.id IN (:ids)`,
       { ...dates, ids: idsOf(group), now: scope.now() },
     );
   }
 }
-
-const MINUTE_MS = 60000;
-
-/** A due date is missed from 23:59:00, studio time. */
-const lastMissedDate = scope => addDays(scope.localTime().plus(MINUTE_MS).toISODate(), -1);
 
 /**
  * Runs each minute and before every read, so that nothing shows as pending too long, even
  * straight after downtime. It repeats because a successor may itself be overdue by then.
  */
 export async function markOverdue(scope) {
-  const params = { date: lastMissedDate(scope) };
+  const params = { date: studioDates(scope).lastMissed };
   const findMissed = (columns, limit) =>
     scope.assignments.findAll(
       { state: 'pending' },

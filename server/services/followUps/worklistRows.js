@@ -1,12 +1,12 @@
 // The worklist is stored, rows and counts, so that reading it costs the same in any size of studio.
 // Whatever changes a patient's follow-ups ends by refreshing that patient's rows.
-import { addDays } from '../../../rules/calendar.js';
-import { DUE_SOON_DAYS } from '../../../rules/followUps/dueDates.js';
 import { WORKLISTS } from '../../../rules/schemas/assignments.js';
 import { idsOf, inSlices, patientIdsOf } from './bulk.js';
+import { studioDates } from './studioDates.js';
 
+// CROSS JOIN makes SQLite start from these patients, not from all who have the form.
 const FORMS = `assignments a
-  JOIN template_versions v ON v.templateId = a.templateId AND v.version = a.templateVersion
+  CROSS JOIN template_versions v ON v.templateId = a.templateId AND v.version = a.templateVersion
   WHERE a.patientId IN (:patientIds)`;
 const ofSeries = state => `FROM assignments other
   WHERE other.patientId = a.patientId AND other.state = '${state}' AND other.seriesId = a.seriesId`;
@@ -32,29 +32,23 @@ const ROWS = {
     FROM patients WHERE id IN (:patientIds) AND ${IS_UNSCHEDULED}`,
   needsDate: `awaited.createdAt, awaited.id, awaited.patientId, plans.title, NULL,
       JSON_OBJECT('planId', plans.id)
-    FROM awaited_dates awaited JOIN plans ON plans.id = awaited.planId
+    FROM awaited_dates awaited CROSS JOIN plans ON plans.id = awaited.planId
     WHERE awaited.patientId IN (:patientIds)`,
 };
 
-async function countRows(scope, match) {
-  const totals = await scope.worklistRows.findAll(match, {
-    columns: 'list, COUNT(*) AS total',
-    groupBy: 'list',
-  });
-  return list => totals.find(row => row.list === list)?.total ?? 0;
-}
-
 const byList = valueOf => Object.fromEntries(WORKLISTS.map(list => [list, valueOf(list)]));
 
+const COUNTS = WORKLISTS.map(list => `COUNT(CASE WHEN list = '${list}' THEN 1 END) AS ${list}`);
+
+const countRows = (scope, match) => scope.worklistRows.findOne(match, { columns: COUNTS.join() });
+
 async function replaceRows(scope, patientIds, lists, insert) {
-  // Matching on the list too would let SQLite walk a whole list to find these few patients.
-  const match = { patientId: patientIds };
-  const where = [`CONCAT(list, '') IN (:lists)`];
+  const match = { patientId: patientIds, list: lists };
   const before = await countRows(scope, match);
-  if (lists.some(before)) await scope.worklistRows.destroy(match, { where, params: { lists } });
+  if (lists.some(list => before[list] > 0)) await scope.worklistRows.destroy(match);
   await insert?.();
   const after = await countRows(scope, match);
-  await scope.worklistCounts.update({}, {}, { add: byList(list => after(list) - before(list)) });
+  await scope.worklistCounts.update({}, {}, { add: byList(list => after[list] - before[list]) });
   scope.changed(['assignments'], patientIds.length === 1 ? patientIds[0] : undefined);
 }
 
@@ -73,7 +67,7 @@ export const refreshWorklist = (scope, allPatientIds, lists = WORKLISTS) =>
 /** Call before deleting a patient: their rows would go with them, but not out of the counts. */
 export const leaveWorklist = (scope, patientId) => replaceRows(scope, [patientId], WORKLISTS);
 
-const recount = async scope => scope.worklistCounts.update({}, byList(await countRows(scope, {})));
+const recount = async scope => scope.worklistCounts.update({}, await countRows(scope, {}));
 
 async function moveHorizon(scope, horizon) {
   const stored = await scope.worklistCounts.findOne({});
@@ -95,7 +89,7 @@ async function moveHorizon(scope, horizon) {
 
 /** The counts, after taking in the forms that a new day has brought near. Not for a patient's scope. */
 export async function currentCounts(scope) {
-  const horizon = addDays(scope.today(), DUE_SOON_DAYS);
+  const { horizon } = studioDates(scope);
   const stored = await scope.worklistCounts.findOne({});
   const counts =
     stored?.horizon === horizon ? stored : await scope.write(() => moveHorizon(scope, horizon));
