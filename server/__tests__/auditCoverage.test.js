@@ -12,8 +12,8 @@ const server = serverForThisFile();
 
 // Who got a notice is kept with the broadcast, team chat is private, and the others are derived.
 const NOT_IN_THE_FILE = ['receipts', 'chatMessages', 'enrolments', 'worklistRows'];
-// Rises when a member merely reads a thread.
-const BOOKKEEPING = ['revision'];
+// These change when a member merely reads a thread.
+const BOOKKEEPING = ['revision', 'unreadMarks'];
 
 /** Every row that belongs to a patient, as {patientId, id, text}. */
 async function rowsOfFiles(scope) {

@@ -90,9 +90,10 @@ test('a search finds patients and any part of a message, and treats the query as
   expect(await owner.getAll(`${thread}/messages?q=heart`)).toMatchObject([{ seq }, { seq: 1 }]);
 });
 
-test('message search pages through more threads than it reads at once', async () => {
-  const { owner, addThread } = await openThread(server);
-  await Promise.all(range(60).map(at => addThread(`P${at}`, at % 9 ? '都好' : '有点头晕')));
+test('message search and the unread filter hold with many threads', async () => {
+  const { owner, thread, addThread } = await openThread(server);
+  await owner.post(`${thread}/read`, { seq: 1 });
+  await Promise.all(range(100).map(at => addThread(`P${at}`, at % 9 ? '都好' : '有点头晕')));
   const names = [];
   let cursor;
   do {
@@ -101,7 +102,8 @@ test('message search pages through more threads than it reads at once', async ()
     names.push(...data.items.map(({ patient }) => patient.name));
     cursor = data.nextCursor;
   } while (cursor);
-  expect(names).toHaveLength(7);
+  expect(await namesIn(owner, 'unread=true')).toEqual((await namesIn(owner)).slice(1));
+  expect(names).toHaveLength(12);
   expect(names).toEqual((await namesIn(owner)).filter(name => name.slice(1) % 9 === 0));
 });
 

@@ -73,6 +73,8 @@ test('state, unread and waiting time follow the specification', async () => {
         unread.map(Boolean),
       );
     }
+    const counts = await Promise.all(members.map(member => member.get('/consultations/counts')));
+    expect(counts.map(count => count.unread)).toEqual(unread.map(Math.sign));
     // What was announced is what was stored.
     const stored = await owner.get(thread);
     const sorted = shown => ({ ...shown, unreadFor: shown.unreadFor.toSorted() });

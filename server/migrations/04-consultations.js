@@ -33,6 +33,7 @@ export async function up({ createTable }) {
       patientReadSeq: integer(),
       closedSeq: integer(),
       patientMessageCount: integer(),
+      unreadMarks: text(),
       revision: integer(),
       inboxKey: string(16),
     },
@@ -73,14 +74,7 @@ export async function up({ createTable }) {
   );
   await createTable(
     'unreads',
-    {
-      threadId: key(childOf('consultations')),
-      userId: key(),
-      studioId: id(),
-      fromSeq: integer(),
-      countBefore: integer(),
-      mentionSeq: integer(),
-    },
+    { threadId: key(childOf('consultations')), userId: key(), studioId: id() },
     { indexes: [['userId', 'studioId']] },
   );
   await createTable(

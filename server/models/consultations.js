@@ -37,6 +37,8 @@ export default {
     // Where the last episode ended.
     closedSeq: counter(),
     patientMessageCount: counter(),
+    // See services/consultations/unreadMarks.js.
+    unreadMarks: withDefault(text(), ''),
     // Rises with every change, so that a client can ignore an update that arrives late.
     revision: counter(),
     inboxKey: string(16),
@@ -63,15 +65,7 @@ export default {
     sentAt: instant(),
   },
   // A row exists while a member has unread messages in a thread.
-  unreads: {
-    threadId: key(),
-    userId: key(),
-    studioId: id(),
-    fromSeq: integer(),
-    // The thread's patientMessageCount less this is the number unread.
-    countBefore: integer(),
-    mentionSeq: counter(),
-  },
+  unreads: { threadId: key(), userId: key(), studioId: id() },
   // A stretch of a thread that ended with its closing.
   episodes: {
     id: key(),

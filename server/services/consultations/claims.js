@@ -2,6 +2,7 @@
 import { Refusal } from '../../../rules/errors/index.js';
 import { UNCLAIMED } from '../../../rules/threadState.js';
 import { appendToThread, eventEntry, loadThread, presentThread, recordEvent } from './threads.js';
+import { forgetUnreadOf } from './unread.js';
 import { mentionColleagues } from './writing.js';
 
 const heldBy = ({ id, displayName }) => ({ claimedBy: id, claimedByName: displayName });
@@ -45,15 +46,15 @@ export const handOver = (scope, threadId, { toUserId, note: text, takeOverFrom }
     const colleague = await scope.users.findOne({ id: toUserId, studioId: scope.studioId });
     if (!colleague) throw new Refusal('not_found', { field: 'toUserId' });
     refuseIfColleagues(scope, thread, takeOverFrom);
-    const { note, unreads } = await mentionColleagues(scope, thread, text, [toUserId]);
+    const { note, unreadMarks } = await mentionColleagues(scope, thread, text, [toUserId]);
     const entries = [eventEntry({ type: 'handedOver', name: colleague.displayName }), text && note];
-    const changes = { ...heldBy(colleague), unreads };
+    const changes = { ...heldBy(colleague), unreadMarks };
     return (await appendToThread(scope, thread, entries, { changes })).consultation;
   });
 
 /** For a member who is being removed. */
 export async function releaseClaimsOf(scope, userId) {
-  await scope.unreads.destroy({ userId });
+  await forgetUnreadOf(scope, userId);
   for (const { id } of await scope.consultations.findAll({ claimedBy: userId })) {
     await release(scope, await loadThread(scope, id));
   }

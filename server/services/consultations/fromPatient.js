@@ -48,7 +48,7 @@ export const writeAsPatient = (scope, { broadcastId, ...input }) =>
       {
         action: 'patientMessage',
         changes: {
-          unreads: await markUnread(scope, thread, memberIds.split(',')),
+          unreadMarks: await markUnread(scope, thread, memberIds.split(',')),
           lastPatientSeq: thread.lastSeq + 1,
           patientMessageCount: thread.patientMessageCount + 1,
           ...(isAlarming && { isUrgent: true, alarms: union(thread.alarms, alarms) }),

@@ -4,7 +4,8 @@ import { COUNT_CEILING, INBOX_FILTERS, RANKS, THREAD_STATES } from '../../../rul
 import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 import { matchingPatients } from '../patients/search.js';
 import { searchThreads, withHits } from './search.js';
-import { WITH_PATIENT } from './threads.js';
+import { threadFields, WITH_PATIENT } from './threads.js';
+import { marksFor } from './unreadMarks.js';
 
 const LISTED = `inboxKey < '${RANKS.blank}'`;
 const OPEN_OR_NEEDS_DOCTOR = `inboxKey < '${RANKS.settled}'`;
@@ -17,28 +18,40 @@ const FILTERS = {
   needsDoctor: 'needsDoctor = 1',
 };
 
-const ROWS = {
-  columns: `consultations.id, consultations.studioId, patientId, state, claimedBy, claimedByName,
-    waitingSince, isUrgent, alarms, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
-    ${PATIENT_CARD_COLUMNS},
-    (SELECT GROUP_CONCAT(userId) FROM unreads WHERE threadId = consultations.id) AS unreadFor,
-    COALESCE(patientMessageCount - own.countBefore, 0) AS unreadCount,
-    own.fromSeq AS unreadFromSeq, own.mentionSeq`,
-  join: `${WITH_PATIENT}
-    LEFT JOIN unreads own ON own.threadId = consultations.id AND own.userId = :userId`,
-  present(row) {
-    row.unreadFor = row.unreadFor?.split(',') ?? [];
-    return withPatientCard(row);
-  },
-};
+const COLUMNS = `consultations.id, consultations.studioId, patientId, state, claimedBy, claimedByName,
+  waitingSince, isUrgent, alarms, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
+  unreadMarks, patientMessageCount, ${PATIENT_CARD_COLUMNS}`;
 
-function filteredBy(scope, { state, withNeedsDoctor, patientId, ...filters }) {
+function presentRow(row, userId) {
+  const { unreadFor, own } = marksFor(row, userId);
+  const shown = threadFields(withPatientCard(row));
+  shown.unreadFor = unreadFor;
+  shown.unreadCount = own ? row.patientMessageCount - own.countBefore : 0;
+  shown.unreadFromSeq = own?.fromSeq;
+  shown.mentionSeq = own?.mentionSeq || undefined;
+  return shown;
+}
+
+// Sorting a few unread threads is quick. With many, walking the inbox fills a page sooner.
+const MANY_UNREAD = 100;
+const UNREAD_AMONG_MANY = 'INSTR(unreadMarks, :userId) > 0';
+
+async function hasManyUnread(scope) {
+  const query = { columns: '1 AS one', limit: MANY_UNREAD };
+  return (await scope.unreads.findAll({ userId: scope.user.id }, query)).length === MANY_UNREAD;
+}
+
+async function filteredBy(scope, { state, withNeedsDoctor, patientId, ...filters }) {
+  const conditions =
+    filters.unread && (await hasManyUnread(scope))
+      ? { ...FILTERS, unread: UNREAD_AMONG_MANY }
+      : FILTERS;
   const isWidened = state === 'open' && withNeedsDoctor;
   return {
     match: { ...(state && !isWidened && { state }), ...(patientId && { patientId }) },
     where: [
       isWidened ? OPEN_OR_NEEDS_DOCTOR : LISTED,
-      ...INBOX_FILTERS.filter(name => filters[name]).map(name => FILTERS[name]),
+      ...INBOX_FILTERS.filter(name => filters[name]).map(name => conditions[name]),
     ],
     params: { userId: scope.user.id },
     orderBy: ['consultations.inboxKey', 'consultations.id'],
@@ -46,9 +59,13 @@ function filteredBy(scope, { state, withNeedsDoctor, patientId, ...filters }) {
 }
 
 export async function listConsultations(scope, { q, searchIn, cursor, limit, ...filters }) {
-  const threads = filteredBy(scope, filters);
+  const threads = await filteredBy(scope, filters);
+  const present = row => presentRow(row, scope.user.id);
   const pageOf = (narrowing, paging) =>
-    scope.consultations.page({ ...ROWS, ...threads, ...narrowing }, paging);
+    scope.consultations.page(
+      { columns: COLUMNS, join: WITH_PATIENT, present, ...threads, ...narrowing },
+      paging,
+    );
   const needle = q && matchKey(q);
   if (!needle) return pageOf({}, { cursor, limit });
 

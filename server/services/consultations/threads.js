@@ -5,26 +5,19 @@ import { cutText, matchKey } from '../../../rules/text.js';
 import { inboxKey, RANKS, threadChangesFor } from '../../../rules/threadState.js';
 import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 import { forPatient, forStaff } from './messages.js';
+import { marksOf } from './unreadMarks.js';
 
 const PREVIEW_LENGTH = 80;
 
 export const WITH_PATIENT = 'JOIN patients ON patients.id = consultations.patientId';
 
-const COLUMNS = `consultations.*, ${PATIENT_CARD_COLUMNS},
-  (SELECT GROUP_CONCAT(CONCAT_WS(' ', userId, fromSeq, countBefore, mentionSeq))
-   FROM unreads WHERE threadId = consultations.id) AS unreads`;
-
-function readUnread(joined) {
-  const [userId, ...numbers] = joined.split(' ');
-  const [fromSeq, countBefore, mentionSeq] = numbers.map(Number);
-  return { userId, fromSeq, countBefore, mentionSeq };
-}
+const COLUMNS = `consultations.*, ${PATIENT_CARD_COLUMNS}`;
 
 /** With all that a change needs, so that nothing is read again to announce it. */
 export async function findThread(scope, match, moreColumns = []) {
   const columns = [COLUMNS, ...moreColumns].join();
   const row = await scope.consultations.findOne(match, { columns, join: WITH_PATIENT });
-  return row && { ...withPatientCard(row), unreads: row.unreads?.split(',').map(readUnread) ?? [] };
+  return row && withPatientCard(row);
 }
 
 export async function loadThread(scope, id) {
@@ -46,19 +39,36 @@ export async function threadOfPatient(scope, patientId, moreColumns) {
   return findThread(scope, { patientId }, moreColumns);
 }
 
+/** What both an inbox row and the whole thread show. */
+export const threadFields = thread => ({
+  id: thread.id,
+  studioId: thread.studioId,
+  patientId: thread.patientId,
+  patient: thread.patient,
+  state: thread.state,
+  claimedBy: thread.claimedBy,
+  claimedByName: thread.claimedByName,
+  waitingSince: thread.waitingSince,
+  isUrgent: thread.isUrgent,
+  alarms: thread.alarms,
+  needsDoctor: thread.needsDoctor,
+  lastMessageAt: thread.lastMessageAt,
+  lastMessage: thread.lastMessage,
+  lastSeq: thread.lastSeq,
+});
+
 export function presentThread(thread) {
-  const { unreads, patientMessageCount, lastPatientSeq, wasGivenNotice, ...shown } = thread;
-  return {
-    ...shown,
-    inboxKey: undefined,
-    unreadFor: unreads.map(({ userId }) => userId),
-    unread: Object.fromEntries(
-      unreads.map(({ userId, fromSeq, countBefore }) => [
-        userId,
-        { fromSeq, count: patientMessageCount - countBefore },
-      ]),
-    ),
-  };
+  const unread = {};
+  for (const { userId, fromSeq, countBefore } of marksOf(thread)) {
+    unread[userId] = { fromSeq, count: thread.patientMessageCount - countBefore };
+  }
+  return Object.assign(threadFields(thread), {
+    patientReadSeq: thread.patientReadSeq,
+    closedSeq: thread.closedSeq,
+    revision: thread.revision,
+    unreadFor: Object.keys(unread),
+    unread,
+  });
 }
 
 export const getConsultation = async (scope, id) => presentThread(await loadThread(scope, id));

@@ -1,48 +1,53 @@
-// What each member, and the patient, has read. The helpers return the thread's new `unreads`.
+// What each member, and the patient, has read. The helpers return the thread's new `unreadMarks`,
+// and keep the `unreads` table, by which a member's unread threads are found, in step with them.
 import { changeThread, findThread, loadThread, presentThread } from './threads.js';
+import { marksFor, marksOf, packMarks } from './unreadMarks.js';
 
-const unreadOf = (thread, userId) => thread.unreads.find(unread => unread.userId === userId);
-
-/** Call before appending the message that is to be unread. */
-export async function markUnread(scope, thread, userIds) {
-  const added = await scope.unreads.createMany(
-    userIds
-      .filter(userId => !unreadOf(thread, userId))
-      .map(userId => ({
-        threadId: thread.id,
-        userId,
-        fromSeq: thread.lastSeq + 1,
-        countBefore: thread.patientMessageCount,
-      })),
-  );
-  return [...thread.unreads, ...added];
+/** Call before appending what is to be unread. A mention counts as one message, for those it names. */
+export async function markUnread(scope, thread, userIds, { isMention } = {}) {
+  const { id: threadId, lastSeq, patientMessageCount: countBefore } = thread;
+  const known = marksOf(thread);
+  const added = userIds
+    .filter(id => !known.some(({ userId }) => userId === id))
+    .map(userId => ({ userId, fromSeq: lastSeq + 1, countBefore, mentionSeq: 0 }));
+  await scope.unreads.createMany(added.map(({ userId }) => ({ threadId, userId })));
+  const withMention = mark =>
+    isMention && userIds.includes(mark.userId)
+      ? { ...mark, countBefore: mark.countBefore - 1, mentionSeq: lastSeq + 1 }
+      : mark;
+  return packMarks([...known, ...added].map(withMention));
 }
 
-/** A mention counts as one unread message, for those it names alone. */
-export async function markMentioned(scope, thread, userIds) {
-  if (userIds.length === 0) return thread.unreads;
-  await markUnread(scope, thread, userIds);
-  await scope.unreads.update(
-    { threadId: thread.id, userId: userIds },
-    { mentionSeq: thread.lastSeq + 1 },
-    { add: { countBefore: -1 } },
-  );
-  return (await loadThread(scope, thread.id)).unreads;
-}
+const marksWithout = (thread, userId) =>
+  packMarks(marksOf(thread).filter(mark => mark.userId !== userId));
 
 export async function clearOwnUnread(scope, thread) {
-  const own = unreadOf(thread, scope.user.id);
-  if (own) await scope.unreads.destroy({ threadId: thread.id, userId: own.userId });
-  return thread.unreads.filter(unread => unread !== own);
+  const userId = scope.user.id;
+  if (!thread.unreadMarks.includes(userId)) return thread.unreadMarks;
+  await scope.unreads.destroy({ threadId: thread.id, userId });
+  return marksWithout(thread, userId);
+}
+
+/** For a member who is being removed. */
+export async function forgetUnreadOf(scope, userId) {
+  const threads = await scope.consultations.select({
+    columns: 'id, unreadMarks',
+    where: ['id IN (SELECT threadId FROM unreads WHERE userId = :userId)'],
+    params: { userId },
+  });
+  for (const thread of threads) {
+    await scope.consultations.save(thread, { unreadMarks: marksWithout(thread, userId) });
+  }
+  await scope.unreads.destroy({ userId });
 }
 
 /** A message that arrived after `seq` has not been seen, and keeps the thread unread. */
 export const markRead = (scope, threadId, { seq }) =>
   scope.write(async () => {
     const thread = await loadThread(scope, threadId);
-    const own = unreadOf(thread, scope.user.id);
+    const { own } = marksFor(thread, scope.user.id);
     if (!own || seq < Math.max(thread.lastPatientSeq, own.mentionSeq)) return presentThread(thread);
-    return changeThread(scope, thread, { unreads: await clearOwnUnread(scope, thread) });
+    return changeThread(scope, thread, { unreadMarks: await clearOwnUnread(scope, thread) });
   });
 
 export const markReadByPatient = (scope, { seq }) =>

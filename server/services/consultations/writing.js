@@ -6,7 +6,7 @@ import { alertMembers } from '../notifications.js';
 import { forStaff } from './messages.js';
 import { recordReplyTime } from './replyTimes.js';
 import { announceMessage, appendToThread, loadThread, recordEvent } from './threads.js';
-import { clearOwnUnread, markMentioned } from './unread.js';
+import { clearOwnUnread, markUnread } from './unread.js';
 
 async function seqOf(scope, thread, id) {
   const message = await scope.messages.findOne({ id, threadId: thread.id }, { columns: 'seq' });
@@ -32,7 +32,7 @@ export const reply = (scope, threadId, { id, text, imageUrl, ...seen }) =>
     await attachImage(scope, imageUrl, thread.patientId);
     const { row } = await appendToThread(scope, thread, [{ id, text, imageUrl, kind: 'message' }], {
       action: 'reply',
-      changes: { unreads: await clearOwnUnread(scope, thread) },
+      changes: { unreadMarks: await clearOwnUnread(scope, thread) },
     });
     if (thread.waitingSince) await recordReplyTime(scope, thread.waitingSince, row);
     return forStaff(row);
@@ -40,7 +40,10 @@ export const reply = (scope, threadId, { id, text, imageUrl, ...seen }) =>
 
 /** Alerts the colleagues whom a note names, and those in `alsoIds`. Call it before appending. */
 export async function mentionColleagues(scope, thread, text, alsoIds = []) {
-  const members = await scope.users.findAll({ studioId: scope.studioId });
+  const members = await scope.users.findAll(
+    { studioId: scope.studioId },
+    { columns: 'id, displayName' },
+  );
   const named = mentionedIn(text, members).map(({ id }) => id);
   const mentionIds = [...new Set([...named, ...alsoIds])].filter(id => id !== scope.user.id);
   if (mentionIds.length > 0) {
@@ -48,16 +51,16 @@ export async function mentionColleagues(scope, thread, text, alsoIds = []) {
   }
   return {
     note: { kind: 'note', text, extras: { mentionIds } },
-    unreads: await markMentioned(scope, thread, mentionIds),
+    unreadMarks: await markUnread(scope, thread, mentionIds, { isMention: true }),
   };
 }
 
 export const addNote = (scope, threadId, { id, text }) =>
   scope.write(async () => {
     const thread = await loadThread(scope, threadId);
-    const { note, unreads } = await mentionColleagues(scope, thread, text);
+    const { note, unreadMarks } = await mentionColleagues(scope, thread, text);
     const { row } = await appendToThread(scope, thread, [{ ...note, id }], {
-      changes: { unreads },
+      changes: { unreadMarks },
     });
     return forStaff(row);
   });
