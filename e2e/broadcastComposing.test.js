@@ -97,10 +97,11 @@ test('fields, a picture and the draft last through a restart and a lost answer',
   const { owner, addLinkedPatient } = await createClinic(server);
   const patient = await addLinkedPatient({ name: '张伟' });
   const phone = await phones.of(owner, { path: 'broadcasts/new' });
-  await phone.tap('All patients');
   await phone.fill('Notice', 'Dear {nmae}');
   await phone.tap('Send');
-  await phone.sees(/“{nmae}” is not a field/, '11 / 1000');
+  await phone.sees('Recipients: Pick at least one');
+  await phone.tap('All patients');
+  await phone.sees(/^Notice: “{nmae}” is not a field/, '11 / 1000');
 
   await phone.fill('Notice', 'Dear , from ');
   await phone.tap('Studio’s name');

@@ -1,5 +1,6 @@
 // The studio's tags or diagnoses, as chips of which several can be picked.
 import difference from 'lodash/difference';
+import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
 import { isFibrillation } from 'rules/diagnosisTerms.js';
@@ -58,7 +59,7 @@ export function DiagnosisChoice({ ids, onChange }) {
     <GroupChoice
       label={t('audiences.withDiagnoses')}
       query={query}
-      toOptions={diagnosisOptions}
+      toOptions={list => diagnosisOptions(sortBy(list, ({ id }) => !afIds.includes(id)))}
       ids={ids}
       onChange={onChange}
     >

@@ -28,15 +28,37 @@ export function Composer({ title, ...source }) {
     if (await confirm(question)) composer.startOver();
   }
 
+  // The field at fault may be far out of sight, so its problem is repeated by the button.
+  const { errors } = form.formState;
+  const [label, problem] =
+    [
+      ['audiences.title', errors.audience],
+      ['broadcasts.text', errors.text],
+      ['images.picture', errors.imageUrl],
+      ['broadcasts.timing.date', errors.schedule?.date],
+      ['broadcasts.timing.time', errors.schedule?.time],
+    ].find(([, error]) => error) ?? [];
+
   const footer = (
-    <FormActions
-      form={form}
-      hasLongForm
-      icon={isLater ? 'clock-outline' : 'send'}
-      label={t(isLater ? 'broadcasts.schedule' : 'broadcasts.send')}
-      disabled={upload.isPending}
-      onPress={composer.openReview}
-    />
+    <>
+      {problem && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          text={t('broadcasts.problemIn', {
+            label: t(label),
+            problem: problem.message ?? t('common.checkFields'),
+          })}
+        />
+      )}
+      <FormActions
+        form={form}
+        icon={isLater ? 'clock-outline' : 'send'}
+        label={t(isLater ? 'broadcasts.schedule' : 'broadcasts.send')}
+        disabled={upload.isPending}
+        onPress={composer.openReview}
+      />
+    </>
   );
 
   return (

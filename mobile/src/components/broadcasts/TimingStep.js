@@ -5,8 +5,7 @@ import { useStudio } from '../../hooks/studios/useStudio';
 import { optionsFrom } from '../../i18n/format';
 import { studioToday } from '../../services/studioClock';
 import { ChoiceChips, Text } from '../common';
-import { DateField } from '../forms';
-import { TimeField } from '../forms/TimeField';
+import { DateField, TimeField } from '../forms';
 import { Step } from './Step';
 
 const tomorrowMorning = () => ({ date: addDays(studioToday(), 1), time: '09:00' });

@@ -9,4 +9,6 @@ export const useAudiencePreview = (purpose, body, preview) =>
     enabled: !body.audience || audienceSchema.safeParse(body.audience).success,
     staleTime: 0,
     gcTime: 0,
+    // An old count would mislead.
+    meta: { isUnsaved: true },
   });

@@ -64,6 +64,7 @@ export default {
     ],
   },
   clock: { open: ['Pick a time', '选择时间'], placeholder: ['HH:MM', '时:分'] },
+  problemIn: ['{{label}}: {{problem}}', '{{label}}：{{problem}}'],
   send: ['Send', '发送'],
   schedule: ['Schedule', '设为定时发送'],
   review: {
