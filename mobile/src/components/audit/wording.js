@@ -1,8 +1,9 @@
 import { t } from 'i18next';
 
-/** A deleted patient is known by the end of the bare id. */
+/** A deleted patient is known by both ends of the bare id, since imported ids share their start. */
 export const nameOfFile = ({ patient, patientId }) =>
-  patient?.name ?? t('audit.deletedPatient', { id: patientId.slice(-6) });
+  patient?.name ??
+  t('audit.deletedPatient', { id: `${patientId.slice(0, 4)}…${patientId.slice(-4)}` });
 
 export function describeDeed({ action, part, patientCount }) {
   const isOfPart = part && ['changed', 'exported'].includes(action);
