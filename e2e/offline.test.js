@@ -98,7 +98,8 @@ test('a cold start without a connection has the lists, every patient, and what w
   await phone.tap(/My heart is racing/);
   await hasStored(phone, '"messages"', 'patients/contents');
   await phone.open(`patients/${patient.id}`);
-  await hasStored(phone, '"spo2"', '"assignments"', `"patients",{"patientId":"${patient.id}"`);
+  await phone.page.waitForLoadState('networkidle');
+  await hasStored(phone, '"spo2"', '"episodes"', `"patients",{"patientId":"${patient.id}"`);
 
   await setSignal(phone, false);
   await phone.open('');
@@ -110,8 +111,18 @@ test('a cold start without a connection has the lists, every patient, and what w
 
   await phone.tap(/Patients/);
   await phone.tap(/^An Lan/);
-  await phone.tap('Blood Oxygen');
-  await phone.sees('91%');
+  const sections = {
+    'Condition Timeline': 'No records yet',
+    'Follow-ups': /^No follow-ups/,
+    'Blood Pressure': /^No readings/,
+    'Blood Oxygen': '91%',
+    Consultations: /My heart is racing/,
+  };
+  for (const [section, text] of Object.entries(sections)) {
+    await phone.tap(section, phone.page.getByRole('tablist', { name: 'Sections' }));
+    await phone.sees(text);
+    expect(await phone.text('Not saved on this device').count()).toBe(0);
+  }
   await phone.tap('Back');
   for (const typed of ['zxx', '4321', '小贤']) {
     await phone.fill(/pinyin/, 'nobody');

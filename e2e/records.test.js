@@ -54,6 +54,12 @@ test('a record takes every field and a picture, and an edit changes only what wa
       { ...saved, symptoms: 'Less tired', medications: 'Edoxaban', attachmentUrl: null },
     ]),
   );
+
+  await phone.page.route(/\/records(\?|$)/, route =>
+    route.fulfill({ status: 500, json: { code: 'server_error' } }),
+  );
+  await owner.patch(`/records/${id}`, { medications: 'Warfarin' });
+  await phone.sees('Couldn’t refresh', /^Last updated Today/, 'Edoxaban');
 });
 
 test('adding or editing a patient warns of a duplicate first', async () => {

@@ -212,6 +212,10 @@ test('offline means that the server does not answer, not that one request failed
   await Promise.all([answered(), app.get('/tags').catch(() => {})]);
   expect(isOffline()).toBe(false);
 
+  const picture = app.request({ url: `/images/${randomUUID()}`, responseType: 'blob' });
+  wifi.fate = () => 'passes';
+  await expect(picture).rejects.toMatchObject({ code: 'not_found' });
+
   wifi.fate = () => 'lost';
   app.get('/tags').catch(() => {});
   await new Promise(resolve => app.store.subscribe(resolve));

@@ -1,3 +1,4 @@
+/* global Response */
 import axios from 'axios';
 import i18next from 'i18next';
 import { keepSignedIn } from 'rules/tokenRefresh.js';
@@ -29,9 +30,14 @@ export const renewTokens = async () =>
 const unreachable = () =>
   Object.assign(new Error('unreachable'), { code: 'unreachable', isTemporary: true });
 
-function asApiError({ response }) {
-  if (!response?.data?.code) return unreachable();
-  return Object.assign(new Error(), response.data, {
+// A request for a file gets its refusal as a file too.
+const bodyOf = ({ data, config }) =>
+  config.responseType === 'blob' ? new Response(data).json().catch(() => null) : data;
+
+async function asApiError({ response }) {
+  const body = response && (await bodyOf(response));
+  if (!body?.code) return unreachable();
+  return Object.assign(new Error(), body, {
     status: response.status,
     isTemporary: response.status >= 500,
   });
@@ -42,9 +48,10 @@ export const serverEvents = createEmitter();
 
 /** Resolves with the answer's body. Rejects with {code, message, fields?, status?, isTemporary}. */
 export async function request(config) {
-  const { data, status } = await http.request(config).catch(failure => {
-    const error = asApiError(failure);
-    serverEvents.emit(error.status ? 'answered' : 'unanswered');
+  const { data, status } = await http.request(config).catch(async failure => {
+    const error = await asApiError(failure);
+    // A server without its database (503) is of no more use than a silent one.
+    serverEvents.emit(error.status && error.status !== 503 ? 'answered' : 'unanswered');
     if (error.code === 'no_studio') leaveStudio();
     throw error;
   });

@@ -7,7 +7,7 @@ export const connectionSlice = createSlice({
     isOffline: false,
     isSocketDown: false,
     isStorageFailing: false,
-    // While offline, {screenKey, updatedAt} of each view of cached data, by the view's id.
+    // {screenKey, updatedAt} of each view whose data cannot be refreshed, by the view's id.
     shownData: {},
   },
   reducers: {

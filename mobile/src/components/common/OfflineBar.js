@@ -53,11 +53,15 @@ function ConnectionBar({ waiting }) {
   const isSocketDown = useSelector(({ connection }) => connection.isSocketDown);
   const updatedAt = useLastUpdated();
   const openEdits = useEditsLink();
-  if (!isOffline && !isSocketDown) return null;
+  const problem =
+    (isOffline && 'common.errors.unreachable') ||
+    (isSocketDown && 'offline.reconnecting') ||
+    (updatedAt && 'offline.notRefreshed');
+  if (!problem) return null;
   return (
     <Bar
       icon={isOffline ? 'cloud-off-outline' : 'cloud-sync-outline'}
-      title={t(isOffline ? 'common.errors.unreachable' : 'offline.reconnecting')}
+      title={t(problem)}
       detail={joinDetails(
         waiting > 0 && t('offline.waiting', { count: waiting }),
         updatedAt && t('offline.lastUpdated', { time: formatDayAndTime(updatedAt) }),

@@ -1,16 +1,26 @@
 import { useInbox } from '../../hooks/consultations/useInbox';
-import { useAssignments } from '../../hooks/followUps/useAssignments';
+import { useEpisodes } from '../../hooks/consultations/useThread';
+import { useAssignments, useTrends } from '../../hooks/followUps/useAssignments';
+import { usePatient } from '../../hooks/patients/usePatients';
 import { useReadings, useTrend } from '../../hooks/readings/useReadings';
 import { useTimeline } from '../../hooks/records/useRecords';
 
-/** Draws nothing. It loads every section, so that a file once opened can be read offline in full. */
-export function WholeFile({ patientId }) {
+function Sections({ patientId }) {
   useTimeline(patientId);
-  useAssignments({ patientId });
+  useAssignments({ patientId, state: 'pending' });
+  useAssignments({ patientId, past: true });
+  useTrends(patientId);
   useReadings(patientId, 'bp');
   useReadings(patientId, 'spo2');
   useTrend(patientId, 'bp');
   useTrend(patientId, 'spo2');
   useInbox({ patientId });
+  useEpisodes(patientId);
   return null;
+}
+
+/** Draws nothing. It loads every section, so that a file once opened can be read offline in full. */
+export function WholeFile({ patientId }) {
+  // After the file itself, which must not wait behind them on a slow line.
+  return usePatient(patientId).data ? <Sections patientId={patientId} /> : null;
 }

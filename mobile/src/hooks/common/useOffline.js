@@ -12,12 +12,13 @@ export const useIsRestoring = () => useSyncExternalStore(restoring.subscribe, re
 
 const useScreenKey = () => useContext(NavigationRouteContext)?.key;
 
-/** Tells this screen's offline bar how old the query's data is. */
+/** Tells this screen's bar how old the query's data is, whenever it cannot be refreshed. */
 export function useReportAge(query) {
   const dispatch = useDispatch();
   const id = useId();
   const screenKey = useScreenKey();
-  const updatedAt = useIsOffline() && query.dataUpdatedAt;
+  const hasFailed = query.error?.isTemporary && !query.isFetchNextPageError;
+  const updatedAt = (useIsOffline() || hasFailed) && query.dataUpdatedAt;
   useEffect(() => {
     if (!updatedAt) return;
     dispatch(dataShown({ id, screenKey, updatedAt: onServerClock(updatedAt) }));
@@ -25,7 +26,7 @@ export function useReportAge(query) {
   }, [dispatch, id, screenKey, updatedAt]);
 }
 
-/** When the oldest data on this screen was last updated, while offline. */
+/** When the oldest data on this screen was last updated, if any cannot be refreshed. */
 export function useLastUpdated() {
   const screenKey = useScreenKey();
   return useSelector(({ connection }) =>

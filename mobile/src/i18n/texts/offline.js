@@ -1,5 +1,6 @@
 export default {
   reconnecting: ['Reconnecting live updates…', '正在恢复实时更新…'],
+  notRefreshed: ['Couldn’t refresh', '刷新失败'],
   lastUpdated: ['Last updated {{time}}', '更新于 {{time}}'],
   waiting_one: ['{{count}} edit waiting', '{{count}} 项修改待同步'],
   waiting_other: ['{{count}} edits waiting', '{{count}} 项修改待同步'],

@@ -24,9 +24,10 @@ const tracked = new WeakMap();
 let restoringCount = 0;
 
 // A key becomes a name in the clear, so one that holds typed text is never saved.
-const isWorthSaving = ({ queryKey: [subject, params], meta }) =>
+const isWorthSaving = ({ queryKey: [subject, params], meta, options }) =>
   !UNSAVED_SUBJECTS.includes(subject) &&
   !meta?.isUnsaved &&
+  options.gcTime !== 0 &&
   !params?.q &&
   params?.block === undefined &&
   !isKeptPicture(params?.url);

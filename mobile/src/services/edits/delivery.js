@@ -1,11 +1,11 @@
 // Sends one edit, and puts the server's answer where the screens and the next start will find it.
-import orderBy from 'lodash/orderBy';
 import { uploadImage } from '../../api/images';
 import { updatePatient } from '../../api/patients';
 import { patchQuery, queryClient, reloadSubjects } from '../../api/queryClient';
 import { createRecord, updateRecord } from '../../api/records';
 import { editChanged } from '../../store/edits';
 import { patchSavedQuery } from '../cache/savedQueries';
+import { newestFirst } from './overlay';
 import { isKeptPicture, readPicture } from './pictures';
 import { changeQueue } from './queue';
 
@@ -37,8 +37,6 @@ export async function prepareChanges({ id, changes, uploadedUrl }) {
 }
 
 export const sendEdit = (edit, changes) => SENDERS[edit.kind](edit, changes);
-
-export const newestFirst = records => orderBy(records, ['date', 'createdAt'], ['desc', 'desc']);
 
 const mapPages = (data, change) => ({
   ...data,

@@ -1,7 +1,9 @@
 // Records and patients as they will be once the queue has been sent. One that an edit touches
 // has `isPending` while that edit waits for the server, or `refusedEdit` once it waits for the user.
+import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
-import { newestFirst } from './delivery';
+
+export const newestFirst = records => orderBy(records, ['date', 'createdAt'], ['desc', 'desc']);
 
 export const applyEdits = (item, edits) =>
   edits.reduce(
