@@ -5,18 +5,20 @@ import { ageOn, DATE_FORMAT, daysBetween } from 'rules/calendar.js';
 import { phoneSuffix } from 'rules/phone.js';
 import { studioTime, studioToday } from '../services/studioClock';
 
+const HALF_A_YEAR = 183;
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 export const dateOf = instant => studioTime(instant).format(DATE_FORMAT);
 
 export const formatDate = date => dayjs.utc(date).format(t('common.formats.date'));
 
-/** "Today", "5 Mar", or with the year where it is another one. */
+/** "Today", "5 Mar", or with the year where it is another one or the day is far off. */
 export function formatDay(date) {
   const today = studioToday();
-  const near = NEAR_DAYS[daysBetween(today, date)];
+  const distance = daysBetween(today, date);
+  const near = NEAR_DAYS[distance];
   if (near) return t(`common.${near}`);
-  return date.slice(0, 4) === today.slice(0, 4)
+  return date.slice(0, 4) === today.slice(0, 4) && Math.abs(distance) < HALF_A_YEAR
     ? dayjs.utc(date).format(t('common.formats.day'))
     : formatDate(date);
 }

@@ -84,6 +84,7 @@ export function HomeTabs({ navigation }) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.primary, borderTopWidth: 0, paddingTop: space.xs },
   badge: {
+    end: -space.smd,
     backgroundColor: colors.danger,
     color: colors.onPrimary,
     outlineColor: colors.onPrimary,

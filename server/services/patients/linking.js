@@ -8,21 +8,23 @@ import { endSessions, startSession } from '../accounts/sessions.js';
 import { getPatient } from './reading.js';
 
 // The one look across studios: a code is all that says which studio a patient belongs to.
-const studiosWithPatientCodes = (scope, codes) =>
-  scope.studios.select({
-    join: 'JOIN patients ON patients.studioId = studios.id',
-    where: ['patients.inviteCode IN (:codes)'],
-    params: { codes },
-  });
+const studioWithPatientCode = (scope, codes) =>
+  scope.studios.findOne(
+    {},
+    {
+      where: ['id = (SELECT studioId FROM patients WHERE inviteCode IN (:codes) LIMIT 1)'],
+      params: { codes },
+    },
+  );
 
 export async function unusedInviteCodes(scope, count) {
   const codes = [...new Set(times(count, () => randomCode(6)))];
-  const taken = await studiosWithPatientCodes(scope, codes);
-  return codes.length === count && taken.length === 0 ? codes : unusedInviteCodes(scope, count);
+  const isTaken = await studioWithPatientCode(scope, codes);
+  return codes.length === count && !isTaken ? codes : unusedInviteCodes(scope, count);
 }
 
 export async function linkPatient(anonymous, { inviteCode, birthDate }) {
-  const [studio] = await studiosWithPatientCodes(anonymous, [inviteCode]);
+  const studio = await studioWithPatientCode(anonymous, [inviteCode]);
   if (!studio) throw new Refusal('wrong_link_details');
   const scope = anonymous.runtime.openScope({ studio });
   return scope.write(async () => {

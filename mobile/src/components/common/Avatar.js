@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 function initialsOf(name) {
-  if (hasChinese(name)) return Array.from(name)[0];
+  if (hasChinese(name)) return Array.from(name).find(hasChinese);
   return name
     .replace(/^(Dr|Prof)\.? /i, '')
     .split(' ')

@@ -5,7 +5,7 @@ import { colors, opacity, radius, sizes, space } from '../../config/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** `mode` is filled, outlined or text. `grows` shares a row's width. */
+/** `mode` is filled, outlined, text, or tile (a small label under the icon). `grows` shares a row's width. */
 export function Button({
   label,
   icon,
@@ -22,7 +22,9 @@ export function Button({
   const look = {
     filled: { backgroundColor: colors[accent] },
     outlined: { borderColor: colors[accent], backgroundColor: colors.card },
+    tile: styles.tile,
   }[mode];
+  const isTile = mode === 'tile';
   return (
     <TouchableRipple
       role="button"
@@ -34,13 +36,13 @@ export function Button({
       style={[styles.button, look, grows && styles.grows, disabled && styles.disabled]}
       {...props}
     >
-      <View style={[styles.content, mode === 'text' && styles.tight]}>
+      <View style={[styles.content, mode === 'text' && styles.tight, isTile && styles.stacked]}>
         {isBusy ? (
           <ActivityIndicator color={colors[color]} aria-hidden />
         ) : (
           icon && <Icon name={icon} color={color} />
         )}
-        <Text variant="strong" color={color} isCentered style={styles.label}>
+        <Text variant={isTile ? 'tag' : 'strong'} color={color} isCentered style={styles.label}>
           {label}
         </Text>
       </View>
@@ -95,6 +97,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.smd,
     paddingVertical: space.sm,
   },
+  tile: { flexGrow: 1, backgroundColor: colors.selected },
+  stacked: { flexDirection: 'column', gap: space.xxs, paddingHorizontal: space.sm },
   tight: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   round: {
