@@ -128,6 +128,10 @@ test('edits survive a restart and a colleague’s save, and old answers keep the
   expect(download.suggestedFilename()).toMatch(/^Check \d{4}-\d\d-\d\d\.csv$/);
   expect(await fs.readFile(await download.path(), 'utf8')).toMatch(/^\ufeff[^]*"张伟".*"'=1\+1"/);
 
+  await send(only(patient));
+  await phone.tap('Stop for all patients');
+  await phone.confirm('Stop');
+  await phone.sees('Stopped for 1 patient');
   await phone.tap('Delete template');
   await phone.confirm('Delete');
   await phone.seesNo('Export');
@@ -145,6 +149,9 @@ test('a starter form becomes a plan that follows a tag, from each patient’s ow
   await phone.tap('Starter forms');
   await phone.sees(/Your clinic must approve/);
   await phone.tap('中文');
+  await phone.tap('Preview', group(phone, '消融术后随访'));
+  await phone.sees('吞咽时疼痛吗？');
+  await phone.tap('Close');
   await phone.tap('Copy to studio', group(phone, '消融术后随访'));
   await phone.sees('In your studio');
   await phone.tap('Back');

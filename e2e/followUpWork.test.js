@@ -131,7 +131,10 @@ test('an overdue patient is reminded, called and filled in for, and an interrupt
   const { owner, addLinkedPatient, send } = await clinicWithForm(server);
   const patient = await addLinkedPatient();
   await send(only(patient), { recurrenceDays: 14 });
-  server.passTime({ days: 16 });
+  for (const step of [{ days: 2 }, { days: 14 }]) {
+    server.passTime(step);
+    await server.runJobs();
+  }
   const phone = await phones.of(owner, { path: 'follow-ups?list=overdue' });
   const live = await server.listen(patient.app);
   // The browser's stand-in for a dialler.
@@ -143,13 +146,17 @@ test('an overdue patient is reminded, called and filled in for, and an interrupt
     }),
   );
 
-  await phone.sees('2 missed since 1 Mar');
+  await phone.tap(/2 missed since 1 Mar/);
+  await phone.sees(/^Last reminder: Today/);
+  await phone.tap('Back');
   await phone.tap('Remind');
   await phone.sees(/^Reminded by Dr Lin/);
   await eventually(() => expect(live.heard('assignment:reminder')).not.toEqual([]));
+  await owner.patch(`/patients/${patient.id}`, { phone: '13800005678' });
+  await phone.sees(/5678/);
   await phone.tap('Call');
   await phone.sees(/^Called by Dr Lin/);
-  expect(await phone.page.evaluate(() => window.dialled)).toBe('tel:13800001234');
+  expect(await phone.page.evaluate(() => window.dialled)).toBe('tel:13800005678');
 
   await phone.tap('Fill in');
   await phone.fill('Oxygen', '９１');

@@ -79,6 +79,20 @@ test('a plan’s months are counted from the start date, and end where a short m
   ]);
 });
 
+test('a plan’s step opens after the step before it, and a form is due once on a day', () => {
+  const steps = [
+    { templateId: 'a', offset: 4, unit: 'week' },
+    { templateId: 'a', offset: 1, unit: 'month' },
+    { templateId: 'b', offset: 28, unit: 'day' },
+    { templateId: 'b', offset: 31, unit: 'day' },
+  ];
+  expect(planSchedule(steps, '2030-02-01', '2030-02-01')).toMatchObject([
+    { templateId: 'a', dueDate: '2030-03-01', opensOn: '2030-02-22' },
+    { templateId: 'b', dueDate: '2030-03-01', opensOn: '2030-02-22' },
+    { templateId: 'b', dueDate: '2030-03-04', opensOn: '2030-03-02' },
+  ]);
+});
+
 test('an order of questions is refused by the editor exactly when the server would refuse it', () =>
   forAll(fc.shuffledSubarray(questions, { minLength: 1 }), edited => {
     const { success } = templateSchema.safeParse({ title: 'Check', questions: edited });

@@ -9,10 +9,16 @@ export const OPENS_DAYS_AHEAD = 7;
 export const DAYS_TO_ANSWER = 7;
 
 /** The first day on which the patient is offered a successor or a plan's step. */
-export function openingDate(dueDate, previousDueDate) {
+function openingDate(dueDate, previousDueDate) {
   const weekAhead = addDays(dueDate, -OPENS_DAYS_AHEAD);
   const afterPrevious = previousDueDate ? addDays(previousDueDate, 1) : weekAhead;
   return afterPrevious > weekAhead ? afterPrevious : weekAhead;
+}
+
+/** The same, after whichever of `others` is the last to be due before it. */
+export function openingAmong(others, dueDate) {
+  const earlier = others.map(other => other.dueDate).filter(date => date < dueDate);
+  return openingDate(dueDate, earlier.sort().pop());
 }
 
 /** The dates of the next form in a series, or null where there is none. */
@@ -32,12 +38,13 @@ export function planSchedule(steps, startDate, today) {
   const dated = steps
     .map(step => ({ ...step, dueDate: OFFSETS[step.unit](startDate, step.offset) }))
     .sort((a, b) => Date.parse(a.dueDate) - Date.parse(b.dueDate));
-  const latestOf = {};
-  return dated.flatMap(step => {
-    const previous = latestOf[step.templateId];
-    // Four weeks and one month can be the same day.
-    if (previous === step.dueDate) return [];
-    latestOf[step.templateId] = step.dueDate;
-    return { ...step, opensOn: openingDate(step.dueDate, previous), isPast: step.dueDate < today };
-  });
+  // Four weeks and one month can be the same day.
+  const isSame = (a, b) => a.templateId === b.templateId && a.dueDate === b.dueDate;
+  return dated
+    .filter(step => step === dated.find(other => isSame(step, other)))
+    .map(step => ({
+      ...step,
+      opensOn: openingAmong(dated, step.dueDate),
+      isPast: step.dueDate < today,
+    }));
 }

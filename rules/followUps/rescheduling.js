@@ -1,6 +1,6 @@
 // What moving one assignment does to those that were scheduled with it.
 import { addDays, daysBetween } from '../calendar.js';
-import { openingDate } from './dueDates.js';
+import { openingAmong } from './dueDates.js';
 
 export const OPEN_STATES = ['pending', 'overdue'];
 
@@ -10,12 +10,9 @@ export const isOpen = ({ state }) => OPEN_STATES.includes(state);
 const previousOf = ({ seriesId, ordinal }, list) =>
   list.filter(other => other.seriesId === seriesId && other.ordinal < ordinal).pop();
 
-function newOpeningDate(assignment, schedule) {
-  const { ordinal, planId, wasMissed, opensOn, dueDate } = assignment;
+function newOpeningDate({ ordinal, planId, wasMissed, opensOn, dueDate }, schedule) {
   const wasSentByHand = ordinal === 0 && !planId;
-  if (wasSentByHand || wasMissed) return opensOn;
-  const opening = openingDate(dueDate, previousOf(assignment, schedule)?.dueDate);
-  return opening < dueDate ? opening : dueDate;
+  return wasSentByHand || wasMissed ? opensOn : openingAmong(schedule, dueDate);
 }
 
 /**

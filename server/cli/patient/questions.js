@@ -1,6 +1,7 @@
 // Asks a form's questions one by one, at a terminal or from a pipe.
 import readline from 'node:readline';
 import { answersSchema, shownQuestions } from '../../../rules/followUps/answers.js';
+import { unitOf } from '../../../rules/followUps/questions.js';
 import { explainIssue } from '../../../rules/problems/index.js';
 import { matchKey } from '../../../rules/text.js';
 import { SetupError } from '../../config/settings.js';
@@ -18,7 +19,7 @@ const numbered = ({ options }) =>
   options.map((option, index) => `${index + 1} ${option}`).join(', ');
 
 const KINDS = {
-  number: { hint: () => 'a number', read: typed => typed },
+  number: { hint: question => unitOf(question) ?? 'a number', read: typed => typed },
   text: { hint: () => 'text', read: typed => typed },
   yesno: { hint: () => 'y/n', read: typed => YES_NO.get(matchKey(typed)) ?? typed },
   single: { hint: numbered, read: optionFor },

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { answerText } from 'rules/followUps/note.js';
+import { hasChinese } from 'rules/text.js';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { Fill, Icon, Row, Stack, Text } from '../common';
 
@@ -14,7 +15,7 @@ function AnswerLine({ line, isVoided, showsReason }) {
   const now = answerText(line, i18n.language);
   const text =
     before === undefined ? now : `${answerText({ answer: before }, i18n.language)} → ${now}`;
-  const isBeside = text.length <= FITS_BESIDE_QUESTION;
+  const isBeside = text.length * (hasChinese(text) ? 2 : 1) <= FITS_BESIDE_QUESTION;
   const quietColor = answer === null || isVoided ? 'muted' : 'text';
   const value = (
     <Text
@@ -82,6 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.dangerWash,
   },
-  beside: { maxWidth: '50%', textAlign: 'right' },
+  beside: { maxWidth: '60%', textAlign: 'right' },
   voided: { textDecorationLine: 'line-through' },
 });

@@ -1,21 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { answerText } from 'rules/followUps/note.js';
 import { formatDayAndTime } from '../../i18n/format';
 import { LineChart } from '../charts/LineChart';
 import { Card, ChoiceChips, Text } from '../common';
 import { AnswerChanges } from './AnswerChanges';
+import { AnswerLines } from './AnswerLines';
 
 function Trend({ question, unit, points, below, above }) {
-  const { t, i18n } = useTranslation();
-  const latest = answerText({ answer: points[points.length - 1].value, unit }, i18n.language);
+  const answer = points[points.length - 1].value;
   return (
     <>
-      <Text variant="label">{t('followUps.file.latest', { question, latest })}</Text>
-      <LineChart
-        series={[{ name: question, points }]}
-        thresholds={[...new Set([below, above])].filter(value => value !== null)}
-      />
+      <AnswerLines lines={[{ questionId: question, question, answer, unit }]} />
+      {points.length > 1 && (
+        <LineChart
+          series={[{ name: question, points }]}
+          thresholds={[...new Set([below, above])].filter(value => value !== null)}
+        />
+      )}
     </>
   );
 }

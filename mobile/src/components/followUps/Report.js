@@ -1,5 +1,6 @@
 // How a template has been answered across the studio.
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { answerText } from 'rules/followUps/note.js';
 import { joinDetails } from '../../i18n/format';
 import { Card, Fill, Pill, ProgressLine, Row, Stack, Text } from '../common';
@@ -27,7 +28,7 @@ function Spread({ question }) {
     <Card role="group" aria-label={text}>
       <Text variant="strong">{text}</Text>
       <Row wraps gap="xs">
-        <Text variant="detail" color="muted">
+        <Text variant="detail" color="muted" style={styles.wrapping}>
           {joinDetails(
             t('answered', { count: answeredCount }),
             median !== undefined && t('range', { min, median, max }),
@@ -82,3 +83,5 @@ export function Report({ report: { outcomes, questions, ...rates } }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ wrapping: { flexShrink: 1 } });

@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import * as api from '../../api/followUps';
+import { reloadWhere } from '../../api/queryClient';
+import { useLiveEvent } from '../common/useLiveEvent';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 export const useWorklist = list => usePagedQuery('assignments', { list }, api.listWorklist);
@@ -12,3 +14,12 @@ export function useWaitingCount() {
   const counts = useWorklistCounts().data;
   return counts ? counts.review + counts.overdue + counts.needsDate : 0;
 }
+
+/** Rows and forms carry their patient's name, phone and link, and a call must dial the new number. */
+export const useLivePatientDetails = () =>
+  useLiveEvent('data:changed', ({ subjects }) => {
+    if (!subjects.includes('patients')) return;
+    reloadWhere(
+      (subject, params) => subject === 'assignments' && (params.list || params.assignmentId),
+    );
+  });

@@ -1,4 +1,4 @@
-import { useWaitingCount } from '../../hooks/followUps/useWorklist';
+import { useLivePatientDetails, useWaitingCount } from '../../hooks/followUps/useWorklist';
 import { CorrectionScreen, FillInScreen } from './AnswersScreens';
 import { FollowUpScreen } from './FollowUpScreen';
 import { PlanEditorScreen } from './PlanEditorScreen';
@@ -24,6 +24,7 @@ export default {
     NewPlan: { path: 'plans/new', component: PlanEditorScreen },
     EditPlan: { path: 'plans/:planId', component: PlanEditorScreen },
   },
+  useLiveUpdates: useLivePatientDetails,
   useBadges: () => ({ Patients: useWaitingCount() }),
   screenForAlert: ({ assignmentId }) => assignmentId && ['FollowUp', { assignmentId }],
 };

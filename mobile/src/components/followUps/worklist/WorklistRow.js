@@ -36,7 +36,10 @@ function Waiting({ row: { since, missedCount, headline, patient } }) {
           <Pill
             tone="danger"
             icon="alert-circle-outline"
-            label={t('followUps.worklist.missed', { count: missedCount, day })}
+            label={t(`followUps.worklist.${missedCount === 1 ? 'missedOnce' : 'missed'}`, {
+              count: missedCount,
+              day,
+            })}
           />
         ) : (
           <Pill tone="caution" icon="clock-outline" label={t('followUps.due', { day })} />

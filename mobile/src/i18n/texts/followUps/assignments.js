@@ -102,6 +102,5 @@ export default {
     lastAnswered: ['Last answered: {{time}}', '最近填写：{{time}}'],
     changed: ['Changed since {{date}}', '与{{date}}相比的变化'],
     unchanged: ['Nothing has changed since {{date}}.', '与{{date}}相比没有变化。'],
-    latest: ['{{question}}: {{latest}}', '{{question}}：{{latest}}'],
   },
 };
