@@ -1,5 +1,4 @@
-// A limit on the size of the server's own files stands in for a full disk. MariaDB is filled to
-// the limit that .ci/run starts it with.
+// A limit on the size of a process's files stands in for a full disk.
 import { execFileSync, spawnSync } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
@@ -18,7 +17,8 @@ import {
 import { rowsIn, storageForThisFile } from '../../server/__tests__/support/storedData.js';
 import { databaseFile } from '../../server/config/dataFolder.js';
 
-const MOST_BALLAST_MB = 64;
+// Just above its system files, so that the messages table is the first to meet it.
+const MARIADB_FILE_BYTES = 13 * 2 ** 20;
 const FULL = { status: 507, code: 'storage_full' };
 
 const newStorage = storageForThisFile();
@@ -34,8 +34,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const limitFiles = bytes =>
-  execFileSync('prlimit', [`--pid=${server.pid()}`, `--fsize=${bytes}:unlimited`]);
+const limitFiles = (bytes, pid = server.pid()) =>
+  execFileSync('prlimit', [`--pid=${pid}`, `--fsize=${bytes}:unlimited`]);
 
 const embedded = {
   fill: () => limitFiles(fs.statSync(`${databaseFile(settings.dataDir)}-wal`).size + 500000),
@@ -52,19 +52,17 @@ async function onMySql(sql) {
   return (await connection.query(sql).finally(() => connection.end()))[0];
 }
 
+async function limitMariaDb(bytes) {
+  const [{ pidFile, logBytes }] = await onMySql(
+    'SELECT @@pid_file AS pidFile, @@innodb_log_file_size AS logBytes',
+  );
+  if (logBytes > MARIADB_FILE_BYTES) throw new Error('Start MariaDB as .ci/operations does.');
+  limitFiles(bytes, fs.readFileSync(pidFile, 'utf8').trim());
+}
+
 const mariaDb = {
-  async fill() {
-    await onMySql('CREATE TABLE ballast (filler LONGBLOB)');
-    for (let megabytes = 0; megabytes < MOST_BALLAST_MB; megabytes += 1) {
-      const failure = await onMySql("INSERT INTO ballast VALUES (REPEAT('x', 1000000))").then(
-        () => null,
-        error => error,
-      );
-      if (failure) return expect(failure.code).toBe('ER_RECORD_FILE_FULL');
-    }
-    throw new Error('This MariaDB has no size limit. Start it as .ci/run does for this check.');
-  },
-  makeRoom: () => onMySql('DROP TABLE ballast'),
+  fill: () => limitMariaDb(MARIADB_FILE_BYTES),
+  makeRoom: () => limitMariaDb('unlimited'),
   async check() {
     const results = await onMySql('CHECK TABLE messages, consultations, requests');
     expect(results.map(result => result.Msg_text)).toEqual(['OK', 'OK', 'OK']);
@@ -112,7 +110,8 @@ test('an image that does not fit is refused, and leaves no row', async () => {
   const photo = await sharp(randomBytes(800 * 800 * 3), { raw })
     .jpeg()
     .toBuffer();
-  limitFiles(100000);
+  // Not even the log can be written.
+  limitFiles(100);
   expect(await refusalOf(owner.upload('/images', photo))).toMatchObject(FULL);
   limitFiles('unlimited');
   expect((await rowsIn(settings)).images).toEqual([]);

@@ -95,6 +95,8 @@ async function load(transaction, { file, manifest, dataDir }) {
       rowCount += rows.length;
     } else if (imageOfEntry(name)) {
       await placeImage(dataDir, imageOfEntry(name), bytes);
+      // MySQL would end a transaction that stayed silent for as long as many images take.
+      await transaction.execute('SELECT 1');
     }
   }
   await placeSecret(dataDir, manifest.secret);

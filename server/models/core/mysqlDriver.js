@@ -88,9 +88,10 @@ export function openMysql(url, sequelizeOptions) {
   // Two pools, so that writes that wait for a lock never keep a read waiting.
   const readers = createPool(url, SESSION);
   const writers = createPool(url, [...SESSION, 'SET SESSION autocommit = 0']);
-  const sequelize = new Sequelize(url, {
+  const sequelize = new Sequelize(url.split('?')[0], {
     ...sequelizeOptions,
-    dialectOptions: { charset: POOL.charset },
+    // mysql2 reads the URL's options, such as ssl, which Sequelize would pass on as plain text.
+    dialectOptions: { charset: POOL.charset, uri: url },
   });
 
   /** Gives `work` a connection that no request will inherit. */
