@@ -77,7 +77,7 @@ export async function up({ createTable }) {
       toldById: nullable(id()),
       toldByName: nullable(string(50)),
     },
-    { indexes: [['patientId'], ['broadcastId', 'status', 'place', 'toldAt']] },
+    { indexes: [['patientId'], ['broadcastId', 'status', 'place'], ['broadcastId', 'toldAt']] },
   );
   await createTable('expected_audiences', {
     studioId: key(),

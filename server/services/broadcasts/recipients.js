@@ -12,26 +12,34 @@ import { refuseUnlessStanding } from './states.js';
 const RECIPIENTS = {
   columns: `patientId, receipts.status, place, deliveredAt, readAt, confirmedAt, remindedAt,
     toldAt, toldById, toldByName, ${PATIENT_CARD_COLUMNS}`,
-  join: 'JOIN patients ON patients.id = receipts.patientId',
+  // LEFT keeps MariaDB from starting with every patient and sorting them.
+  join: 'LEFT JOIN patients ON patients.id = receipts.patientId',
 };
 
-// Lists that are not one status each.
+// Read backwards: the unlinked, then the undelivered, then the rest, each by name.
+const BY_STATUS = ['receipts.status', 'place'];
+
 const LISTS = {
-  notReached: 'receipts.status IN (:unreached) AND toldAt IS NULL',
-  told: 'toldAt IS NOT NULL',
+  all: { orderBy: BY_STATUS },
+  // Not IS NULL, which would tempt the database to the index of calls and a sort of every row.
+  notReached: {
+    condition: "receipts.status IN (:unreached) AND COALESCE(toldAt, '') = ''",
+    orderBy: BY_STATUS,
+  },
+  told: { condition: "toldAt > ''", orderBy: ['toldAt', 'patientId'] },
 };
-
-/** By name within each status: the unlinked, then the undelivered, then the rest. */
+const OF_ONE_STATUS = { condition: 'receipts.status = :status', orderBy: ['place'] };
 export async function listRecipients(scope, broadcastId, { q, status, ...page }) {
   await scope.broadcasts.requireAll([broadcastId]);
+  const { condition, orderBy } = LISTS[status ?? 'all'] ?? OF_ONE_STATUS;
   const search = q && matchingPatients('receipts.patientId', q);
   return scope.receipts.page(
     {
       ...RECIPIENTS,
       match: { broadcastId },
-      where: [status && (LISTS[status] ?? 'receipts.status = :status'), search?.condition],
+      where: [condition, search?.condition],
       params: { ...search?.params, status, unreached: UNREACHED_STATUSES },
-      orderBy: ['receipts.status', 'place'],
+      orderBy,
       descending: true,
       present: withPatientCard,
     },
