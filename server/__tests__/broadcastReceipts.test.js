@@ -1,5 +1,7 @@
 // What happens after a broadcast has gone out.
+import { jest } from '@jest/globals';
 import times from 'lodash/times.js';
+import { receiveNotice } from '../cli/patient/notices.js';
 import {
   addLinked,
   archive,
@@ -49,6 +51,22 @@ test('a patient who was offline gets the notice on connecting, until it is deliv
     expect(wasOffline.heard('broadcast:new')).toMatchObject([{ id: broadcast.id }]),
   );
   expect(hasIt.heard('broadcast:new')).toEqual([]);
+});
+
+test('the terminal patient confirms a notice only when told to', async () => {
+  const { owner, addLinkedPatient } = await createClinic(server);
+  const patient = await addLinkedPatient();
+  await send(owner, { asksConfirmation: true });
+  const printed = jest.spyOn(console, 'log').mockImplementation(() => {});
+  for (const [confirm, status, mark] of [
+    [false, 'read', '[please confirm]'],
+    [true, 'confirmed', '[confirmed]'],
+  ]) {
+    await receiveNotice(patient.app, (await noticesOf(patient))[0], { confirm });
+    expect(printed).toHaveBeenLastCalledWith(expect.stringContaining(mark));
+    expect(await noticesOf(patient)).toMatchObject([{ status }]);
+  }
+  printed.mockRestore();
 });
 
 test('progress comes in batches, and ends on the true counts', async () => {
@@ -120,8 +138,9 @@ test('the one reminder goes to the unread who are still active and linked', asyn
   const { remindedAt, remindedCount } = await owner.get(path);
   expect(remindedCount).toBe(1);
   await eventually(() => expect(live.heard('broadcast:new')).toMatchObject([{ remindedAt }]));
-  for (const other of [ai, cai])
-    {expect(await noticesOf(other)).toMatchObject([{ remindedAt: null }]);}
+  for (const other of [ai, cai]) {
+    expect(await noticesOf(other)).toMatchObject([{ remindedAt: null }]);
+  }
 
   const allRead = await send(owner, { audience: { type: 'list', ids: [ai.id] } });
   await report(ai, allRead, 'read');

@@ -29,6 +29,7 @@ const LISTS = {
   told: { condition: "toldAt > ''", orderBy: ['toldAt', 'patientId'] },
 };
 const OF_ONE_STATUS = { condition: 'receipts.status = :status', orderBy: ['place'] };
+
 export async function listRecipients(scope, broadcastId, { q, status, ...page }) {
   await scope.broadcasts.requireAll([broadcastId]);
   const { condition, orderBy } = LISTS[status ?? 'all'] ?? OF_ONE_STATUS;
