@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useCall, useChasing } from '../../hooks/followUps/useChasing';
 import { Button, Row } from '../common';
 
-export function CallButton({ assignmentId, patient: { phone } }) {
+export function CallButton({ assignmentId, patient: { phone }, mode = 'outlined' }) {
   const { t } = useTranslation();
   const call = useCall();
   if (!phone) return null;
   return (
     <Button
       grows
-      mode="outlined"
+      mode={mode}
       icon="phone-outline"
       label={t('followUps.call')}
       onPress={() => call(assignmentId, phone)}

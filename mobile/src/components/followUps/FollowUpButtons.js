@@ -24,8 +24,9 @@ export function SendFollowUpButton({ patient }) {
   const navigation = useNavigation();
   return (
     <Button
-      mode="outlined"
+      mode="tile"
       grows
+      icon="clipboard-text-outline"
       label={t('followUps.send')}
       onPress={() => navigation.navigate('SendFollowUp', { patientId: patient.id })}
     />

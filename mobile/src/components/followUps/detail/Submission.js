@@ -17,11 +17,12 @@ export function ContactButtons({ assignment: { id, patient } }) {
   const navigation = useNavigation();
   return (
     <Row wraps>
-      <MessagePatientButton patient={patient} />
-      <CallButton assignmentId={id} patient={patient} />
+      <MessagePatientButton patient={patient} mode="tile" icon="message-text-outline" />
+      <CallButton assignmentId={id} patient={patient} mode="tile" />
       <Button
         grows
-        mode="outlined"
+        mode="tile"
+        icon="note-plus-outline"
         label={t('records.add')}
         onPress={() => navigation.navigate('AddRecord', { patientId: patient.id })}
       />
