@@ -55,7 +55,7 @@ beforeAll(async () => {
   await offerSqliteAddon();
   const { stdout } = await run('npm', ['pack', '--pack-destination', scratch], { cwd: ROOT });
   await Promise.all([
-    install('tarball', path.join(scratch, stdout.trim())),
+    install('tarball', path.join(scratch, stdout.trim().split('\n').pop())),
     install('git', `git+${pathToFileURL(ROOT)}`),
   ]);
 }, INSTALL_MS);
