@@ -86,7 +86,7 @@ export class Phone {
     await this.page.mouse.move(0, 0);
     // Lets ripples and pictures finish.
     await this.page.waitForTimeout(500);
-    await this.page.screenshot({ path });
+    return this.page.screenshot({ path });
   }
 
   /** Taps the control that opens the file chooser, and picks [{name, mimeType, buffer}]. */
