@@ -23,7 +23,7 @@ export function SendNoticeButton({ patient }) {
   return (
     <Button
       {...LOOK}
-      icon={undefined}
+      mode="tile"
       label={t('broadcasts.toPatient')}
       onPress={() => navigation.navigate('NewBroadcast', { patientId: patient.id })}
     />
