@@ -4,18 +4,12 @@ import { PICTURE } from '../server/__tests__/support/pictures.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { openThread } from '../server/__tests__/support/threads.js';
 import { phonesForThisFile } from './support/browser.js';
+import { enterThread, REPLY } from './support/threads.js';
 
 const server = serverForThisFile();
 const phones = phonesForThisFile(server);
 
-const REPLY = 'Reply to Zhang Wei';
-
-async function inThread(member) {
-  const phone = await phones.of(member);
-  await phone.tap(/^Zhang Wei/);
-  await phone.field(REPLY).waitFor();
-  return phone;
-}
+const inThread = async member => enterThread(await phones.of(member));
 
 const textsOf = async ({ app }) =>
   (await app.getAll('/companion/messages')).map(({ text }) => text).reverse();

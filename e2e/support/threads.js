@@ -1,5 +1,21 @@
 // Looking at a thread's screen.
 
+export const REPLY = 'Reply to Zhang Wei';
+
+export async function enterThread(phone) {
+  await phone.tap(/^Zhang Wei/);
+  await phone.sees(/^CHA₂DS₂-VASc/);
+  return phone;
+}
+
+/** Keeps matching requests waiting until the returned function is called. */
+export async function holdRequests({ page }, url) {
+  let letThrough;
+  const gate = new Promise(resolve => (letThrough = resolve));
+  await page.route(url, route => gate.then(() => route.continue()));
+  return letThrough;
+}
+
 /** The texts that match and are in view, from top to bottom, as {text, top}. */
 export const textsInView = (phone, pattern) =>
   phone.text(pattern).evaluateAll(elements =>

@@ -40,6 +40,10 @@ test('urgent threads come first, then the longest wait, then those that need a d
   })) {
     expect([query, await namesIn(nurse, query)]).toEqual([query, names]);
   }
+  const { nextCursor } = await nurse.get('/consultations?urgent=true&limit=1');
+  expect(await nurse.get(`/consultations?urgent=true&cursor=${nextCursor}`)).toMatchObject({
+    items: [{ patient: { name: 'Alarm' } }],
+  });
   expect(await nurse.get('/consultations/counts')).toEqual({
     ...{ open: 4, answered: 2, closed: 1 },
     ...{ unread: 5, mine: 1, urgent: 2, needsDoctor: 1 },

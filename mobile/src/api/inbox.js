@@ -1,6 +1,6 @@
 import { get, post, remove } from './client';
 
-export const listConsultations = params => get('/consultations', params);
+export const listConsultations = params => get('/consultations', { ...params, brief: true });
 export const countConsultations = () => get('/consultations/counts');
 export const getReplyTimes = () => get('/consultations/reply-times');
 

@@ -5,10 +5,7 @@ import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 import { matchingPatients } from '../patients/search.js';
 import { searchThreads, withHits } from './search.js';
 import { threadFields, WITH_PATIENT } from './threads.js';
-import { marksFor } from './unreadMarks.js';
-
-const LISTED = `inboxKey < '${RANKS.blank}'`;
-const OPEN_OR_NEEDS_DOCTOR = `inboxKey < '${RANKS.settled}'`;
+import { markOf, marksOf } from './unreadMarks.js';
 
 const FILTERS = {
   mine: 'claimedBy = :userId',
@@ -18,17 +15,19 @@ const FILTERS = {
   needsDoctor: 'needsDoctor = 1',
 };
 
-const COLUMNS = `consultations.id, consultations.studioId, patientId, state, claimedBy, claimedByName,
+const COLUMNS = `consultations.id, patientId, state, claimedBy, claimedByName,
   waitingSince, isUrgent, alarms, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
   unreadMarks, patientMessageCount, ${PATIENT_CARD_COLUMNS}`;
 
-function presentRow(row, userId) {
-  const { unreadFor, own } = marksFor(row, userId);
+function presentRow(scope, row, isBrief) {
+  const own = markOf(row, scope.user.id);
   const shown = threadFields(withPatientCard(row));
-  shown.unreadFor = unreadFor;
   shown.unreadCount = own ? row.patientMessageCount - own.countBefore : 0;
   shown.unreadFromSeq = own?.fromSeq;
   shown.mentionSeq = own?.mentionSeq || undefined;
+  if (isBrief) return shown;
+  shown.studioId = scope.studioId;
+  shown.unreadFor = marksOf(row).map(({ userId }) => userId);
   return shown;
 }
 
@@ -42,25 +41,29 @@ async function hasManyUnread(scope) {
 }
 
 async function filteredBy(scope, { state, withNeedsDoctor, patientId, ...filters }) {
-  const conditions =
-    filters.unread && (await hasManyUnread(scope))
-      ? { ...FILTERS, unread: UNREAD_AMONG_MANY }
-      : FILTERS;
+  const isUnreadCommon = filters.unread && (await hasManyUnread(scope));
+  const conditions = { ...FILTERS, ...(isUnreadCommon && { unread: UNREAD_AMONG_MANY }) };
+  const findsFew =
+    filters.mine || filters.urgent || filters.needsDoctor || (filters.unread && !isUnreadCommon);
+  // A unary plus keeps SQLite from walking the whole inbox in order for the sake of a few rows.
+  const column = name => `${findsFew ? '+' : ''}consultations.${name}`;
   const isWidened = state === 'open' && withNeedsDoctor;
   return {
-    match: { ...(state && !isWidened && { state }), ...(patientId && { patientId }) },
+    match: patientId ? { patientId } : {},
     where: [
-      isWidened ? OPEN_OR_NEEDS_DOCTOR : LISTED,
+      state && !isWidened && `${column('state')} = :state`,
+      `${column('inboxKey')} < '${isWidened ? RANKS.settled : RANKS.blank}'`,
       ...INBOX_FILTERS.filter(name => filters[name]).map(name => conditions[name]),
     ],
-    params: { userId: scope.user.id },
-    orderBy: ['consultations.inboxKey', 'consultations.id'],
+    params: { userId: scope.user.id, state },
+    orderBy: [column('inboxKey'), column('id')],
   };
 }
 
-export async function listConsultations(scope, { q, searchIn, cursor, limit, ...filters }) {
+export async function listConsultations(scope, query) {
+  const { q, searchIn, brief, cursor, limit, ...filters } = query;
   const threads = await filteredBy(scope, filters);
-  const present = row => presentRow(row, scope.user.id);
+  const present = row => presentRow(scope, row, brief);
   const pageOf = (narrowing, paging) =>
     scope.consultations.page(
       { columns: COLUMNS, join: WITH_PATIENT, present, ...threads, ...narrowing },
@@ -82,7 +85,10 @@ export async function listConsultations(scope, { q, searchIn, cursor, limit, ...
 
 const COUNTED = {
   ...Object.fromEntries(
-    THREAD_STATES.map(state => [state, `consultations WHERE state = '${state}' AND ${LISTED}`]),
+    THREAD_STATES.map(state => [
+      state,
+      `consultations WHERE state = '${state}' AND inboxKey < '${RANKS.blank}'`,
+    ]),
   ),
   unread: 'unreads WHERE userId = :userId',
   mine: `consultations WHERE ${FILTERS.mine}`,

@@ -42,7 +42,6 @@ export async function threadOfPatient(scope, patientId, moreColumns) {
 /** What both an inbox row and the whole thread show. */
 export const threadFields = thread => ({
   id: thread.id,
-  studioId: thread.studioId,
   patientId: thread.patientId,
   patient: thread.patient,
   state: thread.state,
@@ -63,6 +62,7 @@ export function presentThread(thread) {
     unread[userId] = { fromSeq, count: thread.patientMessageCount - countBefore };
   }
   return Object.assign(threadFields(thread), {
+    studioId: thread.studioId,
     patientReadSeq: thread.patientReadSeq,
     closedSeq: thread.closedSeq,
     revision: thread.revision,

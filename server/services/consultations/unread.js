@@ -1,7 +1,7 @@
 // What each member, and the patient, has read. The helpers return the thread's new `unreadMarks`,
 // and keep the `unreads` table, by which a member's unread threads are found, in step with them.
 import { changeThread, findThread, loadThread, presentThread } from './threads.js';
-import { marksFor, marksOf, packMarks } from './unreadMarks.js';
+import { markOf, marksOf, packMarks } from './unreadMarks.js';
 
 /** Call before appending what is to be unread. A mention counts as one message, for those it names. */
 export async function markUnread(scope, thread, userIds, { isMention } = {}) {
@@ -23,7 +23,7 @@ const marksWithout = (thread, userId) =>
 
 export async function clearOwnUnread(scope, thread) {
   const userId = scope.user.id;
-  if (!thread.unreadMarks.includes(userId)) return thread.unreadMarks;
+  if (!markOf(thread, userId)) return thread.unreadMarks;
   await scope.unreads.destroy({ threadId: thread.id, userId });
   return marksWithout(thread, userId);
 }
@@ -45,7 +45,7 @@ export async function forgetUnreadOf(scope, userId) {
 export const markRead = (scope, threadId, { seq }) =>
   scope.write(async () => {
     const thread = await loadThread(scope, threadId);
-    const { own } = marksFor(thread, scope.user.id);
+    const own = markOf(thread, scope.user.id);
     if (!own || seq < Math.max(thread.lastPatientSeq, own.mentionSeq)) return presentThread(thread);
     return changeThread(scope, thread, { unreadMarks: await clearOwnUnread(scope, thread) });
   });

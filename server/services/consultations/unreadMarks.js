@@ -5,8 +5,6 @@
 //   countBefore  the thread's patientMessageCount less this is the number unread
 //   mentionSeq   the last unread mention of the member, or 0
 
-const ID_LENGTH = 36;
-
 const split = packed => (packed ? packed.split(',') : []);
 
 function readMark(text) {
@@ -19,10 +17,7 @@ export const packMarks = marks =>
 
 export const marksOf = ({ unreadMarks }) => split(unreadMarks).map(readMark);
 
-/** Who has unread messages, and one member's mark. It reads no more than that. */
-export function marksFor({ unreadMarks }, userId) {
-  const texts = split(unreadMarks);
-  const unreadFor = texts.map(text => text.slice(0, ID_LENGTH));
-  const own = texts[unreadFor.indexOf(userId)];
-  return { unreadFor, own: own && readMark(own) };
+export function markOf({ unreadMarks }, userId) {
+  const start = unreadMarks.indexOf(userId);
+  return start < 0 ? null : readMark(unreadMarks.slice(start).split(',', 1)[0]);
 }
