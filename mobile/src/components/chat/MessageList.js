@@ -2,7 +2,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../config/theme';
 import { dateOf, formatDay } from '../../i18n/format';
 import { Fill, IconButton, Pill, QueryPlaceholder, Row, Text } from '../common';
@@ -115,6 +115,7 @@ export function MessageList({
         onScroll={noteScroll}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         tabIndex={0}
       />
       {!isAtEnd && (

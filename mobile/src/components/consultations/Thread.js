@@ -1,8 +1,8 @@
 // Everything under a thread's header.
 import xor from 'lodash/xor';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useReading } from '../../hooks/consultations/useReading';
 import {
@@ -14,7 +14,6 @@ import { MessageList } from '../chat/MessageList';
 import { EmptyState, Fill } from '../common';
 import { CloseSheet } from './CloseSheet';
 import { isFileable } from './FilingFields';
-import { HandoverSheet } from './HandoverSheet';
 import { PresenceLine } from './PresenceLine';
 import { SelectionBar } from './SelectionBar';
 import { ThreadBar } from './ThreadBar';
@@ -22,7 +21,7 @@ import { ThreadComposer } from './ThreadComposer';
 import { ThreadEntry } from './ThreadEntry';
 import { ThreadMenu } from './ThreadMenu';
 
-/** It opens at the message `focusSeq`, if given. `sheet` is menu, handover, close or null. */
+/** It opens at the message `focusSeq`, if given. `sheet` is menu, close or null. */
 export function Thread({ consultation, focusSeq, sheet, onSheet }) {
   const { t } = useTranslation();
   const me = useMe();
@@ -74,6 +73,11 @@ export function Thread({ consultation, focusSeq, sheet, onSheet }) {
   );
 
   const lastHeldId = held.at(-1)?.id;
+  useEffect(() => {
+    // The keyboard could hide the message that held the reply.
+    if (lastHeldId) Keyboard.dismiss();
+  }, [lastHeldId]);
+
   const renderMessage = useCallback(
     message => (
       <ThreadEntry
@@ -141,7 +145,6 @@ export function Thread({ consultation, focusSeq, sheet, onSheet }) {
       {sheet === 'menu' && (
         <ThreadMenu
           consultation={consultation}
-          onHandOver={() => onSheet('handover')}
           onSelect={() => {
             closeSheet();
             setSelectedIds([]);
@@ -149,7 +152,6 @@ export function Thread({ consultation, focusSeq, sheet, onSheet }) {
           onClose={closeSheet}
         />
       )}
-      {sheet === 'handover' && <HandoverSheet consultation={consultation} onClose={closeSheet} />}
       {sheet === 'close' && (
         <CloseSheet
           consultation={consultation}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, opacity, sizes, space } from '../../config/theme';
 import { useMe } from '../../hooks/accounts/useAccount';
+import { useHasKeyboard } from '../../hooks/chat/useHasKeyboard';
 import { useContextFold } from '../../hooks/consultations/useContextFold';
 import { useClaim, useRelease } from '../../hooks/consultations/useThread';
 import { confirm } from '../../services/feedback';
@@ -39,6 +40,8 @@ function ClaimButton({ consultation: { id, claimedBy, claimedByName } }) {
 export function ThreadBar({ consultation, onClose }) {
   const { t } = useTranslation();
   const { isFolded, toggle } = useContextFold();
+  // What the keyboard leaves of the screen goes to the messages.
+  if (useHasKeyboard()) return null;
   const isClosed = consultation.state === 'closed';
   return (
     <View style={styles.bar}>

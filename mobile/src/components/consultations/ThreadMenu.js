@@ -1,11 +1,14 @@
 // A thread's further actions.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMark } from '../../hooks/consultations/useThread';
 import { ListItem, Sheet, Stack } from '../common';
 import { SwitchRow } from '../forms';
+import { HandoverSheet } from './HandoverSheet';
 
-export function ThreadMenu({ consultation, onHandOver, onSelect, onClose }) {
+export function ThreadMenu({ consultation, onSelect, onClose }) {
   const { t } = useTranslation();
+  const [isHandingOver, setIsHandingOver] = useState(false);
   const { run: mark } = useMark(consultation.id);
   const markRow = (name, text) => (
     <SwitchRow
@@ -23,7 +26,7 @@ export function ThreadMenu({ consultation, onHandOver, onSelect, onClose }) {
         <ListItem
           icon="account-arrow-right-outline"
           title={t('consultations.handOver')}
-          onPress={onHandOver}
+          onPress={() => setIsHandingOver(true)}
         />
         <ListItem
           icon="checkbox-multiple-marked-outline"
@@ -32,6 +35,7 @@ export function ThreadMenu({ consultation, onHandOver, onSelect, onClose }) {
           onPress={onSelect}
         />
       </Stack>
+      {isHandingOver && <HandoverSheet consultation={consultation} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -1,25 +1,15 @@
-import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Dimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { settingsChanged } from '../../store/settings';
 
-/** Whether the patient's summary is folded: by the member's choice, or to make room for typing. */
+// On a shorter screen the summary would crowd the messages out, so it starts folded.
+const ROOMY_HEIGHT = 700;
+
+/** Whether the patient's summary is folded. The device remembers the choice. */
 export function useContextFold() {
   const dispatch = useDispatch();
-  const isChosen = useSelector(({ settings }) => Boolean(settings.isContextFolded));
-  const [hasKeyboard, setHasKeyboard] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setHasKeyboard(true)),
-      Keyboard.addListener('keyboardDidHide', () => setHasKeyboard(false)),
-    ];
-    return () => listeners.forEach(listener => listener.remove());
-  }, []);
-
-  const isFolded = isChosen || hasKeyboard;
-  function toggle() {
-    if (hasKeyboard) Keyboard.dismiss();
-    dispatch(settingsChanged({ isContextFolded: !isFolded }));
-  }
-  return { isFolded, toggle };
+  const isFolded = useSelector(
+    ({ settings }) => settings.isContextFolded ?? Dimensions.get('window').height < ROOMY_HEIGHT,
+  );
+  return { isFolded, toggle: () => dispatch(settingsChanged({ isContextFolded: !isFolded })) };
 }
