@@ -191,3 +191,38 @@ test('a starter form becomes a plan that follows a tag, from each patient’s ow
   await phone.confirm('Stop enrolling');
   await phone.sees('Nothing enrols by itself');
 });
+
+test('the starter plan is copied, edited, stopped for everyone and deleted', async () => {
+  server.setTime('2030-03-01T02:00:00Z');
+  const { owner, addPatient, seriesOf } = await clinicWithForm(server);
+  const patient = await addPatient();
+  const phone = await phones.of(owner, { path: 'templates' });
+  await phone.tap('Starter forms');
+  await phone.tap('Copy to studio', group(phone, 'First year after ablation'));
+  await phone.sees('In your studio');
+  await phone.tap('Back');
+  await phone.tap('Plans');
+  await phone.tap(/First year after ablation/);
+  await phone.fill('Due after', '2', group(phone, 'Step 1'));
+  await phone.tap('Delete step', group(phone, 'Step 4'));
+  await phone.tap('Save');
+  await phone.sees('After ablation: 2 months, 3 months, 6 months');
+
+  const [{ id: planId }] = await owner.getAll('/plans');
+  await owner.post('/plans/start', {
+    planId,
+    audience: { type: 'all' },
+    startDates: [{ patientId: patient.id, startDate: '2030-03-01' }],
+  });
+  await phone.tap(/First year after ablation/);
+  await phone.tap('Stop for all patients');
+  await phone.confirm('Stop');
+  await phone.sees(/for 1 patient/);
+  expect(await seriesOf(patient)).toEqual(
+    ['05', '06', '09'].map(month => `2030-${month}-01 cancelled`),
+  );
+
+  await phone.tap('Delete plan');
+  await phone.confirm('Delete');
+  await phone.sees(/^No plans/);
+});

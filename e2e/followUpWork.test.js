@@ -213,3 +213,34 @@ test('forms are rescheduled, skipped and stopped, singly and in bulk', async () 
   await phone.tap('Send');
   await phone.sees('Sent to 2 patients', 'No patient is without a follow-up');
 });
+
+test('patients are reminded by day, once, and staff remind and skip several at a time', async () => {
+  const { owner, addLinkedPatient, send, seriesOf } = await clinicWithForm(server);
+  const patients = await Promise.all(['Ai', 'Bo'].map(name => addLinkedPatient({ name })));
+  await send({ type: 'all' }, { dueDate: '2030-03-03' });
+  server.setTime('2030-03-02T02:00:00Z');
+  await server.runJobs();
+  server.passTime({ hours: 5 });
+  await server.runJobs();
+  const phone = await phones.of(owner, { path: 'follow-ups?list=dueSoon' });
+  await phone.tap(/Ai.*Check/);
+  await phone.sees('Last reminder: Today 10:00');
+  await phone.tap('Back');
+
+  async function selectAll() {
+    await phone.tap('Select several');
+    await phone.tap('Select all shown');
+  }
+  await selectAll();
+  await phone.tap('Remind');
+  await phone.confirm('Remind');
+  await phone.text(/^Reminded by Dr Lin/, rowOf(phone, 'Bo')).waitFor();
+  await selectAll();
+  await phone.tap('Skip');
+  await phone.confirm('Skip');
+  await seesCount(phone, 2, 'Nothing scheduled');
+  expect(await Promise.all(patients.map(seriesOf))).toEqual([
+    ['2030-03-03 cancelled'],
+    ['2030-03-03 cancelled'],
+  ]);
+});

@@ -1,8 +1,7 @@
 // Fields for useSchemaForm. Each takes the `form`, its `name` and a `label`.
 export { ChoiceField } from './ChoiceField';
-export { DateField } from './DateField';
+export { DateField, TimeField } from './DateTimeFields';
 export { FieldFrame } from './FieldFrame';
 export { FormActions } from './FormActions';
 export { SwitchField, SwitchRow } from './SwitchField';
 export { TextField } from './TextField';
-export { TimeField } from './TimeField';

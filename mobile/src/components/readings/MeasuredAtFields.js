@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../i18n/format';
 import { serverNow, studioToday } from '../../services/studioClock';
-import { DateField, SwitchRow } from '../forms';
-import { TimeField } from '../forms/TimeField';
+import { TimeField, DateField, SwitchRow } from '../forms';
 
 /** Without a `date` and `time`, the server takes the moment of saving. */
 export function MeasuredAtFields({ form }) {

@@ -63,7 +63,6 @@ export default {
       '发出时将按所选范围重新确定接收人。',
     ],
   },
-  clock: { open: ['Pick a time', '选择时间'], placeholder: ['HH:MM', '时:分'] },
   problemIn: ['{{label}}: {{problem}}', '{{label}}：{{problem}}'],
   send: ['Send', '发送'],
   schedule: ['Schedule', '设为定时发送'],

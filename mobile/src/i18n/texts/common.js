@@ -30,8 +30,10 @@ export default {
   discard: ['Discard', '放弃'],
   keepEditing: ['Keep editing', '继续编辑'],
   openSettings: ['Open settings', '打开设置'],
-  openCalendar: ['Open calendar', '打开日历'],
-  datePlaceholder: ['YYYY-MM-DD', '年-月-日'],
+  pickers: {
+    date: { open: ['Open calendar', '打开日历'], placeholder: ['YYYY-MM-DD', '年-月-日'] },
+    time: { open: ['Pick a time', '选择时间'], placeholder: ['HH:MM', '时:分'] },
+  },
   yesterday: ['Yesterday', '昨天'],
   today: ['Today', '今天'],
   tomorrow: ['Tomorrow', '明天'],

@@ -3,31 +3,37 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { DATE_FORMAT } from 'rules/calendar.js';
+import { colors } from '../../config/theme';
 import { Button, IconButton, Sheet } from '../common';
 
-// The picker needs a whole date. No zone changed its clocks on this one.
-const PLAIN_DAY = '2024-01-15';
+// The picker takes a moment on the phone's clock: at noon, or on a day when no zone changed its clocks.
+const MODES = {
+  date: { format: DATE_FORMAT, display: 'inline', whole: date => `${date} 12:00` },
+  time: { format: 'HH:mm', display: 'spinner', whole: time => `2024-01-15 ${time}` },
+};
 
-export function ClockButton({ time, onPick }) {
+/** Opens the system's calendar or clock. `mode` is date or time, and `value` is text. */
+export function PickerButton({ mode, label, icon, value, onPick }) {
   const { t, i18n } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const label = t('broadcasts.clock.open');
+  const { format, display, whole } = MODES[mode];
   const picker = {
-    mode: 'time',
+    mode,
     is24Hour: true,
-    value: dayjs(`${PLAIN_DAY} ${time}`).toDate(),
-    onValueChange: (_event, picked) => onPick(dayjs(picked).format('HH:mm')),
+    value: dayjs(whole(value)).toDate(),
+    onValueChange: (_event, picked) => onPick(dayjs(picked).format(format)),
   };
   const open = () =>
     Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setIsOpen(true);
   const accept = () => {
-    onPick(time);
+    onPick(value);
     setIsOpen(false);
   };
 
   return (
     <>
-      <IconButton label={label} icon="clock-outline" onPress={open} />
+      <IconButton label={label} icon={icon} onPress={open} />
       {isOpen && (
         <Sheet
           title={label}
@@ -36,8 +42,9 @@ export function ClockButton({ time, onPick }) {
         >
           <DateTimePicker
             {...picker}
-            display="spinner"
+            display={display}
             locale={i18n.language}
+            accentColor={colors.primary}
             themeVariant="light"
           />
         </Sheet>
