@@ -9,8 +9,8 @@ export function MessagePatientButton({ patient, ...button }) {
   if (!patient.linkedPatientUserId) return null;
   return (
     <Button
-      mode="outlined"
-      grows
+      mode="tile"
+      icon="message-text-outline"
       label={t('consultations.message')}
       isBusy={isPending}
       onPress={() => open(patient.id)}
