@@ -83,7 +83,11 @@ module.exports = {
       rules: {
         'no-restricted-properties': [
           'error',
-          { object: 'scope', property: 'send', message: onlyThroughScope.message },
+          ...['send', 'sendChange'].map(property => ({
+            object: 'scope',
+            property,
+            message: onlyThroughScope.message,
+          })),
           { property: 'sequelize', message: onlyThroughScope.message },
         ],
       },

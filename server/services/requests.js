@@ -5,8 +5,10 @@ import { Refusal } from '../../rules/errors/index.js';
 
 /** Resolves with the earlier request under this id, if there is one. Most are new, so it inserts first. */
 async function claim(scope, row) {
+  await scope.flush();
   try {
     await scope.requests.create(row);
+    await scope.flush();
     return null;
   } catch (error) {
     if (error.code !== 'id_in_use') throw error;

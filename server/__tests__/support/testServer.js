@@ -10,8 +10,7 @@ import { startServer } from '../../index.js';
 
 async function onMySql(sql) {
   const connection = await mysql.createConnection(process.env.TEST_DATABASE_URL);
-  await connection.query(sql);
-  await connection.end();
+  await connection.query(sql).finally(() => connection.end());
 }
 
 /** Settings for an empty data folder and database, and the function that removes both. */

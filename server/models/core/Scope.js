@@ -7,6 +7,10 @@ import { Table } from './Table.js';
 
 const DUPLICATE = /^(ER_DUP_ENTRY|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/;
 
+function refuseDuplicate(error) {
+  throw DUPLICATE.test(error.code) ? new Refusal('id_in_use') : error;
+}
+
 class Scope {
   #transaction = null;
   #afterCommit = [];
@@ -49,7 +53,9 @@ class Scope {
     const result = await this.runtime.database.writes.run(this.studioId, async transaction => {
       this.#transaction = transaction;
       try {
-        return await work();
+        const outcome = await work();
+        await this.flush();
+        return outcome;
       } finally {
         this.#transaction = null;
       }
@@ -95,13 +101,18 @@ class Scope {
     });
   }
 
-  /** For Table alone: ESLint keeps services from calling it. */
-  async send(sql) {
-    try {
-      return await (this.#transaction ?? this.runtime.database.driver).execute(sql);
-    } catch (error) {
-      throw DUPLICATE.test(error.code) ? new Refusal('id_in_use') : error;
-    }
+  /** On MySQL a change may fail as late as the end of its write. This makes it fail now. */
+  flush() {
+    return Promise.resolve(this.#transaction.flush()).catch(refuseDuplicate);
+  }
+
+  /** This and `sendChange` are for Table alone: ESLint keeps services from calling them. */
+  send(sql) {
+    return (this.#transaction ?? this.runtime.database.driver).execute(sql).catch(refuseDuplicate);
+  }
+
+  sendChange(sql) {
+    return this.write(() => this.#transaction.change(sql).catch(refuseDuplicate));
   }
 }
 

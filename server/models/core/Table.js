@@ -172,7 +172,10 @@ export class Table {
           }),
         }));
         const encoded = rows.map(row => this.#encode(row));
-        await this.scope.send(this.model.queryGenerator.bulkInsertQuery(this.tableName, encoded));
+        // Without its closing semicolon, so that other statements can follow it.
+        await this.scope.sendChange(
+          this.model.queryGenerator.bulkInsertQuery(this.tableName, encoded).slice(0, -1),
+        );
         created.push(...rows);
       }
     });
@@ -183,9 +186,8 @@ export class Table {
     return (await this.createMany([values]))[0];
   }
 
-  #change(statement, match, { where = [], params }) {
-    const sql = `${statement} ${this.#whereClause(match, where, params)}`;
-    return this.scope.write(() => this.scope.send(sql));
+  async #change(statement, match, { where = [], params }) {
+    await this.scope.sendChange(`${statement} ${this.#whereClause(match, where, params)}`);
   }
 
   /** Sets columns to values. `query.add` adds to counters; `query.where` narrows as in `select`. */

@@ -62,13 +62,13 @@ export class WriteQueue {
   async #runBatch(batch, transaction) {
     const settlers = [];
     for (const { work, resolve, reject } of batch) {
-      if (batch.length > 1) await transaction.execute('SAVEPOINT job');
+      if (batch.length > 1) await transaction.savepoint();
       try {
         const result = await work(transaction);
         settlers.push(() => resolve(result));
       } catch (error) {
         if (batch.length === 1) throw error;
-        await transaction.execute('ROLLBACK TO SAVEPOINT job');
+        await transaction.rollBackToSavepoint();
         settlers.push(() => reject(error));
       }
     }

@@ -4,7 +4,8 @@
 // A driver has
 //   sequelize
 //   execute(sql)        resolves with the rows of a read
-//   transaction(work)   gives work {execute, insertRows, suspendForeignKeys}; a change gives a count
+//   transaction(work)   gives work {execute, change, flush, savepoint, rollBackToSavepoint,
+//                       insertRows, suspendForeignKeys}. A change's failure may wait for the flush
 //   snapshot(work)      gives work a function from SQL to rows as arrays, all as of one moment
 //   alone(work)         runs a change to the tables while no other process does
 //   close()

@@ -2,6 +2,7 @@
 import { promisify } from 'node:util';
 import mysql from 'mysql2';
 import { Sequelize } from 'sequelize';
+import { mysqlTransaction } from './mysqlTransaction.js';
 
 const STATEMENT_TIMEOUT_MS = 30000;
 
@@ -27,14 +28,14 @@ const POOL = {
 const send = (connection, sql, timeout) =>
   new Promise((resolve, reject) => {
     connection.query({ sql, timeout }, (error, result) => {
-      if (!error) return resolve(Array.isArray(result) ? result : result.affectedRows);
+      if (!error) return resolve(result);
       if (error.code === 'PROTOCOL_SEQUENCE_TIMEOUT') connection.destroy();
       return reject(error);
     });
   });
 
-function createPool(uri, session) {
-  const pool = mysql.createPool({ ...POOL, uri });
+function createPool(uri, session, options) {
+  const pool = mysql.createPool({ ...POOL, ...options, uri });
   pool.on('connection', connection =>
     session.forEach(sql => connection.query(sql, error => error && connection.destroy())),
   );
@@ -53,22 +54,12 @@ function createPool(uri, session) {
 }
 
 async function transact(connection, work) {
-  let ending;
-  async function execute(sql) {
-    // After one of these the server has rolled back. What follows must not be saved on its own.
-    if (ending) throw ending;
-    try {
-      return await send(connection, sql, STATEMENT_TIMEOUT_MS);
-    } catch (error) {
-      if (error.fatal || /DEADLOCK|TIMEOUT|_FULL/.test(error.code)) ending = error;
-      throw error;
-    }
-  }
+  const transaction = mysqlTransaction(sql => send(connection, sql, STATEMENT_TIMEOUT_MS));
+  const { execute } = transaction;
   let areKeysSuspended = false;
   try {
     const result = await work({
-      execute,
-      insertRows: (...values) => execute(mysql.format('INSERT INTO ?? (??) VALUES ?', values)),
+      ...transaction,
       suspendForeignKeys() {
         areKeysSuspended = true;
         return execute('SET SESSION foreign_key_checks = 0');
@@ -87,7 +78,9 @@ async function transact(connection, work) {
 export function openMysql(url, sequelizeOptions) {
   // Two pools, so that writes that wait for a lock never keep a read waiting.
   const readers = createPool(url, SESSION);
-  const writers = createPool(url, [...SESSION, 'SET SESSION autocommit = 0']);
+  const writers = createPool(url, [...SESSION, 'SET SESSION autocommit = 0'], {
+    multipleStatements: true,
+  });
   const sequelize = new Sequelize(url.split('?')[0], {
     ...sequelizeOptions,
     // mysql2 reads the URL's options, such as ssl, which Sequelize would pass on as plain text.

@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import noop from 'lodash/noop.js';
 import { Sequelize } from 'sequelize';
 import { databaseFile } from '../../config/dataFolder.js';
 import { dialectOver } from './sqliteDialect.js';
@@ -30,17 +31,22 @@ async function within(handle, begin, work) {
 function transactionOn(writer) {
   const run = statementRunner(writer);
   let lastFailure;
+  async function execute(sql) {
+    // A full disk makes SQLite roll back by itself. What follows must not be saved on its own.
+    if (!writer.inTransaction) throw lastFailure ?? new Error('The transaction has ended.');
+    try {
+      return run(sql);
+    } catch (error) {
+      lastFailure = error;
+      throw error;
+    }
+  }
   return {
-    async execute(sql) {
-      // A full disk makes SQLite roll back by itself. What follows must not be saved on its own.
-      if (!writer.inTransaction) throw lastFailure ?? new Error('The transaction has ended.');
-      try {
-        return run(sql);
-      } catch (error) {
-        lastFailure = error;
-        throw error;
-      }
-    },
+    execute,
+    change: execute,
+    flush: noop,
+    savepoint: () => execute('SAVEPOINT job'),
+    rollBackToSavepoint: () => execute('ROLLBACK TO SAVEPOINT job'),
     insertRows(tableName, columns, rows) {
       const insert = writer.prepare(
         `INSERT INTO "${tableName}" ("${columns.join('","')}") VALUES (${columns.map(() => '?')})`,

@@ -8,12 +8,14 @@ import { auditRuleOf } from './auditRules.js';
 const patientIdsOf = (scope, { table, column, ids }) =>
   table ? ownersOf(scope[table], { id: ids }, { column }) : ids;
 
-/** The route's `handle`, with its entry. A refused request leaves none. */
+/**
+ * Returns a function from a request to the route's work with its entry, ready to be run, if need
+ * be inside a write. A refused request leaves no entry.
+ */
 export function audited(route, tables) {
   const { handle } = route;
   const rule = auditRuleOf(route, tables);
-  if (!rule) return handle;
-  const { action, sourceOf, files, filesAfter } = rule;
+  const { action, sourceOf, files, filesAfter } = rule ?? {};
 
   async function open(scope, input, source) {
     const result = await handle(scope, input);
@@ -21,9 +23,9 @@ export function audited(route, tables) {
     return result;
   }
 
-  async function act(scope, input, source) {
+  async function act(scope, input, findFiles) {
     const startedAt = scope.now();
-    const before = !filesAfter && (await (files?.(scope, input) ?? patientIdsOf(scope, source)));
+    const before = !filesAfter && (await findFiles(scope, input));
     const result = await handle(scope, input);
     await recordDeed(
       scope,
@@ -33,12 +35,19 @@ export function audited(route, tables) {
     return result;
   }
 
-  return (scope, input) => {
-    const source = sourceOf(input);
-    if (!scope.user || !(source || files || filesAfter)) return handle(scope, input);
-    if (action === 'opened') return open(scope, input, source);
+  /** A row never changes its patient, so they are looked up before the write holds up others. */
+  async function finderOf(scope, source) {
+    const known = await patientIdsOf(scope, source);
+    return () => (known.length > 0 ? known : patientIdsOf(scope, source));
+  }
+
+  return async (scope, input) => {
+    const source = sourceOf?.(input);
+    if (!scope.user || !(source || files || filesAfter)) return () => handle(scope, input);
+    if (action === 'opened') return () => open(scope, input, source);
+    const findFiles = files ?? filesAfter ?? (await finderOf(scope, source));
     // An export changes nothing and may take long, so it holds up no write; it is sent only once recorded.
-    if (action === 'exported') return act(scope, input, source);
-    return scope.write(() => act(scope, input, source));
+    if (action === 'exported') return () => act(scope, input, findFiles);
+    return () => scope.write(() => act(scope, input, findFiles));
   };
 }

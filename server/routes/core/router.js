@@ -15,8 +15,8 @@ export async function loadRoutes() {
     .sort((a, b) => hasParams(a) - hasParams(b));
 }
 
-function perform({ handle, creates }, { scope, input, path }) {
-  const create = () => handle(scope, input);
+async function perform({ prepare, creates }, { scope, input, path }) {
+  const create = await prepare(scope, input);
   if (!creates || !input.body?.id) return create();
   return createOnce(scope, {
     id: input.body.id,
@@ -43,7 +43,7 @@ export function createRouter(runtime, routes) {
       route.upload && readUpload(route.upload),
       checkInput(route),
       ...route.limits.map(limit => limit(runtime)),
-      respond({ ...route, handle: audited(route, runtime.database.tables) }),
+      respond({ ...route, prepare: audited(route, runtime.database.tables) }),
     ];
     router[route.method](route.path, steps.filter(Boolean));
   }

@@ -7,11 +7,22 @@ import { convertImage, IMAGE_SIZES } from './conversion.js';
 export const imagePath = (scope, id, size) =>
   path.join(scope.runtime.settings.dataDir, 'images', `${id}.${size}.jpg`);
 
+const removeFiles = (scope, id) =>
+  Promise.all(
+    Object.keys(IMAGE_SIZES).map(size => fs.rm(imagePath(scope, id, size), { force: true })),
+  );
+
 export async function storeImage(scope, bytes) {
   const id = randomUUID();
+  const jpegs = await convertImage(bytes);
   // Files first, so that no row ever names a file that is missing.
-  for (const [size, jpeg] of Object.entries(await convertImage(bytes))) {
-    await fs.writeFile(imagePath(scope, id, size), jpeg, { mode: 0o600, flush: true });
+  try {
+    for (const [size, jpeg] of Object.entries(jpegs)) {
+      await fs.writeFile(imagePath(scope, id, size), jpeg, { mode: 0o600, flush: true });
+    }
+  } catch (error) {
+    await removeFiles(scope, id);
+    throw error;
   }
   await scope.images.create({ id, uploaderId: scope.callerId, ownerPatientId: scope.patient?.id });
   return { url: `/images/${id}` };
@@ -19,8 +30,5 @@ export async function storeImage(scope, bytes) {
 
 export async function deleteImagesOf(scope, patientId) {
   const images = await scope.images.findAll({ ownerPatientId: patientId });
-  const files = images.flatMap(({ id }) =>
-    Object.keys(IMAGE_SIZES).map(size => imagePath(scope, id, size)),
-  );
-  scope.afterCommit(() => Promise.all(files.map(file => fs.rm(file, { force: true }))));
+  scope.afterCommit(() => Promise.all(images.map(({ id }) => removeFiles(scope, id))));
 }
