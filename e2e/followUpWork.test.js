@@ -58,6 +58,7 @@ test('a form is sent from a file in five taps, and by tag with a preview of who 
   await phone.sees('The due date cannot be in the past.');
   await phone.fill('Due date', '2030-03-03');
   await phone.tap('Send');
+  await phone.sees(/Due: 3 Mar · Every 30 days · Until 30 Jun/);
   await phone.confirm('Send');
   await seesCount(phone, 0, 'Nothing scheduled');
   await phone.tap(/Due in 7 days/);
@@ -107,7 +108,7 @@ test('a worrying answer arrives live, is cleared in three taps, and can be corre
   await phone.sees('Needs attention');
   await phone.tap('Open the form');
   await phone.sees('Reviewed by Dr Lin', 'Sent to emergency.');
-  await phone.tap('Correct answers');
+  await phone.tap('Correct the answers');
   await phone.fill('Systolic', '130');
   await phone.tap('Save correction');
   await phone.sees('This is required');

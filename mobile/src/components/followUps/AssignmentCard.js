@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { formatDay, joinDetails } from '../../i18n/format';
+import { describeSchedule } from '../../i18n/followUps';
+import { joinDetails } from '../../i18n/format';
 import { Card, Pill, Row, Text } from '../common';
 
 const STATE_LOOKS = {
@@ -10,24 +11,14 @@ const STATE_LOOKS = {
   cancelled: { tone: 'muted', icon: 'cancel' },
 };
 
-export const describeRepeat = ({ recurrenceDays, endsOn }) =>
-  joinDetails(
-    recurrenceDays && t('followUps.every', { count: recurrenceDays }),
-    endsOn && t('followUps.until', { day: formatDay(endsOn) }),
-  );
-
 /** An assignment's title, state and dates. */
 export function AssignmentSummary({ assignment }) {
-  const { title, state, endedAs, dueDate, planId, needsReview } = assignment;
+  const { title, state, endedAs, planId, needsReview } = assignment;
   return (
     <>
       <Text variant="strong">{title}</Text>
       <Text variant="detail" color="muted">
-        {joinDetails(
-          t('followUps.due', { day: formatDay(dueDate) }),
-          describeRepeat(assignment),
-          planId && t('followUps.partOfPlan'),
-        )}
+        {joinDetails(describeSchedule(assignment), planId && t('followUps.partOfPlan'))}
       </Text>
       <Row wraps gap="xs">
         <Pill

@@ -29,7 +29,7 @@ export function useComposer({ draftKey, start, isEdit }) {
   const send = useAction(isEdit ? api.editBroadcast : api.sendBroadcast, { reloads: SUBJECTS });
 
   function finish(broadcastId) {
-    draft.dropDraft();
+    draft.forget();
     if (isEdit) navigation.popTo('Broadcast', { broadcastId });
     else navigation.replace('Broadcast', { broadcastId });
   }
@@ -61,7 +61,8 @@ export function useComposer({ draftKey, start, isEdit }) {
     }),
 
     async send() {
-      draft.keepDraft();
+      // A retry must find its id again, even if nothing was typed.
+      draft.keep();
       const broadcast = await send.attempt(review.body);
       queryClient.setQueryData(broadcastKey(broadcast.id), broadcast);
       haptics.sent();

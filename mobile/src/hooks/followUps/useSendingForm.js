@@ -9,6 +9,7 @@ import { sendFollowUpSchema } from 'rules/schemas/assignments.js';
 import { date, optional } from 'rules/schemas/fields.js';
 import { startPlanSchema } from 'rules/schemas/plans.js';
 import { errorMessage } from '../../i18n/errors';
+import { describeSchedule } from '../../i18n/followUps';
 import { joinDetails } from '../../i18n/format';
 import { confirm, toast } from '../../services/feedback';
 import { studioToday } from '../../services/studioClock';
@@ -17,6 +18,7 @@ import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useSchemaForm } from '../common/useSchemaForm';
 import { usePlans } from './usePlans';
 import { useSendFollowUp, useSendingPreview, useStartPlan } from './useSending';
+import { useTemplates } from './useTemplates';
 
 const PREVIEWED = ['audience', 'templateId', 'planId', 'includeRunning', 'includeIds'];
 
@@ -61,6 +63,7 @@ export function useSendingForm(starting) {
   const request = pick(values, PREVIEWED);
   const preview = useSendingPreview(request);
   const plan = usePlans().data?.find(({ id }) => id === values.planId);
+  const template = useTemplates().data?.find(({ id }) => id === values.templateId);
   const groups = preview.data?.groups;
   datedPatients.current = groups ? [...groups.inApp.patients, ...groups.byPhone.patients] : [];
   const sending = useSendFollowUp();
@@ -86,11 +89,17 @@ export function useSendingForm(starting) {
     return [outcome, skippedCount];
   }
 
-  const agreesToSend = ({ audience, follows }, { recipientCount }) =>
-    audience.type === 'list' ||
+  const agreesToSend = (body, { recipientCount }) =>
+    body.audience.type === 'list' ||
     confirm({
       title: t('followUps.sending.question', { count: recipientCount }),
-      message: follows ? t('followUps.sending.followsHint') : undefined,
+      message: [
+        (plan ?? template)?.title,
+        !plan && describeSchedule(body),
+        body.follows && t('followUps.sending.followsHint'),
+      ]
+        .filter(Boolean)
+        .join('\n'),
       confirmLabel: t('followUps.sending.send'),
     });
 

@@ -14,7 +14,7 @@ import { useClientId } from '../../hooks/common/useClientId';
 import { toEntries, withEntries } from '../../hooks/followUps/answerEntries';
 import { untilFresh } from '../../hooks/followUps/untilFresh';
 import { useAssignment, useAssignmentAction } from '../../hooks/followUps/useAssignments';
-import { useKeptForm } from '../../hooks/followUps/useKeptForm';
+import { useKeptForm } from '../../hooks/common/useKeptForm';
 import { describePatient, joinDetails } from '../../i18n/format';
 import { toast } from '../../services/feedback';
 

@@ -21,7 +21,7 @@ import {
   Text,
 } from '../../components/common';
 import { FormPreview } from '../../components/followUps/AnswerFields';
-import { describeTemplate } from '../../components/followUps/describeTemplate';
+import { describeTemplate } from '../../i18n/followUps';
 import { PlanSteps } from '../../components/followUps/plans/PlanCard';
 import { usePlans } from '../../hooks/followUps/usePlans';
 import { useCopyStarter, useTemplates } from '../../hooks/followUps/useTemplates';

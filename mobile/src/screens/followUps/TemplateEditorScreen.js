@@ -23,7 +23,7 @@ import { useClientId } from '../../hooks/common/useClientId';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { fromEditable, toEditable } from '../../hooks/followUps/editableQuestions';
 import { untilFresh } from '../../hooks/followUps/untilFresh';
-import { useKeptForm } from '../../hooks/followUps/useKeptForm';
+import { useKeptForm } from '../../hooks/common/useKeptForm';
 import { useQuestionList } from '../../hooks/followUps/useQuestionList';
 import { useSaveTemplate, useTemplate } from '../../hooks/followUps/useTemplates';
 import { optionsFrom } from '../../i18n/format';

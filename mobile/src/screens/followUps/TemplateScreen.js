@@ -10,7 +10,7 @@ import {
   ScreenFooter,
   ScrollPage,
 } from '../../components/common';
-import { describeTemplate } from '../../components/followUps/describeTemplate';
+import { describeTemplate } from '../../i18n/followUps';
 import { EndingActions } from '../../components/followUps/EndingActions';
 import { Report } from '../../components/followUps/Report';
 import {

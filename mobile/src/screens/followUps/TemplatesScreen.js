@@ -10,7 +10,7 @@ import {
   Screen,
   Text,
 } from '../../components/common';
-import { describeTemplate } from '../../components/followUps/describeTemplate';
+import { describeTemplate } from '../../i18n/followUps';
 import { PlanCard } from '../../components/followUps/plans/PlanCard';
 import { RuleCard } from '../../components/followUps/plans/RuleCard';
 import { useEnrolmentRules, usePlans } from '../../hooks/followUps/usePlans';

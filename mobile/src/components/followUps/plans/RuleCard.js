@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useDiagnoses } from '../../../hooks/diagnoses/useDiagnoses';
 import { useDeleteEnrolmentRule } from '../../../hooks/followUps/usePlans';
 import { useTags } from '../../../hooks/tags/useTags';
+import { describeRepeat } from '../../../i18n/followUps';
 import { joinDetails } from '../../../i18n/format';
 import { confirm } from '../../../services/feedback';
 import { Button, Card, Pill, Row, Text } from '../../common';
 import { GroupPills } from '../../patients/GroupPills';
-import { describeRepeat } from '../AssignmentCard';
 
 function Followed({ audience: { type, ids } }) {
   const { t } = useTranslation();

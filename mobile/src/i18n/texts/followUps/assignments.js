@@ -79,7 +79,7 @@ export default {
     done: ['Marked as reviewed', '已标为已审核'],
   },
   correct: {
-    title: ['Correct answers', '更正答案'],
+    title: ['Correct the answers', '更正答案'],
     hint: ['The earlier answers stay visible.', '原答案仍会保留可查。'],
     save: ['Save correction', '保存更正'],
     done: ['Corrected, with its note and readings', '答案、病情记录和体征数据均已更正'],

@@ -1,0 +1,43 @@
+import cloneDeep from 'lodash/cloneDeep';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useRef, useState } from 'react';
+import { useDraft } from './useDraft';
+import { useSchemaForm } from './useSchemaForm';
+
+/**
+ * A form whose input outlives its screen and a restart, whenever it differs from `defaultValues`.
+ * `isSame` must be the same function at every render.
+ */
+export function useKeptForm(key, schema, defaultValues, isSame = isEqual) {
+  const { readDraft, saveDraft } = useDraft(key);
+  const [untouched] = useState(defaultValues);
+  const [draft, setDraft] = useState(readDraft);
+  // The store freezes what it holds, and the form changes what it holds: each gets a copy.
+  const form = useSchemaForm(schema, cloneDeep(draft ?? untouched));
+  const { watch, reset, getValues } = form;
+  const watching = useRef(null);
+
+  useEffect(() => {
+    watching.current = watch(values =>
+      saveDraft(isSame(values, untouched) ? null : cloneDeep(values)),
+    );
+    return watching.current.unsubscribe;
+  }, [watch, saveDraft, isSame, untouched]);
+
+  return {
+    form,
+    isRestored: Boolean(draft),
+    /** Keeps the values even if nothing was typed. */
+    keep: () => saveDraft(cloneDeep(getValues())),
+    /** For leaving: nothing more is kept after it. */
+    forget() {
+      watching.current.unsubscribe();
+      saveDraft(null);
+    },
+    startOver() {
+      reset(cloneDeep(untouched));
+      setDraft(undefined);
+      saveDraft(null);
+    },
+  };
+}
