@@ -55,6 +55,9 @@ test('typing, drafts and unsent replies survive, and a reply exists once', async
   await page.route('**/replies', route => route.abort());
   await phone.tap('Send');
   await phone.sees('请休息', NOT_SENT);
+  await phone.tap('Close');
+  await phone.sees('Something you wrote here has not been sent.');
+  await page.keyboard.press('Escape');
   await phone.fill(REPLY, 'Half a thought');
   await phone.settle();
   // From here on no live event tells the phone what the server took.

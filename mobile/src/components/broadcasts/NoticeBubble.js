@@ -15,12 +15,12 @@ export function NoticeBubble({ notice: { text, imageUrl, asksConfirmation }, pat
   const { displayName } = useMe();
   return (
     <Stack gap="xs">
-      <Row wraps gap="xs">
+      <Stack gap="xxs">
         <Text variant="label">{t('broadcasts.seenBy', patient)}</Text>
         <Text variant="detail" color="muted">
           {describePatient(patient)}
         </Text>
-      </Row>
+      </Stack>
       <Stack gap="sm" style={styles.bubble}>
         <Text variant="tag" color="muted">
           {joinDetails(studioName, displayName)}

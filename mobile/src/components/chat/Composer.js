@@ -64,16 +64,20 @@ export function Composer({
       )}
       <View style={styles.row}>
         {left}
-        <View style={styles.field}>
-          {/* A browser's text area does not grow with its text; this unseen copy does. */}
-          <Text aria-hidden style={[styles.text, styles.unseen]}>
+        <View style={[styles.field, isNote && styles.noteField]}>
+          {/* A browser's text area does not grow with its text; this unseen copy does. While there
+              is no text it is the placeholder, which a long name cannot stretch past one line. */}
+          <Text
+            aria-hidden
+            color="muted"
+            numberOfLines={text ? undefined : 1}
+            style={[styles.text, Boolean(text) && styles.unseen]}
+          >
             {`${text || label}\u2060`}
           </Text>
           <TextInput
             ref={input}
             aria-label={label}
-            placeholder={label}
-            placeholderTextColor={colors.muted}
             value={text}
             onChangeText={change}
             multiline
@@ -102,7 +106,8 @@ const styles = StyleSheet.create({
   },
   noteComposer: { backgroundColor: colors.cautionWash, borderTopColor: colors.caution },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  field: { flex: 1, minWidth: 0 },
+  field: { flex: 1, minWidth: 0, borderRadius: radius.sheet, backgroundColor: colors.page },
+  noteField: { backgroundColor: colors.card },
   text: {
     ...type.body,
     minHeight: sizes.touch,
@@ -116,14 +121,8 @@ const styles = StyleSheet.create({
   input: {
     ...StyleSheet.absoluteFill,
     color: colors.text,
-    backgroundColor: colors.page,
     borderRadius: radius.sheet,
     outlineColor: colors.primary,
   },
-  noteInput: {
-    backgroundColor: colors.card,
-    borderColor: colors.caution,
-    borderStyle: 'dashed',
-    outlineColor: colors.caution,
-  },
+  noteInput: { borderColor: colors.caution, borderStyle: 'dashed', outlineColor: colors.caution },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { errorMessage } from '../../i18n/errors';
 import { confirm } from '../../services/feedback';
 import { Button, IconButton, Row, Text } from '../common';
@@ -21,14 +22,16 @@ export function SendFailure({ message, onRetry, onDiscard }) {
           {errorMessage(message.failure)}
         </Text>
       )}
-      <Row gap="xxs" wraps>
-        <Button
-          mode="text"
-          isDangerous
-          icon="refresh"
-          label={t('chat.notSent')}
-          onPress={() => onRetry(message)}
-        />
+      <Row gap="xxs" style={styles.row}>
+        <View style={styles.retry}>
+          <Button
+            mode="text"
+            isDangerous
+            icon="refresh"
+            label={t('chat.notSent')}
+            onPress={() => onRetry(message)}
+          />
+        </View>
         <IconButton
           label={t('chat.discard')}
           icon="trash-can-outline"
@@ -39,3 +42,5 @@ export function SendFailure({ message, onRetry, onDiscard }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { maxWidth: '100%' }, retry: { flexShrink: 1 } });

@@ -18,7 +18,7 @@ const episodeOf = (messages, closedSeq = 0) =>
 export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose }) {
   const { t } = useTranslation();
   const me = useMe();
-  const { id, state, needsDoctor } = consultation;
+  const { id, state, needsDoctor, claimedBy, claimedByName } = consultation;
   const [openedAt] = useState({ seenSeq, closedSeq: consultation.closedSeq });
   const episode = episodeOf(messages, openedAt.closedSeq);
   const filing = useFilingForm(id, episode);
@@ -67,6 +67,15 @@ export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose
         </>
       }
     >
+      {messages.some(({ isUnsent }) => isUnsent) && (
+        <Banner tone="danger" icon="alert-circle-outline" text={t('consultations.stillUnsent')} />
+      )}
+      {claimedBy && claimedBy !== me.id && (
+        <Banner
+          icon="account-alert-outline"
+          text={t('consultations.claimedBy', { name: claimedByName })}
+        />
+      )}
       {state === 'open' && <Banner icon="clock-outline" text={t('consultations.stillWaiting')} />}
       {needsDoctor && <Banner icon="doctor" text={t('consultations.stillNeedsDoctor')} />}
       <Text color="muted">{t('consultations.closeHint')}</Text>

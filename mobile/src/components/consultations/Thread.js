@@ -1,15 +1,12 @@
 // Everything under a thread's header.
 import xor from 'lodash/xor';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/accounts/useAccount';
+import { useHeldReplies } from '../../hooks/consultations/useHeldReplies';
 import { useReading } from '../../hooks/consultations/useReading';
-import {
-  blockAround,
-  isHeld,
-  useThreadMessages,
-} from '../../hooks/consultations/useThreadMessages';
+import { blockAround, useThreadMessages } from '../../hooks/consultations/useThreadMessages';
 import { MessageList } from '../chat/MessageList';
 import { EmptyState, Fill } from '../common';
 import { CloseSheet } from './CloseSheet';
@@ -30,12 +27,10 @@ export function Thread({ consultation, focusSeq, sheet, onSheet }) {
   const [selectedIds, setSelectedIds] = useState(null);
   const [block, setBlock] = useState(() => blockAround(focusSeq, lastSeq));
   const [hasLeftStart, setHasLeftStart] = useState(false);
-  const { query, messages, newestSeq, send, retry, discard } = useThreadMessages(
-    consultation,
-    block,
-  );
+  const thread = useThreadMessages(consultation, block);
+  const { query, messages, newestSeq, send, retry, discard } = thread;
   const reading = useReading(consultation, newestSeq, focusSeq);
-  const held = messages.filter(isHeld);
+  const { held, lastHeldId, sendHeld, editHeld } = useHeldReplies(thread, composer);
 
   function showLatest() {
     if (block === undefined) return;
@@ -51,32 +46,16 @@ export function Thread({ consultation, focusSeq, sheet, onSheet }) {
   }
 
   // Rows get actions that never change, so that an incoming message redraws only its own.
-  const current = useRef(null);
-  useLayoutEffect(() => {
-    current.current = { held, newestSeq };
-  });
   const actions = useMemo(
     () => ({
       retry,
       discard,
+      sendHeld,
+      editHeld,
       select: message => setSelectedIds(ids => xor(ids, [message.id])),
-      sendHeld: () =>
-        current.current.held.forEach(entry =>
-          retry(entry, { lastSeenSeq: current.current.newestSeq }),
-        ),
-      editHeld() {
-        composer.current.takeBack(current.current.held);
-        current.current.held.forEach(discard);
-      },
     }),
-    [retry, discard],
+    [retry, discard, sendHeld, editHeld],
   );
-
-  const lastHeldId = held.at(-1)?.id;
-  useEffect(() => {
-    // The keyboard could hide the message that held the reply.
-    if (lastHeldId) Keyboard.dismiss();
-  }, [lastHeldId]);
 
   const renderMessage = useCallback(
     message => (

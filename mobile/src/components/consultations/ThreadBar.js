@@ -45,14 +45,14 @@ export function ThreadBar({ consultation, onClose }) {
   const isClosed = consultation.state === 'closed';
   return (
     <View style={styles.bar}>
-      <Row wraps gap="xxs" style={styles.actions}>
+      <Row gap="xxs" style={styles.actions}>
         <Pressable
           role="button"
           aria-expanded={!isFolded}
           onPress={toggle}
           style={({ pressed }) => [styles.fold, pressed && styles.pressed]}
         >
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" numberOfLines={1} style={styles.foldLabel}>
             {t('consultations.context.title')}
           </Text>
           <Icon name={isFolded ? 'chevron-down' : 'chevron-up'} />
@@ -60,14 +60,24 @@ export function ThreadBar({ consultation, onClose }) {
         {(!isClosed || consultation.claimedBy) && <ClaimButton consultation={consultation} />}
         {!isClosed && <Button mode="text" label={t('consultations.close')} onPress={onClose} />}
       </Row>
-      {!isFolded && (
-        <ScrollView tabIndex={0} style={styles.context} contentContainerStyle={styles.padded}>
-          <PatientContext patientId={consultation.patientId} />
-        </ScrollView>
-      )}
-      <Row wraps gap="xs" style={[styles.padded, !isFolded && styles.underContext]}>
-        <ThreadPills consultation={consultation} />
-      </Row>
+      {/* Folded, the marks keep to one line, which leaves a small screen to the messages. */}
+      <ScrollView
+        key={isFolded}
+        horizontal={isFolded}
+        showsHorizontalScrollIndicator={false}
+        tabIndex={0}
+        style={styles.details}
+        contentContainerStyle={styles.padded}
+      >
+        <Row wraps={!isFolded} gap="xs">
+          <ThreadPills consultation={consultation} />
+        </Row>
+        {!isFolded && (
+          <View style={styles.context}>
+            <PatientContext patientId={consultation.patientId} />
+          </View>
+        )}
+      </ScrollView>
     </View>
   );
 }
@@ -80,11 +90,19 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.sand,
   },
   actions: { paddingLeft: space.md, paddingRight: space.sm },
-  fold: { flexGrow: 1, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center' },
+  fold: {
+    flex: 1,
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  foldLabel: { flexShrink: 1 },
   pressed: { opacity: opacity.disabled },
-  context: { flexGrow: 0 },
+  details: { flexGrow: 0 },
   padded: { paddingHorizontal: space.md, paddingBottom: space.sm },
-  underContext: {
+  context: {
+    marginTop: space.sm,
     paddingTop: space.sm,
     borderTopWidth: sizes.line,
     borderTopColor: colors.divider,

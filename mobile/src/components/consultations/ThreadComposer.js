@@ -1,47 +1,20 @@
 // Writing a reply or a staff note. Each has a draft of its own, so a note cannot go out as a reply.
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { completeMention, mentionCandidates } from 'rules/mentions.js';
-import { useMe } from '../../hooks/accounts/useAccount';
+import { completeMention } from 'rules/mentions.js';
 import { useDraft } from '../../hooks/common/useDraft';
 import { useAnnounceTyping } from '../../hooks/consultations/usePresence';
-import { useStudio } from '../../hooks/studios/useStudio';
 import { Composer } from '../chat/Composer';
-import { Banner, Chip, ChipGroup, Fill, IconButton, Row, Text } from '../common';
+import { Chip, Fill, IconButton, Row, Text } from '../common';
 import { ImageSourceButtons } from '../images/ImageSourceButtons';
 import { PickedImages } from '../images/PickedImages';
 import { QuickReplyPicker } from '../quickReplies/QuickReplyPicker';
+import { MentionChoices } from './MentionChoices';
+import { ReplyWarning } from './ReplyWarning';
 
 const MAX_IMAGES = 9;
 
 const followedBy = added => text => [text.trimEnd(), added].filter(Boolean).join('\n');
-
-function MentionChoices({ text, onPick }) {
-  const me = useMe();
-  const colleagues = useStudio().data?.members.filter(({ id }) => id !== me.id) ?? [];
-  const candidates = mentionCandidates(text, colleagues);
-  if (candidates.length === 0) return null;
-  return (
-    <ChipGroup scrolls>
-      {candidates.map(member => (
-        <Chip key={member.id} icon="at" label={member.displayName} onPress={() => onPick(member)} />
-      ))}
-    </ChipGroup>
-  );
-}
-
-function Warning({ consultation: { patient, claimedBy, claimedByName: name } }) {
-  const { t } = useTranslation();
-  const isColleagues = ![null, useMe().id].includes(claimedBy);
-  if (!patient.linkedPatientUserId) {
-    return <Banner icon="cellphone-off" text={t('consultations.unlinkedWarning')} />;
-  }
-  return (
-    isColleagues && (
-      <Banner icon="account-alert-outline" text={t('consultations.claimWarning', { name })} />
-    )
-  );
-}
 
 /** `onSend` gets a list of messages. `ref.takeBack(messages)` returns unsent ones for editing. */
 export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
@@ -133,10 +106,10 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
                 onPick={member => composer.current.edit(typed => completeMention(typed, member))}
               />
             ) : (
-              <Warning consultation={consultation} />
+              <ReplyWarning consultation={consultation} />
             )}
             {!isNote && images.length > 0 && <PickedImages images={images} onChange={setImages} />}
-            <Row gap="xs">
+            <Row gap={isNote ? 'sm' : 'xs'}>
               <Chip
                 role="checkbox"
                 icon="lock-outline"

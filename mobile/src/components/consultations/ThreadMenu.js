@@ -18,6 +18,7 @@ export function ThreadMenu({ consultation, onSelect, onClose }) {
       onChange={isOn => mark({ [name]: isOn })}
     />
   );
+  if (isHandingOver) return <HandoverSheet consultation={consultation} onClose={onClose} />;
   return (
     <Sheet title={consultation.patient.name} onClose={onClose}>
       <Stack gap="xs">
@@ -35,7 +36,6 @@ export function ThreadMenu({ consultation, onSelect, onClose }) {
           onPress={onSelect}
         />
       </Stack>
-      {isHandingOver && <HandoverSheet consultation={consultation} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -98,6 +98,7 @@ export default {
   closeTitle: ['Close this consultation', '结束本次咨询'],
   closeHint: ['It reopens if the patient writes again.', '患者再次留言时，咨询会重新开启。'],
   stillWaiting: ['The patient has had no reply yet.', '患者仍在等待回复。'],
+  stillUnsent: ['Something you wrote here has not been sent.', '您在此咨询中还有未发送的内容。'],
   stillNeedsDoctor: [
     'It stays marked “Needs a doctor” until that is cleared.',
     '“需医生处理”标记会保留，直到手动取消。',

@@ -2,8 +2,8 @@ export default {
   waiting_one: ['{{shown}} patient waiting', '{{shown}} 位患者等待回复'],
   waiting_other: ['{{shown}} patients waiting', '{{shown}} 位患者等待回复'],
   emptyHint: [
-    'When a linked patient writes, the whole team sees it here.',
-    '已绑定的患者发来消息后，全体成员都会在这里看到。',
+    'Add patients under Patients and give each their invite code. When they write, the whole team sees it here.',
+    '请先在“患者”中添加患者，并把邀请码交给对方。患者绑定后发来的消息，全体成员都能在这里看到。',
   ],
   filterByState: ['Filter by state', '按状态筛选'],
   moreFilters: ['More filters', '更多筛选'],
@@ -29,7 +29,7 @@ export default {
   ],
   team: ['The team’s figures', '团队概况'],
   waitingNow: ['Waiting now', '当前等待'],
-  firstReply: ['Median first reply, {{days}} days', '近{{days}}天首次回复中位数'],
+  firstReply: ['Median first reply, {{days}} days', '近{{days}}天\n首次回复中位数'],
   weekdays: {
     1: ['Mon', '周一'],
     2: ['Tue', '周二'],
