@@ -18,7 +18,21 @@ const SCENES = {
     inbox: phone => phone.open('consultations'),
     thread: phone => phone.tap(/Margaret Hale/),
     worklist: phone => phone.open('follow-ups'),
+    async review(phone) {
+      await phone.tap(/Arthur Bennett/);
+      await phone.control('Mark reviewed').waitFor();
+    },
     filed: phone => openMargaret(phone, 'Condition Timeline'),
+    async compose(phone) {
+      await phone.open('broadcasts/new');
+      await phone.tap('High risk');
+      await phone.fill(
+        'Notice',
+        'Dear {name}, please bring all your medicines to your next visit.',
+      );
+      await phone.tap('Send');
+      await phone.sees(/^Send to \d+ patients/);
+    },
     async notice(phone) {
       await phone.open('broadcasts');
       await phone.tap(/The clinic is closed/);
