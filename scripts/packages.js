@@ -5,7 +5,7 @@ import { ROOT, runOrExit } from './commands.js';
 
 const packagesIn = lockFile => JSON.parse(fs.readFileSync(lockFile, 'utf8')).packages;
 
-export function arePackagesInstalled() {
+function arePackagesInstalled() {
   // npm writes this record last, so an interrupted install leaves none.
   const record = path.join(ROOT, 'node_modules/.package-lock.json');
   if (!fs.existsSync(record)) return false;

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { blankAsMissing, decimal, text, withProblem } from '../schemas/fields.js';
 
-export const ANSWER_TEXT_LIMIT = 2000;
+const ANSWER_TEXT_LIMIT = 2000;
 
 const within = (schema, { min, max }) => schema.min(min ?? -1e9).max(max ?? 1e9);
 

@@ -23,9 +23,7 @@ export const audienceSchema = z
     withProblem('too_many', ['ids'], { maximum: 0 }),
   );
 
-export const audiencePreviewSchema = z.object({ audience: audienceSchema });
-
-export const REACH_GROUPS = ['reachable', 'unlinked', 'archived'];
+const REACH_GROUPS = ['reachable', 'unlinked', 'archived'];
 
 export const audienceNamesSchema = pageQuery.extend({
   audience: audienceSchema,

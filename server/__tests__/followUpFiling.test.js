@@ -69,14 +69,16 @@ test('a failure at any statement of filing leaves nothing half done', async () =
 
   function fileFailingAt(step) {
     const scope = server.runtime.openScope({ studio, patient });
-    const send = scope.send.bind(scope);
     let count = 0;
-    scope.send = async (sql, ...rest) => {
-      const result = await send(sql, ...rest);
-      if (count++ !== step) return result;
-      failed.push(sql.replace(/[`"]/g, ''));
-      throw new Error('Forced');
-    };
+    for (const method of ['send', 'sendChange']) {
+      const send = scope[method].bind(scope);
+      scope[method] = async sql => {
+        const result = await send(sql);
+        if (count++ !== step) return result;
+        failed.push(sql.replace(/[`"]/g, ''));
+        throw new Error('Forced');
+      };
+    }
     const answers = { sys: 150, dia: 95, spo2: 91, bled: true, where: 'Gums' };
     return submitOwnAssignment(scope, form.id, { answers }).catch(error => error);
   }

@@ -70,7 +70,7 @@ export async function up({ createTable }) {
     await createTable(
       table,
       { patientId: key(childOf('patients')), [column]: key(childOf(parent)), studioId: id() },
-      { indexes: [[column, 'patientId']] },
+      { indexes: [[column, 'patientId', 'studioId']] },
     );
   }
 }

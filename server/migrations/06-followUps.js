@@ -86,6 +86,7 @@ async function createAssignments(createTable) {
         ['studioId', 'state', 'dueDate', 'id'],
         ['studioId', 'dueDate', 'id'],
         ['templateId', 'dueDate', 'id'],
+        ['planId', 'state', 'studioId'],
       ],
     },
   );

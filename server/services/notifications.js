@@ -1,7 +1,7 @@
 // Push notifications to members. They never say more than "New consultation".
 import { wantsNotification } from './accounts/profile.js';
 
-export const NOTIFICATION_TEXT = { en: 'New consultation', zh: '新咨询' };
+const NOTIFICATION_TEXT = { en: 'New consultation', zh: '新咨询' };
 
 /** The gateway that needs no vendor: it reaches apps that are running, over their own socket. */
 export const createLocalPushGateway = realtime => ({

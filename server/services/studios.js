@@ -7,7 +7,7 @@ import { leaveConversations } from './teamChat/conversations.js';
 
 const newInviteCode = () => randomCode(8);
 
-export const listMembers = (scope, studioId = scope.studioId) =>
+const listMembers = (scope, studioId = scope.studioId) =>
   scope.users.findAll({ studioId }, { orderBy: ['createdAt', 'id'] });
 
 export async function getStudio(scope, studioId = scope.studioId) {

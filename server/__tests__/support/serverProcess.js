@@ -7,6 +7,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createApiClient } from '../../cli/apiClient.js';
 import { eventually } from './expectations.js';
+import { listen } from './listening.js';
 
 export const THIS_CHECKOUT = [
   process.execPath,
@@ -89,17 +90,6 @@ export async function startServerProcess(settings, { env, command = THIS_CHECKOU
     /** After `kill`: the same address and data come back. */
     restart: () => start(new URL(url).port),
 
-    /** Connects a client's socket. `heard(name)` lists the payloads of that event so far. */
-    async listen(client) {
-      const socket = client.connect();
-      const events = [];
-      sockets.push(socket);
-      socket.onAny((name, payload) => events.push({ name, payload }));
-      await new Promise(resolve => socket.once('connect', resolve));
-      return {
-        socket,
-        heard: name => events.filter(event => event.name === name).map(({ payload }) => payload),
-      };
-    },
+    listen: client => listen(client, sockets),
   };
 }

@@ -7,6 +7,7 @@ import path from 'node:path';
 import mysql from 'mysql2/promise';
 import { createApiClient } from '../../cli/apiClient.js';
 import { startServer } from '../../index.js';
+import { listen } from './listening.js';
 
 async function onMySql(sql) {
   const connection = await mysql.createConnection(process.env.TEST_DATABASE_URL);
@@ -67,19 +68,7 @@ export async function startTestServer({ settings, ...parts } = {}) {
       offset += ((days * 24 + hours) * 60 + minutes) * 60000;
     },
 
-    /** Connects a client's socket. `heard(name)` lists the payloads of that event so far. */
-    async listen(client) {
-      const socket = client.connect();
-      const events = [];
-      sockets.push(socket);
-      socket.onAny((name, payload) => events.push({ name, payload }));
-      await new Promise(resolve => socket.once('connect', resolve));
-      return {
-        socket,
-        events,
-        heard: name => events.filter(event => event.name === name).map(({ payload }) => payload),
-      };
-    },
+    listen: client => listen(client, sockets),
 
     /** Downtime: the same address and data come back with `resume`. */
     async pause() {

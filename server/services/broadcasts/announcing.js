@@ -1,29 +1,26 @@
 // Tells connected patients of a notice. The others find it when they next connect.
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import { RECEIPT_STATUSES } from '../../../rules/broadcasts/receipts.js';
+import { inPages } from '../slices.js';
 import { asNotice } from './notices.js';
-
-const PATIENTS_PER_TURN = 500;
 
 async function emitNotices(scope, broadcastId, occasion) {
   const broadcast = await scope.broadcasts.get(broadcastId);
-  const receipts = await scope.receipts.findAll(
-    { broadcastId, status: RECEIPT_STATUSES },
-    {
-      columns: 'patientId, status, patientName, remindedAt',
-      where: [occasion === 'reminded' && 'remindedAt IS NOT NULL'],
-    },
-  );
+  const query = {
+    columns: 'patientId, status, patientName, remindedAt',
+    match: { broadcastId },
+    orderBy: ['patientId'],
+  };
+  // Chosen here, so that each page is a plain range of the table's key.
+  const isTold = ({ status, remindedAt }) =>
+    RECEIPT_STATUSES.includes(status) && (occasion !== 'reminded' || remindedAt);
   const whatTheySee = ({ status, remindedAt, patientName }) => status + remindedAt + patientName;
-  for (const slice of chunk(receipts, PATIENTS_PER_TURN)) {
-    await nextTurn();
-    for (const alike of Object.values(groupBy(slice, whatTheySee))) {
+  await inPages(scope.receipts, query, page => {
+    for (const alike of Object.values(groupBy(page.filter(isTold), whatTheySee))) {
       const patientIds = alike.map(({ patientId }) => patientId);
       scope.emit({ patientIds }, 'broadcast:new', asNotice({ ...broadcast, ...alike[0] }));
     }
-  }
+  });
 }
 
 /** `occasion` is sent, reminded or withdrawn. The sender's answer does not wait for this. */

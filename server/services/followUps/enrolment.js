@@ -3,7 +3,8 @@
 import isEqual from 'lodash/isEqual.js';
 import { addDays } from '../../../rules/calendar.js';
 import { audienceCondition } from '../audiences.js';
-import { idsOf, inSlices } from './bulk.js';
+import { inSlices } from '../slices.js';
+import { idsOf } from './bulk.js';
 import { IS_RUNNING } from './recipients.js';
 import { awaitStartDates, startSeries } from './scheduling.js';
 import { refreshWorklist } from './worklistRows.js';

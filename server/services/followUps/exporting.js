@@ -4,7 +4,7 @@ import { answerText, languageOf } from '../../../rules/followUps/note.js';
 import { unitOf } from '../../../rules/followUps/questions.js';
 import { toCsv } from '../spreadsheet.js';
 import { WITH_PATIENT } from './assignments.js';
-import { inPages } from './bulk.js';
+import { inPages } from '../slices.js';
 import { periodQuery, questionColumns } from './reports.js';
 import { getTemplate } from './templates.js';
 

@@ -3,7 +3,8 @@
 import { Refusal } from '../../../rules/errors/index.js';
 import { isOpen, OPEN_STATES, reschedule } from '../../../rules/followUps/rescheduling.js';
 import { getAssignment } from './assignments.js';
-import { idsOf, inSlices, patientIdsOf } from './bulk.js';
+import { inSlices } from '../slices.js';
+import { idsOf, patientIdsOf } from './bulk.js';
 import { logAttempts, logEvents } from './events.js';
 import { closePlanToNewcomers, getPlan } from './plans.js';
 import { findOffered, remind, STAGES } from './reminders.js';

@@ -2,7 +2,8 @@
 import { addDays } from '../../../rules/calendar.js';
 import { OPENS_DAYS_AHEAD } from '../../../rules/followUps/dueDates.js';
 import { forPatient, IS_OFFERED, PATIENTS_COLUMNS, WITH_PATIENT } from './assignments.js';
-import { idsOf, inSlices } from './bulk.js';
+import { inSlices } from '../slices.js';
+import { idsOf } from './bulk.js';
 import { markOverdue } from './series.js';
 import { formsOf } from './templates.js';
 

@@ -3,7 +3,7 @@ import { addDays } from '../../../rules/calendar.js';
 import { meetsAttentionRule } from '../../../rules/followUps/attention.js';
 import { meaningOf, unitOf } from '../../../rules/followUps/questions.js';
 import { spreadOf } from '../../../rules/followUps/spread.js';
-import { inPages } from './bulk.js';
+import { inPages } from '../slices.js';
 import { markOverdue } from './series.js';
 import { getTemplate } from './templates.js';
 

@@ -3,7 +3,8 @@
 import { randomUUID } from 'node:crypto';
 import memoize from 'lodash/memoize.js';
 import { planSchedule } from '../../../rules/followUps/dueDates.js';
-import { inSlices, newIdColumn, patientIdsOf } from './bulk.js';
+import { inSlices } from '../slices.js';
+import { newIdColumn, patientIdsOf } from './bulk.js';
 import { announceOpenForms } from './reminders.js';
 import { INSERT_ASSIGNMENTS, UNTOUCHED } from './series.js';
 import { newestVersions } from './templates.js';

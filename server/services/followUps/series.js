@@ -3,7 +3,8 @@
 import groupBy from 'lodash/groupBy.js';
 import { successorDates } from '../../../rules/followUps/dueDates.js';
 import { OPEN_STATES } from '../../../rules/followUps/rescheduling.js';
-import { idsOf, newIdColumn, patientIdsOf, SLICE } from './bulk.js';
+import { SLICE } from '../slices.js';
+import { idsOf, newIdColumn, patientIdsOf } from './bulk.js';
 import { studioDates } from './studioDates.js';
 import { refreshWorklist } from './worklistRows.js';
 

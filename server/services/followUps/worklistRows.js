@@ -1,7 +1,8 @@
 // The worklist is stored, rows and counts, so that reading it costs the same in any size of studio.
 // Whatever changes a patient's follow-ups ends by refreshing that patient's rows.
 import { WORKLISTS } from '../../../rules/schemas/assignments.js';
-import { idsOf, inSlices, patientIdsOf } from './bulk.js';
+import { inSlices } from '../slices.js';
+import { idsOf, patientIdsOf } from './bulk.js';
 import { studioDates } from './studioDates.js';
 
 // CROSS JOIN makes SQLite start from these patients, not from all who have the form.

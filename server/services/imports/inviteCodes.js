@@ -2,7 +2,7 @@
 // half of what links an app.
 import keyBy from 'lodash/keyBy.js';
 import { Refusal } from '../../../rules/errors/index.js';
-import { inSlices } from '../followUps/bulk.js';
+import { inSlices } from '../slices.js';
 import { toCsv } from '../spreadsheet.js';
 
 export const AWAITS_LINK = { status: 'active', linkedPatientUserId: null };
