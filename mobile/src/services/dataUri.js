@@ -5,3 +5,6 @@ export const readDataUri = blob =>
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(blob);
   });
+
+/** The bytes behind a picker's `file:` or `content:` uri, as a data uri. */
+export const readLocalFile = async uri => readDataUri(await (await fetch(uri)).blob());

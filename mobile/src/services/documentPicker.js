@@ -1,4 +1,5 @@
 import { errorCodes, pick, types } from '@react-native-documents/picker';
+import { readLocalFile } from './dataUri';
 
 /** Resolves with {name, size, asFormFile()}, or null if the user backs out. */
 export async function pickDocument() {
@@ -8,7 +9,12 @@ export async function pickDocument() {
     return {
       name,
       size,
-      asFormFile: async () => ({ uri, name: 'file', type: 'application/octet-stream' }),
+      // A copy: Android sends only as much of a cloud drive's file as has already arrived.
+      asFormFile: async () => ({
+        uri: await readLocalFile(uri),
+        name: 'file',
+        type: 'application/octet-stream',
+      }),
     };
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) return null;

@@ -1,10 +1,12 @@
-// Hands a file to the system's share sheet, from which it is saved or opened in another app.
+// Hands a CSV file to the system's share sheet, from which it is saved or opened in another app.
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { readDataUri } from './dataUri';
 
+// Android gives a downloaded blob no type.
+const type = 'text/csv';
+
 export async function saveFile(name, blob) {
-  const [type] = blob.type.split(';');
   const [, base64] = (await readDataUri(blob)).split('base64,');
   await Share.open({
     url: `data:${type};base64,${base64}`,

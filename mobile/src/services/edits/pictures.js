@@ -1,7 +1,7 @@
 // An edit's picture stays on the device, under a `kept:` url, until the edit has reached the server.
 import noop from 'lodash/noop';
 import { v4 as uuid } from 'uuid';
-import { readDataUri } from '../dataUri';
+import { readLocalFile } from '../dataUri';
 import { sealedStorage } from '../sealedStorage';
 
 const SCHEME = 'kept:';
@@ -18,9 +18,7 @@ export const storedPicturesOf = edits =>
 /** Takes the bytes, since the system may clear the picker's own file at any time. */
 export async function holdPicture(picked) {
   const url = SCHEME + uuid();
-  const uri = picked.uri.startsWith('data:')
-    ? picked.uri
-    : await readDataUri(await (await fetch(picked.uri)).blob());
+  const uri = picked.uri.startsWith('data:') ? picked.uri : await readLocalFile(picked.uri);
   const picture = { ...picked, uri };
   // Encrypting a photo takes a phone seconds, so it starts while the form is being filled in.
   const storing = sealedStorage.write(url, picture);
