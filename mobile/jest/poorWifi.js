@@ -4,7 +4,7 @@ import http from 'node:http';
 
 /**
  * `fate(request)` says `passes`, `lost` before the server, `unanswered` after it has done the
- * work, or `fails` as the server's own error would.
+ * work, `fails` as the server's own error would, or `portal` for a Wi-Fi sign-in page.
  */
 export async function startPoorWifi(serverUrl) {
   const wifi = { fate: () => 'passes', delivered: [] };
@@ -13,6 +13,9 @@ export async function startPoorWifi(serverUrl) {
     const fate = wifi.fate(request);
     if (fate === 'lost') return response.destroy();
     if (fate === 'fails') return response.writeHead(500).end('{"code":"server_error"}');
+    if (fate === 'portal') {
+      return response.writeHead(200, { 'Content-Type': 'text/html' }).end('<p>');
+    }
     wifi.delivered.push(`${method} ${url}`);
     const onward = http.request(serverUrl + url, { method, headers, agent: false }, answer => {
       if (fate === 'unanswered') return answer.resume().on('end', () => response.destroy());

@@ -216,6 +216,13 @@ test('offline means that the server does not answer, not that one request failed
   wifi.fate = () => 'passes';
   await expect(picture).rejects.toMatchObject({ code: 'not_found' });
 
+  wifi.fate = ({ url }) => (url === '/health' ? 'passes' : 'portal');
+  const portalPage = app.request({ url: `/images/${randomUUID()}`, responseType: 'blob' });
+  await Promise.all([
+    answered(),
+    expect(portalPage).rejects.toMatchObject({ code: 'unreachable' }),
+  ]);
+
   wifi.fate = () => 'lost';
   app.get('/tags').catch(() => {});
   await new Promise(resolve => app.store.subscribe(resolve));

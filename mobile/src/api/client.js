@@ -48,14 +48,16 @@ export const serverEvents = createEmitter();
 
 /** Resolves with the answer's body. Rejects with {code, message, fields?, status?, isTemporary}. */
 export async function request(config) {
-  const { data, status } = await http.request(config).catch(async failure => {
+  const { data, status, headers } = await http.request(config).catch(async failure => {
     const error = await asApiError(failure);
     // A server without its database (503) is of no more use than a silent one.
     serverEvents.emit(error.status && error.status !== 503 ? 'answered' : 'unanswered');
     if (error.code === 'no_studio') leaveStudio();
     throw error;
   });
-  const isOurs = status === 204 || config.responseType || typeof data === 'object';
+  const isOurs = config.responseType
+    ? !/html/.test(headers['content-type'])
+    : status === 204 || typeof data === 'object';
   serverEvents.emit(isOurs ? 'answered' : 'unanswered');
   if (!isOurs) throw unreachable();
   return data;
