@@ -19,6 +19,8 @@ export function Screen({ title, subtitle, isTab, actions = [], footer, children 
     // Android draws edge to edge and no longer resizes the window, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, whose room would otherwise stay as a gap above it.
+      keyboardVerticalOffset={isTab ? 0 : -bottom}
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.header, isTab && styles.tabHeader, { paddingTop: top }]}>
@@ -43,7 +45,7 @@ export function Screen({ title, subtitle, isTab, actions = [], footer, children 
             </Text>
             {(isTab || subtitle) && (
               <Text variant="detail" color="onPrimaryMuted" numberOfLines={isTab ? 1 : 2}>
-                {subtitle || ' '}
+                {subtitle || '\u00a0'}
               </Text>
             )}
           </Fill>

@@ -17,6 +17,7 @@ export function Sheet({ title, onClose, holdsList, footer, children }) {
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-bottom}
         style={[styles.backdrop, { paddingTop: top + space.xl }]}
       >
         <Pressable
