@@ -19,10 +19,13 @@ export class Phone {
     return this.page.reload();
   }
 
+  get dialogs() {
+    return this.page.getByRole('alertdialog').or(this.page.getByRole('dialog'));
+  }
+
   /** The sheet or confirmation on top, or else the page. */
   async front() {
-    const dialogs = this.page.getByRole('alertdialog').or(this.page.getByRole('dialog'));
-    return (await dialogs.count()) > 0 ? dialogs.last() : this.page;
+    return (await this.dialogs.count()) > 0 ? this.dialogs.last() : this.page;
   }
 
   /** A string matches the whole name, a RegExp any part. */

@@ -30,6 +30,8 @@ export const cutOffParts = ({ page }) =>
 /** Does to the page what a phone's text size setting does, from now until it is reloaded. */
 export const enlargeText = ({ page }, scale) =>
   page.evaluate(by => {
+    if (window.isTextEnlarged) return;
+    window.isTextEnlarged = true;
     const enlarged = new WeakSet();
     function enlarge() {
       const sizes = [...document.querySelectorAll('[dir="auto"], input, textarea')]

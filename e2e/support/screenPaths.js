@@ -39,9 +39,8 @@ const fill = (pattern, ids) =>
 export async function pathFiller(member) {
   const ids = {};
   for (const [name, { list, field = 'id', suits = Boolean }] of Object.entries(EXAMPLES)) {
-    ids[name] = (await member.get(fill(list, ids)).catch(() => ({ items: [] }))).items.find(
-      suits,
-    )?.[field];
+    const { items } = await member.get(fill(list, ids));
+    ids[name] = items.find(suits)?.[field];
   }
   return pattern => fill(pattern, ids);
 }
