@@ -13,6 +13,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The stack navigator asks for it if it is there, which prints a deprecation warning.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
+
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({})) }));
 jest.mock('react-native-image-picker', () => ({
@@ -21,8 +24,7 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
-  saveDocuments: jest.fn(),
-  keepLocalCopy: jest.fn(),
+
   types: { allFiles: '*/*' },
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
 }));

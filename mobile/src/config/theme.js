@@ -38,7 +38,6 @@ export const radius = { field: 8, card: 12, bubble: 16, sheet: 20, round: 999 };
 
 export const sizes = {
   line: 1,
-  dot: 10,
   iconSmall: 16,
   badge: 22,
   icon: 24,
@@ -50,7 +49,6 @@ export const sizes = {
   tabBar: 62,
   tabMin: 108,
   textArea: 112,
-  fieldMin: 120,
   thumbnail: 160,
   dialog: 420,
   column: 680,

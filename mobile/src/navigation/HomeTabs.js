@@ -59,7 +59,7 @@ export function HomeTabs({ navigation }) {
         tabBarActiveTintColor: colors.onPrimary,
         tabBarInactiveTintColor: colors.onPrimaryMuted,
         tabBarStyle: [styles.bar, { height: sizes.tabBar + bottom }],
-        tabBarLabelStyle: type.tab,
+        tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
       }}
     >
@@ -83,6 +83,8 @@ export function HomeTabs({ navigation }) {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.primary, borderTopWidth: 0, paddingTop: space.xs },
+  // "Consultations" needs the item's padding too on a narrow phone.
+  label: { ...type.tab, maxWidth: sizes.tabMin, marginHorizontal: -space.xs },
   badge: {
     end: -space.smd,
     backgroundColor: colors.danger,

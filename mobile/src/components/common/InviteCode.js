@@ -5,41 +5,42 @@ import { copyText } from '../../services/clipboard';
 import { toast, toastError } from '../../services/feedback';
 import { canShare, shareText } from '../../services/sharing';
 import { IconButton } from './Button';
-import { Fill, Row } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 
 /** A code to read out, copy, or share inside `message`. */
 export function InviteCode({ code, message }) {
   const { t } = useTranslation();
   return (
-    <Row gap="xxs" style={styles.box}>
-      <Fill>
-        <Text variant="title" color="primary" selectable style={styles.code}>
-          {code}
-        </Text>
-      </Fill>
-      <IconButton
-        label={t('common.copy')}
-        icon="content-copy"
-        onPress={() => copyText(code).then(() => toast(t('common.copied')), toastError)}
-      />
-      {canShare && (
+    <Row gap="xxs" wraps style={styles.box}>
+      <Text variant="title" color="primary" selectable style={styles.code}>
+        {code}
+      </Text>
+      <Row gap="xxs">
         <IconButton
-          label={t('common.share')}
-          icon="share-variant"
-          onPress={() => shareText(message).catch(toastError)}
+          label={t('common.copy')}
+          icon="content-copy"
+          onPress={() => copyText(code).then(() => toast(t('common.copied')), toastError)}
         />
-      )}
+        {canShare && (
+          <IconButton
+            label={t('common.share')}
+            icon="share-variant"
+            onPress={() => shareText(message).catch(toastError)}
+          />
+        )}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   box: {
+    justifyContent: 'flex-end',
     backgroundColor: colors.selected,
     borderRadius: radius.field,
     padding: space.xs,
     paddingLeft: space.md,
   },
-  code: { letterSpacing: space.xxs },
+  code: { flexGrow: 1, letterSpacing: space.xxs },
 });

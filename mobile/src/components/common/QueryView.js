@@ -7,7 +7,7 @@ import { Skeleton } from './Skeleton';
 /** Cached data stays readable through a failure, unless the server says that it is gone. */
 export const hasUsableData = ({ data, error }) => data !== undefined && error?.code !== 'not_found';
 
-export function NotOnDevice({ onRetry }) {
+function NotOnDevice({ onRetry }) {
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -20,4 +20,5 @@ export { Screen, ScreenFooter } from './Screen';
 export { SearchBar } from './SearchBar';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
+export { TabCard } from './TabCard';
 export { Text } from './Text';

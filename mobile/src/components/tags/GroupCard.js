@@ -28,7 +28,7 @@ export function GroupCard({ title, query, icon, empty, onEdit, onDelete, childre
     />
   );
   return (
-    <Card title={title} gap="xs">
+    <Card title={title} gap="sm">
       <QueryView query={query} rows={2}>
         {groups =>
           groups.length > 0 ? groups.map(renderGroup) : <Text color="muted">{empty}</Text>

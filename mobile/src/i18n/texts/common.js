@@ -14,8 +14,6 @@ export default {
   share: ['Share', '分享'],
   all: ['All', '全部'],
   none: ['None', '无'],
-  yes: ['Yes', '是'],
-  no: ['No', '否'],
   more: ['More actions', '更多操作'],
   retry: ['Try again', '重试'],
   loading: ['Loading', '加载中'],
