@@ -62,6 +62,7 @@ export function ActionsSheet({ broadcast, onClose }) {
     if ((await confirm(question)) && (await withdrawal.run())) onClose();
   }
 
+  if (isKeeping) return <SavedNoticeForm notice={broadcast} onClose={onClose} />;
   return (
     <Sheet title={t('common.more')} onClose={onClose}>
       <Stack gap="xs">
@@ -91,7 +92,6 @@ export function ActionsSheet({ broadcast, onClose }) {
           />
         )}
       </Stack>
-      {isKeeping && <SavedNoticeForm notice={broadcast} onClose={onClose} />}
     </Sheet>
   );
 }

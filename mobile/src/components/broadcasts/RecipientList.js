@@ -1,7 +1,9 @@
 // A sent broadcast's summary, above its patients by status.
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { listSizes } from 'rules/broadcasts/receipts.js';
+import { space } from '../../config/theme';
 import { useRecipients } from '../../hooks/broadcasts/useBroadcasts';
 import { ChoiceChips, EmptyState, PagedList, SearchBar, Stack } from '../common';
 import { BroadcastSummary } from './BroadcastSummary';
@@ -31,19 +33,20 @@ export function RecipientList({ broadcast }) {
   );
 
   const header = (
-    <Stack isPadded gap="smd">
-      <BroadcastSummary broadcast={broadcast} />
-      {isStanding && <Reminder broadcast={broadcast} />}
-      <Stack gap="xs">
-        <ChoiceChips
-          label={t('broadcasts.lists.label')}
-          options={options}
-          value={list}
-          onChange={setPicked}
-        />
+    <>
+      <Stack gap="smd" style={styles.inset}>
+        <BroadcastSummary broadcast={broadcast} />
+        {isStanding && <Reminder broadcast={broadcast} />}
         <SearchBar label={t('patients.search')} onSearch={setQ} />
       </Stack>
-    </Stack>
+      <ChoiceChips
+        scrolls
+        label={t('broadcasts.lists.label')}
+        options={options}
+        value={list}
+        onChange={setPicked}
+      />
+    </>
   );
   const empty =
     list === 'notReached' && !q ? (
@@ -56,3 +59,5 @@ export function RecipientList({ broadcast }) {
     <PagedList query={query} keyOf={keyOf} header={header} renderItem={renderItem} empty={empty} />
   );
 }
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: space.md, paddingTop: space.md } });
