@@ -40,8 +40,9 @@ export const enlargeText = ({ page }, scale) =>
         .map(text => [text, getComputedStyle(text).fontSize, getComputedStyle(text).lineHeight]);
       for (const [text, fontSize, lineHeight] of sizes) {
         enlarged.add(text);
-        text.style.fontSize = `calc(${fontSize} * ${by})`;
-        text.style.lineHeight = `calc(${lineHeight} * ${by})`;
+        const allowed = Math.min(by, text.dataset.maxScale ?? by);
+        text.style.fontSize = `calc(${fontSize} * ${allowed})`;
+        text.style.lineHeight = `calc(${lineHeight} * ${allowed})`;
       }
     }
     enlarge();

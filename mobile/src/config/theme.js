@@ -54,6 +54,9 @@ export const sizes = {
   column: 680,
 };
 
+/** How far the phone's text size setting enlarges words that have no room to wrap. */
+export const maxScales = { header: 1.15, tab: 1.3 };
+
 export const opacity = { disabled: 0.45 };
 
 export const shadow = { boxShadow: '0 2px 4px rgba(33, 33, 33, 0.1)' };

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, sizes, space } from '../../config/theme';
+import { colors, maxScales, radius, sizes, space } from '../../config/theme';
 import { IconButton } from './Button';
 import { Fill } from './Layout';
 import { OfflineBar } from './OfflineBar';
@@ -39,12 +39,18 @@ export function Screen({ title, subtitle, isTab, actions = [], footer, children 
               color="onPrimary"
               role="heading"
               aria-level={1}
+              maxScale={maxScales.header}
               numberOfLines={2}
             >
               {title}
             </Text>
             {(isTab || subtitle) && (
-              <Text variant="detail" color="onPrimaryMuted" numberOfLines={isTab ? 1 : 2}>
+              <Text
+                variant="detail"
+                color="onPrimaryMuted"
+                maxScale={maxScales.header}
+                numberOfLines={isTab ? 1 : 2}
+              >
                 {subtitle || '\u00a0'}
               </Text>
             )}

@@ -28,8 +28,8 @@ export function Sheet({ title, onClose, holdsList, footer, children }) {
         />
         <View style={[styles.sheet, holdsList && styles.tall, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
-            <Fill>
-              <Text variant="heading" role="heading" aria-level={2}>
+            <Fill style={styles.title}>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
                 {title}
               </Text>
             </Fill>
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   tall: { flexGrow: 1 },
+  title: { paddingVertical: space.sm },
   header: {
     padding: space.xs,
     paddingLeft: space.md,

@@ -1,11 +1,13 @@
 import { Text as NativeText } from 'react-native';
 import { colors, type } from '../../config/theme';
 
-/** `variant` names a type style and `color` a colour of the theme. */
-export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }) {
+/** `variant` names a type style and `color` a colour of the theme. `maxScale` caps large text. */
+export function Text({ variant = 'body', color = 'text', isCentered, maxScale, style, ...props }) {
   return (
     <NativeText
       style={[type[variant], { color: colors[color] }, isCentered && CENTERED, style]}
+      maxFontSizeMultiplier={maxScale}
+      dataSet={maxScale && { maxScale }}
       {...props}
     />
   );

@@ -1,13 +1,14 @@
 // The file's sections as a grid, so that all of them are in sight and none moves when picked.
 import { StyleSheet } from 'react-native';
 import { hasChinese } from 'rules/text.js';
-import { sizes, space } from '../../config/theme';
+import { maxScales, sizes, space } from '../../config/theme';
 import { TabCard, Text } from '../common';
 
 const renderTab = ({ label }, isSelected) => (
   <Text
     variant={isSelected ? 'label' : 'detail'}
     color={isSelected ? 'onPrimary' : 'text'}
+    maxScale={maxScales.tab}
     isCentered
   >
     {label}
