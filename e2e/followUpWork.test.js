@@ -1,6 +1,7 @@
 // Sending forms, and working the list that they feed.
 import { eventually } from '../server/__tests__/support/expectations.js';
 import { clinicWithForm, only } from '../server/__tests__/support/followUps.js';
+import { createClinic } from '../server/__tests__/support/clinic.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { phonesForThisFile } from './support/browser.js';
 
@@ -244,4 +245,26 @@ test('patients are reminded by day, once, and staff remind and skip several at a
     ['2030-03-03 cancelled'],
     ['2030-03-03 cancelled'],
   ]);
+});
+
+test('a form that its one recipient already has goes out again only after a question', async () => {
+  const { owner, addLinkedPatient, today } = await createClinic(server);
+  const patient = await addLinkedPatient();
+  const { id: templateId } = await owner.post('/templates/starter', {
+    name: 'inr',
+    language: 'en',
+  });
+  await owner.post('/assignments', { templateId, audience: { type: 'all' }, dueDate: today() });
+  const phone = await phones.of(owner, { path: `patients/${patient.id}` });
+  await phone.tap('Send follow-up');
+  await phone.tap('Warfarin INR');
+  await phone.tap('Send');
+  await phone.sees('Zhang Wei already has this form');
+  await phone.confirm('Cancel');
+  expect(await owner.getAll('/assignments')).toHaveLength(1);
+
+  await phone.tap('Send', phone.page);
+  await phone.confirm('Send again');
+  await phone.sees('Sent to 1 patient');
+  expect(await owner.getAll('/assignments')).toHaveLength(2);
 });

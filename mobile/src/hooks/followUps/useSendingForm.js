@@ -10,7 +10,7 @@ import { date, optional } from 'rules/schemas/fields.js';
 import { startPlanSchema } from 'rules/schemas/plans.js';
 import { errorMessage } from '../../i18n/errors';
 import { describeSchedule } from '../../i18n/followUps';
-import { joinDetails } from '../../i18n/format';
+import { describePatient, joinDetails } from '../../i18n/format';
 import { confirm, toast } from '../../services/feedback';
 import { studioToday } from '../../services/studioClock';
 import { useClientId } from '../common/useClientId';
@@ -103,17 +103,29 @@ export function useSendingForm(starting) {
       confirmLabel: t('followUps.sending.send'),
     });
 
+  const agreesToRepeat = patient =>
+    confirm({
+      title: t('followUps.sending.repeatQuestion', patient),
+      message: [describePatient(patient), t('followUps.sending.repeatHint')].join('\n'),
+      confirmLabel: t('followUps.sending.repeat'),
+    });
+
   const send = form.submitWith(async body => {
     const { data, error } = preview.data ? preview : await preview.refetch();
     if (!data) throw error;
-    if (data.recipientCount === 0 && data.groups.running.count > 0 && !body.follows) {
+    const { running } = data.groups;
+    const isAllRunning = data.recipientCount === 0 && running.count > 0 && !body.follows;
+    // A plan needs the patient's start date too, so it cannot be settled by a question.
+    const repeated = isAllRunning && !plan && running.count === 1 && running.patients[0];
+    if (isAllRunning && !repeated) {
       return form.setError('root', { message: t('followUps.sending.allRunning') });
     }
     if (!body.planId && body.dueDate < studioToday()) {
       return form.setError('dueDate', { message: errorMessage({ code: 'due_date_past' }) });
     }
-    if (!(await agreesToSend(body, data))) return;
-    const [outcome, skippedCount] = await (body.planId ? startPlan(body) : sendForm(body));
+    if (!(await (repeated ? agreesToRepeat(repeated) : agreesToSend(body, data)))) return;
+    const agreed = repeated ? { ...body, includeIds: [repeated.id] } : body;
+    const [outcome, skippedCount] = await (body.planId ? startPlan : sendForm)(agreed);
     toast(
       joinDetails(
         outcome,

@@ -43,6 +43,12 @@ export default {
       'Everyone picked has this already. Choose who should get it again.',
       '所选患者均已在进行中，请勾选仍要发送的患者。',
     ],
+    repeatQuestion: ['{{name}} already has this form', '{{name}}已有这项随访'],
+    repeatHint: [
+      'Sending it again does not stop the earlier one.',
+      '再次发送后，原有的随访仍会继续。',
+    ],
+    repeat: ['Send again', '再次发送'],
     blankDates: [
       'A patient left without a date waits on the worklist until it is known.',
       '未填日期的患者会列入“待填起始日期”，稍后再补。',
