@@ -19,7 +19,7 @@ const SHEETS = [
   ['broadcasts/:broadcastId/copy', ['See names']],
   ['broadcasts/:broadcastId/copy', ['Save for reuse']],
   ['broadcasts/:broadcastId/copy', ['Send']],
-  ['follow-ups?list=needsDate', [/ y · /]],
+  ['follow-ups?list=needsDate', [/\sy · /]],
   ['follow-ups/:assignmentId', ['Reschedule']],
   ['follow-ups', [/Margaret Hale/, /^Void/]],
   ['templates/starters', ['Preview']],

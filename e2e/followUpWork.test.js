@@ -1,7 +1,7 @@
 // Sending forms, and working the list that they feed.
 import { eventually } from '../server/__tests__/support/expectations.js';
-import { clinicWithForm, only } from '../server/__tests__/support/followUps.js';
 import { createClinic } from '../server/__tests__/support/clinic.js';
+import { clinicWithForm, only } from '../server/__tests__/support/followUps.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { phonesForThisFile } from './support/browser.js';
 

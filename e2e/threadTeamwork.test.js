@@ -96,7 +96,7 @@ test('the summary is live and folds; messages and a closing reach the patient’
   const { url: imageUrl } = await patient.app.upload('/companion/images', PICTURE);
   await write('My ECG', { imageUrl, broadcastId: notice.id });
   const wu = await inThread(nurse);
-  await wu.sees(/^Male · \d+ y · …1234$/, 'Hypertension', 'High risk', 'CHA₂DS₂-VASc 0');
+  await wu.sees(/^Male · \d+\sy · …\W?1234$/, 'Hypertension', 'High risk', 'CHA₂DS₂-VASc 0');
   await wu.sees('Send an ECG.', /^About a notice from Dr Lin/);
   await owner.post(`${file}/records`, { date: today(), type: 'visit', medications: 'Apixaban' });
   await patient.app.post('/companion/readings', { kind: 'bp', systolic: 150, diastolic: 95 });

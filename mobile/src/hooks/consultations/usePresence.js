@@ -66,8 +66,11 @@ export function usePresence(threadId) {
 }
 
 /** Returns the function to call on each keystroke. */
-export const useAnnounceTyping = threadId =>
-  useMemo(
+export function useAnnounceTyping(threadId) {
+  const announceTyping = useMemo(
     () => throttle(() => announce(threadId, 'typing'), TYPING_EVERY_MS, { trailing: false }),
     [threadId],
   );
+  useEffect(() => announceTyping.cancel, [announceTyping]);
+  return announceTyping;
+}
