@@ -61,12 +61,12 @@ test('check 9: a record added offline shows as pending, also after a restart, an
     await phone.tap('Edit patient');
     await phone.fill('Phone', '13900007777');
     await phone.tap('Save');
-    await phone.sees(/…7777/, /^2 edits waiting/);
+    await phone.sees(/…\W7777/, /^2 edits waiting/);
 
     expect(await phone.text(/cannot store/).count()).toBe(0);
 
     await phone.restart();
-    await phone.sees(OFFLINE, /^2 edits waiting · Last updated Today \d\d:\d\d$/, /…7777/);
+    await phone.sees(OFFLINE, /^2 edits waiting · Last updated Today \d\d:\d\d$/, /…\W7777/);
     await phone.sees('Palpitations on the ward', 'Pending');
     await phone.page.getByRole('article').locator('img').waitFor({ state: 'attached' });
     const stored = await readStorage(phone.page);
@@ -78,7 +78,7 @@ test('check 9: a record added offline shows as pending, also after a restart, an
 
   await phone.seesNo(OFFLINE);
   await phone.seesNo('Pending');
-  await phone.sees('Palpitations on the ward', /…7777/);
+  await phone.sees('Palpitations on the ward', /…\W7777/);
   expect(await recordsOf(owner, patient)).toMatchObject([
     { symptoms: 'Palpitations on the ward', attachmentUrl: expect.stringMatching(/^\/images\//) },
   ]);
@@ -142,7 +142,7 @@ test('a cold start without a connection has the lists, every patient, and what w
   await phone.tap('Save');
   await phone.sees(`${OFFLINE}. This needs a connection.`);
   expect(await phone.field('Name').inputValue()).toBe('Li Na');
-  expect((await readStorage(phone.page)).text).not.toMatch(/An Lan|小贤|zxx|racing|Li Na/);
+  expect((await readStorage(phone.page)).text).not.toMatch(/An Lan|小贤|xiaoxian|racing|Li Na/);
 
   await setSignal(phone, true);
   await phone.tap('Save');

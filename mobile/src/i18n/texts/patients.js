@@ -15,8 +15,9 @@ export default {
   name: ['Name', '姓名'],
   sex: ['Sex', '性别'],
   sexes: { M: ['Male', '男'], F: ['Female', '女'], other: ['Other', '其他'] },
-  age: ['{{age}} y', '{{age}}岁'],
-  phoneEnding: ['…{{digits}}', '尾号{{digits}}'],
+  // No line breaks inside these two.
+  age: ['{{age}}\u00a0y', '{{age}}岁'],
+  phoneEnding: ['…\u2060{{digits}}', '尾号{{digits}}'],
   birthDate: ['Birth date', '出生日期'],
   phone: ['Phone', '电话'],
   idNumber: ['ID number', '证件号码'],
