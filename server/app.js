@@ -5,7 +5,6 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import once from 'lodash/once.js';
-import swaggerUi from 'swagger-ui-express';
 import { Refusal } from '../rules/errors/index.js';
 import { sendError } from './middlewares/errors.js';
 import { buildOpenApi } from './routes/core/openApi.js';
@@ -30,6 +29,15 @@ const pageHeaders = helmet({
   },
 });
 
+// Loaded at the first visit, which most servers never have.
+const referencePage = once(async () => {
+  const { serve, setup } = (await import('swagger-ui-express')).default;
+  const swaggerOptions = { url: '/openapi.json', validatorUrl: null };
+  return express
+    .Router()
+    .use(serve, setup(null, { customSiteTitle: 'AF Doctor API', swaggerOptions }));
+});
+
 function apiHeaders(_request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader('X-Content-Type-Options', 'nosniff');
@@ -48,14 +56,7 @@ export function createApp(runtime, routes) {
   app.use(pageHeaders);
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.get('/openapi.json', (_request, response) => response.json(openApi()));
-  app.use(
-    '/docs',
-    swaggerUi.serve,
-    swaggerUi.setup(null, {
-      customSiteTitle: 'AF Doctor API',
-      swaggerOptions: { url: '/openapi.json', validatorUrl: null },
-    }),
-  );
+  app.use('/docs', async (...exchange) => (await referencePage())(...exchange));
   app.use(
     '/app/assets',
     express.static(`${WEB_APP}assets`, {

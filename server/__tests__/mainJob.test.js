@@ -70,3 +70,9 @@ test('a consultation is answered, a notice sent and a follow-up filed', async ()
   ]);
   expect((await owner.get('/openapi.json')).paths).toHaveProperty(['/patients/{id}', 'patch']);
 });
+
+test('the API reference is served', async () => {
+  const textAt = async path => (await fetch(server.url + path)).text();
+  expect(await textAt('/docs/')).toContain('<title>AF Doctor API</title>');
+  expect(await textAt('/docs/swagger-ui-init.js')).toContain('/openapi.json');
+});

@@ -1,6 +1,5 @@
 // Brings a database's tables up to date, from the files in server/migrations.
 import difference from 'lodash/difference.js';
-import { SequelizeStorage, Umzug } from 'umzug';
 import { importFolder } from '../../config/importFolder.js';
 import { SetupError } from '../../config/settings.js';
 
@@ -51,17 +50,21 @@ const tableCreator =
 
 /** Applies those of `names` that are pending; by default, all of this release's. */
 export async function migrate(driver, names) {
-  const { sequelize } = driver;
+  const wanted = (await loadMigrations()).filter(({ name }) => names?.includes(name) ?? true);
+  await driver.alone(async () => {
+    const applied = await appliedMigrations(driver);
+    if (wanted.some(({ name }) => !applied.includes(name))) await apply(driver, wanted);
+  });
+}
+
+async function apply({ sequelize }, migrations) {
+  // Loaded only now, since a running server would carry it for nothing.
+  const { SequelizeStorage, Umzug } = await import('umzug');
   const queryInterface = sequelize.getQueryInterface();
   const tools = { queryInterface, createTable: tableCreator(queryInterface) };
   const umzug = new Umzug({
-    migrations: (await loadMigrations())
-      .filter(({ name }) => names?.includes(name) ?? true)
-      .map(({ name, up }) => ({ name, up: () => up(tools) })),
+    migrations: migrations.map(({ name, up }) => ({ name, up: () => up(tools) })),
     storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
   });
-  await driver.alone(async () => {
-    await appliedMigrations(driver);
-    await umzug.up();
-  });
+  await umzug.up();
 }

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import sharp from 'sharp';
 import { Refusal } from '../../../rules/errors/index.js';
+import { oneAtATime } from '../oneAtATime.js';
 
 const MAX_MEGAPIXELS = 60;
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff'];
@@ -42,18 +43,9 @@ async function convert(bytes) {
   return files;
 }
 
-let previous = Promise.resolve();
-
-/** One at a time: a large photo takes hundreds of megabytes while it is decoded. */
-export function convertImage(bytes) {
-  const result = previous
-    .then(() => convert(bytes))
-    .catch(error => {
-      throw error instanceof Refusal ? error : new Refusal('not_an_image');
-    });
-  previous = result.then(
-    () => {},
-    () => {},
-  );
-  return result;
-}
+// A large photo takes hundreds of megabytes while it is decoded.
+export const convertImage = oneAtATime(bytes =>
+  convert(bytes).catch(error => {
+    throw error instanceof Refusal ? error : new Refusal('not_an_image');
+  }),
+);

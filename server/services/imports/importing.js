@@ -9,7 +9,7 @@ import { findOrCreateDiagnosis } from '../diagnoses.js';
 import { insertPatients } from '../patients/editing.js';
 import { namedAnyOf } from '../patients/search.js';
 import { createTag } from '../tags.js';
-import { readInWorker } from './readInWorker.js';
+import { readApart } from './readApart.js';
 import { Register } from './Register.js';
 
 // Long enough for a request that is under way to finish before the next slice.
@@ -94,7 +94,7 @@ async function create(scope, rows, { idStem, auditEntry }) {
 
 /** With `dryRun` the answer is the same but for ids and invite codes, and nothing is saved. */
 export async function importPatients(scope, bytes, { dryRun, language }) {
-  const { slices, ...list } = await readInWorker(bytes, { today: scope.today(), language });
+  const { slices, ...list } = await readApart(bytes, { today: scope.today(), language });
   const run = {
     // Ids that count up from one stem fill the indexes in order, which spares most page writes.
     idStem: randomUUID().slice(0, -12),
