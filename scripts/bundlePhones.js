@@ -1,4 +1,4 @@
-// Makes both phones' production bundles and compiles them, as a release build does.
+// Makes both phones' production bundles and compiles them, without a release's slow optimising.
 // This catches imports and syntax that only the browser accepts.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
@@ -30,7 +30,7 @@ function bundleFor(platform, folder) {
     `--bundle-output=${bundle}`,
     `--assets-dest=${path.join(folder, platform)}`,
   ]);
-  run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
+  run(hermesc, ['-emit-binary', '-O0', '-w', '-out', bytecode, bundle]);
   console.log(`${platform}: ${(fs.statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode`);
 }
 

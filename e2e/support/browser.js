@@ -4,11 +4,40 @@ import { findChromium } from '../../scripts/chromium.js';
 import { TIME_ZONE } from '../../server/__tests__/support/clinic.js';
 import { Phone } from './Phone.js';
 
+// This list replaces Playwright's own, so it repeats the part that matters here.
+const UNWANTED_FEATURES = [
+  // Chromium would spend a second of CPU on each phone's unseen address bar.
+  ...[
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'WebUIOmniboxFullPopup',
+    'PreloadTopChromeWebUI',
+  ],
+  ...[
+    'SpareRendererForSitePerProcess',
+    'PaintHolding',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+  ],
+  // These call other hosts.
+  ...[
+    'OptimizationHints',
+    'NetworkTimeServiceQuerying',
+    'PreconnectToSearch',
+    'AimEnabled',
+    'MediaRouter',
+    'LensOverlay',
+    'HttpsUpgrades',
+  ],
+];
+
 const QUIET = [
+  `--disable-features=${UNWANTED_FEATURES}`,
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
   '--disable-quic',
+  '--disable-gpu',
 ];
 
 export const launchBrowser = async () =>

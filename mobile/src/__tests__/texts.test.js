@@ -19,8 +19,9 @@ const comparable = (key, text) => (key.endsWith('_one') ? `${text}{{count}}` : t
 const hasEnglishWords = text => /[a-z]{3}/.test(text.replace(/{{\w+}}/g, ''));
 
 function isInBothLanguages(key, pair) {
-  if (!Array.isArray(pair) || pair.map(text => typeof text).join() !== 'string,string')
-    {return false;}
+  if (!Array.isArray(pair) || pair.map(text => typeof text).join() !== 'string,string') {
+    return false;
+  }
   const [en, zh] = pair;
   return (
     Boolean(en.trim()) === Boolean(zh.trim()) &&

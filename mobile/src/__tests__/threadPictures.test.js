@@ -23,5 +23,7 @@ test.each([
   await tap('Open settings');
 
   await waitFor(() => expect(Linking.openSettings).toHaveBeenCalledTimes(1));
-  expect(await screen.findByLabelText('Reply to Zhang Wei')).toHaveDisplayValue('This is your ECG.');
+  expect(await screen.findByLabelText('Reply to Zhang Wei')).toHaveDisplayValue(
+    'This is your ECG.',
+  );
 });

@@ -48,8 +48,9 @@ export function mysqlTransaction(send) {
     flush,
     async change(sql) {
       held.push(sql);
-      if (held.reduce((length, each) => length + each.length, 0) > LONGEST_HELD)
-        {await execute('DO 0');}
+      if (held.reduce((length, each) => length + each.length, 0) > LONGEST_HELD) {
+        await execute('DO 0');
+      }
     },
     savepoint() {
       held = [SAVEPOINT];

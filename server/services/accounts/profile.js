@@ -25,7 +25,8 @@ export const updateProfile = (scope, changes) =>
       ...changes,
       notifications: { ...user.notifications, ...changes.notifications },
     });
-    if (scope.studioId && (changes.displayName || changes.title))
-      {scope.changed(['studio', 'conversations']);}
+    if (scope.studioId && (changes.displayName || changes.title)) {
+      scope.changed(['studio', 'conversations']);
+    }
     return getProfile(scope);
   });

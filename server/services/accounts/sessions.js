@@ -103,8 +103,9 @@ export async function authenticate(runtime, accessToken) {
   const { sid, kind } = readClaims(runtime, accessToken);
   const accounts = runtime.openScope();
   const row = await accounts.sessions.findOne({ id: sid }, HOLDER_QUERIES[kind]);
-  if (!row || (row.email && !isAllowedEmail(accounts, row.email)))
-    {throw new Refusal('not_signed_in');}
+  if (!row || (row.email && !isAllowedEmail(accounts, row.email))) {
+    throw new Refusal('not_signed_in');
+  }
   const { studioId, studioName, ownerId, timeZone, ...holder } = row;
   const studio = studioId && { id: studioId, name: studioName, ownerId, timeZone };
   return runtime.openScope({ studio, [kind]: holder, sessionId: sid });
