@@ -37,7 +37,8 @@ async function convert(bytes) {
       .clone()
       .resize(pixels, pixels, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .jpeg({ quality })
+      // Optimising would hold the whole picture in memory once more.
+      .jpeg({ quality, optimiseCoding: false })
       .toBuffer();
   }
   return files;
