@@ -34,6 +34,9 @@ const PARTS = {
   broadcasts: 'notices',
 };
 
+// Spares the busiest writes a query.
+const NAMED_BY_RESULT = { filesAfter: (_scope, _input, { result }) => [result.patientId] };
+
 const EXCEPTIONS = {
   'GET /audit': null,
   // It writes its own entry, which grows with each slice that it commits.
@@ -43,6 +46,8 @@ const EXCEPTIONS = {
   'POST /consultations/:id/presence': { action: 'opened' },
   'POST /consultations/:id/read': { action: 'opened' },
   'POST /consultations/:id/records': { part: 'records' },
+  'POST /consultations/:id/replies': NAMED_BY_RESULT,
+  'POST /consultations/:id/notes': NAMED_BY_RESULT,
 
   'POST /patients': { action: 'created', filesAfter: (_scope, _input, { result }) => [result.id] },
   'DELETE /patients/:id': { action: 'deleted' },

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import groupBy from 'lodash/groupBy.js';
 import { importFolder } from '../../config/importFolder.js';
 import { requireAccess } from '../../middlewares/access.js';
 import { checkInput, readJson, readUpload } from '../../middlewares/input.js';
@@ -34,7 +35,7 @@ const respond = route => async (request, response) => {
   return response.status(route.status ?? (route.creates ? 201 : 200)).json(result);
 };
 
-export function createRouter(runtime, routes) {
+function routerOf(runtime, routes) {
   const router = Router();
   for (const route of routes) {
     const steps = [
@@ -48,4 +49,20 @@ export function createRouter(runtime, routes) {
     router[route.method](route.path, steps.filter(Boolean));
   }
   return router;
+}
+
+const firstSegmentOf = ({ path }) => path.split('/', 2)[1];
+
+/** Express tries routes one by one, so a request meets only those that begin as its path does. */
+export function createRouter(runtime, routes) {
+  const routers = new Map(
+    Object.entries(groupBy(routes, firstSegmentOf)).map(([segment, group]) => [
+      segment,
+      routerOf(runtime, group),
+    ]),
+  );
+  return (request, response, next) => {
+    const router = routers.get(firstSegmentOf(request));
+    return router ? router(request, response, next) : next();
+  };
 }
