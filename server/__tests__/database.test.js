@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import mapValues from 'lodash/mapValues.js';
 import { createClinic } from './support/clinic.js';
 import { eventually } from './support/expectations.js';
@@ -8,7 +9,9 @@ const server = serverForThisFile();
 test('models agree with migrations', async () => {
   const { sequelize, tables } = server.runtime.database;
   const shapeOf = ({ type, allowNull, primaryKey }) => ({
-    type: String(type).replace(/^INT.*/, 'INTEGER'),
+    type: String(type)
+      .replace(/^INT.*/, 'INTEGER')
+      .replace('TINYINT(1)', 'BOOLEAN'),
     allowNull,
     primaryKey: Boolean(primaryKey),
   });
@@ -18,6 +21,42 @@ test('models agree with migrations', async () => {
       [tableName]: mapValues(columns, shapeOf),
     });
   }
+});
+
+test('of any writes that share a commit, exactly the sound ones are stored', async () => {
+  const { studio } = await createClinic(server);
+  const open = () => server.runtime.openScope({ studio });
+  const step = fc.constantFrom('add', 'add', 'read', 'read', 'clash', 'throw');
+  const tag = name => ({ name, nameKey: name, color: '#006657' });
+  const run = (steps, job) => {
+    const scope = open();
+    const actions = {
+      add: index => scope.tags.create(tag(`${job} ${index}`)),
+      read: () => scope.tags.count({}),
+      clash: () => scope.tags.create(tag('taken')),
+      throw: () => Promise.reject(new Error('Failed half-way')),
+    };
+    return scope.write(async () => {
+      for (const [index, name] of steps.entries()) await actions[name](index);
+    });
+  };
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.array(step, { maxLength: 3 }), { maxLength: 8 }), async jobs => {
+      await open().tags.destroy({});
+      await open().tags.create(tag('taken'));
+      const outcomes = await Promise.allSettled(jobs.map(run));
+
+      const isSound = steps => !steps.includes('clash') && !steps.includes('throw');
+      expect(outcomes.map(({ status }) => status === 'fulfilled')).toEqual(jobs.map(isSound));
+      const added = jobs.flatMap((steps, job) =>
+        steps.flatMap((name, index) => (isSound(steps) && name === 'add' ? `${job} ${index}` : [])),
+      );
+      const stored = await open().tags.findAll({}, { orderBy: ['name'] });
+      expect(stored.map(({ name }) => name)).toEqual([...added, 'taken']);
+    }),
+    { seed: 7, numRuns: 100 },
+  );
 });
 
 test('a failed write harms no neighbour in its batch, and sends no event', async () => {

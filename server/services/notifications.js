@@ -3,6 +3,8 @@ import { wantsNotification } from './accounts/profile.js';
 
 const NOTIFICATION_TEXT = { en: 'New consultation', zh: '新咨询' };
 
+const WITH_DEVICE = { columns: 'id, pushToken, notifications', where: ["pushToken <> ''"] };
+
 /** The gateway that needs no vendor: it reaches apps that are running, over their own socket. */
 export const createLocalPushGateway = realtime => ({
   send: (devices, notification) =>
@@ -17,12 +19,9 @@ export function alertMembers(scope, topic, ids, userIds) {
   scope.afterCommit(async () => {
     const members = await scope.runtime
       .openScope()
-      .users.findAll({ studioId: scope.studioId, ...(userIds && { id: userIds }) });
+      .users.findAll({ studioId: scope.studioId, ...(userIds && { id: userIds }) }, WITH_DEVICE);
     const devices = members
-      .filter(
-        member =>
-          member.pushToken && member.id !== scope.callerId && wantsNotification(member, topic),
-      )
+      .filter(member => member.id !== scope.callerId && wantsNotification(member, topic))
       .map(({ id, pushToken }) => ({ userId: id, pushToken }));
     if (devices.length > 0) {
       await scope.runtime.pushGateway.send(devices, { text: NOTIFICATION_TEXT, data: ids });

@@ -3,35 +3,34 @@ import { createHash } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
 import { Refusal } from '../../rules/errors/index.js';
 
-/** Resolves with the earlier request under this id, if there is one. Most are new, so it inserts first. */
-async function claim(scope, row) {
-  await scope.flush();
-  try {
-    await scope.requests.create(row);
-    await scope.flush();
-    return null;
-  } catch (error) {
-    if (error.code !== 'id_in_use') throw error;
-    const earlier = await scope.requests.findOne({ id: row.id });
-    if (earlier?.fingerprint !== row.fingerprint) throw new Refusal('id_in_use');
-    return earlier;
-  }
-}
-
 /**
  * Runs `create` once per client id. A repeat gets what `replay` reads back; without `replay`
  * the first result is stored, so use that only for results that hold no patient data.
  */
-export function createOnce(scope, { id, request, create, replay }) {
+export async function createOnce(scope, { id, request, create, replay }) {
   const fingerprint = createHash('sha256')
     .update(JSON.stringify([scope.callerId, request]))
     .digest('base64url');
-  return scope.write(async () => {
-    const earlier = await claim(scope, { id, fingerprint, result: { id } });
-    if (earlier) return replay ? replay(scope, earlier.result.id) : earlier.result;
+
+  async function createFirst() {
+    await scope.requests.create({ id, fingerprint, result: { id } });
     const result = await create();
     const kept = replay ? { id: result.id } : (result ?? null);
     if (!isEqual(kept, { id })) await scope.requests.update({ id }, { result: kept });
     return result;
+  }
+
+  async function repeatOr(otherwise) {
+    const earlier = await scope.requests.findOne({ id });
+    if (!earlier) return otherwise();
+    if (earlier.fingerprint !== fingerprint) throw new Refusal('id_in_use');
+    return replay ? replay(scope, earlier.result.id) : earlier.result;
+  }
+
+  // A failed try would spoil a larger write. On its own it is the quicker way: most ids are new.
+  if (scope.isWriting) return repeatOr(createFirst);
+  return scope.write(createFirst).catch(error => {
+    if (!(error instanceof Refusal)) throw error;
+    return repeatOr(() => Promise.reject(error));
   });
 }

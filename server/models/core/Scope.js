@@ -30,6 +30,10 @@ class Scope {
     return (this.user ?? this.patient)?.id ?? null;
   }
 
+  get isWriting() {
+    return this.#transaction !== null;
+  }
+
   now() {
     return new Date(this.runtime.clock()).toISOString();
   }
@@ -50,16 +54,16 @@ class Scope {
   async write(work) {
     if (this.#transaction) return work();
     const followers = (this.#afterCommit = []);
-    const result = await this.runtime.database.writes.run(this.studioId, async transaction => {
-      this.#transaction = transaction;
-      try {
-        const outcome = await work();
-        await this.flush();
-        return outcome;
-      } finally {
-        this.#transaction = null;
-      }
-    });
+    const result = await this.runtime.database.writes
+      .run(this.studioId, async transaction => {
+        this.#transaction = transaction;
+        try {
+          return await work();
+        } finally {
+          this.#transaction = null;
+        }
+      })
+      .catch(refuseDuplicate);
     followers.forEach(follow => follow());
     return result;
   }
@@ -99,11 +103,6 @@ class Scope {
       if (value === undefined) throw new Error(`No value for :${name}.`);
       return this.runtime.database.sequelize.escape(value) || 'NULL';
     });
-  }
-
-  /** On MySQL a change may fail as late as the end of its write. This makes it fail now. */
-  flush() {
-    return Promise.resolve(this.#transaction.flush()).catch(refuseDuplicate);
   }
 
   /** This and `sendChange` are for Table alone: ESLint keeps services from calling them. */

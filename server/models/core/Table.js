@@ -21,7 +21,8 @@ export function describeTable(sequelize, name, columns) {
     tableName,
     columns,
     isScoped,
-    model: sequelize.define(name, columns, { tableName }),
+    sequelize,
+    insert: `INSERT INTO \`${tableName}\` (\`${Object.keys(columns).join('`,`')}\`) VALUES`,
     defaults: Object.fromEntries(
       entries.map(([column, { defaultValue }]) => [column, defaultValue ?? null]),
     ),
@@ -56,15 +57,27 @@ export class Table {
     );
   }
 
-  #encode(values) {
-    const encoded = { ...values };
-    for (const [column, { encode }] of this.decoders) {
-      if (encode && encoded[column] != null) encoded[column] = encode(encoded[column]);
-    }
-    return encoded;
+  #escape(value) {
+    return this.sequelize.escape(value);
   }
 
-  #escape = value => this.model.sequelize.escape(value);
+  /** A column's value as SQL. */
+  #literal(name, value) {
+    const { encode } = this.columns[name];
+    return this.#escape(encode && value != null ? encode(value) : value);
+  }
+
+  #newRow(values, createdAt) {
+    const row = { ...this.defaults };
+    if ('createdAt' in row) row.createdAt = createdAt;
+    for (const name in row) if (values[name] !== undefined) row[name] = values[name];
+    if ('id' in row) row.id ??= randomUUID();
+    return Object.assign(row, this.#confinement);
+  }
+
+  #tupleOf(row) {
+    return `(${Object.keys(row).map(name => this.#literal(name, row[name]))})`;
+  }
 
   /** `match` maps columns to a value, null or a list of values. */
   #whereClause(match, where, params) {
@@ -162,20 +175,8 @@ export class Table {
       const createdAt = this.scope.now();
       for (const slice of chunk(list, ROWS_PER_INSERT)) {
         if (created.length > 0) await nextTurn();
-        const rows = slice.map(values => ({
-          ...this.defaults,
-          ...this.#known({
-            createdAt,
-            ...values,
-            id: values.id ?? randomUUID(),
-            ...this.#confinement,
-          }),
-        }));
-        const encoded = rows.map(row => this.#encode(row));
-        // Without its closing semicolon, so that other statements can follow it.
-        await this.scope.sendChange(
-          this.model.queryGenerator.bulkInsertQuery(this.tableName, encoded).slice(0, -1),
-        );
+        const rows = slice.map(values => this.#newRow(values, createdAt));
+        await this.scope.sendChange(`${this.insert} ${rows.map(row => this.#tupleOf(row))}`);
         created.push(...rows);
       }
     });
@@ -193,8 +194,8 @@ export class Table {
   /** Sets columns to values. `query.add` adds to counters; `query.where` narrows as in `select`. */
   async update(match, changes, query = {}) {
     const assignments = [
-      ...Object.entries(this.#encode(this.#known(changes))).map(
-        ([name, value]) => `\`${name}\` = ${this.#escape(value)}`,
+      ...Object.entries(this.#known(changes)).map(
+        ([name, value]) => `\`${name}\` = ${this.#literal(name, value)}`,
       ),
       ...Object.entries(query.add ?? {}).map(
         ([name, amount]) => `${name} = ${name} + ${this.#escape(amount)}`,

@@ -60,16 +60,19 @@ export class WriteQueue {
   }
 
   async #runBatch(batch, transaction) {
+    const isShared = batch.length > 1;
     const settlers = [];
-    for (const { work, resolve, reject } of batch) {
-      if (batch.length > 1) await transaction.savepoint();
+    for (const [index, { work, resolve, reject }] of batch.entries()) {
+      const fail = error => (settlers[index] = () => reject(error));
+      if (isShared) await transaction.beginJob();
       try {
         const result = await work(transaction);
-        settlers.push(() => resolve(result));
+        settlers[index] = () => resolve(result);
+        if (isShared) await transaction.endJob(fail);
       } catch (error) {
-        if (batch.length === 1) throw error;
-        await transaction.rollBackToSavepoint();
-        settlers.push(() => reject(error));
+        if (!isShared) throw error;
+        await transaction.undoJob();
+        fail(error);
       }
     }
     return settlers;

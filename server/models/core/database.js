@@ -4,8 +4,9 @@
 // A driver has
 //   sequelize
 //   execute(sql)        resolves with the rows of a read
-//   transaction(work)   gives work {execute, change, flush, savepoint, rollBackToSavepoint,
-//                       insertRows, suspendForeignKeys}. A change's failure may wait for the flush
+//   transaction(work)   gives work {execute, change, insertRows, suspendForeignKeys}, and, for jobs
+//                       that share it, {beginJob, endJob(fail), undoJob}. A change may fail as late
+//                       as the commit; if its job has ended, that is undone and `fail` is told
 //   snapshot(work)      gives work a function from SQL to rows as arrays, all as of one moment
 //   alone(work)         runs a change to the tables while no other process does
 //   close()

@@ -27,11 +27,14 @@ const POOL = {
 
 const send = (connection, sql, timeout) =>
   new Promise((resolve, reject) => {
-    connection.query({ sql, timeout }, (error, result) => {
-      if (!error) return resolve(result);
-      if (error.code === 'PROTOCOL_SEQUENCE_TIMEOUT') connection.destroy();
-      return reject(error);
-    });
+    let succeeded = 0;
+    connection
+      .query({ sql, timeout }, (error, result) => {
+        if (!error) return resolve(result);
+        if (error.code === 'PROTOCOL_SEQUENCE_TIMEOUT') connection.destroy();
+        return reject(Object.assign(error, { succeeded }));
+      })
+      .on('fields', () => (succeeded += 1));
   });
 
 function createPool(uri, session, options) {
@@ -54,7 +57,9 @@ function createPool(uri, session, options) {
 }
 
 async function transact(connection, work) {
-  const transaction = mysqlTransaction(sql => send(connection, sql, STATEMENT_TIMEOUT_MS));
+  const { commit, ...transaction } = mysqlTransaction(sql =>
+    send(connection, sql, STATEMENT_TIMEOUT_MS),
+  );
   const { execute } = transaction;
   let areKeysSuspended = false;
   try {
@@ -65,7 +70,7 @@ async function transact(connection, work) {
         return execute('SET SESSION foreign_key_checks = 0');
       },
     });
-    await execute('COMMIT');
+    await commit();
     return result;
   } catch (error) {
     await send(connection, 'ROLLBACK', STATEMENT_TIMEOUT_MS).catch(() => connection.destroy());

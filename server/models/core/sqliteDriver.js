@@ -2,7 +2,6 @@
 import fs from 'node:fs';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import noop from 'lodash/noop.js';
 import { Sequelize } from 'sequelize';
 import { databaseFile } from '../../config/dataFolder.js';
 import { dialectOver } from './sqliteDialect.js';
@@ -44,9 +43,9 @@ function transactionOn(writer) {
   return {
     execute,
     change: execute,
-    flush: noop,
-    savepoint: () => execute('SAVEPOINT job'),
-    rollBackToSavepoint: () => execute('ROLLBACK TO SAVEPOINT job'),
+    beginJob: () => execute('SAVEPOINT job'),
+    endJob: () => execute('RELEASE job'),
+    undoJob: () => execute('ROLLBACK TO SAVEPOINT job'),
     insertRows(tableName, columns, rows) {
       const insert = writer.prepare(
         `INSERT INTO "${tableName}" ("${columns.join('","')}") VALUES (${columns.map(() => '?')})`,
