@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import range from 'lodash/range.js';
 import { DEFAULT_INBOX_SETTINGS } from '../../rules/schemas/inboxSettings.js';
+import { mayContain, WITH_SIEVE } from '../services/consultations/threadSieves.js';
 import { codeOf, refusalOf } from './support/expectations.js';
 import { serverForThisFile } from './support/testServer.js';
 import { openThread } from './support/threads.js';
@@ -92,6 +94,33 @@ test('a search finds patients and any part of a message, and treats the query as
     { hitCount: 2, hit: { seq, text: 'My HEART is calm now.' } },
   ]);
   expect(await owner.getAll(`${thread}/messages?q=heart`)).toMatchObject([{ seq }, { seq: 1 }]);
+});
+
+test('a thread’s sieve, fresh or behind, hides no part of any message', async () => {
+  const { owner, write } = await openThread(server);
+  const text = fc.string({ unit: fc.constantFrom(...'abc1心跳快😀é'), minLength: 1 });
+  const written = [];
+  await fc.assert(
+    fc.asyncProperty(text, fc.boolean(), fc.nat(), fc.nat(9), async (said, isSieved, at, from) => {
+      await write(said);
+      written.push([...said]);
+      if (isSieved) await server.runJobs();
+      const letters = written[at % written.length];
+      const q = letters.slice(from % letters.length).join('');
+      expect(await namesIn(owner, `searchIn=messages&q=${encodeURIComponent(q)}`)).toHaveLength(1);
+    }),
+    { seed: 5, numRuns: 60 },
+  );
+});
+
+test('a sieve spares a search the threads that lack the word', async () => {
+  const { studio, write, addThread } = await openThread(server);
+  await write('有点头晕 and dizzy');
+  await addThread('曾国平', '都好 and well');
+  await server.runJobs();
+  const { consultations } = server.runtime.openScope({ studio });
+  const passing = word => consultations.count({}, { join: WITH_SIEVE, where: [mayContain(word)] });
+  expect(await Promise.all(['头晕', 'dizzy', 'and', '咯血'].map(passing))).toEqual([1, 1, 2, 0]);
 });
 
 test('message search and the unread filter hold with many threads', async () => {

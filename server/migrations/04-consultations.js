@@ -72,6 +72,12 @@ export async function up({ createTable }) {
     },
     { unique: [['id']] },
   );
+  await createTable('thread_sieves', {
+    threadId: key(childOf('consultations')),
+    studioId: id(),
+    sievedSeq: integer(),
+    sieve: string(1364),
+  });
   await createTable(
     'unreads',
     { threadId: key(childOf('consultations')), userId: key(), studioId: id() },

@@ -64,6 +64,8 @@ export default {
     withdrawnAt: nullable(instant()),
     sentAt: instant(),
   },
+  // See services/consultations/threadSieves.js.
+  threadSieves: { threadId: key(), studioId: id(), sievedSeq: integer(), sieve: string(1364) },
   // A row exists while a member has unread messages in a thread.
   unreads: { threadId: key(), userId: key(), studioId: id() },
   // A stretch of a thread that ended with its closing.

@@ -1,11 +1,15 @@
 // Finds threads by the text of their messages. No index serves "any part of a Chinese sentence"
-// on both databases, so threads are read in inbox order, a few at a time, until a page is full.
+// on both databases, so the threads that pass their sieves are read in inbox order, a few at a
+// time, until a page is full.
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
 import { excerptAround } from '../../../rules/excerpt.js';
+import { SLICE } from '../slices.js';
 import { CONTAINS_NEEDLE } from './messages.js';
+import { mayContain, WITH_SIEVE } from './threadSieves.js';
 
-const THREADS_PER_SLICE = 50;
+const THREADS_PER_READ = 25;
 
 async function hitsIn(scope, threads, needle) {
   const hits = await scope.messages.select({
@@ -22,24 +26,27 @@ async function hitsIn(scope, threads, needle) {
 export async function searchThreads(scope, { threads, needle, byPatient }, { cursor, limit }) {
   const query = {
     ...threads,
-    columns: `id, inboxKey, ${byPatient ? byPatient.condition : 0} AS isOfPatient`,
+    columns: `id, inboxKey, ${byPatient ? byPatient.condition : 0} AS isOfPatient,
+      ${mayContain(needle)} AS passesSieve`,
+    join: WITH_SIEVE,
     params: { ...threads.params, ...byPatient.params },
   };
   const found = new Map();
-  let slice = { nextCursor: cursor };
-  do {
-    // Other requests get their turn between slices.
-    await nextTurn();
-    slice = await scope.consultations.page(query, {
-      cursor: slice.nextCursor,
-      limit: THREADS_PER_SLICE,
-    });
-    const hits = await hitsIn(scope, slice.items, needle);
-    for (const { id, isOfPatient } of slice.items) {
-      if (isOfPatient || hits[id]) found.set(id, hits[id]);
+  // A common word fills its page from the first slice, so that one is short.
+  let paging = { cursor, limit: THREADS_PER_READ };
+  for (;;) {
+    const { items, nextCursor } = await scope.consultations.page(query, paging);
+    const candidates = items.filter(thread => thread.isOfPatient || thread.passesSieve);
+    for (const some of chunk(candidates, THREADS_PER_READ)) {
+      const hits = await hitsIn(scope, some, needle);
+      for (const { id, isOfPatient } of some) if (isOfPatient || hits[id]) found.set(id, hits[id]);
+      if (found.size > limit) return found;
+      await nextTurn();
     }
-  } while (slice.nextCursor && found.size <= limit);
-  return found;
+    if (!nextCursor) return found;
+    paging = { cursor: nextCursor, limit: Math.min(4 * paging.limit, SLICE) };
+    await nextTurn();
+  }
 }
 
 /** Gives each row its newest matching message as `hit`, and the number of them as `hitCount`. */
