@@ -1,4 +1,5 @@
 // Socket.IO. The server alone decides which rooms a client is in.
+import pick from 'lodash/pick.js';
 import { Server } from 'socket.io';
 import { Refusal } from '../rules/errors/index.js';
 import { logFailure } from './config/logger.js';
@@ -43,6 +44,7 @@ export async function createRealtime(runtime) {
     admitSocket(socket).then(
       scope => {
         socket.data.rooms = roomsOfCaller(scope);
+        socket.data.admittedAs = pick(scope, 'sessionId', 'studioId');
         next();
       },
       onlyIfRefused(socket, ({ code }) => next(new Error(code))),
@@ -75,6 +77,8 @@ export async function createRealtime(runtime) {
       reach(listeners)?.local.disconnectSockets(true);
       reach(listeners)?.disconnectSockets(true);
     },
+    /** The sessions that are connected to this server, each as `{sessionId, studioId}`. */
+    admitted: () => [...io.sockets.sockets.values()].map(({ data }) => data.admittedAs),
     close: () => io.close(),
   };
 }

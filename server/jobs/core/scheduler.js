@@ -1,5 +1,6 @@
 // Runs the jobs of this folder's parent: on their cron schedule, and once at start to catch up.
-// A job has `once(scope)` or `eachStudio(scope)`, and must be harmless to run twice.
+// A job has `once(scope)` or `eachStudio(scope)`, and must be harmless to run twice. A lone server
+// leaves out those marked `isAmongServers`.
 import cron from 'node-cron';
 import { importFolder } from '../../config/importFolder.js';
 import { logFailure, logger } from '../../config/logger.js';
@@ -14,9 +15,9 @@ async function runJob(runtime, { name, once, eachStudio }) {
 }
 
 export async function createScheduler(runtime) {
-  const jobs = (await importFolder(new URL('../', import.meta.url))).flatMap(
-    subject => subject.default,
-  );
+  const jobs = (await importFolder(new URL('../', import.meta.url)))
+    .flatMap(subject => subject.default)
+    .filter(job => runtime.redis || !job.isAmongServers);
   const running = new Set();
   let tasks = [];
 

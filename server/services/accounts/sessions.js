@@ -1,7 +1,9 @@
 // Signed-in devices: their tokens, and who is behind a token.
 import { randomBytes, randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
+import keyBy from 'lodash/keyBy.js';
 import { Refusal } from '../../../rules/errors/index.js';
+import { inSlices } from '../slices.js';
 import { isAllowedEmail } from './emailDomains.js';
 import { keyedHash } from './secrets.js';
 
@@ -72,6 +74,26 @@ export const endSessions = (scope, match) =>
     await scope.sessions.destroy(match);
     scope.afterCommit(() => scope.runtime.realtime.disconnect({ sessionIds }));
   });
+
+/** Another server may have ended a session or removed a member while it could not reach Redis. */
+export async function disconnectLapsed(scope) {
+  const { realtime } = scope.runtime;
+  await inSlices(realtime.admitted(), async admitted => {
+    const sessions = await scope.sessions.findAll(
+      { id: admitted.map(({ sessionId }) => sessionId) },
+      {
+        columns: 'sessions.id, userId, users.studioId',
+        join: 'LEFT JOIN users ON users.id = sessions.userId',
+      },
+    );
+    const byId = keyBy(sessions, 'id');
+    const lapsed = admitted.filter(({ sessionId, studioId }) => {
+      const session = byId[sessionId];
+      return !session || (session.userId && session.studioId !== studioId);
+    });
+    realtime.disconnect({ sessionIds: lapsed.map(({ sessionId }) => sessionId) });
+  });
+}
 
 const STUDIO_COLUMNS =
   'studios.id AS studioId, studios.name AS studioName, studios.ownerId, studios.timeZone';

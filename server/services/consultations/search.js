@@ -5,11 +5,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
 import { excerptAround } from '../../../rules/excerpt.js';
-import { SLICE } from '../slices.js';
 import { CONTAINS_NEEDLE } from './messages.js';
 import { mayContain, WITH_SIEVE } from './threadSieves.js';
 
 const THREADS_PER_READ = 25;
+const THREADS_PER_SIFT = 200;
 
 async function hitsIn(scope, threads, needle) {
   const hits = await scope.messages.select({
@@ -44,7 +44,7 @@ export async function searchThreads(scope, { threads, needle, byPatient }, { cur
       await nextTurn();
     }
     if (!nextCursor) return found;
-    paging = { cursor: nextCursor, limit: Math.min(4 * paging.limit, SLICE) };
+    paging = { cursor: nextCursor, limit: THREADS_PER_SIFT };
     await nextTurn();
   }
 }
