@@ -1,4 +1,4 @@
-import { createClinic } from './support/clinic.js';
+import { createClinic, signIn } from './support/clinic.js';
 import { codeOf, eventually, refusalOf } from './support/expectations.js';
 import { serverForThisFile } from './support/testServer.js';
 
@@ -11,6 +11,9 @@ test('a flagged reading alerts the members who have alerts on, without patient d
   const { owner, addMember, addLinkedPatient } = await createClinic(server);
   const { id: patientId, app } = await addLinkedPatient();
   await owner.patch('/me', { pushToken: 'token', notifications: { chat: false } });
+  const wardComputer = await signIn(server, { email: owner.user.email });
+  await wardComputer.patch('/me', { pushToken: 'signed out on another device' });
+  await wardComputer.post('/auth/sign-out');
   await addMember({ pushToken: 'switched off', notifications: { readings: false } });
   await (await addMember({ pushToken: 'signed out' })).post('/auth/sign-out');
   const live = await server.listen(owner);

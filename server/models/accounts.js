@@ -15,7 +15,6 @@ export default {
     displayName: withDefault(string(50), ''),
     title: withDefault(string(50), ''),
     studioId: nullable(id()),
-    pushToken: nullable(string(500)),
     // Only the topics that the user has switched; the others are on.
     notifications: withDefault(json(), {}),
     createdAt: instant(),
@@ -33,6 +32,7 @@ export default {
     patientId: nullable(id()),
     tokenHash: string(43),
     previousTokenHash: nullable(string(43)),
+    pushToken: nullable(string(500)),
     expiresAt: instant(),
   },
   // Creates that carried a client's id, so that a repeat is recognised.

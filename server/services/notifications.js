@@ -3,7 +3,10 @@ import { wantsNotification } from './accounts/profile.js';
 
 const NOTIFICATION_TEXT = { en: 'New consultation', zh: '新咨询' };
 
-const WITH_DEVICE = { columns: 'id, pushToken, notifications', where: ["pushToken <> ''"] };
+const PER_DEVICE = {
+  columns: 'DISTINCT users.id, pushToken, notifications',
+  join: 'JOIN sessions ON sessions.userId = users.id AND pushToken IS NOT NULL',
+};
 
 /** The gateway that needs no vendor: it reaches apps that are running, over their own socket. */
 export const createLocalPushGateway = realtime => ({
@@ -19,7 +22,7 @@ export function alertMembers(scope, topic, ids, userIds) {
   scope.afterCommit(async () => {
     const members = await scope.runtime
       .openScope()
-      .users.findAll({ studioId: scope.studioId, ...(userIds && { id: userIds }) }, WITH_DEVICE);
+      .users.findAll({ studioId: scope.studioId, ...(userIds && { id: userIds }) }, PER_DEVICE);
     const devices = members
       .filter(member => member.id !== scope.callerId && wantsNotification(member, topic))
       .map(({ id, pushToken }) => ({ userId: id, pushToken }));

@@ -4,9 +4,14 @@ export const roleOf = (userId, ownerId) => (userId === ownerId ? 'owner' : 'memb
 
 export const wantsNotification = (user, topic) => user.notifications[topic] ?? true;
 
+// The calling device's, or else another's.
+const PUSH_TOKEN = `(SELECT pushToken FROM sessions WHERE userId = users.id AND pushToken IS NOT NULL
+  ORDER BY sessions.id = :sessionId DESC LIMIT 1) AS pushToken`;
+
 export async function getProfile(scope, userId = scope.user.id) {
   const { ownerId, ...user } = await scope.users.get(userId, {
-    columns: 'users.*, studios.ownerId',
+    columns: `users.*, studios.ownerId, ${PUSH_TOKEN}`,
+    params: { sessionId: scope.sessionId },
     join: 'LEFT JOIN studios ON studios.id = users.studioId',
   });
   return {
@@ -18,13 +23,14 @@ export async function getProfile(scope, userId = scope.user.id) {
   };
 }
 
-export const updateProfile = (scope, changes) =>
+export const updateProfile = (scope, { pushToken, ...changes }) =>
   scope.write(async () => {
     const user = await scope.users.get(scope.user.id);
     await scope.users.save(user, {
       ...changes,
       notifications: { ...user.notifications, ...changes.notifications },
     });
+    await scope.sessions.update({ id: scope.sessionId }, { pushToken });
     if (scope.studioId && (changes.displayName || changes.title)) {
       scope.changed(['studio', 'conversations']);
     }

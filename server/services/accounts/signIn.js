@@ -51,8 +51,4 @@ export async function verifySignInCode(scope, { email, code }) {
   return signedIn;
 }
 
-export const signOut = scope =>
-  scope.write(async () => {
-    await scope.users.update({ id: scope.user.id }, { pushToken: null });
-    await endSessions(scope, { id: scope.sessionId });
-  });
+export const signOut = scope => endSessions(scope, { id: scope.sessionId });
