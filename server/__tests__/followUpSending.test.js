@@ -97,7 +97,12 @@ test('imported patients are enrolled by diagnosis, and the job catches any other
   const unnoticed = await addPatient({ name: 'Cai' });
   await server.runtime
     .openScope({ studio })
-    .patientDiagnoses.create({ patientId: unnoticed.id, diagnosisId });
+    .patientDiagnoses.create({
+      patientId: unnoticed.id,
+      diagnosisId,
+      patientStatus: 'active',
+      patientSortName: 'cai',
+    });
   expect(namesIn((await worklist()).dueSoon)).toEqual(['Ai']);
   await server.runJobs();
   const { dueSoon, unscheduled } = await worklist();

@@ -35,6 +35,7 @@ export async function up({ createTable }) {
       indexes: [
         ['studioId', 'status', 'sortName', 'id'],
         ['studioId', 'status', 'linkedPatientUserId', 'id'],
+        ['studioId', 'id'],
         ['studioId', 'idNumber'],
         ['studioId', 'birthDate'],
       ],
@@ -45,7 +46,18 @@ export async function up({ createTable }) {
     { studioId: key(), searchKey: key(string(32)), patientId: key(childOf('patients')) },
     { indexes: [['patientId', 'searchKey']] },
   );
-  await createTable('patient_counts', { studioId: key(), active: integer(), archived: integer() });
+  await createTable('patient_counts', {
+    studioId: key(),
+    groupKey: key(string(46)),
+    reachable: integer(),
+    unlinked: integer(),
+    archived: integer(),
+  });
+  await createTable('patient_copy_parts', {
+    studioId: key(),
+    part: key(string(2)),
+    version: string(8),
+  });
   await createTable(
     'tags',
     { id: key(), studioId: id(), name: string(20), nameKey: string(400), color: string(7) },
@@ -69,8 +81,14 @@ export async function up({ createTable }) {
   ]) {
     await createTable(
       table,
-      { patientId: key(childOf('patients')), [column]: key(childOf(parent)), studioId: id() },
-      { indexes: [[column, 'patientId', 'studioId']] },
+      {
+        patientId: key(childOf('patients')),
+        [column]: key(childOf(parent)),
+        studioId: id(),
+        patientStatus: string(8),
+        patientSortName: string(80),
+      },
+      { indexes: [[column, 'patientStatus', 'patientSortName', 'patientId', 'studioId']] },
     );
   }
 }

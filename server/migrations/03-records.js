@@ -12,11 +12,7 @@ import {
   text,
 } from '../models/core/columns.js';
 
-export async function up({ createTable, queryInterface }) {
-  // Gives the versions of the phones' patient list without reading a row.
-  await queryInterface.addIndex('patients', ['studioId', 'id', 'updatedAt'], {
-    name: 'patients_copy',
-  });
+export async function up({ createTable }) {
   await createTable(
     'images',
     {

@@ -82,11 +82,10 @@ async function createAssignments(createTable) {
     },
     {
       indexes: [
-        ['patientId', 'state', 'dueDate'],
+        ['patientId', 'state'],
         ['studioId', 'state', 'dueDate', 'id'],
-        ['studioId', 'dueDate', 'id'],
         ['templateId', 'dueDate', 'id'],
-        ['planId', 'state', 'studioId'],
+        ['seriesId', 'state', 'ordinal'],
       ],
     },
   );
@@ -146,6 +145,13 @@ async function createEnrolment(createTable) {
     },
     { unique: [['patientId', 'planId']] },
   );
+  await createTable('backlog_slices', {
+    studioId: key(),
+    id: key(),
+    work: string(30),
+    patientIds: json(),
+    detail: json(),
+  });
 }
 
 async function createWorklist(createTable) {
@@ -157,11 +163,17 @@ async function createWorklist(createTable) {
       since: key(string(24)),
       id: key(),
       patientId: childOf('patients'),
+      seriesId: nullable(id()),
       title: nullable(string(100)),
       missedCount: nullable(integer()),
       headline: nullable(json()),
     },
-    { indexes: [['patientId', 'list']] },
+    {
+      indexes: [
+        ['patientId', 'list'],
+        ['seriesId', 'list'],
+      ],
+    },
   );
   await createTable('worklist_counts', {
     studioId: key(),

@@ -115,6 +115,14 @@ export default {
     ruleId: nullable(id()),
     createdAt: instant(),
   },
+  // What services/followUps/backlog.js has accepted and not yet done.
+  backlogSlices: {
+    studioId: key(),
+    id: key(),
+    work: string(30),
+    patientIds: json(),
+    detail: json(),
+  },
   // Derived from the tables above by services/followUps/worklistRows.js.
   worklistRows: {
     studioId: key(),
@@ -122,6 +130,7 @@ export default {
     since: key(string(24)),
     id: key(),
     patientId: id(),
+    seriesId: nullable(id()),
     title: nullable(string(100)),
     missedCount: nullable(integer()),
     headline: nullable(json()),

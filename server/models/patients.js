@@ -10,6 +10,8 @@ import {
   withDefault,
 } from './core/columns.js';
 
+const link = { studioId: id(), patientStatus: string(8), patientSortName: string(80) };
+
 export default {
   patients: {
     id: key(),
@@ -30,11 +32,15 @@ export default {
     createdAt: instant(),
     updatedAt: instant(),
   },
+  // Kept true by services/patients/changing.js, as are the parts of the phones' list.
   patientCounts: {
     studioId: key(),
-    active: withDefault(integer(), 0),
-    archived: withDefault(integer(), 0),
+    groupKey: key(string(46)),
+    reachable: integer(),
+    unlinked: integer(),
+    archived: integer(),
   },
+  patientCopyParts: { studioId: key(), part: key(string(2)), version: string(8) },
   patientSearchKeys: { studioId: key(), searchKey: key(string(32)), patientId: key() },
   tags: { id: key(), studioId: id(), name: string(20), nameKey: string(400), color: string(7) },
   diagnoses: {
@@ -45,6 +51,6 @@ export default {
     conceptId: nullable(string(50)),
     source: nullable(string(20)),
   },
-  patientTags: { patientId: key(), tagId: key(), studioId: id() },
-  patientDiagnoses: { patientId: key(), diagnosisId: key(), studioId: id() },
+  patientTags: { patientId: key(), tagId: key(), ...link },
+  patientDiagnoses: { patientId: key(), diagnosisId: key(), ...link },
 };

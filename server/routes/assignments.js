@@ -17,6 +17,7 @@ import {
   listAssignments,
   listOwnAssignments,
 } from '../services/followUps/assignments.js';
+import { withBacklog } from '../services/followUps/backlog.js';
 import {
   correctSubmission,
   markReviewed,
@@ -66,6 +67,7 @@ export default [
     summary: 'Send a follow-up, one assignment per patient; gives {createdCount, skippedCount?}',
     body: sendFollowUpSchema,
     creates: true,
+    around: withBacklog,
     handle: (scope, { body }) => sendFollowUp(scope, body),
   }),
   get('/assignments', {

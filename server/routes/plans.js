@@ -6,6 +6,7 @@ import {
   startPlanSchema,
 } from '../../rules/schemas/plans.js';
 import { starterPlanSchema } from '../../rules/schemas/templates.js';
+import { withBacklog } from '../services/followUps/backlog.js';
 import { deleteRule, listRules } from '../services/followUps/enrolment.js';
 import { stopPlan } from '../services/followUps/managing.js';
 import {
@@ -41,6 +42,7 @@ export default [
     summary: 'Start a plan for an audience; those without a start date are listed as needing one',
     body: startPlanSchema,
     creates: true,
+    around: withBacklog,
     handle: (scope, { body }) => startPlan(scope, body),
   }),
   get('/plans/:id', { summary: 'One plan', handle: (scope, { id }) => getPlan(scope, id) }),
@@ -51,10 +53,12 @@ export default [
   }),
   remove('/plans/:id', {
     summary: 'Retire a plan; those who have started it go on',
+    around: withBacklog,
     handle: (scope, { id }) => retirePlan(scope, id),
   }),
   post('/plans/:id/stop', {
     summary: 'Stop a plan for every patient; gives {patientCount}',
+    around: withBacklog,
     handle: (scope, { id }) => stopPlan(scope, id),
   }),
   post('/awaited-dates/:id', {

@@ -5,6 +5,7 @@ import {
   templatePatchSchema,
   templateSchema,
 } from '../../rules/schemas/templates.js';
+import { withBacklog } from '../services/followUps/backlog.js';
 import { exportAnswers } from '../services/followUps/exporting.js';
 import { stopTemplate } from '../services/followUps/managing.js';
 import { getReport } from '../services/followUps/reports.js';
@@ -50,6 +51,7 @@ export default [
   }),
   post('/templates/:id/stop', {
     summary: 'Stop this form for every patient, except within plans; gives {patientCount}',
+    around: withBacklog,
     handle: (scope, { id }) => stopTemplate(scope, id),
   }),
   get('/templates/:id', {

@@ -1,14 +1,17 @@
 // Who a broadcast or a follow-up goes to.
 import { partsOf } from '../../rules/audiences.js';
 import { Refusal } from '../../rules/errors/index.js';
-import { GROUPS } from './patients/groups.js';
+import { EVERYONE, GROUPS, pageOfGroup } from './patients/groups.js';
 import { matchingPatients } from './patients/search.js';
 
 // Unlike a test of each patient, this lets a small group be read from its own index.
 const membersOf = (type, param) =>
   `(SELECT patientId FROM ${GROUPS[type].linkTable} WHERE ${GROUPS[type].column} IN (:${param}))`;
 
-/** An SQL condition on `patients`, with its params. Ids that name nothing match nobody. */
+/**
+ * An SQL condition on `patients`, with its params. Ids that name nothing match nobody. An audience
+ * that is just everyone, one tag or one diagnosis also has that as its `soleGroup`.
+ */
 export function audienceCondition({ type, ids, exclude }) {
   const { tagIds = [], patientIds = [] } = exclude ?? {};
   const conditions = [
@@ -18,7 +21,10 @@ export function audienceCondition({ type, ids, exclude }) {
     tagIds.length > 0 && `patients.id NOT IN ${membersOf('tag', 'tagIds')}`,
     patientIds.length > 0 && 'patients.id NOT IN (:patientIds)',
   ];
+  const isOneGroup = type === 'all' || (type in GROUPS && ids.length === 1);
+  const hasExclusions = tagIds.length + patientIds.length > 0;
   return {
+    soleGroup: isOneGroup && !hasExclusions ? { type, id: ids?.[0] } : null,
     condition: conditions.filter(Boolean).join(' AND '),
     params: { ids, tagIds, patientIds },
   };
@@ -59,39 +65,21 @@ export const HAS_REACH = {
   archived: "patients.status = 'archived'",
 };
 
-/** How many of the patients that meet a condition are `reachable`, `archived` and `unlinked`. */
-export async function countByReach(scope, { condition, params }) {
-  const rows = await scope.patients.select({
-    columns: 'status, COUNT(*) AS total, COUNT(linkedPatientUserId) AS linked',
-    where: [condition],
-    params,
-    groupBy: 'status',
-  });
-  const [active, archived] = ['active', 'archived'].map(
-    wanted => rows.find(({ status }) => status === wanted) ?? { total: 0, linked: 0 },
-  );
-  return {
-    reachable: active.linked,
-    archived: archived.total,
-    unlinked: active.total - active.linked,
-  };
-}
-
-/** A page, by name, of the patients that meet all of `where`. */
-export function pageOfPatients(scope, { where, params }, { q, ...page }) {
+/** A page, by name, of those in a resolved audience who meet `where`, which is the test of `group`. */
+export function pageOfAudience(scope, audience, { group, where }, { q, ...page }) {
+  const { condition, soleGroup } = audience;
   const search = q && matchingPatients('patients.id', q);
-  return scope.patients.page(
-    {
-      columns: 'id, name, sortName, sex, birthDate, phone, status, linkedPatientUserId',
-      where: [...where, search?.condition],
-      params: { ...params, ...search?.params },
-      orderBy: ['sortName', 'id'],
-    },
-    page,
-  );
+  const query = {
+    columns: 'id, name, sortName, sex, birthDate, phone, status, linkedPatientUserId',
+    status: group === 'archived' ? 'archived' : 'active',
+    where: [!soleGroup && condition, where, search?.condition],
+    params: { ...audience.params, ...search?.params },
+  };
+  return pageOfGroup(scope, soleGroup ?? EVERYONE, query, page);
 }
 
-export async function listAudience(scope, { audience, group, ...page }) {
-  const { condition, params } = await resolveAudience(scope, audience);
-  return pageOfPatients(scope, { where: [condition, HAS_REACH[group]], params }, page);
-}
+export const pageByReach = (scope, audience, reach, page) =>
+  pageOfAudience(scope, audience, { group: reach, where: HAS_REACH[reach] }, page);
+
+export const listAudience = async (scope, { audience, group, ...page }) =>
+  pageByReach(scope, await resolveAudience(scope, audience), group, page);

@@ -2,6 +2,7 @@
 import { searchTerms, termById, termNamed } from '../../rules/diagnosisTerms.js';
 import { Refusal } from '../../rules/errors/index.js';
 import { cutText, hasChinese, matchKey } from '../../rules/text.js';
+import { countMembers, forgetCounts } from './patients/counts.js';
 
 const SOURCE = 'ICD-10';
 
@@ -16,7 +17,7 @@ export const getDiagnosis = async (scope, id) => present(await scope.diagnoses.g
 
 export const getDiagnosisWithCount = async (scope, id) => ({
   ...(await getDiagnosis(scope, id)),
-  patientCount: await scope.patientDiagnoses.count({ diagnosisId: id }),
+  patientCount: await countMembers(scope, { type: 'diagnosis', id }),
 });
 
 /** Without `q`, the studio's own. With it, matching terms too; one not yet in use has no id. */
@@ -81,5 +82,6 @@ export const deleteDiagnosis = (scope, id) =>
   scope.write(async () => {
     await scope.diagnoses.get(id);
     await scope.diagnoses.destroy({ id });
+    await forgetCounts(scope, { type: 'diagnosis', id });
     scope.changed(['diagnoses', 'patients']);
   });

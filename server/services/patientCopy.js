@@ -1,4 +1,6 @@
 // What a phone needs to keep its own copy of the patient list, and fetch only what has changed.
+import { randomBytes } from 'node:crypto';
+import uniq from 'lodash/uniq.js';
 import { PART_LENGTH } from '../../rules/schemas/patientCopy.js';
 import { GROUP_COLUMNS, splitIds } from './patients/groups.js';
 
@@ -6,17 +8,17 @@ const COLUMNS = `id, name, sortName, sex, birthDate, phone, linkedPatientUserId,
   (SELECT GROUP_CONCAT(CONCAT(:keyStart, searchKey)) FROM patient_search_keys
     WHERE patientId = patients.id) AS searchKeys`;
 
-/** A part's version changes whenever one of its patients is added, edited or deleted. */
 export async function getCopyVersions(scope) {
-  const parts = await scope.patients.select({
-    columns: `SUBSTR(id, 1, ${PART_LENGTH}) AS part, COUNT(*) AS total, MAX(updatedAt) AS latest`,
-    groupBy: 'part',
-  });
-  return {
-    versions: Object.fromEntries(
-      parts.map(({ part, total, latest }) => [part, `${total} ${latest}`]),
-    ),
-  };
+  const parts = await scope.patientCopyParts.select({ columns: 'part, version' });
+  return { versions: Object.fromEntries(parts.map(({ part, version }) => [part, version])) };
+}
+
+/** For patients who were added, edited or deleted. A count could repeat itself after a restore. */
+export async function renewCopyVersions(scope, patientIds) {
+  const parts = uniq(patientIds.map(id => id.slice(0, PART_LENGTH)));
+  const version = randomBytes(6).toString('base64url');
+  await scope.patientCopyParts.destroy({ part: parts });
+  await scope.patientCopyParts.createMany(parts.map(part => ({ part, version })));
 }
 
 function present(row) {

@@ -76,20 +76,25 @@ export const removeReading = (scope, { id, patientId }) =>
     scope.changed(['readings'], patientId);
   });
 
+/** Inside a write, for a patient of the studio. */
+export async function insertReading(scope, patientId, input) {
+  const reading = await scope.readings.create({
+    ...input,
+    patientId,
+    measuredAt: timeOfMeasuring(scope, input),
+    source: scope.patient ? 'patient' : 'staff',
+    flagged: isFlagged(input),
+  });
+  scope.changed(['readings'], patientId);
+  if (reading.flagged) {
+    scope.emitToStudio('reading:flagged', reading);
+    alertMembers(scope, 'readings', { patientId, readingId: reading.id });
+  }
+  return reading;
+}
+
 export const createReading = (scope, patientId, input) =>
   scope.write(async () => {
     await scope.patients.requireAll([patientId]);
-    const reading = await scope.readings.create({
-      ...input,
-      patientId,
-      measuredAt: timeOfMeasuring(scope, input),
-      source: scope.patient ? 'patient' : 'staff',
-      flagged: isFlagged(input),
-    });
-    scope.changed(['readings'], patientId);
-    if (reading.flagged) {
-      scope.emitToStudio('reading:flagged', reading);
-      alertMembers(scope, 'readings', { patientId, readingId: reading.id });
-    }
-    return reading;
+    return insertReading(scope, patientId, input);
   });

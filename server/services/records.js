@@ -23,21 +23,19 @@ export async function listRecords(scope, patientId, page) {
   );
 }
 
-/** `authorName` is null when the patient's own answers made the record. */
+/** Inside a write, for a patient of the studio. `authorName` is null if their own answers made it. */
+export function insertRecord(scope, patientId, input) {
+  scope.changed(['records'], patientId);
+  const author = { authorId: scope.callerId, authorName: scope.user?.displayName };
+  return scope.records.create({ ...input, patientId, ...author });
+}
+
 export const createRecord = (scope, patientId, input) =>
   scope.write(async () => {
     await scope.patients.requireAll([patientId]);
     refuseFutureDate(scope, input, 'date');
     await attach(scope, input, patientId);
-    scope.changed(['records'], patientId);
-    return present(
-      await scope.records.create({
-        ...input,
-        patientId,
-        authorId: scope.callerId,
-        authorName: scope.user?.displayName,
-      }),
-    );
+    return present(await insertRecord(scope, patientId, input));
   });
 
 /** Rewrites a filed note, after its submission was corrected or voided. */

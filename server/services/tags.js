@@ -1,6 +1,7 @@
 import { Refusal } from '../../rules/errors/index.js';
 import { TAG_COLORS } from '../../rules/schemas/tags.js';
 import { matchKey } from '../../rules/text.js';
+import { countMembers, forgetCounts } from './patients/counts.js';
 
 const present = ({ nameKey, ...tag }) => tag;
 
@@ -10,7 +11,7 @@ export const getTag = async (scope, id) => present(await scope.tags.get(id));
 
 export const getTagWithCount = async (scope, id) => ({
   ...(await getTag(scope, id)),
-  patientCount: await scope.patientTags.count({ tagId: id }),
+  patientCount: await countMembers(scope, { type: 'tag', id }),
 });
 
 async function freeNameKey(scope, name, ownId) {
@@ -40,5 +41,6 @@ export const deleteTag = (scope, id) =>
   scope.write(async () => {
     await scope.tags.get(id);
     await scope.tags.destroy({ id });
+    await forgetCounts(scope, { type: 'tag', id });
     scope.changed(['tags', 'patients']);
   });

@@ -206,6 +206,12 @@ export class Table {
     }
   }
 
+  /** Like `scope.execute`, for a change whose result is not needed: on MySQL it costs no round trip. */
+  change(sql, params) {
+    if (!sql.includes(':studioId')) throw new Error('Hand-written SQL must use :studioId.');
+    return this.scope.sendChange(this.scope.fill(sql, params));
+  }
+
   /** Updates one row, and returns it as it now stands. */
   async save(row, changes) {
     await this.update({ id: row.id }, changes);

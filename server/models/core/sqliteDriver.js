@@ -7,6 +7,8 @@ import { databaseFile } from '../../config/dataFolder.js';
 import { dialectOver } from './sqliteDialect.js';
 import { statementRunner } from './sqliteStatements.js';
 
+const LONGEST_TURN_MS = 3;
+
 function open(file) {
   const handle = new Sqlite(file);
   handle.pragma('journal_mode = WAL');
@@ -27,10 +29,15 @@ async function within(handle, begin, work) {
   }
 }
 
-function transactionOn(writer) {
-  const run = statementRunner(writer);
+function transactionOn(writer, run) {
   let lastFailure;
+  let yieldedAt = performance.now();
   async function execute(sql) {
+    // Reads have a connection of their own, so a long write need not keep them waiting.
+    if (performance.now() - yieldedAt > LONGEST_TURN_MS) {
+      await nextTurn();
+      yieldedAt = performance.now();
+    }
     // A full disk makes SQLite roll back by itself. What follows must not be saved on its own.
     if (!writer.inTransaction) throw lastFailure ?? new Error('The transaction has ended.');
     try {
@@ -63,7 +70,7 @@ export function openSqlite(dataDir, sequelizeOptions) {
   const reader = open(file);
   const writer = open(file);
   const read = statementRunner(reader);
-  const transaction = transactionOn(writer);
+  const write = statementRunner(writer);
 
   return {
     sequelize: new Sequelize({
@@ -77,7 +84,7 @@ export function openSqlite(dataDir, sequelizeOptions) {
     async transaction(work) {
       // One turn of the event loop per transaction keeps timers and other requests moving.
       await nextTurn();
-      return within(writer, 'BEGIN IMMEDIATE', () => work(transaction));
+      return within(writer, 'BEGIN IMMEDIATE', () => work(transactionOn(writer, write)));
     },
     async snapshot(work) {
       const frozen = open(file);

@@ -9,13 +9,8 @@
 //   files          (scope, input) => the patients' ids, asked before the route runs
 //   filesAfter     (scope, input, {result, startedAt}) => the same, asked afterwards
 import camelCase from 'lodash/camelCase.js';
-import {
-  createdSince,
-  onPlan,
-  ownersOf,
-  withAnswersTo,
-  withOpenForms,
-} from '../../services/audit/files.js';
+import { ownersOf, startingPlan, withAnswersTo } from '../../services/audit/files.js';
+import { patientsInBacklog } from '../../services/followUps/backlog.js';
 import { AWAITS_LINK } from '../../services/imports/inviteCodes.js';
 
 const PATIENT_COLUMNS = ['patientId', 'ownerPatientId'];
@@ -56,19 +51,13 @@ const EXCEPTIONS = {
     files: (scope, { id }) => ownersOf(scope.patientDiagnoses, { diagnosisId: id }),
   },
 
-  'POST /assignments': {
-    filesAfter: (scope, { body: { templateId, dueDate } }, { startedAt }) =>
-      ownersOf(scope.assignments, { templateId, dueDate }, createdSince(startedAt)),
-  },
-  'POST /templates/:id/stop': {
-    files: (scope, { id }) => withOpenForms(scope, { templateId: id, planId: null }),
-  },
+  'POST /assignments': { filesAfter: patientsInBacklog },
+  'POST /templates/:id/stop': { filesAfter: patientsInBacklog },
   'POST /plans/start': {
-    filesAfter: (scope, { body }, { startedAt }) =>
-      onPlan(scope, body.planId, createdSince(startedAt)),
+    filesAfter: (scope, { body }, { startedAt }) => startingPlan(scope, body.planId, startedAt),
   },
-  'POST /plans/:id/stop': { files: (scope, { id }) => onPlan(scope, id) },
-  'DELETE /plans/:id': { files: (scope, { id }) => ownersOf(scope.awaitedDates, { planId: id }) },
+  'POST /plans/:id/stop': { filesAfter: patientsInBacklog },
+  'DELETE /plans/:id': { filesAfter: patientsInBacklog },
 
   'GET /templates/:id/export': {
     action: 'exported',

@@ -7,6 +7,7 @@
 //   limits   from middlewares/limits
 //   creates  answers 201 and honours a client's `id`: true, or a function that reads the result back
 //   handle   (scope, {…path params, query, body, file}) => the result, or nothing for 204
+//   around   (scope, run) => the result of `run`, for work before or after the route's own write
 //   isLocalised   the result holds sentences, so `handle` also gets the caller's `language`
 //   produces the content type, where the result is not JSON
 

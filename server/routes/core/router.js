@@ -29,7 +29,8 @@ async function perform({ prepare, creates }, { scope, input, path }) {
 
 const respond = route => async (request, response) => {
   if (route.isLocalised) request.input.language = request.acceptsLanguages('en', 'zh') || 'en';
-  const result = await perform(route, request);
+  const run = () => perform(route, request);
+  const result = await (route.around?.(request.scope, run) ?? run());
   if (result === undefined) return response.status(204).end();
   if (route.produces) return response.type(route.produces).send(result);
   return response.status(route.status ?? (route.creates ? 201 : 200)).json(result);

@@ -1,5 +1,6 @@
 // Writes the audit trail. An entry says who, what, whose file and when, and holds none of its content.
 import { randomUUID } from 'node:crypto';
+import { inSlices } from '../slices.js';
 
 let lastMillis = 0;
 let serial = 0;
@@ -35,10 +36,12 @@ export const addFilesToEntry = (scope, entry, patientIds) =>
     const { id } = entry;
     if (!(await scope.auditEntries.findOne({ id }))) await scope.auditEntries.create(entry);
     await scope.auditEntries.update({ id }, {}, { add: { fileCount: patientIds.length } });
-    await scope.execute(
-      `INSERT INTO audit_files (entryId, fileId, studioId)
-       SELECT :id, id, studioId FROM patients WHERE studioId = :studioId AND id IN (:patientIds)`,
-      { id, patientIds },
+    await inSlices(patientIds.toSorted(), ids =>
+      scope.auditFiles.change(
+        `INSERT INTO audit_files (entryId, fileId, studioId)
+       SELECT :id, id, studioId FROM patients WHERE studioId = :studioId AND id IN (:ids)`,
+        { id, ids },
+      ),
     );
   });
 

@@ -1,7 +1,7 @@
 // Finds whose files a request is about.
+import union from 'lodash/union.js';
+import { patientsInBacklog } from '../followUps/backlog.js';
 import { periodQuery } from '../followUps/reports.js';
-
-const STILL_OPEN = ['pending', 'overdue'];
 
 /** The patients to whom the matching rows belong. */
 export async function ownersOf(table, match, { column = 'patientId', where, params } = {}) {
@@ -13,21 +13,12 @@ export async function ownersOf(table, match, { column = 'patientId', where, para
   return rows.map(({ fileId }) => fileId).filter(Boolean);
 }
 
-export const createdSince = startedAt => ({
-  where: ['createdAt >= :startedAt'],
-  params: { startedAt },
-});
-
-export const withOpenForms = (scope, match) =>
-  ownersOf(scope.assignments, { ...match, state: STILL_OPEN });
-
-/** Those with forms of the plan, and those who wait for a date to start it. */
-export const onPlan = async (scope, planId, query) => [
-  ...new Set([
-    ...(await ownersOf(scope.assignments, { planId, state: STILL_OPEN }, query)),
-    ...(await ownersOf(scope.awaitedDates, { planId }, query)),
-  ]),
-];
+/** Those who were just given the plan's forms, and those who are to wait for a date to start it. */
+export async function startingPlan(scope, planId, startedAt) {
+  const justCreated = { where: ['createdAt >= :startedAt'], params: { startedAt } };
+  const dated = await ownersOf(scope.assignments, { planId, state: 'pending' }, justCreated);
+  return union(dated, await patientsInBacklog(scope));
+}
 
 export const withAnswersTo = (scope, templateId, days) =>
   ownersOf(

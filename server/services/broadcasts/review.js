@@ -2,26 +2,29 @@
 import intersection from 'lodash/intersection.js';
 import pick from 'lodash/pick.js';
 import { matchKey } from '../../../rules/text.js';
-import { audienceCondition, countByReach } from '../audiences.js';
+import { pageByReach } from '../audiences.js';
+import { countAudience } from '../patients/counts.js';
 import { expectedIds, rememberExpected, sentIds } from './expectations.js';
 import { groupNamesOf } from './groupNames.js';
 import { countSelection, recipientIdsOf, recipientsOf, selectionFor } from './selection.js';
 import { findSlot, placesLeft } from './slots.js';
 
+const SAMPLED = ['name', 'sex', 'birthDate', 'phone'];
 const REPEAT_DAYS = 7;
 const REPEATS_COMPARED = 10;
 
 /** A real recipient, the first by name, to show the notice as they will see it. */
-const sampleOf = (scope, selection) =>
-  scope.patients.findOne(
-    {},
-    { ...recipientsOf(selection), columns: 'name, sex, birthDate, phone', orderBy: ['sortName'] },
-  );
+async function sampleOf(scope, selection) {
+  const query = { ...recipientsOf(selection), columns: SAMPLED.join(), orderBy: ['sortName'] };
+  if (!selection.soleGroup) return scope.patients.findOne({}, query);
+  const [first] = (await pageByReach(scope, selection, 'reachable', { limit: 1 })).items;
+  return first ? pick(first, SAMPLED) : null;
+}
 
 export async function previewBroadcast(scope, input) {
   const selection = await selectionFor(scope, input);
   const { reachable, ...excluded } = await (input.audience
-    ? countByReach(scope, audienceCondition(input.audience))
+    ? countAudience(scope, input.audience)
     : countSelection(scope, selection));
 
   return {

@@ -6,7 +6,8 @@ import { REACH, resolveAudience } from '../audiences.js';
 import { refuseUnlessOut } from './states.js';
 
 /** Archived patients are left out altogether; those without the app will need a call. */
-export const audienceSelection = ({ condition, params }) => ({
+export const audienceSelection = ({ condition, params, soleGroup }) => ({
+  soleGroup,
   join: '',
   condition: `${condition} AND patients.status = 'active'`,
   params,

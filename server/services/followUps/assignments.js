@@ -9,8 +9,8 @@ import { eventsOf } from './events.js';
 import { markOverdue } from './series.js';
 import { formsOf } from './templates.js';
 
-// CROSS JOIN makes SQLite start from the assignments.
-const VERSION = `CROSS JOIN template_versions ON template_versions.templateId = assignments.templateId
+// These kinds of join make the database start from the assignments.
+const VERSION = `LEFT JOIN template_versions ON template_versions.templateId = assignments.templateId
   AND template_versions.version = assignments.templateVersion`;
 export const WITH_PATIENT = 'CROSS JOIN patients ON patients.id = assignments.patientId';
 const BY_DUE_DATE = ['assignments.dueDate', 'assignments.id'];
@@ -37,9 +37,9 @@ export const forPatient = assignment => pick(assignment, [...SHARED_FIELDS, 'tit
 export const forStaff = assignment => omit(assignment, ['noticeStage', 'headline', 'isChased']);
 
 /** The whole row, with the title and questions that it was sent with. */
-export async function loadAssignment(scope, id) {
+export async function loadAssignment(scope, id, ...moreColumns) {
   const row = await scope.assignments.get(id, {
-    columns: `assignments.*, title, questions, ${PATIENT_CARD_COLUMNS}`,
+    columns: ['assignments.*, title, questions', PATIENT_CARD_COLUMNS, ...moreColumns].join(),
     join: `${WITH_PATIENT} ${VERSION}`,
   });
   return { ...withPatientCard(row), questions: JSON.parse(row.questions) };
@@ -104,7 +104,7 @@ export async function listAssignments(scope, { patientId, state, past, ...page }
 /** SQL: the patient can see it now. A missed one, only until a later one of its series opens. */
 export const IS_OFFERED = `assignments.opensOn <= :today AND (assignments.state = 'pending'
   OR assignments.isChased = 1 AND NOT EXISTS (SELECT 1 FROM assignments later
-    WHERE later.patientId = assignments.patientId AND later.seriesId = assignments.seriesId
+    WHERE later.seriesId = assignments.seriesId
       AND later.ordinal > assignments.ordinal AND later.opensOn <= :today))`;
 
 export async function listOwnAssignments(scope, page) {

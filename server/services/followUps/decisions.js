@@ -6,14 +6,14 @@ import { Refusal } from '../../../rules/errors/index.js';
 import { DAYS_TO_ANSWER } from '../../../rules/followUps/dueDates.js';
 import { changedLines, concernsIn, noteLines } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
-import { createReading, readingsOfForm, removeReading } from '../readings.js';
+import { insertReading, readingsOfForm, removeReading } from '../readings.js';
 import { getRecord, refileRecord } from '../records.js';
 import { getAssignment, loadAssignment } from './assignments.js';
 import { logEvents } from './events.js';
 import { alertOf, headlineOf, noteOf, parseAnswers } from './filing.js';
 import { startSeries } from './scheduling.js';
 import { cancelledAs } from './series.js';
-import { refreshWorklist } from './worklistRows.js';
+import { refreshSeries } from './worklistRows.js';
 
 /** Makes a service of `work(scope, assignment, input)`, which resolves with the row's changes. */
 const decision = work => (scope, id, input) =>
@@ -24,7 +24,7 @@ const decision = work => (scope, id, input) =>
       throw new Refusal('answers_changed');
     }
     await scope.assignments.save(assignment, await work(scope, assignment, input));
-    await refreshWorklist(scope, [assignment.patientId], ['review']);
+    await refreshSeries(scope, [assignment], ['review']);
     return getAssignment(scope, id);
   });
 
@@ -36,7 +36,7 @@ async function replaceReadings(scope, assignment, readings) {
   const wrong = filed.filter(row => !readings.some(reading => isSame(row, reading)));
   for (const row of wrong) await removeReading(scope, row);
   for (const reading of readings.filter(one => !filed.some(row => isSame(row, one)))) {
-    await createReading(scope, patientId, { ...reading, assignmentId, measuredAt: submittedAt });
+    await insertReading(scope, patientId, { ...reading, assignmentId, measuredAt: submittedAt });
   }
 }
 

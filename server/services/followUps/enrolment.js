@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual.js';
 import { addDays } from '../../../rules/calendar.js';
 import { audienceCondition } from '../audiences.js';
 import { inSlices } from '../slices.js';
+import { clearBacklog } from './backlog.js';
 import { idsOf } from './bulk.js';
 import { IS_RUNNING } from './recipients.js';
 import { awaitStartDates, startSeries } from './scheduling.js';
@@ -68,6 +69,7 @@ export const enrolPatients = (scope, patientIds) =>
 
 /** The safety net for changes that did not come through `enrolPatients`, such as a deleted tag. */
 export async function enrolMissedPatients(scope) {
+  await clearBacklog(scope);
   for (const rule of await runningRules(scope)) {
     await inSlices(idsOf(await findMoved(scope, rule, {})), ids => enrolPatients(scope, ids));
   }

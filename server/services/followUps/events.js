@@ -1,20 +1,25 @@
 // The log of what members did about an assignment.
+import { idCounter } from '../ids.js';
 import { idsOf } from './bulk.js';
 
 const ATTEMPTS = ['called', 'reminded'];
 
-export const logEvents = (scope, assignments, kind, fieldsOf = () => ({})) =>
-  scope.assignmentEvents.createMany(
+export const authorOf = ({ user }) => ({ byId: user.id, byName: user.displayName });
+
+export function logEvents(scope, assignments, kind, fieldsOf = () => ({})) {
+  const nextId = idCounter();
+  return scope.assignmentEvents.createMany(
     assignments.map(assignment => ({
-      ...fieldsOf(assignment),
+      id: nextId(),
       kind,
       assignmentId: assignment.id,
       patientId: assignment.patientId,
       seriesId: assignment.seriesId,
-      byId: scope.user.id,
-      byName: scope.user.displayName,
+      ...(scope.user && authorOf(scope)),
+      ...fieldsOf(assignment),
     })),
   );
+}
 
 /** Logs a try at reaching the patients of these open forms, and shows it on their worklist rows. */
 export async function logAttempts(scope, assignments, kind) {

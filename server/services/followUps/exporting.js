@@ -22,7 +22,7 @@ const WORDS = {
   },
 };
 
-const COLUMNS = `assignments.id, patientId, dueDate, submittedAt, wasMissed, submittedByName,
+const COLUMNS = `assignments.id, patientId, state, dueDate, submittedAt, wasMissed, submittedByName,
   revision, templateVersion, answers, patients.name, patients.sex, patients.birthDate`;
 
 const headingOf = ({ question }) =>
@@ -62,11 +62,13 @@ export async function exportAnswers(scope, templateId, { days }) {
   }
 
   const parts = [Buffer.from(toCsv([[...words.headings, ...columns.map(headingOf)]]))];
-  const period = periodQuery(scope, templateId, days);
+  // Chosen here, so that each page is a plain range of one index.
+  const isSubmitted = ({ state }) => state === 'submitted';
   await inPages(
     scope.assignments,
-    { ...period, match: { templateId, state: 'submitted' }, columns: COLUMNS, join: WITH_PATIENT },
-    page => parts.push(Buffer.from(toCsv(page.map(rowOf), { isFirstPart: false }))),
+    { ...periodQuery(scope, templateId, days), columns: COLUMNS, join: WITH_PATIENT },
+    page =>
+      parts.push(Buffer.from(toCsv(page.filter(isSubmitted).map(rowOf), { isFirstPart: false }))),
   );
   return Buffer.concat(parts);
 }

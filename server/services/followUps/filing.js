@@ -3,16 +3,23 @@ import isEqual from 'lodash/isEqual.js';
 import { z } from 'zod';
 import { Refusal } from '../../../rules/errors/index.js';
 import { answersSchema } from '../../../rules/followUps/answers.js';
+import { successorDates } from '../../../rules/followUps/dueDates.js';
 import { concernsIn, noteBody, noteLines } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
 import { parseInput } from '../../../rules/problems/index.js';
 import { alertMembers } from '../notifications.js';
-import { createReading } from '../readings.js';
-import { createRecord } from '../records.js';
+import { insertReading } from '../readings.js';
+import { insertRecord } from '../records.js';
 import { forPatient, forStaff, loadAssignment } from './assignments.js';
 import { eventsOf } from './events.js';
-import { createSuccessors, markOverdue, stopChasing } from './series.js';
-import { refreshWorklist } from './worklistRows.js';
+import {
+  createSuccessors,
+  ENDS_CHASE,
+  markOverdue,
+  needsSuccessor,
+  stopChasing,
+} from './series.js';
+import { refreshSeries } from './worklistRows.js';
 
 const CONCERNS_IN_A_ROW = 4;
 
@@ -39,21 +46,30 @@ export const noteOf = ({ id, title }, { lines, readings, amendments = [] }) => (
   },
 });
 
-async function file(scope, assignment, answers) {
+/** The only worklists that filing this form can change. */
+const listsTouchedBy = (assignment, { needsReview, endsChase }) =>
+  [
+    needsReview && 'review',
+    endsChase && 'overdue',
+    assignment.state === 'pending' && 'dueSoon',
+    !(needsSuccessor(assignment) && successorDates(assignment)) && 'unscheduled',
+  ].filter(Boolean);
+
+async function file(scope, assignment, { answers, endsChase }) {
   const { id: assignmentId, patientId, title, questions } = assignment;
   const lines = noteLines(questions, answers);
   const readings = readingsIn(questions, answers);
-  const note = await createRecord(scope, patientId, {
+  const note = await insertRecord(scope, patientId, {
     date: scope.today(),
     type: 'note',
     title,
     ...noteOf(assignment, { lines, readings }),
   });
   for (const reading of readings) {
-    await createReading(scope, patientId, { ...reading, assignmentId });
+    await insertReading(scope, patientId, { ...reading, assignmentId });
   }
   await createSuccessors(scope, [assignment]);
-  await stopChasing(scope, assignment);
+  if (endsChase) await stopChasing(scope, assignment);
   const needsReview = concernsIn(lines).length > 0;
   const filed = await scope.assignments.save(assignment, {
     state: 'submitted',
@@ -64,7 +80,7 @@ async function file(scope, assignment, answers) {
     needsReview,
     headline: needsReview ? headlineOf(lines) : null,
   });
-  await refreshWorklist(scope, [patientId]);
+  await refreshSeries(scope, [assignment], listsTouchedBy(assignment, { needsReview, endsChase }));
   if (needsReview) alertOf(scope, assignment);
   return filed;
 }
@@ -77,14 +93,18 @@ const wasFiled = async (scope, assignment, answers) =>
 async function submit(scope, id, input) {
   await markOverdue(scope);
   return scope.write(async () => {
-    const assignment = await loadAssignment(scope, id);
+    const { endsChase, ...assignment } = await loadAssignment(
+      scope,
+      id,
+      `${ENDS_CHASE} AS endsChase`,
+    );
     const { state, opensOn, questions } = assignment;
     if (state === 'cancelled') throw new Refusal('assignment_cancelled');
     if (scope.patient && state === 'pending' && opensOn > scope.today()) {
       throw new Refusal('assignment_not_open', { opensOn });
     }
     const answers = parseAnswers(questions, input);
-    if (state !== 'submitted') return file(scope, assignment, answers);
+    if (state !== 'submitted') return file(scope, assignment, { answers, endsChase });
     if (!(await wasFiled(scope, assignment, answers))) throw new Refusal('already_submitted');
     return assignment;
   });

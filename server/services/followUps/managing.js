@@ -4,16 +4,17 @@ import { Refusal } from '../../../rules/errors/index.js';
 import { isOpen, OPEN_STATES, reschedule } from '../../../rules/followUps/rescheduling.js';
 import { getAssignment } from './assignments.js';
 import { inSlices } from '../slices.js';
+import { addToBacklog, clearBacklog } from './backlog.js';
 import { idsOf, patientIdsOf } from './bulk.js';
-import { logAttempts, logEvents } from './events.js';
+import { authorOf, logAttempts, logEvents } from './events.js';
 import { closePlanToNewcomers, getPlan } from './plans.js';
 import { findOffered, remind, STAGES } from './reminders.js';
 import { cancelledAs, createSuccessors, markOverdue, stopChasing } from './series.js';
+import { stopForms } from './stopping.js';
 import { getTemplate } from './templates.js';
-import { refreshWorklist } from './worklistRows.js';
+import { OPEN_LISTS, refreshWorklist } from './worklistRows.js';
 
 const SELECTED_PER_SLICE = 50;
-const OPEN_LISTS = ['overdue', 'dueSoon', 'unscheduled'];
 
 /** `change` gets a slice of the selection, and resolves with how many of them it changed. */
 const changeSelection = (scope, ids, change, refusal = () => new Refusal('no_longer_open')) =>
@@ -41,11 +42,6 @@ export const skipAssignments = (scope, { ids }) =>
     return open.length;
   });
 
-async function stop(scope, assignments) {
-  await scope.assignments.update({ id: idsOf(assignments) }, cancelledAs('stopped'));
-  await logEvents(scope, assignments, 'stopped');
-}
-
 /** Stopping a plan's step stops the whole plan for that patient. */
 export const stopSeries = (scope, { ids }) =>
   changeSelection(scope, ids, async selected => {
@@ -54,25 +50,23 @@ export const stopSeries = (scope, { ids }) =>
       scheduleId: selected.map(({ scheduleId }) => scheduleId),
       state: OPEN_STATES,
     });
-    await stop(scope, open);
+    await stopForms(scope, open);
     return selected.filter(one => open.some(other => other.scheduleId === one.scheduleId)).length;
   });
 
 async function stopForEveryone(scope, match) {
   await markOverdue(scope);
-  const open = await scope.assignments.findAll(
-    { ...match, state: OPEN_STATES },
-    { columns: 'id, patientId, seriesId' },
+  const patientIds = patientIdsOf(
+    await scope.assignments.findAll({ ...match, state: OPEN_STATES }, { columns: 'patientId' }),
   );
-  await inSlices(open, slice => stop(scope, slice));
-  const patientIds = patientIdsOf(open);
-  await refreshWorklist(scope, patientIds, OPEN_LISTS);
+  await addToBacklog(scope, 'stopOpenForms', patientIds, { match, author: authorOf(scope) });
   return { patientCount: patientIds.length };
 }
 
 /** Plans that use the form go on. */
 export const stopTemplate = (scope, templateId) =>
   scope.write(async () => {
+    await clearBacklog(scope);
     await getTemplate(scope, templateId);
     await scope.enrolmentRules.destroy({ templateId });
     scope.changed(['templates']);
@@ -81,6 +75,7 @@ export const stopTemplate = (scope, templateId) =>
 
 export const stopPlan = (scope, planId) =>
   scope.write(async () => {
+    await clearBacklog(scope);
     await getPlan(scope, planId);
     await closePlanToNewcomers(scope, planId);
     return stopForEveryone(scope, { planId });

@@ -1,6 +1,7 @@
 // Plans: forms at offsets from a date that differs per patient. An edit leaves running plans alone.
 import uniq from 'lodash/uniq.js';
 import { Refusal } from '../../../rules/errors/index.js';
+import { addToBacklog, clearBacklog } from './backlog.js';
 import { patientIdsOf } from './bulk.js';
 import { newestVersions } from './templates.js';
 import { refreshWorklist } from './worklistRows.js';
@@ -44,23 +45,25 @@ const patientsAwaiting = async (scope, planId) =>
 export const updatePlan = (scope, id, changes) =>
   scope.write(async () => {
     await scope.templates.requireAll(templateIdsOf(changes.steps ?? []), 'steps');
-    await scope.plans.save(await getPlan(scope, id), changes);
-    await refreshWorklist(scope, await patientsAwaiting(scope, id), ['needsDate']);
+    const plan = await getPlan(scope, id);
+    const { title } = await scope.plans.save(plan, changes);
+    if (title !== plan.title) {
+      await refreshWorklist(scope, await patientsAwaiting(scope, id), ['needsDate']);
+    }
     scope.changed(['templates']);
     return getPlan(scope, id);
   });
 
 /** Nobody new starts it: neither by a rule nor from the list of those who need a date. */
 export async function closePlanToNewcomers(scope, planId) {
-  const patientIds = await patientsAwaiting(scope, planId);
-  await scope.awaitedDates.destroy({ planId });
   await scope.enrolmentRules.destroy({ planId });
-  await refreshWorklist(scope, patientIds, ['needsDate']);
+  await addToBacklog(scope, 'dismissStartDates', await patientsAwaiting(scope, planId), { planId });
   scope.changed(['templates']);
 }
 
 export const retirePlan = (scope, id) =>
   scope.write(async () => {
+    await clearBacklog(scope);
     await scope.plans.save(await getPlan(scope, id), { retiredAt: scope.now() });
     await closePlanToNewcomers(scope, id);
   });

@@ -1,6 +1,6 @@
 // Who a form or a plan would go to, and who would be left out.
 import { RECIPIENT_GROUPS } from '../../../rules/schemas/assignments.js';
-import { HAS_REACH, pageOfPatients, resolveAudience } from '../audiences.js';
+import { HAS_REACH, pageOfAudience, resolveAudience } from '../audiences.js';
 import { getPlan } from './plans.js';
 import { markOverdue } from './series.js';
 import { getTemplate } from './templates.js';
@@ -26,12 +26,12 @@ async function audienceQuery(scope, { audience, includeRunning, includeIds, temp
   if (templateId) await getTemplate(scope, templateId);
   if (planId) await getPlan(scope, planId);
   await scope.patients.requireAll(includeIds, 'includeIds');
-  const { condition, params } = await resolveAudience(scope, audience);
+  const resolved = await resolveAudience(scope, audience);
   await markOverdue(scope);
   return {
-    where: [condition],
+    ...resolved,
     params: {
-      ...params,
+      ...resolved.params,
       includeRunning,
       includeIds,
       templateId: templateId ?? null,
@@ -40,8 +40,11 @@ async function audienceQuery(scope, { audience, includeRunning, includeIds, temp
   };
 }
 
-const pageOf = (scope, { where, params }, group, page) =>
-  pageOfPatients(scope, { where: [...where, GROUPS[group]], params }, page);
+const pageOf = (scope, audience, group, page) =>
+  pageOfAudience(scope, audience, { group, where: GROUPS[group] }, page);
+
+const selectFrom = (scope, { condition, params }, query) =>
+  scope.patients.select({ ...query, where: [condition], params });
 
 /** Each group's `count` and its first few `patients`. */
 export async function previewSending(scope, input) {
@@ -49,7 +52,7 @@ export async function previewSending(scope, input) {
   const columns = RECIPIENT_GROUPS.map(
     name => `COUNT(CASE WHEN ${GROUPS[name]} THEN 1 END) AS ${name}`,
   );
-  const [counts] = await scope.patients.select({ ...query, columns: columns.join() });
+  const [counts] = await selectFrom(scope, query, { columns: columns.join() });
   const groups = {};
   for (const name of RECIPIENT_GROUPS) {
     const page =
@@ -68,8 +71,8 @@ export const listRecipients = async (scope, { group, q, cursor, limit, ...input 
 
 /** The audience's active patients, each with `isSkipped`. */
 export async function resolveRecipients(scope, input) {
-  return scope.patients.findAll(
-    { status: 'active' },
-    { ...(await audienceQuery(scope, input)), columns: `id, ${IS_SKIPPED} AS isSkipped` },
-  );
+  return selectFrom(scope, await audienceQuery(scope, input), {
+    match: { status: 'active' },
+    columns: `id, ${IS_SKIPPED} AS isSkipped`,
+  });
 }

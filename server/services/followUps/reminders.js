@@ -46,16 +46,9 @@ const announce = (scope, assignments) =>
 export const remind = (scope, assignments, noticeStage) =>
   tell(scope, 'assignment:reminder', assignments, { noticeStage, remindedAt: scope.now() });
 
-/** Inside the write that gave these patients new forms. */
-export const announceOpenForms = async (scope, patientIds) =>
-  announce(
-    scope,
-    await findOffered(scope, {
-      patientId: patientIds,
-      state: 'pending',
-      noticeStage: STAGES.unannounced,
-    }),
-  );
+/** Inside the write that created these assignments. */
+export const announceOpenForms = async (scope, created) =>
+  announce(scope, await findOffered(scope, { id: idsOf(created) }));
 
 async function sendStage(scope, { stage, state, dueIn: [first, last] }) {
   const isReminder = stage > STAGES.announced;

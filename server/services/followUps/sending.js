@@ -1,14 +1,15 @@
 // Sending a form, or starting a plan, for an audience.
 import { daysBetween } from '../../../rules/calendar.js';
 import { Refusal } from '../../../rules/errors/index.js';
+import { addToBacklog, clearBacklog, clearBacklogOf } from './backlog.js';
 import { idsOf, patientIdsOf } from './bulk.js';
 import { followAudience } from './enrolment.js';
 import { getPlan } from './plans.js';
 import { resolveRecipients } from './recipients.js';
-import { awaitStartDates, startPlanSteps, startSeries } from './scheduling.js';
-import { refreshWorklist } from './worklistRows.js';
+import { dismissStartDates, startPlanSteps } from './scheduling.js';
 
 async function pickRecipients(scope, input) {
+  await clearBacklog(scope);
   const patients = await resolveRecipients(scope, input);
   // A tag can be followed before anyone has it.
   if (patients.length === 0 && !input.follows) {
@@ -28,7 +29,8 @@ export const sendFollowUp = (scope, input) =>
     const { audienceIds, recipientIds, skippedCount } = await pickRecipients(scope, input);
     const daysToAnswer = daysBetween(scope.today(), dueDate);
     if (daysToAnswer < 0) throw new Refusal('due_date_past', { field: 'dueDate' });
-    await startSeries(scope, recipientIds, input);
+    const series = { templateId, dueDate, recurrenceDays, endsOn };
+    await addToBacklog(scope, 'startSeries', recipientIds, series);
     if (input.follows) {
       const rule = { audience, templateId, recurrenceDays, endsOn, daysToAnswer };
       await followAudience(scope, rule, audienceIds);
@@ -50,7 +52,7 @@ export const startPlan = (scope, input) =>
     const undatedIds = recipientIds.filter(id => !datedIds.has(id));
     const steps = await startPlanSteps(scope, await getPlan(scope, planId), starts);
     const rule = input.follows && (await followAudience(scope, { audience, planId }, audienceIds));
-    await awaitStartDates(scope, undatedIds, { planId, ruleId: rule ? rule.id : null });
+    await addToBacklog(scope, 'awaitStartDates', undatedIds, { planId, ruleId: rule?.id });
     return {
       ...steps,
       startedCount: starts.length,
@@ -61,6 +63,8 @@ export const startPlan = (scope, input) =>
 
 export const giveStartDate = (scope, id, { startDate }) =>
   scope.write(async () => {
+    // The plan may have been stopped, with this row still waiting to be removed.
+    await clearBacklogOf(scope, (await scope.awaitedDates.get(id)).patientId);
     const { patientId, planId } = await scope.awaitedDates.get(id);
     return startPlanSteps(scope, await getPlan(scope, planId), [{ patientId, startDate }]);
   });
@@ -68,7 +72,6 @@ export const giveStartDate = (scope, id, { startDate }) =>
 /** The plan is not for this patient after all. */
 export const dismissStartDate = (scope, id) =>
   scope.write(async () => {
-    const { patientId } = await scope.awaitedDates.get(id);
-    await scope.awaitedDates.destroy({ id });
-    await refreshWorklist(scope, [patientId], ['needsDate']);
+    const { patientId, planId } = await scope.awaitedDates.get(id);
+    await dismissStartDates(scope, [patientId], { planId });
   });

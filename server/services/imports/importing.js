@@ -1,11 +1,11 @@
 // Brings a clinic's patient list in. Each slice is one write that checks for itself who is already
 // there, so other writes get their turn, and an import that is cut off or repeated doubles nobody.
-import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import uniq from 'lodash/uniq.js';
 import { matchKey } from '../../../rules/text.js';
 import { addFilesToEntry, newEntry } from '../audit/entries.js';
 import { findOrCreateDiagnosis } from '../diagnoses.js';
+import { idCounter } from '../ids.js';
 import { insertPatients } from '../patients/editing.js';
 import { namedAnyOf } from '../patients/search.js';
 import { createTag } from '../tags.js';
@@ -71,15 +71,17 @@ async function idsOfLabels(scope, rows, field) {
   return row => uniq(row[field].map(label => ids.get(label)));
 }
 
-async function create(scope, rows, { idStem, auditEntry }) {
+async function create(scope, rows, auditEntry) {
   if (rows.length === 0) return;
+  // A new stem for each slice spreads the patients over the parts of the phones' list.
+  const nextId = idCounter();
   const tagIdsOf = await idsOfLabels(scope, rows, 'tags');
   const diagnosisIdsOf = await idsOfLabels(scope, rows, 'diagnoses');
   const patients = await insertPatients(
     scope,
     rows.map(row => ({
       ...row,
-      id: idStem + String(row.row).padStart(12, '0'),
+      id: nextId(),
       tagIds: tagIdsOf(row),
       diagnosisIds: diagnosisIdsOf(row),
     })),
@@ -95,18 +97,14 @@ async function create(scope, rows, { idStem, auditEntry }) {
 /** With `dryRun` the answer is the same but for ids and invite codes, and nothing is saved. */
 export async function importPatients(scope, bytes, { dryRun, language }) {
   const { slices, ...list } = await readApart(bytes, { today: scope.today(), language });
-  const run = {
-    // Ids that count up from one stem fill the indexes in order, which spares most page writes.
-    idStem: randomUUID().slice(0, -12),
-    auditEntry: newEntry(scope, { action: 'imported' }),
-  };
+  const auditEntry = newEntry(scope, { action: 'imported' });
   const inFile = new Register();
   const created = [];
   const duplicates = [];
 
   async function save(rows) {
     const sorted = await sortOut(scope, rows, inFile);
-    await create(scope, sorted.fresh, run);
+    await create(scope, sorted.fresh, auditEntry);
     return sorted;
   }
 

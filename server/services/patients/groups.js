@@ -18,6 +18,9 @@ export const GROUPS = {
   },
 };
 
+/** The group that has all of a studio's patients. */
+export const EVERYONE = { type: 'all' };
+
 export const GROUP_COLUMNS = Object.values(GROUPS)
   .map(
     ({ field, column, linkTable }) =>
@@ -31,21 +34,58 @@ export const splitIds = joined => (joined ? joined.split(',') : []);
 export const inGroup = (type, param) =>
   `EXISTS (SELECT 1 FROM ${GROUPS[type].linkTable} WHERE patientId = patients.id AND ${GROUPS[type].column} IN (:${param}))`;
 
-/** Links each {id, tagIds?, diagnosisIds?} to groups that it is not yet in. */
+// Each link repeats these, so that a group's patients can be read in order from one index.
+const placeInGroup = ({ status, sortName }) => ({
+  patientStatus: status,
+  patientSortName: sortName,
+});
+
+/** Links each patient to the groups in their `tagIds` and `diagnosisIds`, none of which they are in. */
 export async function addToGroups(scope, patients) {
   for (const { field, column, table, links } of Object.values(GROUPS)) {
     const rows = patients.flatMap(patient =>
-      uniq(patient[field]).map(id => ({ patientId: patient.id, [column]: id })),
+      uniq(patient[field]).map(id => ({
+        patientId: patient.id,
+        [column]: id,
+        ...placeInGroup(patient),
+      })),
     );
     await scope[table].requireAll(uniq(rows.map(row => row[column])), field);
     await scope[links].createMany(rows);
   }
 }
 
-/** Replaces whichever of `tagIds` and `diagnosisIds` the input has. */
-export async function setGroups(scope, patientId, input) {
+/** After `changes` were saved to `patient`. They replace whichever of the two lists they have. */
+export async function updateGroups(scope, patient, changes) {
+  const match = { patientId: patient.id };
   for (const { field, links } of Object.values(GROUPS)) {
-    if (input[field]) await scope[links].destroy({ patientId });
+    if (changes[field]) await scope[links].destroy(match);
+    else if (changes.name || changes.status) {
+      await scope[links].update(match, placeInGroup(patient));
+    }
   }
-  await addToGroups(scope, [{ ...input, id: patientId }]);
+  await addToGroups(scope, [{ ...changes, ...patient }]);
+}
+
+/**
+ * A page, by name, of the patients with a status in one `group`, which is {type, id}. It costs the
+ * same whatever the sizes of the group and the studio. The query may name columns of `patients`.
+ */
+export function pageOfGroup(scope, { type, id }, { status, present = row => row, ...query }, page) {
+  if (type === 'all') {
+    const orderBy = ['sortName', 'id'];
+    return scope.patients.page({ ...query, match: { status }, orderBy, present }, page);
+  }
+  const { links, linkTable, column } = GROUPS[type];
+  return scope[links].page(
+    {
+      ...query,
+      columns: `${query.columns}, patientSortName, patientId`,
+      join: `CROSS JOIN patients ON patients.id = ${linkTable}.patientId`,
+      match: { [column]: id, patientStatus: status },
+      orderBy: ['patientSortName', 'patientId'],
+      present: ({ patientSortName, patientId, ...row }) => present(row),
+    },
+    page,
+  );
 }

@@ -5,6 +5,7 @@ import times from 'lodash/times.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { randomCode } from '../accounts/secrets.js';
 import { endSessions, startSession } from '../accounts/sessions.js';
+import { changePatients } from './changing.js';
 import { getPatient } from './reading.js';
 
 // The one look across studios: a code is all that says which studio a patient belongs to.
@@ -23,6 +24,11 @@ export async function unusedInviteCodes(scope, count) {
   return codes.length === count && !isTaken ? codes : unusedInviteCodes(scope, count);
 }
 
+const saveLink = (scope, { id }, changes) =>
+  changePatients(scope, [id], () =>
+    scope.patients.update({ id }, { ...changes, updatedAt: scope.now() }),
+  );
+
 export async function linkPatient(anonymous, { inviteCode, birthDate }) {
   const studio = await studioWithPatientCode(anonymous, [inviteCode]);
   if (!studio) throw new Refusal('wrong_link_details');
@@ -34,10 +40,7 @@ export async function linkPatient(anonymous, { inviteCode, birthDate }) {
       linkedPatientUserId: null,
     });
     if (!patient) throw new Refusal('wrong_link_details');
-    await scope.patients.save(patient, {
-      linkedPatientUserId: randomUUID(),
-      updatedAt: scope.now(),
-    });
+    await saveLink(scope, patient, { linkedPatientUserId: randomUUID() });
     scope.changed(['patients'], patient.id);
     return startSession(scope, { patientId: patient.id });
   });
@@ -48,11 +51,7 @@ export const renewInviteCode = (scope, id) =>
   scope.write(async () => {
     const patient = await scope.patients.get(id);
     const [inviteCode] = await unusedInviteCodes(scope, 1);
-    await scope.patients.save(patient, {
-      inviteCode,
-      linkedPatientUserId: null,
-      updatedAt: scope.now(),
-    });
+    await saveLink(scope, patient, { inviteCode, linkedPatientUserId: null });
     await endSessions(scope, { patientId: id });
     scope.changed(['patients', 'consultations'], id);
     return getPatient(scope, id);

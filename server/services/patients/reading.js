@@ -1,5 +1,5 @@
 // Patients as the API shows them.
-import { GROUP_COLUMNS, inGroup, splitIds } from './groups.js';
+import { EVERYONE, GROUP_COLUMNS, inGroup, pageOfGroup, splitIds } from './groups.js';
 import { matchesInKeyOrder } from './search.js';
 
 const COLUMNS = `id, patients.studioId, name, sortName, sex, birthDate, phone, idNumber, chadsVasc, linkedPatientUserId,
@@ -17,24 +17,23 @@ export const getPatient = async (scope, id) =>
 const presentMatch = ({ searchKey, patientId, ...row }) => present(row);
 
 export async function listPatients(scope, { q, tag, diagnosis, status, ...page }) {
-  const where = [
-    'patients.status = :status',
-    tag && inGroup('tag', 'tag'),
-    diagnosis && inGroup('diagnosis', 'diagnosis'),
-  ];
+  const filters = [
+    tag && { type: 'tag', id: tag },
+    diagnosis && { type: 'diagnosis', id: diagnosis },
+  ].filter(Boolean);
+  const conditionsFor = groups => groups.map(({ type }) => inGroup(type, type));
   const params = { status: status ?? 'active', tag, diagnosis };
   if (!q) {
-    return scope.patients.page(
-      { columns: COLUMNS, where, params, orderBy: ['sortName', 'id'], present },
-      page,
-    );
+    const [group = EVERYONE, ...others] = filters;
+    const query = { columns: COLUMNS, where: conditionsFor(others), params, present };
+    return pageOfGroup(scope, group, { ...query, status: params.status }, page);
   }
   const search = await matchesInKeyOrder(scope, q);
   return scope.patientSearchKeys.page(
     {
       ...search,
       columns: `${COLUMNS}, ${search.orderBy.join()}`,
-      where: [...search.where, ...where],
+      where: [...search.where, 'patients.status = :status', ...conditionsFor(filters)],
       params: { ...search.params, ...params },
       present: presentMatch,
     },

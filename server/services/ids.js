@@ -1,0 +1,17 @@
+// Ids for many rows at once. They count up from a random stem, which fills an index in order and so
+// spares most of its page writes.
+import { randomUUID } from 'node:crypto';
+
+const FIRST = 100000000000;
+
+const newStem = () => randomUUID().slice(0, -String(FIRST).length);
+
+/** Returns the function that gives the next id. */
+export function idCounter() {
+  const stem = newStem();
+  let next = FIRST;
+  return () => `${stem}${next++}`;
+}
+
+/** SQL: an id for each selected row. */
+export const newIdColumn = () => `CONCAT('${newStem()}', ${FIRST} + ROW_NUMBER() OVER ())`;
