@@ -2,6 +2,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { store } from '../store';
 import { selectIsOffline } from '../store/connection';
+import { keepUnchanged } from './keepUnchanged';
 
 const retrying = {
   // The device's idea of "online" says nothing about our server, so always try.
@@ -14,7 +15,13 @@ const retrying = {
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Live events say when data is stale.
-    queries: { ...retrying, staleTime: 60000, gcTime: 30 * 60000, refetchOnWindowFocus: false },
+    queries: {
+      ...retrying,
+      staleTime: 60000,
+      gcTime: 30 * 60000,
+      refetchOnWindowFocus: false,
+      structuralSharing: keepUnchanged,
+    },
     mutations: retrying,
   },
 });
@@ -64,3 +71,9 @@ export function patchQuery(queryKey, update) {
   }
   if (wasStale || query.state.fetchStatus === 'fetching') reloadQuery(query);
 }
+
+/** A paged list's data, with `change(items, pageIndex)` applied to each page. */
+export const mapPages = (data, change) => ({
+  ...data,
+  pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
+});

@@ -3,9 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { colors, sizes, space } from '../../config/theme';
-import { dateOf, formatDay } from '../../i18n/format';
-import { Fill, IconButton, Pill, QueryPlaceholder, Row, Text } from '../common';
+import { space } from '../../config/theme';
+import { Fill, IconButton, QueryPlaceholder } from '../common';
+import { MessageRow } from './MessageRow';
 
 const END_SHARE = 0.2;
 const STAY_IN_PLACE = { startRenderingFromBottom: true };
@@ -21,25 +21,8 @@ const typeOf = ({ message }) => `${message.kind} ${message.senderKind}`;
 // No row then changes its height when that page arrives.
 const rowsOf = (messages, hasOlder) =>
   messages
-    .map((message, index) => {
-      const day = dateOf(message.sentAt);
-      const isSameDay = index > 0 && dateOf(messages[index - 1].sentAt) === day;
-      return { message, day: isSameDay ? null : day };
-    })
+    .map((message, index) => ({ message, previousAt: messages[index - 1]?.sentAt }))
     .slice(hasOlder ? 1 : 0);
-
-function NewMessagesLine() {
-  const { t } = useTranslation();
-  return (
-    <Row>
-      <Fill style={styles.rule} />
-      <Text variant="tag" color="danger">
-        {t('chat.newMessages')}
-      </Text>
-      <Fill style={styles.rule} />
-    </Row>
-  );
-}
 
 /**
  * It opens at `startSeq` if given, and draws a line above `firstNewId`. `onAtEndChange` hears
@@ -63,16 +46,12 @@ export function MessageList({
   const { hasNextPage: hasOlder, hasPreviousPage: hasNewer } = query;
   const rows = useMemo(() => rowsOf(messages, hasOlder), [messages, hasOlder]);
   const renderRow = useCallback(
-    ({ item: { message, day } }) => (
-      <View style={styles.row}>
-        {day && (
-          <View style={styles.centred}>
-            <Pill label={formatDay(day)} />
-          </View>
-        )}
-        {message.id === firstNewId && <NewMessagesLine />}
-        {renderMessage(message)}
-      </View>
+    ({ item }) => (
+      <MessageRow
+        {...item}
+        isFirstNew={item.message.id === firstNewId}
+        renderMessage={renderMessage}
+      />
     ),
     [renderMessage, firstNewId],
   );
@@ -135,8 +114,5 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   content: { paddingVertical: space.sm },
-  row: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs },
-  centred: { alignItems: 'center' },
-  rule: { height: sizes.line, backgroundColor: colors.danger },
   toEnd: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

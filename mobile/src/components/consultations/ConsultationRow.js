@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -15,7 +14,6 @@ function previewOf(t, lastMessage) {
   return name ? t('consultations.preview', { name, text }) : text;
 }
 
-// A reloaded page gives every row a new object, though few of them have changed.
 export const ConsultationRow = memo(function Row({ consultation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,6 +37,6 @@ export const ConsultationRow = memo(function Row({ consultation }) {
       {hasDraft && <Pill icon="pencil-outline" label={t('chat.draft')} />}
     </ConversationRow>
   );
-}, isEqual);
+});
 
 export const renderConsultation = consultation => <ConsultationRow consultation={consultation} />;

@@ -1,6 +1,6 @@
 import throttle from 'lodash/throttle';
 import { useEffect, useState } from 'react';
-import { queryClient, reloadSubjects } from '../../api/queryClient';
+import { mapPages, queryClient, reloadSubjects } from '../../api/queryClient';
 import { useLiveEvent } from '../common/useLiveEvent';
 import { SUBJECTS } from './useBroadcasts';
 
@@ -9,9 +9,8 @@ const RELOAD_MS = 3000;
 function showCounts(counts) {
   const update = broadcast =>
     broadcast.id === counts.id ? { ...broadcast, ...counts } : broadcast;
-  const updatePage = page => ({ ...page, items: page.items.map(update) });
   queryClient.setQueriesData({ queryKey: ['broadcasts'], type: 'active' }, data =>
-    data?.pages ? { ...data, pages: data.pages.map(updatePage) } : data && update(data),
+    data?.pages ? mapPages(data, items => items.map(update)) : data && update(data),
   );
 }
 

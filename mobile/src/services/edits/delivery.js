@@ -1,7 +1,7 @@
 // Sends one edit, and puts the server's answer where the screens and the next start will find it.
 import { uploadImage } from '../../api/images';
 import { updatePatient } from '../../api/patients';
-import { patchQuery, queryClient, reloadSubjects } from '../../api/queryClient';
+import { mapPages, patchQuery, queryClient, reloadSubjects } from '../../api/queryClient';
 import { createRecord, updateRecord } from '../../api/records';
 import { editChanged } from '../../store/edits';
 import { patchSavedQuery } from '../cache/savedQueries';
@@ -37,11 +37,6 @@ export async function prepareChanges({ id, changes, uploadedUrl }) {
 }
 
 export const sendEdit = (edit, changes) => SENDERS[edit.kind](edit, changes);
-
-const mapPages = (data, change) => ({
-  ...data,
-  pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
-});
 
 const replacing = item => items => items.map(known => (known.id === item.id ? item : known));
 
