@@ -41,6 +41,8 @@ export const describePatient = ({ sex, birthDate, phone }) =>
     phone && t('patients.phoneEnding', { digits: phoneSuffix(phone) }),
   );
 
+export const identifyPatient = patient => joinDetails(patient.name, describePatient(patient));
+
 /** Options for a picker, labelled by the texts under `path`. */
 export const optionsFrom = (values, path) =>
   values.map(value => ({ value, label: t(`${path}.${value}`) }));

@@ -82,7 +82,12 @@ export function HomeTabs({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.primary, borderTopWidth: 0, paddingTop: space.xs },
+  bar: {
+    backgroundColor: colors.primary,
+    borderTopWidth: 0,
+    paddingTop: space.xs,
+    paddingHorizontal: space.sm,
+  },
   // "Consultations" needs the item's padding too on a narrow phone.
   label: { ...type.tab, maxWidth: sizes.tabMin, marginHorizontal: -space.xs },
   badge: {

@@ -1,10 +1,11 @@
 // Short messages and confirmations, callable from anywhere. The topmost FeedbackHost draws them.
+import { t } from 'i18next';
 import { errorMessage } from '../i18n/errors';
 import { createEmitter } from './emitter';
 import { haptics } from './haptics';
 
 const changes = createEmitter();
-let shown = { toast: null, question: null, hosts: [] };
+let shown = { toast: null, toastTop: 0, question: null, hosts: [] };
 
 function show(parts) {
   shown = { ...shown, ...parts };
@@ -22,6 +23,8 @@ export function addFeedbackHost(id) {
 
 export const toast = text => show({ toast: text });
 
+export const placeToasts = toastTop => show({ toastTop });
+
 export function toastError(error) {
   haptics.error();
   toast(errorMessage(error));
@@ -38,3 +41,15 @@ export function confirm(question) {
     show({ question: { ...question, onAnswer } });
   });
 }
+
+export const confirmDiscard = () =>
+  confirm({
+    title: t('common.discardTitle'),
+    message: t('common.discardHint'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    isDangerous: true,
+  });
+
+export const confirmDelete = (title, message) =>
+  confirm({ title, message, confirmLabel: t('common.delete'), isDangerous: true });

@@ -25,7 +25,10 @@ export function AudienceField({ form, name = 'audience', hidesLabel }) {
     <FieldFrame label={hidesLabel ? undefined : t('audiences.title')} error={fieldState.error}>
       <ChoiceChips
         label={t('audiences.title')}
-        options={optionsFrom(AUDIENCE_TYPES, 'audiences.types')}
+        options={optionsFrom(AUDIENCE_TYPES, 'audiences.types').map(type => ({
+          ...type,
+          isHalf: true,
+        }))}
         value={audience.type}
         onChange={type => type !== audience.type && change({ type, ids: [] })}
       />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAudiencePatients } from '../../hooks/audiences/useAudiencePatients';
 import { describePatient } from '../../i18n/format';
-import { ChoiceChips, EmptyState, ListItem, PagedList, SearchBar, Sheet, Stack } from '../common';
+import { ChoiceChips, EmptyState, Inset, ListItem, PagedList, SearchBar, Sheet } from '../common';
 
 const renderPatient = patient => (
   <ListItem title={patient.name} detail={describePatient(patient)} />
@@ -18,7 +18,7 @@ export function AudienceNames({ audience, groups, useNames = useAudiencePatients
   const [q, setQ] = useState(undefined);
   return (
     <Sheet holdsList title={t('audiences.names')} onClose={onClose}>
-      <Stack isPadded gap="xs">
+      <Inset>
         <SearchBar label={t('patients.search')} onSearch={setQ} />
         <ChoiceChips
           label={t('audiences.names')}
@@ -26,7 +26,7 @@ export function AudienceNames({ audience, groups, useNames = useAudiencePatients
           value={group}
           onChange={setGroup}
         />
-      </Stack>
+      </Inset>
       <PagedList
         query={useNames({ audience, group, q })}
         renderItem={renderPatient}

@@ -3,7 +3,7 @@ import without from 'lodash/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../hooks/patients/usePatients';
-import { describePatient, joinDetails } from '../../i18n/format';
+import { identifyPatient } from '../../i18n/format';
 import { Chip, ChipGroup } from '../common';
 import { PatientPicker } from '../patients/PatientPicker';
 
@@ -13,7 +13,7 @@ const CHIPS_SHOWN = 8;
 function PatientChip({ patientId, onRemove }) {
   const { t } = useTranslation();
   const { data: patient, error } = usePatient(patientId);
-  const name = patient ? joinDetails(patient.name, describePatient(patient)) : '…';
+  const name = patient ? identifyPatient(patient) : '…';
   return (
     <Chip
       isRemovable

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { describePatient, joinDetails } from '../../i18n/format';
+import { identifyPatient, joinDetails } from '../../i18n/format';
 import { Banner, Card, Fact, Text } from '../common';
 
 function Names({ label, count, patients, reasonFor }) {
@@ -9,7 +9,7 @@ function Names({ label, count, patients, reasonFor }) {
     <Fact label={label}>
       {patients.map(patient => (
         <Text key={patient.id} variant="detail">
-          {joinDetails(patient.name, describePatient(patient), reasonFor?.(patient))}
+          {joinDetails(identifyPatient(patient), reasonFor?.(patient))}
         </Text>
       ))}
       {count > patients.length && (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useComposer } from '../../hooks/broadcasts/useComposer';
 import { useUploadImage } from '../../hooks/images/useImages';
-import { confirm } from '../../services/feedback';
+import { confirmDiscard } from '../../services/feedback';
 import { Banner, IconButton, Screen, ScrollPage } from '../common';
 import { FormActions } from '../forms';
 import { NoticeStep } from './NoticeStep';
@@ -19,13 +19,7 @@ export function Composer({ title, ...source }) {
   const isLater = Boolean(form.watch('schedule'));
 
   async function discard() {
-    const question = {
-      title: t('common.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDangerous: true,
-    };
-    if (await confirm(question)) composer.startOver();
+    if (await confirmDiscard()) composer.startOver();
   }
 
   // The field at fault may be far out of sight, so its problem is repeated by the button.

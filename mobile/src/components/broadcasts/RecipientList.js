@@ -1,11 +1,9 @@
 // A sent broadcast's summary, above its patients by status.
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { listSizes } from 'rules/broadcasts/receipts.js';
-import { space } from '../../config/theme';
 import { useRecipients } from '../../hooks/broadcasts/useBroadcasts';
-import { ChoiceChips, EmptyState, PagedList, SearchBar, Stack } from '../common';
+import { ChoiceChips, EmptyState, Inset, PagedList, SearchBar } from '../common';
 import { BroadcastSummary } from './BroadcastSummary';
 import { RecipientRow } from './RecipientRow';
 import { Reminder } from './Reminder';
@@ -34,11 +32,11 @@ export function RecipientList({ broadcast }) {
 
   const header = (
     <>
-      <Stack gap="smd" style={styles.inset}>
+      <Inset>
         <BroadcastSummary broadcast={broadcast} />
         {isStanding && <Reminder broadcast={broadcast} />}
         <SearchBar label={t('patients.search')} onSearch={setQ} />
-      </Stack>
+      </Inset>
       <ChoiceChips
         scrolls
         label={t('broadcasts.lists.label')}
@@ -59,5 +57,3 @@ export function RecipientList({ broadcast }) {
     <PagedList query={query} keyOf={keyOf} header={header} renderItem={renderItem} empty={empty} />
   );
 }
-
-const styles = StyleSheet.create({ inset: { paddingHorizontal: space.md, paddingTop: space.md } });

@@ -4,7 +4,7 @@ import { useDeleteSavedNotice, useSaveNotice } from '../../hooks/broadcasts/useS
 import { useClientId } from '../../hooks/common/useClientId';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useUploadImage } from '../../hooks/images/useImages';
-import { confirm, toast } from '../../services/feedback';
+import { confirmDelete, confirmDiscard, toast } from '../../services/feedback';
 import { Button, Sheet } from '../common';
 import { FormActions, SwitchField, TextField } from '../forms';
 import { ImageField } from '../images/ImageField';
@@ -33,13 +33,12 @@ export function SavedNoticeForm({ notice, onClose }) {
     toast(t('common.saved'));
     onClose();
   });
-  const ask = (question, action) =>
-    confirm({ title: question, confirmLabel: t(`common.${action}`), isDangerous: true });
+
   async function close() {
-    if (!isDirty || (await ask(t('common.discardTitle'), 'discard'))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
   async function remove() {
-    if (!(await ask(t('broadcasts.saved.deleteTitle', { title }), 'delete'))) return;
+    if (!(await confirmDelete(t('broadcasts.saved.deleteTitle', { title })))) return;
     await deletion.run(notice.id);
     onClose();
   }

@@ -1,7 +1,7 @@
 // Built on Paper's ripple rather than its Button, whose label cannot wrap at large text sizes.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { colors, opacity, radius, sizes, space } from '../../config/theme';
+import { colors, maxScales, opacity, radius, sizes, space } from '../../config/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,6 +15,7 @@ export function Button({
   isBusy,
   disabled,
   grows,
+  maxScale = mode === 'tile' ? maxScales.tab : undefined,
   ...props
 }) {
   const accent = isDangerous ? 'danger' : 'primary';
@@ -42,7 +43,13 @@ export function Button({
         ) : (
           icon && <Icon name={icon} color={color} />
         )}
-        <Text variant={isTile ? 'tag' : 'strong'} color={color} isCentered style={styles.label}>
+        <Text
+          variant={isTile ? 'tag' : 'strong'}
+          color={color}
+          maxScale={maxScale}
+          isCentered
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -97,8 +104,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.smd,
     paddingVertical: space.sm,
   },
-  tile: { flexGrow: 1, backgroundColor: colors.selected },
-  stacked: { flexDirection: 'column', gap: space.xxs, paddingHorizontal: space.sm },
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'flex-start',
+    backgroundColor: colors.selected,
+  },
+  stacked: { flexDirection: 'column', gap: space.xxs, paddingHorizontal: space.xxs },
   tight: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   round: {

@@ -15,7 +15,7 @@ export function Card({ title, action, onPress, gap = 'sm', children, style, ...p
               {title}
             </Text>
           </Fill>
-          {action}
+          {action && <View style={styles.action}>{action}</View>}
         </Row>
       )}
       {children}
@@ -41,4 +41,6 @@ export function Card({ title, action, onPress, gap = 'sm', children, style, ...p
 const styles = StyleSheet.create({
   card: { ...shadow, backgroundColor: colors.card, borderRadius: radius.card },
   content: { padding: space.md },
+  // A button's touch area reaches into the padding, so that the title stays where it is without one.
+  action: { marginVertical: -space.smd, marginRight: -space.sm },
 });

@@ -1,17 +1,17 @@
-import xor from 'lodash/xor';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, opacity, radius, sizes, space } from '../../config/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** `role` is button, radio or checkbox. A tap on an `isRemovable` chip removes it. */
+/** `role` is button, radio or checkbox. A tap on an `isRemovable` chip removes it. Two that are `isHalf` fill a line. */
 export function Chip({
   label,
   icon,
   iconColor,
   isSelected = false,
   isRemovable,
+  isHalf,
   role = 'button',
   onPress,
 }) {
@@ -24,7 +24,7 @@ export function Chip({
       aria-label={isRemovable ? t('common.removeNamed', { name: label }) : label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, isHalf && styles.half, pressed && styles.pressed]}
     >
       <View style={[styles.chip, isRemovable && styles.removable, isSelected && styles.selected]}>
         {shownIcon && (
@@ -64,39 +64,6 @@ export function ChipGroup({ scrolls, children, ...props }) {
   );
 }
 
-const ROLES = { one: ['radiogroup', 'radio'], many: ['group', 'checkbox'] };
-
-/** Picks from {value, label, icon?} options. `picks` is one or many (a list). */
-export function ChoiceChips({
-  label,
-  options,
-  value,
-  onChange,
-  picks = 'one',
-  isClearable,
-  scrolls,
-}) {
-  const [groupRole, role] = ROLES[picks];
-  const isPicked = option => (picks === 'many' ? value.includes(option) : value === option);
-  const afterTap = option => {
-    if (picks === 'many') return xor(value, [option]);
-    return isClearable && value === option ? null : option;
-  };
-  return (
-    <ChipGroup role={groupRole} aria-label={label} scrolls={scrolls}>
-      {options.map(({ value: option, ...chip }) => (
-        <Chip
-          key={String(option)}
-          {...chip}
-          role={role}
-          isSelected={isPicked(option)}
-          onPress={() => onChange(afterTap(option))}
-        />
-      ))}
-    </ChipGroup>
-  );
-}
-
 const styles = StyleSheet.create({
   target: {
     minHeight: sizes.touch,
@@ -105,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: space.xxs,
   },
+  half: { flexGrow: 1, minWidth: '45%' },
   pressed: { opacity: opacity.disabled },
   chip: {
     minHeight: sizes.chip,

@@ -3,7 +3,6 @@ import { useEffect, useId, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes } from '../../config/theme';
 import {
   addFeedbackHost,
@@ -40,22 +39,21 @@ function Confirmation({ title, message, confirmLabel, cancelLabel, isDangerous, 
 
 export function FeedbackHost() {
   const id = useId();
-  const { toast, question, hosts } = useSyncExternalStore(onFeedback, getFeedback);
-  const { top } = useSafeAreaInsets();
+  const { toast, toastTop, question, hosts } = useSyncExternalStore(onFeedback, getFeedback);
   useEffect(() => addFeedbackHost(id), [id]);
   if (hosts.at(-1) !== id) return null;
 
   return (
     <Portal>
       {question && <Confirmation {...question} />}
-      {/* At the top, where neither the keyboard nor a footer's button is. */}
+      {/* Under the header, where neither the keyboard nor a footer's button is. */}
       {toast && (
         <Snackbar
           key={toast}
           visible
           duration={TOAST_MS}
           onDismiss={() => setToast(null)}
-          wrapperStyle={[styles.toast, { top: top + sizes.tabBar }]}
+          wrapperStyle={[styles.toast, { top: toastTop }]}
           pointerEvents="none"
         >
           {toast}

@@ -6,6 +6,9 @@ export function Stack({ gap = 'md', isPadded, style, ...props }) {
   return <View style={[{ gap: space[gap] }, isPadded && styles.padded, style]} {...props} />;
 }
 
+/** Keeps the page's margins, for what stands above a list or a line of chips. */
+export const Inset = props => <Stack gap="smd" style={styles.inset} {...props} />;
+
 export function Row({ gap = 'sm', wraps, style, ...props }) {
   return (
     <View style={[styles.row, { gap: space[gap] }, wraps && styles.wraps, style]} {...props} />
@@ -30,6 +33,7 @@ export function ScrollPage(props) {
 
 const styles = StyleSheet.create({
   padded: { padding: space.md },
+  inset: { paddingHorizontal: space.md, paddingTop: space.smd },
   row: { flexDirection: 'row', alignItems: 'center' },
   wraps: { flexWrap: 'wrap' },
   fill: { flex: 1, minWidth: 0 },

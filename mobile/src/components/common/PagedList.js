@@ -73,7 +73,7 @@ export function PagedList({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.xs },
+  header: { paddingBottom: space.sm },
   row: { paddingHorizontal: space.md, paddingVertical: space.xs },
   footer: { paddingVertical: space.sm },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, maxScales, radius, sizes, space } from '../../config/theme';
+import { useToastsUnderHeader } from '../../hooks/common/useToastsUnderHeader';
 import { IconButton } from './Button';
 import { Fill } from './Layout';
 import { OfflineBar } from './OfflineBar';
@@ -15,6 +16,8 @@ export function Screen({ title, subtitle, isTab, actions = [], footer, children 
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const hasBack = !isTab && navigation.canGoBack();
+  const buttons = actions.filter(Boolean);
+  const noteHeader = useToastsUnderHeader();
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms pad.
     <KeyboardAvoidingView
@@ -24,7 +27,13 @@ export function Screen({ title, subtitle, isTab, actions = [], footer, children 
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.header, isTab && styles.tabHeader, { paddingTop: top }]}>
-        <View style={[styles.headerRow, !hasBack && styles.withoutBack]}>
+        <View
+          style={[
+            styles.headerRow,
+            !hasBack && styles.withoutBack,
+            buttons.length === 0 && styles.withoutActions,
+          ]}
+        >
           {hasBack && (
             <IconButton
               label={t('common.back')}
@@ -55,13 +64,13 @@ export function Screen({ title, subtitle, isTab, actions = [], footer, children 
               </Text>
             )}
           </Fill>
-          {actions.filter(Boolean).map(action => (
+          {buttons.map(action => (
             <IconButton key={action.icon} color="onPrimary" {...action} />
           ))}
         </View>
       </View>
       <OfflineBar />
-      <Fill style={!isTab && { paddingBottom: bottom }}>
+      <Fill style={!isTab && { paddingBottom: bottom }} onLayout={noteHeader}>
         <Fill>{children}</Fill>
         {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </Fill>
@@ -90,6 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   withoutBack: { paddingLeft: space.md, paddingTop: space.md },
+  withoutActions: { paddingRight: space.md },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.md,

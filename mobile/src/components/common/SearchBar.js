@@ -2,10 +2,11 @@ import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, radius, sizes, space, type } from '../../config/theme';
+import { colors, maxScales, radius, sizes, space, type } from '../../config/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Fill, Row } from './Layout';
+import { Text } from './Text';
 
 const PAUSE_MS = 200;
 
@@ -27,19 +28,32 @@ export function SearchBar({ label, onSearch, autoFocus }) {
   return (
     <Row style={styles.bar}>
       <Icon name="magnify" />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.muted}
-        value={text}
-        onChangeText={change}
-        maxLength={100}
-        autoFocus={autoFocus}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        style={styles.input}
-      />
+      <Fill style={styles.field}>
+        {/* An input's own placeholder is cut off in the middle of a letter. */}
+        {text === '' && (
+          <Text
+            aria-hidden
+            variant="detail"
+            color="muted"
+            maxScale={maxScales.header}
+            numberOfLines={1}
+            style={styles.hint}
+          >
+            {label}
+          </Text>
+        )}
+        <TextInput
+          role="searchbox"
+          aria-label={label}
+          value={text}
+          onChangeText={change}
+          maxLength={100}
+          autoFocus={autoFocus}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          style={styles.input}
+        />
+      </Fill>
       {text !== '' && (
         <IconButton
           label={t('common.clearSearch')}
@@ -60,10 +74,10 @@ const styles = StyleSheet.create({
     borderWidth: sizes.line,
     borderColor: colors.sand,
   },
+  field: { justifyContent: 'center' },
+  hint: { position: 'absolute', left: 0, right: space.xs },
   input: {
     ...type.body,
-    flex: 1,
-    minWidth: 0,
     minHeight: sizes.touch,
     color: colors.text,
     outlineWidth: 0,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, shadow, sizes, space } from '../../config/theme';
 
-/** A card of tabs, three to a row. `renderTab` gets an option and whether it is the picked one. */
+/** A card of tabs, three to a row or four in a square. `renderTab` gets an option and whether it is the picked one. */
 export function TabCard({ label, options, value, onChange, renderTab, tabStyle }) {
   return (
     <View role="tablist" aria-label={label} style={styles.grid}>
@@ -15,7 +15,12 @@ export function TabCard({ label, options, value, onChange, renderTab, tabStyle }
             aria-selected={isSelected}
             borderless
             onPress={() => onChange(option.value)}
-            style={[styles.tab, tabStyle, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              options.length === 4 && styles.half,
+              tabStyle,
+              isSelected && styles.selected,
+            ]}
           >
             {renderTab(option, isSelected)}
           </TouchableRipple>
@@ -41,5 +46,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.field,
   },
+  half: { flexBasis: '50%' },
   selected: { backgroundColor: colors.primary },
 });

@@ -5,7 +5,7 @@ import {
   useAddAlarmPhrase,
   useRemoveAlarmPhrase,
 } from '../../hooks/consultations/useInboxSettings';
-import { confirm, toastError } from '../../services/feedback';
+import { confirmDelete, toastError } from '../../services/feedback';
 import { Card, Chip, ChipGroup, IconButton, Text } from '../common';
 import { TextField } from '../forms';
 
@@ -19,13 +19,8 @@ export function AlarmPhrasesCard({ phrases }) {
   );
 
   async function remove(phrase) {
-    const question = {
-      title: t('inbox.settings.removePhraseTitle', { phrase }),
-      message: t('inbox.settings.removePhraseHint'),
-      confirmLabel: t('common.delete'),
-      isDangerous: true,
-    };
-    if (await confirm(question)) removing.run({ phrase });
+    const title = t('inbox.settings.removePhraseTitle', { phrase });
+    if (await confirmDelete(title, t('inbox.settings.removePhraseHint'))) removing.run({ phrase });
   }
 
   return (

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_FILED_MESSAGES } from 'rules/schemas/consultations.js';
 import { useMe } from '../../hooks/accounts/useAccount';
+import { isFileable, useFilingForm } from '../../hooks/consultations/useFilingForm';
 import { useClose } from '../../hooks/consultations/useThread';
 import { toast, toastError } from '../../services/feedback';
 import { Banner, Sheet, Text } from '../common';
 import { FormActions, SwitchRow } from '../forms';
-import { FilingFields, isFileable, useFilingForm } from './FilingFields';
+import { FilingFields } from './FilingFields';
 import { QuotedMessage } from './QuotedMessage';
 
 const episodeOf = (messages, closedSeq = 0) =>

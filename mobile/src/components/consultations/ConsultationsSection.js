@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useInbox } from '../../hooks/consultations/useInbox';
 import { useEpisodes } from '../../hooks/consultations/useThread';
 import { dateOf, formatDate, joinDetails } from '../../i18n/format';
-import { Card, EmptyState, Fact, PagedList, Stack, Text } from '../common';
+import { Card, EmptyState, Fact, Inset, PagedList, Text } from '../common';
 import { ConsultationRow } from './ConsultationRow';
 
 function EpisodeCard({ episode }) {
@@ -37,14 +37,14 @@ export function ConsultationsSection({ patient, header }) {
         <>
           {header}
           {thread && (
-            <Stack isPadded>
+            <Inset>
               <ConsultationRow consultation={thread} />
               {episodes.data?.length > 0 && (
                 <Text variant="heading" role="heading" aria-level={2}>
                   {t('consultations.pastEpisodes')}
                 </Text>
               )}
-            </Stack>
+            </Inset>
           )}
         </>
       }

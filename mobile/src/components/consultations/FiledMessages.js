@@ -1,22 +1,21 @@
 // The body of a timeline record that was filed from a thread.
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Fact, Row } from '../common';
+import { Fact, LinkButton, Row } from '../common';
 import { Thumbnail } from '../images/Thumbnail';
 import { QuotedMessage } from './QuotedMessage';
 
 export function FiledMessages({ record: { origin, attachmentUrl } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { threadId, seq, summary, lines } = origin;
   return (
     <>
       <Row>
-        <Button
+        <LinkButton
           mode="text"
           icon="message-text-outline"
           label={t('consultations.fromConsultation')}
-          onPress={() => navigation.navigate('Thread', { threadId, seq })}
+          to="Thread"
+          params={{ threadId, seq }}
         />
       </Row>
       {Boolean(summary) && <Fact label={t('consultations.summary')} value={summary} />}

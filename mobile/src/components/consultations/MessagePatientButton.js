@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useOpenThread } from '../../hooks/consultations/useOpenThread';
 import { Button } from '../common';
 
-/** Opens or starts the thread of a linked patient. Other props go to the button. */
-export function MessagePatientButton({ patient, ...button }) {
+/** Opens or starts the thread of a linked patient.  */
+export function MessagePatientButton({ patient }) {
   const { t } = useTranslation();
   const { open, isPending } = useOpenThread();
   if (!patient.linkedPatientUserId) return null;
@@ -14,7 +14,6 @@ export function MessagePatientButton({ patient, ...button }) {
       label={t('consultations.message')}
       isBusy={isPending}
       onPress={() => open(patient.id)}
-      {...button}
     />
   );
 }

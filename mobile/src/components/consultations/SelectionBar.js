@@ -3,35 +3,11 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/accounts/useAccount';
-import { useFileToRecord, useWithdraw } from '../../hooks/consultations/useThread';
+import { useWithdraw } from '../../hooks/consultations/useThread';
 import { copyText } from '../../services/clipboard';
 import { confirm, toast } from '../../services/feedback';
-import { Button, Fill, IconButton, Row, ScreenFooter, Sheet, Text } from '../common';
-import { FormActions } from '../forms';
-import { FilingFields, useFilingForm } from './FilingFields';
-
-function FilingSheet({ consultation: { id, patient }, messages, onFiled, onClose }) {
-  const { t } = useTranslation();
-  const filing = useFilingForm(id, messages);
-  const { attempt } = useFileToRecord(id);
-  const file = filing.form.submitWith(async values => {
-    await attempt(values);
-    filing.saveDraft('');
-    toast(t('consultations.filed'));
-    onFiled();
-  });
-  return (
-    <Sheet
-      title={t('consultations.fileFor', { name: patient.name })}
-      onClose={onClose}
-      footer={
-        <FormActions form={filing.form} hasLongForm label={t('common.save')} onPress={file} />
-      }
-    >
-      <FilingFields filing={filing} messages={messages} />
-    </Sheet>
-  );
-}
+import { Button, Fill, IconButton, Row, ScreenFooter, Text } from '../common';
+import { FilingSheet } from './FilingSheet';
 
 export function SelectionBar({ consultation, selected, onDone }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 // Under the thread's header: the patient's summary, the thread's state, and claiming and closing.
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, opacity, sizes, space } from '../../config/theme';
+import { colors, maxScales, opacity, sizes, space } from '../../config/theme';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useHasKeyboard } from '../../hooks/chat/useHasKeyboard';
 import { useContextFold } from '../../hooks/consultations/useContextFold';
@@ -10,6 +10,9 @@ import { confirm } from '../../services/feedback';
 import { Button, Icon, Row, Text } from '../common';
 import { PatientContext } from './PatientContext';
 import { ThreadPills } from './ThreadPills';
+
+// Three controls share one line, as in a header.
+const ACTION = { mode: 'text', maxScale: maxScales.header };
 
 function ClaimButton({ consultation: { id, claimedBy, claimedByName } }) {
   const { t } = useTranslation();
@@ -29,7 +32,7 @@ function ClaimButton({ consultation: { id, claimedBy, claimedByName } }) {
   const action = isMine ? 'release' : claimedBy ? 'takeOver' : 'claim';
   return (
     <Button
-      mode="text"
+      {...ACTION}
       label={t(`consultations.${action}`)}
       disabled={claiming.isPending || releasing.isPending}
       onPress={isMine ? releasing.run : claim}
@@ -52,13 +55,19 @@ export function ThreadBar({ consultation, onClose }) {
           onPress={toggle}
           style={({ pressed }) => [styles.fold, pressed && styles.pressed]}
         >
-          <Text variant="label" color="muted" numberOfLines={1} style={styles.foldLabel}>
+          <Text
+            variant="label"
+            color="muted"
+            maxScale={maxScales.header}
+            numberOfLines={1}
+            style={styles.foldLabel}
+          >
             {t('consultations.context.title')}
           </Text>
           <Icon name={isFolded ? 'chevron-down' : 'chevron-up'} />
         </Pressable>
         {(!isClosed || consultation.claimedBy) && <ClaimButton consultation={consultation} />}
-        {!isClosed && <Button mode="text" label={t('consultations.close')} onPress={onClose} />}
+        {!isClosed && <Button {...ACTION} label={t('consultations.close')} onPress={onClose} />}
       </Row>
       {/* Folded, the marks keep to one line, which leaves a small screen to the messages. */}
       <ScrollView

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
 import { useMe } from '../../hooks/accounts/useAccount';
+import { isFileable } from '../../hooks/consultations/useFilingForm';
 import { isHeld } from '../../hooks/consultations/useThreadMessages';
 import { formatTime, joinDetails } from '../../i18n/format';
 import { MessageBubble } from '../chat/MessageBubble';
-import { Banner, Button, Fill, IconButton, Pill, Row, Text } from '../common';
-import { checkboxIcon, isFileable } from './FilingFields';
+import { Banner, Button, checkboxIcon, Fill, IconButton, Pill, Row, Text } from '../common';
 import { NoticeQuote } from './NoticeQuote';
 import { UrgentPill } from './ThreadPills';
 

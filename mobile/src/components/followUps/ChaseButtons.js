@@ -1,8 +1,7 @@
 // The ways to get an open form answered. Each is logged under the member's name.
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCall, useChasing } from '../../hooks/followUps/useChasing';
-import { Button, Row } from '../common';
+import { Button, LinkButton, Row } from '../common';
 
 export function CallButton({ assignmentId, patient: { phone }, mode = 'outlined' }) {
   const { t } = useTranslation();
@@ -21,7 +20,6 @@ export function CallButton({ assignmentId, patient: { phone }, mode = 'outlined'
 
 export function ChaseButtons({ assignmentId, patient, canRemind = true }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const remind = useChasing('remind');
   return (
     <Row wraps>
@@ -35,10 +33,11 @@ export function ChaseButtons({ assignmentId, patient, canRemind = true }) {
           onPress={() => remind.act([assignmentId])}
         />
       )}
-      <Button
+      <LinkButton
         grows
         label={t('followUps.fill.label')}
-        onPress={() => navigation.navigate('FillInFollowUp', { assignmentId })}
+        to="FillInFollowUp"
+        params={{ assignmentId }}
       />
     </Row>
   );

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
-import { Banner, EmptyState, Stack } from '../common';
-import { CountTabs } from './CountTabs';
+import { Banner, CountTabs, EmptyState, Stack } from '../common';
 import { DuplicateRow, NewRow, RefusedRow } from './ImportRows';
 
 const LISTS = {
@@ -53,7 +52,7 @@ export function ImportOutcome({ outcome, isSaved }) {
           value: name,
           label: t(`imports.lists.${labelOf(name)}`),
           count: outcome[name].length,
-          isAlarming: name === 'rejected' && outcome.rejected.length > 0,
+          isAlarming: name === 'rejected',
         }))}
       />
     </Stack>

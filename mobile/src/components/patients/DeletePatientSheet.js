@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { patientDeleteSchema } from 'rules/schemas/patients.js';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useDeletePatient } from '../../hooks/patients/usePatientActions';
-import { describePatient, joinDetails } from '../../i18n/format';
+import { identifyPatient } from '../../i18n/format';
 import { Banner, Sheet, Text } from '../common';
 import { FormActions, TextField } from '../forms';
 
@@ -19,7 +19,7 @@ export function DeletePatientSheet({ patient, onDeleted, onClose }) {
         <FormActions form={form} isDangerous label={t('patients.deleteForGood')} onPress={remove} />
       }
     >
-      <Text variant="strong">{joinDetails(patient.name, describePatient(patient))}</Text>
+      <Text variant="strong">{identifyPatient(patient)}</Text>
       <Banner tone="danger" icon="alert-outline" text={t('patients.deleteHint')} />
       <TextField
         form={form}

@@ -28,7 +28,7 @@ export function PatientHeader({ patient, children }) {
           </Row>
         </Fill>
       </Row>
-      {!isArchived && <Row wraps>{children}</Row>}
+      {!isArchived && <Row>{children}</Row>}
     </Card>
   );
 }

@@ -3,7 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatients } from '../../hooks/patients/usePatients';
 import { describePatient, joinDetails } from '../../i18n/format';
-import { Button, EmptyState, Icon, ListItem, PagedList, SearchBar, Sheet, Stack } from '../common';
+import {
+  Button,
+  Checkbox,
+  EmptyState,
+  Inset,
+  ListItem,
+  PagedList,
+  SearchBar,
+  Sheet,
+} from '../common';
 
 /** A sheet that picks active patients: several into `ids` and `onChange`, or one into `onPickOne`. */
 export function PatientPicker({ title, ids = [], onChange, onPickOne, onClose }) {
@@ -26,9 +35,7 @@ export function PatientPicker({ title, ids = [], onChange, onPickOne, onClose })
         role="checkbox"
         aria-checked={isPicked}
         onPress={() => onChange(xor(ids, [patient.id]))}
-        left={
-          <Icon name={isPicked ? 'checkbox-marked' : 'checkbox-blank-outline'} color="primary" />
-        }
+        left={<Checkbox isChecked={isPicked} />}
       />
     );
   }
@@ -44,9 +51,9 @@ export function PatientPicker({ title, ids = [], onChange, onPickOne, onClose })
         )
       }
     >
-      <Stack isPadded>
+      <Inset>
         <SearchBar label={t('patients.search')} onSearch={setQ} />
-      </Stack>
+      </Inset>
       <PagedList
         query={usePatients({ q })}
         renderItem={renderItem}

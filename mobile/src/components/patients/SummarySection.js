@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { maskIdNumber } from 'rules/idNumber.js';
 import { formatDate } from '../../i18n/format';
 import { PatientNotices } from '../broadcasts/PatientNotices';
@@ -39,7 +39,7 @@ export function SummarySection({ patient, header, onDelete }) {
   return (
     <ScrollView>
       {header}
-      <Stack isPadded style={styles.underHeader}>
+      <Stack isPadded>
         {!patient.linkedPatientUserId && <InviteCard patient={patient} />}
         <Card gap="smd">
           {groups(t('tags.diagnoses'), diagnosisIds, <GroupPills diagnosisIds={diagnosisIds} />)}
@@ -70,5 +70,3 @@ export function SummarySection({ patient, header, onDelete }) {
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({ underHeader: { paddingTop: 0 } });

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { matchingQuickReplies, withPatientName } from 'rules/quickReplies.js';
-import { space } from '../../config/theme';
 import { useQuickReplies } from '../../hooks/quickReplies/useQuickReplies';
-import { Card, EmptyState, PagedList, SearchBar, Text } from '../common';
+import { Card, EmptyState, Inset, PagedList, SearchBar, Text } from '../common';
 
 /** The studio's quick replies under a search bar, with `patientName` filled in if it is given. */
 export function QuickReplyList({ patientName, onPress }) {
@@ -15,9 +13,9 @@ export function QuickReplyList({ patientName, onPress }) {
     patientName ? { ...reply, text: withPatientName(reply.text, patientName) } : reply;
   return (
     <>
-      <View style={styles.search}>
+      <Inset>
         <SearchBar label={t('quickReplies.search')} onSearch={setSearch} />
-      </View>
+      </Inset>
       <PagedList
         query={query}
         items={matchingQuickReplies(query.data ?? [], search).map(filledIn)}
@@ -40,7 +38,3 @@ export function QuickReplyList({ patientName, onPress }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingTop: space.smd },
-});

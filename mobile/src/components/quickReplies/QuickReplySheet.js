@@ -4,7 +4,7 @@ import { quickReplySchema } from 'rules/schemas/quickReplies.js';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useDeleteQuickReply, useSaveQuickReply } from '../../hooks/quickReplies/useQuickReplies';
-import { confirm } from '../../services/feedback';
+import { confirmDelete, confirmDiscard } from '../../services/feedback';
 import { Button, Row, Sheet } from '../common';
 import { FormActions, TextField } from '../forms';
 
@@ -16,14 +16,12 @@ export function QuickReplySheet({ reply: { id, title = '', text = '' }, onClose 
   const saving = useSaveQuickReply(id);
   const deleting = useDeleteQuickReply();
   const save = form.submitWith(values => saving.attempt(values).then(onClose));
-  const agreesTo = (question, confirmLabel) =>
-    confirm({ title: t(question, { title }), confirmLabel: t(confirmLabel), isDangerous: true });
 
   async function leave() {
-    if (!isDirty || (await agreesTo('common.discardTitle', 'common.discard'))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
   async function remove() {
-    if (!(await agreesTo('quickReplies.deleteTitle', 'common.delete'))) return;
+    if (!(await confirmDelete(t('quickReplies.deleteTitle', { title })))) return;
     onClose();
     deleting.run(id);
   }

@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../config/theme';
 import { useReadings } from '../../hooks/readings/useReadings';
-import { Button, EmptyState, PagedList, ScreenFooter } from '../common';
+import { EmptyState, Inset, LinkButton, PagedList, ScreenFooter } from '../common';
 import { ReadingCard } from './ReadingCard';
 import { TrendCard } from './TrendCard';
 
@@ -11,7 +8,6 @@ const renderReading = reading => <ReadingCard reading={reading} />;
 
 export function ReadingsSection({ patient, section: kind, header }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useReadings(patient.id, kind);
   const latest = query.data?.[0];
   return (
@@ -22,9 +18,9 @@ export function ReadingsSection({ patient, section: kind, header }) {
           <>
             {header}
             {latest && (
-              <View style={styles.trend}>
+              <Inset>
                 <TrendCard latest={latest} />
-              </View>
+              </Inset>
             )}
           </>
         }
@@ -38,16 +34,13 @@ export function ReadingsSection({ patient, section: kind, header }) {
         }
       />
       <ScreenFooter>
-        <Button
+        <LinkButton
           icon="plus"
           label={t('readings.add')}
-          onPress={() => navigation.navigate('AddReading', { patientId: patient.id, kind })}
+          to="AddReading"
+          params={{ patientId: patient.id, kind }}
         />
       </ScreenFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  trend: { paddingHorizontal: space.md, paddingBottom: space.sm },
-});

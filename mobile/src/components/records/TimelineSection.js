@@ -1,22 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTimeline } from '../../hooks/records/useRecords';
-import { Button, EmptyState, PagedList, ScreenFooter, Stack } from '../common';
+import { EmptyState, Inset, LinkButton, PagedList, ScreenFooter } from '../common';
 import { RecordCard } from './RecordCard';
 
 const renderRecord = record => <RecordCard record={record} />;
 
 export function TimelineSection({ patient, header }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { query, records } = useTimeline(patient.id);
   // Without the timeline, new records still show, above the note that says the rest is missing.
   const onlyInQueue = !query.data && records.length > 0 && (
-    <Stack isPadded gap="sm">
+    <Inset>
       {records.map(record => (
         <RecordCard key={record.id} record={record} />
       ))}
-    </Stack>
+    </Inset>
   );
   return (
     <>
@@ -39,10 +37,11 @@ export function TimelineSection({ patient, header }) {
         }
       />
       <ScreenFooter>
-        <Button
+        <LinkButton
           icon="plus"
           label={t('records.add')}
-          onPress={() => navigation.navigate('AddRecord', { patientId: patient.id })}
+          to="AddRecord"
+          params={{ patientId: patient.id }}
         />
       </ScreenFooter>
     </>

@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
-import { Icon } from '../common';
+import { Checkbox } from '../common';
 import { FieldFrame } from '../forms';
 import { MemberItem } from '../studios/MemberItem';
 
@@ -16,12 +16,7 @@ export function ColleaguesField({ form, name, label, hint, colleagues }) {
             member={member}
             role="checkbox"
             aria-checked={isPicked}
-            right={
-              <Icon
-                name={isPicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                color="primary"
-              />
-            }
+            right={<Checkbox isChecked={isPicked} />}
             onPress={() => field.onChange(xor(field.value, [member.id]))}
           />
         );

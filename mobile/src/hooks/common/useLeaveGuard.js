@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirm } from '../../services/feedback';
+import { confirmDiscard } from '../../services/feedback';
 import { askBeforeClosing } from '../../services/page';
 
 /**
@@ -9,24 +8,16 @@ import { askBeforeClosing } from '../../services/page';
  * `leave(go)` for after a save: it runs `go`, or goes back, without asking.
  */
 export function useLeaveGuard(hasUnsavedInput, onDiscard) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
   useEffect(() => (hasUnsavedInput ? askBeforeClosing() : undefined), [hasUnsavedInput]);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const mayLeave =
-      isSaved.current ||
-      (await confirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardHint'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDangerous: true,
-      }));
-    if (!mayLeave) return;
-    if (!isSaved.current) onDiscard?.();
+    if (!isSaved.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
     navigation.dispatch(data.action);
   });
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { findDuplicates } from '../../api/patients';
-import { describePatient, joinDetails } from '../../i18n/format';
+import { identifyPatient, joinDetails } from '../../i18n/format';
 import { confirm } from '../../services/feedback';
 
 /** Gives (values, ownId) => whether to save. Without the server there is nothing to warn of. */
@@ -8,8 +8,7 @@ export function useDuplicateWarning() {
   const { t } = useTranslation();
   const describe = patient =>
     joinDetails(
-      patient.name,
-      describePatient(patient),
+      identifyPatient(patient),
       patient.status === 'archived' && t('patients.archived'),
       t(`patients.duplicateReasons.${patient.reason}`),
     );

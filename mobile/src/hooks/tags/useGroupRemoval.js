@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../services/feedback';
+import { confirmDelete } from '../../services/feedback';
 import { useAction } from '../common/useAction';
 
 /** Deletes a tag or diagnosis {id, name}, once told how many patients have it at this moment. */
@@ -9,16 +9,9 @@ export function useGroupRemoval(subject, { get, remove }) {
   const removing = useAction(remove, { reloads: [subject, 'patients'] });
   return async ({ id, name }) => {
     const group = await counting.run(id);
-    const isConfirmed =
-      group &&
-      (await confirm({
-        title: t('tags.deleteTitle', { name }),
-        message: group.patientCount
-          ? t('tags.deleteHint', { count: group.patientCount })
-          : t('tags.unused'),
-        confirmLabel: t('common.delete'),
-        isDangerous: true,
-      }));
-    if (isConfirmed) await removing.run(id);
+    if (!group) return;
+    const count = group.patientCount;
+    const hint = count ? t('tags.deleteHint', { count }) : t('tags.unused');
+    if (await confirmDelete(t('tags.deleteTitle', { name }), hint)) await removing.run(id);
   };
 }

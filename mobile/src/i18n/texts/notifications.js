@@ -8,7 +8,7 @@ export default {
   topics: {
     consultations: ['Consultation messages', '咨询消息'],
     readings: ['Flagged readings', '异常测量数据'],
-    followUps: ['Follow-ups to review', '待审阅的随访'],
+    followUps: ['Follow-ups to review', '待审核的随访'],
     chat: ['Team messages', '团队消息'],
   },
   hint: [

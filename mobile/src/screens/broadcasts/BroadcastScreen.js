@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionsSheet, ScheduledActions } from '../../components/broadcasts/BroadcastActions';
+import { ActionsSheet } from '../../components/broadcasts/ActionsSheet';
 import { BroadcastSummary } from '../../components/broadcasts/BroadcastSummary';
 import { RecipientList } from '../../components/broadcasts/RecipientList';
+import { ScheduledActions } from '../../components/broadcasts/ScheduledActions';
 import { Button, QueryView, Screen, ScrollPage } from '../../components/common';
 import { useBroadcast } from '../../hooks/broadcasts/useBroadcasts';
 

@@ -1,24 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { BROADCAST_STATES } from 'rules/schemas/broadcasts.js';
 import { BroadcastCard } from '../../components/broadcasts/BroadcastCard';
 import {
-  Button,
   ChoiceChips,
   EmptyState,
+  Inset,
+  LinkButton,
   PagedList,
   Screen,
   SearchBar,
-  Stack,
 } from '../../components/common';
-import { space } from '../../config/theme';
 import { useBroadcasts } from '../../hooks/broadcasts/useBroadcasts';
 import { optionsFrom } from '../../i18n/format';
 
 const renderBroadcast = broadcast => <BroadcastCard broadcast={broadcast} />;
 
-export function BroadcastsScreen({ navigation }) {
+export function BroadcastsScreen() {
   const { t } = useTranslation();
   const [q, setQ] = useState(undefined);
   const [state, setState] = useState(undefined);
@@ -26,17 +24,11 @@ export function BroadcastsScreen({ navigation }) {
   return (
     <Screen
       title={t('broadcasts.title')}
-      footer={
-        <Button
-          icon="plus"
-          label={t('broadcasts.new')}
-          onPress={() => navigation.navigate('NewBroadcast')}
-        />
-      }
+      footer={<LinkButton icon="plus" label={t('broadcasts.new')} to="NewBroadcast" />}
     >
-      <Stack style={styles.search}>
+      <Inset>
         <SearchBar label={t('broadcasts.search')} onSearch={setQ} />
-      </Stack>
+      </Inset>
       <ChoiceChips
         scrolls
         label={t('broadcasts.states.label')}
@@ -61,7 +53,3 @@ export function BroadcastsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingTop: space.smd },
-});

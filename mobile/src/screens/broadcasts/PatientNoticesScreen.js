@@ -3,7 +3,7 @@ import { PatientNotice } from '../../components/broadcasts/PatientNotices';
 import { Card, EmptyState, PagedList, Screen } from '../../components/common';
 import { usePatientNotices } from '../../hooks/broadcasts/useBroadcasts';
 import { usePatient } from '../../hooks/patients/usePatients';
-import { describePatient, joinDetails } from '../../i18n/format';
+import { identifyPatient } from '../../i18n/format';
 
 const renderNotice = notice => (
   <Card>
@@ -15,10 +15,7 @@ export function PatientNoticesScreen({ route: { params } }) {
   const { t } = useTranslation();
   const patient = usePatient(params.patientId).data;
   return (
-    <Screen
-      title={t('broadcasts.file.title')}
-      subtitle={patient && joinDetails(patient.name, describePatient(patient))}
-    >
+    <Screen title={t('broadcasts.file.title')} subtitle={patient && identifyPatient(patient)}>
       <PagedList
         query={usePatientNotices(params.patientId)}
         renderItem={renderNotice}

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, PagedList, Screen, SearchBar } from '../../components/common';
+import { Button, EmptyState, Inset, PagedList, Screen, SearchBar } from '../../components/common';
 import { renderConsultation } from '../../components/consultations/ConsultationRow';
 import { countText, FilterSheet, InboxFilters } from '../../components/consultations/InboxFilters';
 import { InboxSearch } from '../../components/consultations/InboxSearch';
 import { TeamCard } from '../../components/consultations/TeamCard';
-import { space } from '../../config/theme';
 import { useInbox, useInboxCounts, useInboxFilters } from '../../hooks/consultations/useInbox';
 
 function Threads({ filters }) {
@@ -63,15 +61,11 @@ export function InboxScreen({ navigation }) {
         },
       ]}
     >
-      <View style={styles.search}>
+      <Inset>
         <SearchBar label={t('inbox.search')} onSearch={setQuery} />
-      </View>
+      </Inset>
       {query ? <InboxSearch query={query} /> : <Threads filters={filters} />}
       {isFiltering && <FilterSheet filters={filters} onClose={() => setIsFiltering(false)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingTop: space.smd },
-});

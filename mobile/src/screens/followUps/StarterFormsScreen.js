@@ -32,12 +32,17 @@ function StarterCard({ title, request, isCopied, onPreview, children }) {
   const { t } = useTranslation();
   const { run, isPending } = useCopyStarter();
   return (
-    <Card role="group" aria-label={title} gap="xs">
+    <Card role="group" aria-label={title}>
       <Text variant="strong">{title}</Text>
       {children}
       <Row wraps>
         {onPreview && (
-          <Button mode="outlined" label={t('followUps.editor.views.preview')} onPress={onPreview} />
+          <Button
+            grows
+            mode="outlined"
+            label={t('followUps.editor.views.preview')}
+            onPress={onPreview}
+          />
         )}
         {isCopied ? (
           <Pill tone="primary" icon="check" label={t('followUps.starters.copied')} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChoiceChips,
+  LinkButton,
   QueryView,
   Row,
   Screen,
@@ -66,11 +67,7 @@ function Overview({ template, navigation }) {
             isBusy={exporting.isPending}
             onPress={() => exporting.run(days)}
           />
-          <Button
-            grows
-            label={t('followUps.send')}
-            onPress={() => navigation.navigate('SendFollowUp', { templateId })}
-          />
+          <LinkButton grows label={t('followUps.send')} to="SendFollowUp" params={{ templateId }} />
         </Row>
       </ScreenFooter>
     </>

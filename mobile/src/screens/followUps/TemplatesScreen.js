@@ -1,10 +1,10 @@
 // The studio's forms, its plans, and which of them follow a tag or diagnosis.
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Card,
   ChoiceChips,
   EmptyState,
+  LinkButton,
   PagedList,
   Row,
   Screen,
@@ -71,18 +71,13 @@ export function TemplatesScreen({ navigation, route }) {
   const footer = (
     <Row wraps>
       {shelf !== 'rules' && (
-        <Button
-          grows
-          mode="outlined"
-          label={t('followUps.starters.title')}
-          onPress={() => navigation.navigate('StarterForms')}
-        />
+        <LinkButton grows mode="outlined" label={t('followUps.starters.title')} to="StarterForms" />
       )}
-      <Button
+      <LinkButton
         grows
         icon="plus"
         label={t(`followUps.${shelf}.new`)}
-        onPress={() => navigation.navigate(SHELVES[shelf].newScreen)}
+        to={SHELVES[shelf].newScreen}
       />
     </Row>
   );

@@ -4,31 +4,30 @@ import xor from 'lodash/xor';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SELECTION_LIMIT, WORKLISTS } from 'rules/schemas/assignments.js';
-import { Button, EmptyState, PagedList, Row, Screen } from '../../components/common';
+import { EmptyState, LinkButton, PagedList, Row, Screen } from '../../components/common';
 import { SelectionBar } from '../../components/followUps/worklist/SelectionBar';
 import { StartDateSheet } from '../../components/followUps/worklist/StartDateSheet';
 import { WorklistRow } from '../../components/followUps/worklist/WorklistRow';
-import { LIST_ICONS, WorklistTabs } from '../../components/followUps/worklist/WorklistTabs';
+import { WorklistTabs } from '../../components/followUps/worklist/WorklistTabs';
 import { useWorklist } from '../../hooks/followUps/useWorklist';
 
 // Each review is cleared by someone who has read it, and each start date is one patient's.
 const SELECTABLE = ['overdue', 'dueSoon', 'unscheduled'];
 
-function MainButtons({ navigation }) {
+const LIST_ICONS = {
+  review: 'flag-outline',
+  overdue: 'alert-circle-outline',
+  dueSoon: 'calendar-clock-outline',
+  unscheduled: 'calendar-blank-outline',
+  needsDate: 'calendar-question',
+};
+
+function MainButtons() {
   const { t } = useTranslation();
   return (
     <Row wraps>
-      <Button
-        grows
-        mode="outlined"
-        label={t('followUps.templates.title')}
-        onPress={() => navigation.navigate('Templates')}
-      />
-      <Button
-        grows
-        label={t('followUps.send')}
-        onPress={() => navigation.navigate('SendFollowUp')}
-      />
+      <LinkButton grows mode="outlined" label={t('followUps.templates.title')} to="Templates" />
+      <LinkButton grows label={t('followUps.send')} to="SendFollowUp" />
     </Row>
   );
 }
@@ -89,7 +88,7 @@ export function WorklistScreen({ navigation, route }) {
         selected ? (
           <SelectionBar list={list} ids={selected} onDone={stopSelecting} />
         ) : (
-          <MainButtons navigation={navigation} />
+          <MainButtons />
         )
       }
     >

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SendNoticeButton } from '../../components/broadcasts/BroadcastButtons';
-import { QueryView, Screen, Stack } from '../../components/common';
+import { Inset, QueryView, Screen } from '../../components/common';
 import { ConsultationsSection } from '../../components/consultations/ConsultationsSection';
 import { MessagePatientButton } from '../../components/consultations/MessagePatientButton';
 import { SendFollowUpButton } from '../../components/followUps/FollowUpButtons';
@@ -51,7 +51,7 @@ export function PatientFileScreen({ navigation, route: { params } }) {
   }
 
   const headerFor = patient => (
-    <Stack isPadded gap="smd">
+    <Inset>
       <PatientHeader patient={patient}>
         <MessagePatientButton patient={patient} />
         <SendFollowUpButton patient={patient} />
@@ -63,7 +63,7 @@ export function PatientFileScreen({ navigation, route: { params } }) {
         value={section}
         onChange={picked => navigation.setParams({ section: picked })}
       />
-    </Stack>
+    </Inset>
   );
 
   return (

@@ -1,11 +1,11 @@
 import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { BroadcastsButton } from '../../components/broadcasts/BroadcastButtons';
 import {
   Button,
   EmptyState,
+  Inset,
   PagedList,
   Row,
   Screen,
@@ -47,13 +47,13 @@ export function PatientsScreen({ navigation }) {
 
   const header = (
     <>
-      <Stack isPadded gap="smd" style={styles.aboveChips}>
+      <Inset>
         <Row wraps>
           <FollowUpsButton />
           <BroadcastsButton />
         </Row>
         <SearchBar label={t('patients.search')} onSearch={setQ} />
-      </Stack>
+      </Inset>
       <PatientFilters options={options} filters={filters} onChange={setPicked} />
     </>
   );
@@ -93,5 +93,3 @@ export function PatientsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ aboveChips: { paddingBottom: 0 } });

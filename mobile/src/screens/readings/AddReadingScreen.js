@@ -9,7 +9,7 @@ import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { usePatient } from '../../hooks/patients/usePatients';
 import { useCreateReading } from '../../hooks/readings/useReadings';
-import { describePatient, joinDetails } from '../../i18n/format';
+import { identifyPatient } from '../../i18n/format';
 
 export function AddReadingScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function AddReadingScreen({ route: { params } }) {
   return (
     <Screen
       title={t(`patients.sections.${kind}`)}
-      subtitle={patient && joinDetails(patient.name, describePatient(patient))}
+      subtitle={patient && identifyPatient(patient)}
       footer={<FormActions form={form} label={t('common.save')} onPress={save} hasLongForm />}
     >
       <ScrollPage>

@@ -8,7 +8,7 @@ import { useClientId } from '../../hooks/common/useClientId';
 import { usePatient } from '../../hooks/patients/usePatients';
 import { useRecord } from '../../hooks/records/useRecords';
 import { errorMessage } from '../../i18n/errors';
-import { describePatient, joinDetails } from '../../i18n/format';
+import { identifyPatient } from '../../i18n/format';
 import { queueEdit } from '../../services/edits/queue';
 import { studioToday } from '../../services/studioClock';
 
@@ -17,7 +17,7 @@ function PatientScreen({ title, patientId, children }) {
   const query = usePatient(patientId);
   const patient = query.data;
   return (
-    <Screen title={title} subtitle={patient && joinDetails(patient.name, describePatient(patient))}>
+    <Screen title={title} subtitle={patient && identifyPatient(patient)}>
       {/* A patient deleted meanwhile must not take the open form with them. */}
       {patient ? children(patient) : <QueryPlaceholder query={query} />}
     </Screen>

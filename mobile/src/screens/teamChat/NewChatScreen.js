@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { conversationSchema } from 'rules/schemas/teamChat.js';
 import {
-  Button,
   Card,
   EmptyState,
+  LinkButton,
   QueryView,
   Screen,
   ScreenFooter,
@@ -62,7 +62,7 @@ export function NewChatScreen({ navigation }) {
             />
           ) : (
             <EmptyState icon="account-plus-outline" title={t('teamChat.alone')}>
-              <Button label={t('settings.invite')} onPress={() => navigation.navigate('Members')} />
+              <LinkButton label={t('settings.invite')} to="Members" />
             </EmptyState>
           )
         }

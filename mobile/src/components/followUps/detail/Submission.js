@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { concernsIn, noteLines } from 'rules/followUps/note.js';
 import { readingsIn } from 'rules/followUps/vitalAnswers.js';
 import { formatDayAndTime, joinDetails } from '../../../i18n/format';
-import { Button, Card, ChipGroup, ListItem, Row, Text } from '../../common';
+import { Card, ChipGroup, LinkButton, ListItem, Row, Text } from '../../common';
 import { MessagePatientButton } from '../../consultations/MessagePatientButton';
 import { AnswerLines } from '../AnswerLines';
 import { CallButton } from '../ChaseButtons';
@@ -14,17 +14,16 @@ import { VoidSheet } from './VoidSheet';
 
 export function ContactButtons({ assignment: { id, patient } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Row wraps>
-      <MessagePatientButton patient={patient} mode="tile" icon="message-text-outline" />
+    <Row>
+      <MessagePatientButton patient={patient} />
       <CallButton assignmentId={id} patient={patient} mode="tile" />
-      <Button
-        grows
+      <LinkButton
         mode="tile"
         icon="note-plus-outline"
         label={t('records.add')}
-        onPress={() => navigation.navigate('AddRecord', { patientId: patient.id })}
+        to="AddRecord"
+        params={{ patientId: patient.id }}
       />
     </Row>
   );

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePlans } from '../../../hooks/followUps/usePlans';
 import { useTemplates } from '../../../hooks/followUps/useTemplates';
-import { Button, ChoiceChips, QueryView, Row } from '../../common';
+import { ChoiceChips, LinkButton, QueryView, Row } from '../../common';
 import { FieldFrame } from '../../forms';
 
 /** Sets the form's `templateId` or its `planId`, and clears the other. */
 export function FormOrPlanField({ form }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [templateId, planId] = useWatch({ control: form.control, name: ['templateId', 'planId'] });
   const { errors, isSubmitted } = useFormState({ control: form.control });
   const plans = usePlans().data ?? [];
@@ -40,17 +38,17 @@ export function FormOrPlanField({ form }) {
           {plans.length > 0 && choice('planId', t('followUps.sending.orPlan'), plans, planId)}
           {templates.length === 0 && (
             <Row wraps>
-              <Button
+              <LinkButton
                 grows
                 mode="outlined"
                 label={t('followUps.starters.title')}
-                onPress={() => navigation.navigate('StarterForms')}
+                to="StarterForms"
               />
-              <Button
+              <LinkButton
                 grows
                 mode="outlined"
                 label={t('followUps.templates.new')}
-                onPress={() => navigation.navigate('NewTemplate')}
+                to="NewTemplate"
               />
             </Row>
           )}

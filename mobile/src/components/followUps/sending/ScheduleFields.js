@@ -1,7 +1,7 @@
 // When a form is due, or when a plan starts for each patient.
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { describePatient, joinDetails } from '../../../i18n/format';
+import { identifyPatient } from '../../../i18n/format';
 import { Card, ChoiceChips, Stack, Text } from '../../common';
 import { DateField, TextField } from '../../forms';
 import { PlanSteps } from '../plans/PlanCard';
@@ -57,7 +57,7 @@ export function StartDates({ form, plan, patients, recipientCount }) {
           form={form}
           name={`dates.${patient.id}`}
           plan={plan}
-          label={joinDetails(patient.name, describePatient(patient))}
+          label={identifyPatient(patient)}
         />
       ))}
       <Text variant="detail" color="muted">

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RECIPIENT_GROUPS } from 'rules/schemas/assignments.js';
 import { useRecipients } from '../../../hooks/followUps/useSending';
-import { describePatient, joinDetails } from '../../../i18n/format';
+import { identifyPatient } from '../../../i18n/format';
 import { AudienceCount } from '../../audiences/AudienceCount';
 import { Stack, Text } from '../../common';
 import { ChoiceField, SwitchField } from '../../forms';
@@ -37,7 +37,7 @@ function RunningChoice({ form, group }) {
           label={t('followUps.sending.sendAgainTo')}
           options={group.patients.map(patient => ({
             value: patient.id,
-            label: joinDetails(patient.name, describePatient(patient)),
+            label: identifyPatient(patient),
             icon: 'checkbox-blank-outline',
           }))}
         />

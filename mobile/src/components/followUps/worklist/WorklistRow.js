@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TouchableRipple } from 'react-native-paper';
 import { formatDay, formatDayAndTime, joinDetails } from '../../../i18n/format';
-import { Card, Icon, Pill, Row, Stack, Text } from '../../common';
+import { Card, Checkbox, Icon, Pill, Row, Stack, Text } from '../../common';
 import { AnswerLines } from '../AnswerLines';
 import { ChaseButtons } from '../ChaseButtons';
 import { PatientLine } from '../PatientLine';
@@ -68,7 +68,6 @@ export const WorklistRow = memo(function Entry({ list, row, isSelected, onPress 
   const Body = BODIES[list];
   const isSelecting = isSelected !== undefined;
   const needsChasing = list === 'overdue' || (list === 'dueSoon' && !patient.linkedPatientUserId);
-  const tick = isSelected ? 'checkbox-marked' : 'checkbox-blank-outline';
   return (
     <Card role="article">
       <TouchableRipple
@@ -78,10 +77,7 @@ export const WorklistRow = memo(function Entry({ list, row, isSelected, onPress 
       >
         <Stack gap="xs">
           <PatientLine patient={patient}>
-            <Icon
-              name={isSelecting ? tick : 'chevron-right'}
-              color={isSelected ? 'primary' : 'muted'}
-            />
+            {isSelecting ? <Checkbox isChecked={isSelected} /> : <Icon name="chevron-right" />}
           </PatientLine>
           {title && <Text>{title}</Text>}
           {Body && <Body row={row} />}

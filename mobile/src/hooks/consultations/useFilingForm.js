@@ -1,0 +1,18 @@
+import { filingSchema } from 'rules/schemas/consultations.js';
+import { useClientId } from '../common/useClientId';
+import { useDraft } from '../common/useDraft';
+import { useSchemaForm } from '../common/useSchemaForm';
+
+export const isFileable = ({ kind, isUnsent }) => !isUnsent && ['message', 'note'].includes(kind);
+
+/** The form, with all of `messages` chosen. Its summary is a draft until `saveDraft('')`. */
+export function useFilingForm(threadId, messages) {
+  const { readDraft, saveDraft } = useDraft(`summary:${threadId}`);
+  const form = useSchemaForm(filingSchema, {
+    id: useClientId(),
+    type: 'note',
+    summary: readDraft() ?? '',
+    messageIds: messages.map(({ id }) => id),
+  });
+  return { form, saveDraft };
+}
