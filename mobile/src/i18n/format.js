@@ -1,6 +1,7 @@
 // Dates, times and patients as text. Times are the studio's, so that colleagues read the same.
 import dayjs from 'dayjs';
 import { t } from 'i18next';
+import truncate from 'lodash/truncate';
 import { ageOn, DATE_FORMAT, daysBetween } from 'rules/calendar.js';
 import { phoneSuffix } from 'rules/phone.js';
 import { studioTime, studioToday } from '../services/studioClock';
@@ -42,6 +43,10 @@ export const describePatient = ({ sex, birthDate, phone }) =>
   );
 
 export const identifyPatient = patient => joinDetails(patient.name, describePatient(patient));
+
+/** For a header, where a long name must not push out what follows it. */
+export const identifyBriefly = patient =>
+  identifyPatient({ ...patient, name: truncate(patient.name, { length: 24, omission: '…' }) });
 
 /** Options for a picker, labelled by the texts under `path`. */
 export const optionsFrom = (values, path) =>

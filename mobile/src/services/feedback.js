@@ -1,8 +1,12 @@
 // Short messages and confirmations, callable from anywhere. The topmost FeedbackHost draws them.
 import { t } from 'i18next';
+import debounce from 'lodash/debounce';
+import { AccessibilityInfo } from 'react-native';
 import { errorMessage } from '../i18n/errors';
 import { createEmitter } from './emitter';
 import { haptics } from './haptics';
+
+const TOAST_MS = 4000;
 
 const changes = createEmitter();
 let shown = { toast: null, toastTop: 0, question: null, hosts: [] };
@@ -21,7 +25,14 @@ export function addFeedbackHost(id) {
   return () => show({ hosts: shown.hosts.filter(host => host !== id) });
 }
 
-export const toast = text => show({ toast: text });
+// Timed here, since each sheet that opens or closes draws the toast anew.
+const hideToastSoon = debounce(() => show({ toast: null }), TOAST_MS);
+
+export function toast(text) {
+  show({ toast: text });
+  AccessibilityInfo.announceForAccessibility(text);
+  hideToastSoon();
+}
 
 export const placeToasts = toastTop => show({ toastTop });
 

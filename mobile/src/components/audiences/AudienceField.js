@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AUDIENCE_TYPES } from 'rules/schemas/audiences.js';
 import { optionsFrom } from '../../i18n/format';
-import { ChoiceChips } from '../common';
+import { ChoiceChips, Stack } from '../common';
 import { FieldFrame } from '../forms';
 import { Exclusions } from './Exclusions';
 import { DiagnosisChoice, TagChoice } from './GroupChoices';
@@ -22,18 +22,20 @@ export function AudienceField({ form, name = 'audience', hidesLabel }) {
   const change = changes => field.onChange({ ...audience, ...changes });
   const Choice = CHOICES[audience.type];
   return (
-    <FieldFrame label={hidesLabel ? undefined : t('audiences.title')} error={fieldState.error}>
-      <ChoiceChips
-        label={t('audiences.title')}
-        options={optionsFrom(AUDIENCE_TYPES, 'audiences.types').map(type => ({
-          ...type,
-          isHalf: true,
-        }))}
-        value={audience.type}
-        onChange={type => type !== audience.type && change({ type, ids: [] })}
-      />
-      {Choice && <Choice ids={audience.ids} onChange={ids => change({ ids })} />}
+    <Stack gap="xs">
+      <FieldFrame label={hidesLabel ? undefined : t('audiences.title')} error={fieldState.error}>
+        <ChoiceChips
+          label={t('audiences.title')}
+          options={optionsFrom(AUDIENCE_TYPES, 'audiences.types').map(type => ({
+            ...type,
+            isHalf: true,
+          }))}
+          value={audience.type}
+          onChange={type => type !== audience.type && change({ type, ids: [] })}
+        />
+        {Choice && <Choice ids={audience.ids} onChange={ids => change({ ids })} />}
+      </FieldFrame>
       <Exclusions exclude={audience.exclude} onChange={exclude => change({ exclude })} />
-    </FieldFrame>
+    </Stack>
   );
 }

@@ -21,7 +21,7 @@ export function Button({
   const accent = isDangerous ? 'danger' : 'primary';
   const color = mode === 'filled' ? 'onPrimary' : accent;
   const look = {
-    filled: { backgroundColor: colors[accent] },
+    filled: { minWidth: sizes.button, backgroundColor: colors[accent] },
     outlined: { borderColor: colors[accent], backgroundColor: colors.card },
     tile: styles.tile,
   }[mode];

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: space.xxs,
   },
-  half: { flexGrow: 1, minWidth: '45%' },
+  half: { flexGrow: 1, minWidth: '48%' },
   pressed: { opacity: opacity.disabled },
   chip: {
     minHeight: sizes.chip,

@@ -1,6 +1,6 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ErrorState } from './EmptyState';
+import { describeFailure, Failure } from './Failure';
 
 /** Offers a fresh start instead of a blank screen. Drafts and unsent messages live outside it. */
 export class CrashBoundary extends Component {
@@ -14,7 +14,10 @@ export class CrashBoundary extends Component {
     if (!this.state.error) return this.props.children;
     return (
       <View style={styles.centre}>
-        <ErrorState error={this.state.error} onRetry={() => this.setState({ error: null })} />
+        <Failure
+          {...describeFailure(this.state.error)}
+          onRetry={() => this.setState({ error: null })}
+        />
       </View>
     );
   }

@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../config/theme';
-import { errorMessage } from '../../i18n/errors';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -24,20 +21,12 @@ export function EmptyState({ icon, title, hint, children }) {
   );
 }
 
-export function ErrorState({ error, onRetry }) {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon={error.code === 'unreachable' ? 'cloud-off-outline' : 'alert-circle-outline'}
-      title={t('common.loadFailed')}
-      hint={errorMessage(error)}
-    >
-      <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
-    </EmptyState>
-  );
-}
-
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: space.sm, padding: space.xl },
-  action: { marginTop: space.sm, maxWidth: '100%' },
+  state: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xl,
+  },
+  action: { marginTop: space.sm, minWidth: sizes.thumbnail, maxWidth: '100%' },
 });

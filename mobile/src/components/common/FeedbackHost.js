@@ -1,20 +1,13 @@
 // Draws the toasts and confirmations asked for through services/feedback.
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Dialog, Portal, Snackbar } from 'react-native-paper';
-import { radius, sizes } from '../../config/theme';
-import {
-  addFeedbackHost,
-  getFeedback,
-  onFeedback,
-  toast as setToast,
-} from '../../services/feedback';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { colors, radius, shadow, sizes, space } from '../../config/theme';
+import { addFeedbackHost, getFeedback, onFeedback } from '../../services/feedback';
 import { Button } from './Button';
 import { Row, ScrollPage } from './Layout';
 import { Text } from './Text';
-
-const TOAST_MS = 4000;
 
 function Confirmation({ title, message, confirmLabel, cancelLabel, isDangerous, onAnswer }) {
   const { t } = useTranslation();
@@ -37,8 +30,7 @@ function Confirmation({ title, message, confirmLabel, cancelLabel, isDangerous, 
   );
 }
 
-export function FeedbackHost() {
-  const id = useId();
+export function FeedbackHost({ id = 'app' }) {
   const { toast, toastTop, question, hosts } = useSyncExternalStore(onFeedback, getFeedback);
   useEffect(() => addFeedbackHost(id), [id]);
   if (hosts.at(-1) !== id) return null;
@@ -48,16 +40,13 @@ export function FeedbackHost() {
       {question && <Confirmation {...question} />}
       {/* Under the header, where neither the keyboard nor a footer's button is. */}
       {toast && (
-        <Snackbar
-          key={toast}
-          visible
-          duration={TOAST_MS}
-          onDismiss={() => setToast(null)}
-          wrapperStyle={[styles.toast, { top: toastTop }]}
-          pointerEvents="none"
-        >
-          {toast}
-        </Snackbar>
+        <View style={[styles.toastLane, { top: toastTop }]}>
+          <View role="status" style={styles.toast}>
+            <Text variant="detail" color="onPrimary">
+              {toast}
+            </Text>
+          </View>
+        </View>
       )}
     </Portal>
   );
@@ -73,5 +62,18 @@ const styles = StyleSheet.create({
   },
   dialogContent: { marginTop: 0 },
   answers: { justifyContent: 'flex-end' },
-  toast: { bottom: 'auto' },
+  toastLane: {
+    position: 'absolute',
+    width: '100%',
+    alignItems: 'center',
+    padding: space.sm,
+    pointerEvents: 'none',
+  },
+  toast: {
+    ...shadow,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.text,
+  },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useIsOffline, useReportAge } from '../../hooks/common/useOffline';
-import { ErrorState } from './EmptyState';
+import { describeFailure, Failure } from './Failure';
 import { hasUsableData, QueryPlaceholder } from './QueryView';
 import { Text } from './Text';
 
@@ -20,7 +20,7 @@ function NextPageFailure({ error, onRetry }) {
       {t('offline.olderNotSaved')}
     </Text>
   ) : (
-    <ErrorState error={error} onRetry={onRetry} />
+    <Failure {...describeFailure(error)} onRetry={onRetry} />
   );
 }
 

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, sizes, space } from '../../config/theme';
+import { colors, maxScales, radius, sizes, space } from '../../config/theme';
 import { IconButton } from './Button';
 import { Fill, Row, ScrollPage } from './Layout';
 import { Overlay } from './Overlay';
@@ -29,13 +29,23 @@ export function Sheet({ title, onClose, holdsList, footer, children }) {
         <View style={[styles.sheet, holdsList && styles.tall, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
             <Fill style={styles.title}>
-              <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+              <Text
+                variant="heading"
+                role="heading"
+                aria-level={2}
+                maxScale={maxScales.header}
+                numberOfLines={2}
+              >
                 {title}
               </Text>
             </Fill>
             <IconButton label={t('common.close')} icon="close" color="muted" onPress={onClose} />
           </Row>
-          {holdsList ? <Fill>{children}</Fill> : <ScrollPage>{children}</ScrollPage>}
+          {holdsList ? (
+            <Fill style={styles.list}>{children}</Fill>
+          ) : (
+            <ScrollPage>{children}</ScrollPage>
+          )}
           {footer && <ScreenFooter>{footer}</ScreenFooter>}
         </View>
       </KeyboardAvoidingView>
@@ -59,6 +69,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   tall: { flexGrow: 1 },
+  list: { backgroundColor: colors.page },
   title: { paddingVertical: space.sm },
   header: {
     padding: space.xs,

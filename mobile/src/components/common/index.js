@@ -8,7 +8,7 @@ export { Checkbox, checkboxIcon } from './Checkbox';
 export { Chip, ChipGroup } from './Chip';
 export { ChoiceChips } from './ChoiceChips';
 export { CountTabs } from './CountTabs';
-export { EmptyState, ErrorState } from './EmptyState';
+export { EmptyState } from './EmptyState';
 export { Fact } from './Fact';
 export { Icon } from './Icon';
 export { InviteCode } from './InviteCode';

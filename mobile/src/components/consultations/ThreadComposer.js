@@ -2,6 +2,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { completeMention } from 'rules/mentions.js';
+import { maxScales } from '../../config/theme';
 import { useDraft } from '../../hooks/common/useDraft';
 import { useAnnounceTyping } from '../../hooks/consultations/usePresence';
 import { Composer } from '../chat/Composer';
@@ -58,7 +59,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
   const noteTools = (
     <>
       <Fill>
-        <Text variant="tag" color="caution">
+        <Text variant="tag" color="caution" maxScale={maxScales.header}>
           {t('consultations.noteHint')}
         </Text>
       </Fill>

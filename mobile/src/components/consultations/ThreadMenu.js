@@ -10,8 +10,9 @@ export function ThreadMenu({ consultation, onSelect, onClose }) {
   const { t } = useTranslation();
   const [isHandingOver, setIsHandingOver] = useState(false);
   const { run: mark } = useMark(consultation.id);
-  const markRow = (name, text) => (
+  const markRow = (name, text, icon) => (
     <SwitchRow
+      icon={icon}
       label={t(`consultations.${text}`)}
       detail={t(`consultations.${text}Hint`)}
       value={consultation[name]}
@@ -22,8 +23,8 @@ export function ThreadMenu({ consultation, onSelect, onClose }) {
   return (
     <Sheet title={consultation.patient.name} onClose={onClose}>
       <Stack gap="xs">
-        {markRow('isUrgent', 'urgent')}
-        {markRow('needsDoctor', 'needsDoctor')}
+        {markRow('isUrgent', 'urgent', 'alert-outline')}
+        {markRow('needsDoctor', 'needsDoctor', 'doctor')}
         <ListItem
           icon="account-arrow-right-outline"
           title={t('consultations.handOver')}

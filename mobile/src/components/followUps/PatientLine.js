@@ -7,7 +7,9 @@ export function PatientLine({ patient, children }) {
     <Row gap="smd">
       <Avatar name={patient.name} />
       <Fill>
-        <Text variant="strong">{patient.name}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {patient.name}
+        </Text>
         <Text variant="detail" color="muted">
           {describePatient(patient)}
         </Text>

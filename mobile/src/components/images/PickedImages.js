@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { sizes } from '../../config/theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, radius, sizes, space } from '../../config/theme';
 import { IconButton, Row } from '../common';
 import { Thumbnail } from './Thumbnail';
 
@@ -10,7 +10,7 @@ export function PickedImages({ images, onChange }) {
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
       {images.map((picked, position) => (
-        <Row key={position} gap="xxs">
+        <Row key={position} gap="xxs" style={styles.picked}>
           <Thumbnail picked={picked} size={sizes.avatarLarge} />
           <IconButton
             label={t('images.remove')}
@@ -23,3 +23,7 @@ export function PickedImages({ images, onChange }) {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  picked: { marginRight: space.sm, borderRadius: radius.field, backgroundColor: colors.page },
+});

@@ -1,6 +1,6 @@
 export default {
   title: ['Audit trail', '操作记录'],
-  subtitle: ['Who did what with which patient’s file', '谁在何时查看或改动了哪位患者的档案'],
+  subtitle: ['Who did what in which file', '谁在何时查看或改动了哪位患者的档案'],
   actions: {
     opened: ['Opened', '查看'],
     created: ['Added', '新建'],

@@ -22,7 +22,7 @@ export default {
   waited: ['Waiting {{time}}', '已等{{time}}'],
   waitedTooLong: ['Past target · {{time}}', '已超时 · {{time}}'],
   duration: {
-    underMinute: ['<1 min', '不到1分钟'],
+    underMinute: ['<1 min', '<1分钟'],
     minutes: ['{{amount}} min', '{{amount}}分钟'],
     hours: ['{{amount}} h', '{{amount}}小时'],
     days: ['{{amount}} d', '{{amount}}天'],

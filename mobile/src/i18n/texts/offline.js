@@ -1,7 +1,7 @@
 export default {
   reconnecting: ['Reconnecting live updates…', '正在恢复实时更新…'],
   notRefreshed: ['Couldn’t refresh', '刷新失败'],
-  lastUpdated: ['Last updated {{time}}', '更新于 {{time}}'],
+  lastUpdated: ['Last updated {{time}}', '更新于{{time}}'],
   waiting_one: ['{{count}} edit waiting', '{{count}} 项修改待同步'],
   waiting_other: ['{{count}} edits waiting', '{{count}} 项修改待同步'],
   refused_one: ['{{count}} edit could not be saved', '{{count}} 项修改未能保存'],

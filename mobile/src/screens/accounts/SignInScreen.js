@@ -5,7 +5,7 @@ import { DemoAccounts } from '../../components/accounts/DemoAccounts';
 import { EmailStep } from '../../components/accounts/EmailStep';
 import { LanguageChoice } from '../../components/accounts/LanguageChoice';
 import { ServerStep } from '../../components/accounts/ServerStep';
-import { Icon, ListItem, Screen, ScrollPage, Stack } from '../../components/common';
+import { Card, Icon, ListItem, Screen, ScrollPage, Stack } from '../../components/common';
 import { useServerAddress } from '../../hooks/accounts/useSignIn';
 
 export function SignInScreen() {
@@ -35,13 +35,15 @@ export function SignInScreen() {
           <Stack>
             <DemoAccounts />
             <EmailStep email={email} onSent={askCode} />
-            <ListItem
-              icon="server-network"
-              title={t('accounts.server')}
-              detail={address}
-              right={<Icon name="pencil-outline" />}
-              onPress={() => setStep('server')}
-            />
+            <Card>
+              <ListItem
+                icon="server-network"
+                title={t('accounts.server')}
+                detail={address}
+                right={<Icon name="pencil-outline" />}
+                onPress={() => setStep('server')}
+              />
+            </Card>
           </Stack>
         )}
         {step === 'code' && (

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { PatientNotice } from '../../components/broadcasts/PatientNotices';
-import { Card, EmptyState, PagedList, Screen } from '../../components/common';
+import { Card, EmptyState, PagedList } from '../../components/common';
+import { PatientScreen } from '../../components/patients/PatientScreen';
 import { usePatientNotices } from '../../hooks/broadcasts/useBroadcasts';
-import { usePatient } from '../../hooks/patients/usePatients';
-import { identifyPatient } from '../../i18n/format';
 
 const renderNotice = notice => (
   <Card>
@@ -13,14 +12,16 @@ const renderNotice = notice => (
 
 export function PatientNoticesScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const patient = usePatient(params.patientId).data;
+  const query = usePatientNotices(params.patientId);
   return (
-    <Screen title={t('broadcasts.file.title')} subtitle={patient && identifyPatient(patient)}>
-      <PagedList
-        query={usePatientNotices(params.patientId)}
-        renderItem={renderNotice}
-        empty={<EmptyState icon="bullhorn-outline" title={t('broadcasts.file.empty')} />}
-      />
-    </Screen>
+    <PatientScreen title={t('broadcasts.file.title')} patientId={params.patientId}>
+      {() => (
+        <PagedList
+          query={query}
+          renderItem={renderNotice}
+          empty={<EmptyState icon="bullhorn-outline" title={t('broadcasts.file.empty')} />}
+        />
+      )}
+    </PatientScreen>
   );
 }

@@ -15,7 +15,7 @@ import { toEntries, withEntries } from '../../hooks/followUps/answerEntries';
 import { untilFresh } from '../../hooks/followUps/untilFresh';
 import { useAssignment, useAssignmentAction } from '../../hooks/followUps/useAssignments';
 import { useKeptForm } from '../../hooks/common/useKeptForm';
-import { identifyPatient } from '../../i18n/format';
+import { identifyBriefly } from '../../i18n/format';
 import { toast } from '../../services/feedback';
 
 /** `closedNotice` says why nothing can be saved; what was typed stays in sight. */
@@ -120,7 +120,7 @@ function Correction({ assignment }) {
 function AnswersScreen({ title, query, Form }) {
   const patient = query.data?.patient;
   return (
-    <Screen title={title} subtitle={patient && identifyPatient(patient)}>
+    <Screen title={title} subtitle={patient && identifyBriefly(patient)}>
       <QueryView query={query}>
         {assignment => <Form key={assignment.id} assignment={assignment} />}
       </QueryView>

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { readingSchema } from 'rules/schemas/readings.js';
 import { VITAL_LIMITS, VITAL_UNITS, VITALS_OF } from 'rules/vitals.js';
-import { Card, Screen, ScrollPage } from '../../components/common';
+import { Card, ScrollPage } from '../../components/common';
 import { FormActions, TextField } from '../../components/forms';
+import { PatientScreen } from '../../components/patients/PatientScreen';
 import { MeasuredAtFields } from '../../components/readings/MeasuredAtFields';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
-import { usePatient } from '../../hooks/patients/usePatients';
 import { useCreateReading } from '../../hooks/readings/useReadings';
-import { identifyPatient } from '../../i18n/format';
 
 export function AddReadingScreen({ route: { params } }) {
   const { t } = useTranslation();
   const kind = params.kind === 'spo2' ? 'spo2' : 'bp';
   const vitals = [...VITALS_OF[kind], 'pulse'];
-  const patient = usePatient(params.patientId).data;
   const form = useSchemaForm(readingSchema, {
     id: useClientId(),
     kind,
@@ -26,28 +24,30 @@ export function AddReadingScreen({ route: { params } }) {
   const save = form.submitWith(values => attempt(values).then(() => leave()));
 
   return (
-    <Screen
+    <PatientScreen
       title={t(`patients.sections.${kind}`)}
-      subtitle={patient && identifyPatient(patient)}
+      patientId={params.patientId}
       footer={<FormActions form={form} label={t('common.save')} onPress={save} hasLongForm />}
     >
-      <ScrollPage>
-        <Card gap="md">
-          {vitals.map((vital, index) => (
-            <TextField
-              key={vital}
-              form={form}
-              name={vital}
-              label={t(`readings.vitals.${vital}`)}
-              hint={t('readings.range', { ...VITAL_LIMITS[vital], unit: VITAL_UNITS[vital] })}
-              isOptional={vital === 'pulse'}
-              inputMode="numeric"
-              autoFocus={index === 0}
-            />
-          ))}
-          <MeasuredAtFields form={form} />
-        </Card>
-      </ScrollPage>
-    </Screen>
+      {() => (
+        <ScrollPage>
+          <Card gap="md">
+            {vitals.map((vital, index) => (
+              <TextField
+                key={vital}
+                form={form}
+                name={vital}
+                label={t(`readings.vitals.${vital}`)}
+                hint={t('readings.range', { ...VITAL_LIMITS[vital], unit: VITAL_UNITS[vital] })}
+                isOptional={vital === 'pulse'}
+                inputMode="numeric"
+                autoFocus={index === 0}
+              />
+            ))}
+            <MeasuredAtFields form={form} />
+          </Card>
+        </ScrollPage>
+      )}
+    </PatientScreen>
   );
 }

@@ -2,27 +2,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isEditableRecord } from 'rules/schemas/records.js';
-import { EmptyState, QueryPlaceholder, QueryView, Screen } from '../../components/common';
+import { EmptyState, QueryView } from '../../components/common';
+import { PatientScreen } from '../../components/patients/PatientScreen';
 import { RecordForm } from '../../components/records/RecordForm';
 import { useClientId } from '../../hooks/common/useClientId';
-import { usePatient } from '../../hooks/patients/usePatients';
 import { useRecord } from '../../hooks/records/useRecords';
 import { errorMessage } from '../../i18n/errors';
-import { identifyPatient } from '../../i18n/format';
 import { queueEdit } from '../../services/edits/queue';
 import { studioToday } from '../../services/studioClock';
-
-/** No record is written without its patient's name above it. */
-function PatientScreen({ title, patientId, children }) {
-  const query = usePatient(patientId);
-  const patient = query.data;
-  return (
-    <Screen title={title} subtitle={patient && identifyPatient(patient)}>
-      {/* A patient deleted meanwhile must not take the open form with them. */}
-      {patient ? children(patient) : <QueryPlaceholder query={query} />}
-    </Screen>
-  );
-}
 
 export function AddRecordScreen({ route: { params } }) {
   const { t } = useTranslation();

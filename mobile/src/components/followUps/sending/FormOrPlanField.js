@@ -2,7 +2,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePlans } from '../../../hooks/followUps/usePlans';
 import { useTemplates } from '../../../hooks/followUps/useTemplates';
-import { ChoiceChips, LinkButton, QueryView, Row } from '../../common';
+import { ChoiceChips, LinkButton, QueryView, Row, Text } from '../../common';
 import { FieldFrame } from '../../forms';
 
 /** Sets the form's `templateId` or its `planId`, and clears the other. */
@@ -37,20 +37,25 @@ export function FormOrPlanField({ form }) {
           {choice('templateId', t('followUps.template'), templates, templateId)}
           {plans.length > 0 && choice('planId', t('followUps.sending.orPlan'), plans, planId)}
           {templates.length === 0 && (
-            <Row wraps>
-              <LinkButton
-                grows
-                mode="outlined"
-                label={t('followUps.starters.title')}
-                to="StarterForms"
-              />
-              <LinkButton
-                grows
-                mode="outlined"
-                label={t('followUps.templates.new')}
-                to="NewTemplate"
-              />
-            </Row>
+            <>
+              <Text variant="detail" color="muted">
+                {t('followUps.templates.emptyHint')}
+              </Text>
+              <Row wraps>
+                <LinkButton
+                  grows
+                  mode="outlined"
+                  label={t('followUps.starters.title')}
+                  to="StarterForms"
+                />
+                <LinkButton
+                  grows
+                  mode="outlined"
+                  label={t('followUps.templates.new')}
+                  to="NewTemplate"
+                />
+              </Row>
+            </>
           )}
         </>
       )}
