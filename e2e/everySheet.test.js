@@ -15,7 +15,7 @@ const SHEETS = [
   [THREAD, ['Close', /^File to record with/]],
   [THREAD, ['Quick replies']],
   ['quick-replies', ['New quick reply']],
-  ['broadcasts/new', ['Saved notices']],
+  ['broadcasts/new', ['Saved notices', /^Edit /]],
   ['broadcasts/:broadcastId/copy', ['See names']],
   ['broadcasts/:broadcastId/copy', ['Save for reuse']],
   ['broadcasts/:broadcastId/copy', ['Send']],

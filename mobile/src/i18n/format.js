@@ -34,6 +34,8 @@ export const formatRecent = instant =>
 
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+export const joinNames = names => names.join(t('common.listSeparator'));
+
 /** Sex, age and the end of the phone number: what tells two patients of one name apart. */
 export const describePatient = ({ sex, birthDate, phone }) =>
   joinDetails(

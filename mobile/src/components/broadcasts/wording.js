@@ -1,9 +1,7 @@
 // A broadcast's audience and time, in words.
 import i18next, { t } from 'i18next';
 import { diagnosisName } from 'rules/diagnosisTerms.js';
-import { formatDay, formatDayAndTime, joinDetails } from '../../i18n/format';
-
-const listed = names => names.join(t('broadcasts.listSeparator'));
+import { formatDay, formatDayAndTime, joinDetails, joinNames } from '../../i18n/format';
 
 export function describeAudience({ audience, groupNames, correctsId }) {
   if (correctsId) return t('broadcasts.audience.ofOriginal');
@@ -15,8 +13,8 @@ export function describeAudience({ audience, groupNames, correctsId }) {
     ...(individuals ? [t('patients.count', { count: individuals })] : []),
   ];
   return joinDetails(
-    listed(groups) || t(`audiences.types.${audience.type}`),
-    exceptions.length > 0 && t('broadcasts.audience.except', { names: listed(exceptions) }),
+    joinNames(groups) || t(`audiences.types.${audience.type}`),
+    exceptions.length > 0 && t('broadcasts.audience.except', { names: joinNames(exceptions) }),
   );
 }
 

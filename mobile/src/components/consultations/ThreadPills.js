@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useWaitingTime } from '../../hooks/consultations/useWaitingTime';
+import { joinNames } from '../../i18n/format';
 import { Pill } from '../common';
 import { formatDuration } from './duration';
 
@@ -27,7 +28,7 @@ function WaitingPill({ since }) {
 /** "Urgent", with the alarm phrases that made it so. */
 export function UrgentPill({ alarms }) {
   const { t } = useTranslation();
-  const phrases = alarms?.join(t('consultations.listSeparator'));
+  const phrases = alarms && joinNames(alarms);
   return (
     <Pill
       tone="danger"

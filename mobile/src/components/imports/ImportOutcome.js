@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
+import { joinNames } from '../../i18n/format';
 import { Banner, CountTabs, EmptyState, Stack } from '../common';
 import { DuplicateRow, NewRow, RefusedRow } from './ImportRows';
 
@@ -41,7 +42,7 @@ export function ImportOutcome({ outcome, isSaved }) {
         <Banner
           key={kind}
           icon="eye-off-outline"
-          text={t(`imports.${kind}`, { names: outcome[kind].join(t('imports.comma')) })}
+          text={t(`imports.${kind}`, { names: joinNames(outcome[kind]) })}
         />
       ))}
       <CountTabs

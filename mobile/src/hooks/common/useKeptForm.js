@@ -1,6 +1,7 @@
 import cloneDeep from 'lodash/cloneDeep';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useRef, useState } from 'react';
+import { flushStore } from '../../store';
 import { useDraft } from './useDraft';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -29,10 +30,11 @@ export function useKeptForm(key, schema, defaultValues, isSame = isEqual) {
     isRestored: Boolean(draft),
     /** Keeps the values even if nothing was typed. */
     keep: () => saveDraft(cloneDeep(getValues())),
-    /** For leaving: nothing more is kept after it. */
+    /** For leaving: nothing more is kept after it. Resolves once a restart would not bring it back. */
     forget() {
       watching.current.unsubscribe();
       saveDraft(null);
+      return flushStore();
     },
     startOver() {
       reset(cloneDeep(untouched));

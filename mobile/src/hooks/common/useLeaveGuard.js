@@ -16,7 +16,7 @@ export function useLeaveGuard(hasUnsavedInput, onDiscard) {
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (!isSaved.current) {
       if (!(await confirmDiscard())) return;
-      onDiscard?.();
+      await onDiscard?.();
     }
     navigation.dispatch(data.action);
   });

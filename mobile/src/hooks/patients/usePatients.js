@@ -23,6 +23,10 @@ export function usePatients(filters) {
   return copied.isRestoring ? { ...query, isRestoring: true } : query;
 }
 
+/** Reads the list from the device before its tab is opened, so that no tap waits for decrypting. */
+export const usePatientsAhead = () =>
+  usePagedQuery('patients', {}, api.listPatients, { enabled: false, notifyOnChangeProps: [] });
+
 export const usePatientCounts = () =>
   useQuery({ queryKey: ['patients', { counts: true }], queryFn: api.countPatients });
 

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import sumBy from 'lodash/sumBy';
-import { useTranslation } from 'react-i18next';
 import { queryClient } from '../../api/queryClient';
 import * as api from '../../api/teamChat';
+import { joinNames } from '../../i18n/format';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
 
@@ -27,12 +27,8 @@ export const useStartConversation = () =>
 
 /** Gives conversation => its title, or else the other members' names. */
 export function useConversationName() {
-  const { t } = useTranslation();
   const me = useMe();
   return ({ title, members }) =>
     title ??
-    members
-      .filter(({ id }) => id !== me.id)
-      .map(({ displayName }) => displayName)
-      .join(t('teamChat.nameSeparator'));
+    joinNames(members.filter(({ id }) => id !== me.id).map(({ displayName }) => displayName));
 }

@@ -13,7 +13,6 @@ export default {
   emptyHint: ['Send one notice to many patients at once.', '一条通知，可同时发给多位患者。'],
   noMatch: ['No broadcast matches', '没有符合条件的群发'],
   noMatchHint: ['Try other words, or choose “All”.', '请换个关键词，或选择“全部”。'],
-  listSeparator: [', ', '、'],
   states: {
     label: ['State', '状态'],
     scheduled: ['Scheduled', '待发送'],

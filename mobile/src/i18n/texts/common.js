@@ -20,6 +20,7 @@ export default {
   loadFailed: ['Couldn’t load this', '加载失败'],
   clearSearch: ['Clear search', '清除搜索'],
   removeNamed: ['Remove {{name}}', '移除{{name}}'],
+  listSeparator: [', ', '、'],
   optional: ['{{label}} (optional)', '{{label}}（选填）'],
   characters: ['{{used}} / {{max}}', '{{used}} / {{max}}'],
   checkFields: ['Check the marked fields.', '请检查标红的内容。'],

@@ -16,7 +16,6 @@ export default {
   noMessagesHint: ['What you send appears in the patient’s app.', '发送后，患者会在患者端看到。'],
   unread: ['{{count}} unread', '{{count}} 条未读'],
   preview: ['{{name}}: {{text}}', '{{name}}：{{text}}'],
-  listSeparator: [', ', '、'],
   openFile: ['Open patient file', '打开患者档案'],
 
   waited: ['Waiting {{time}}', '已等{{time}}'],

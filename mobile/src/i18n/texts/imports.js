@@ -53,7 +53,6 @@ export default {
     'Only one sheet is read. Left out: {{names}}',
     '每次只读取一个工作表，以下工作表不会导入：{{names}}',
   ],
-  comma: [', ', '、'],
   rows: ['Rows of the file', '文件中的行'],
   row: ['Row {{row}}', '第 {{row}} 行'],
   noName: ['No name', '没有姓名'],

@@ -13,7 +13,6 @@ export default {
   pickHint: ['Pick one, or several for a group.', '选择一位为私聊，选择多位为群聊。'],
   groupName: ['Group name', '群名称'],
   start: ['Start chat', '开始聊天'],
-  nameSeparator: [', ', '、'],
   preview: ['{{name}}: {{text}}', '{{name}}：{{text}}'],
   noMessages: ['No messages yet', '暂无消息'],
   message: ['Message', '输入消息'],

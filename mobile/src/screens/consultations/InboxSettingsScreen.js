@@ -14,6 +14,7 @@ import { AlarmPhrasesCard } from '../../components/consultations/AlarmPhrasesCar
 import { formatDuration } from '../../components/consultations/duration';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useInboxSettings } from '../../hooks/consultations/useInboxSettings';
+import { joinNames } from '../../i18n/format';
 
 function HoursCard({ settings, onEdit }) {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ function HoursCard({ settings, onEdit }) {
   const isOwner = useMe().role === 'owner';
   const describe = ({ days, from, to }) => {
     const names = [...days].sort().map(day => t(`inbox.weekdays.${day}`));
-    return `${names.join(t('consultations.listSeparator'))}  ${from}–${to}`;
+    return `${joinNames(names)}  ${from}–${to}`;
   };
   return (
     <Card

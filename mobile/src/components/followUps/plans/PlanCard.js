@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
+import { joinNames } from '../../../i18n/format';
 import { Card, Text } from '../../common';
 
 /** A plan's steps in a line for each form. */
@@ -10,10 +11,7 @@ export function PlanSteps({ plan: { steps, startLabel } }) {
     <>
       {Object.entries(groupBy(steps, 'title')).map(([title, ofForm]) => (
         <Text key={title} variant="detail">
-          {t('followUps.plans.line', {
-            title,
-            offsets: ofForm.map(offsetOf).join(t('followUps.comma')),
-          })}
+          {t('followUps.plans.line', { title, offsets: joinNames(ofForm.map(offsetOf)) })}
         </Text>
       ))}
       <Text variant="detail" color="muted">

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RECIPIENT_GROUPS } from 'rules/schemas/assignments.js';
 import { useRecipients } from '../../../hooks/followUps/useSending';
-import { identifyPatient } from '../../../i18n/format';
+import { identifyPatient, joinNames } from '../../../i18n/format';
 import { AudienceCount } from '../../audiences/AudienceCount';
 import { Stack, Text } from '../../common';
 import { ChoiceField, SwitchField } from '../../forms';
@@ -19,7 +19,7 @@ function Names({ name, group }) {
   return (
     <>
       <Text variant="label">{t(`followUps.sending.lines.${name}`, { count })}</Text>
-      <Text variant="detail">{names.join(t('followUps.comma'))}</Text>
+      <Text variant="detail">{joinNames(names)}</Text>
     </>
   );
 }

@@ -1,7 +1,6 @@
 export default {
   title: ['Follow-ups', '随访'],
   titleWaiting: ['Follow-ups ({{waiting}})', '随访（{{waiting}}）'],
-  comma: [', ', '、'],
   states: {
     pending: ['Pending', '待填写'],
     overdue: ['Overdue', '已逾期'],
