@@ -1,5 +1,4 @@
 // The Express application: the API, its reference, and the browser app.
-import { fileURLToPath } from 'node:url';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -9,8 +8,8 @@ import { Refusal } from '../rules/errors/index.js';
 import { sendError } from './middlewares/errors.js';
 import { buildOpenApi } from './routes/core/openApi.js';
 import { createRouter } from './routes/core/router.js';
+import { webApp } from './webApp.js';
 
-const WEB_APP = fileURLToPath(new URL('../mobile/web/dist/', import.meta.url));
 const LOOPBACK = ['http', 'ws'].flatMap(scheme => [
   `${scheme}://localhost:*`,
   `${scheme}://127.0.0.1:*`,
@@ -57,20 +56,7 @@ export function createApp(runtime, routes) {
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.get('/openapi.json', (_request, response) => response.json(openApi()));
   app.use('/docs', async (...exchange) => (await referencePage())(...exchange));
-  app.use(
-    '/app/assets',
-    express.static(`${WEB_APP}assets`, {
-      fallthrough: false,
-      setHeaders: response =>
-        response.setHeader('Cache-Control', 'public, max-age=31536000, immutable'),
-    }),
-  );
-  app.get('/app/worker.js', (_request, response) =>
-    response.sendFile('worker.js', { root: WEB_APP }),
-  );
-  app.get('/app{/*screen}', (_request, response) =>
-    response.sendFile('index.html', { root: WEB_APP }),
-  );
+  app.use('/app', webApp);
 
   app.use((_request, _response, next) => next(new Refusal('not_found')));
   app.use(sendError);

@@ -1,5 +1,7 @@
 // Builds the phone app's own source for the browser, through react-native-web.
+import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
 import { defineConfig, transformWithOxc } from 'vite';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
@@ -14,11 +16,22 @@ const jsxInJs = {
       : null,
 };
 
+// The server sends these as they are, rather than compressing for each visitor.
+const compressedTwins = {
+  name: 'compressed-twins',
+  writeBundle({ dir }, bundle) {
+    for (const name of Object.keys(bundle).filter(file => file.startsWith('assets/'))) {
+      const file = `${dir}/${name}`;
+      fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file), { level: 9 }));
+    }
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   base: '/app/',
   logLevel: mode === 'production' ? 'warn' : 'info',
-  plugins: [jsxInJs],
+  plugins: [jsxInJs, compressedTwins],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {
     extensions,
