@@ -4,6 +4,8 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import cli from '@react-native-community/cli';
+import { bundleCommand } from '@react-native/community-cli-plugin';
 import { ROOT } from './commands.js';
 
 const HERMESC = {
@@ -12,31 +14,33 @@ const HERMESC = {
   win32: 'win64-bin/hermesc.exe',
 };
 const hermesc = path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC[process.platform]);
-const reactNative = path.join(ROOT, 'node_modules/react-native/cli.js');
 
-const run = (program, options) =>
-  execFileSync(program, options, { cwd: path.join(ROOT, 'mobile'), stdio: 'inherit' });
+process.chdir(path.join(ROOT, 'mobile'));
+const project = await cli.loadConfigAsync({});
 
-function bundleFor(platform, folder) {
+async function bundleFor(platform, folder) {
   const bundle = path.join(folder, `${platform}.js`);
   const bytecode = path.join(folder, `${platform}.hbc`);
-  run(process.execPath, [
-    reactNative,
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--minify=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundle}`,
-    `--assets-dest=${path.join(folder, platform)}`,
-  ]);
-  run(hermesc, ['-emit-binary', '-O0', '-w', '-out', bytecode, bundle]);
+  // What `react-native bundle` runs.
+  await bundleCommand.func([], project, {
+    config: path.join(ROOT, 'scripts/metro/config.cjs'),
+    platform,
+    dev: false,
+    minify: false,
+    unstableTransformProfile: 'default',
+    entryFile: 'index.js',
+    bundleOutput: bundle,
+    assetsDest: path.join(folder, platform),
+  });
+  execFileSync(hermesc, ['-emit-binary', '-O0', '-w', '-out', bytecode, bundle], {
+    stdio: 'inherit',
+  });
   console.log(`${platform}: ${(fs.statSync(bytecode).size / 1e6).toFixed(1)} MB of bytecode`);
 }
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'afib-bundles-'));
 try {
-  for (const platform of ['android', 'ios']) bundleFor(platform, scratch);
+  for (const platform of ['android', 'ios']) await bundleFor(platform, scratch);
 } finally {
   fs.rmSync(scratch, { recursive: true });
 }
