@@ -1,6 +1,6 @@
 // Makes a clone ready to run, with nothing but Node installed. npm also runs this before it
 // packs, and when it installs from a git URL, so that the package holds the browser app.
-import { ensurePackages } from './packages.js';
+import { ensurePackages, ensureSqlite } from './packages.js';
 import { ensureWebApp } from './webApp.js';
 
 // npm's own preparation of a git package is global too, and links to a folder that it then deletes.
@@ -12,4 +12,5 @@ if (process.env.npm_config_global === 'true' && process.env._PACOTE_NO_PREPARE_)
 }
 
 ensurePackages();
+ensureSqlite();
 ensureWebApp();

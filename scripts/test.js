@@ -1,33 +1,46 @@
-// Runs every check, two at a time, and prints each one's output whole when it ends.
+// Installs what is missing and runs every check, two at a time. Each one's output is printed whole
+// when it ends. It imports no package, as it runs before any is there.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import sumBy from 'lodash/sumBy.js';
-import { ensureChromium } from './chromium.js';
 import { ROOT } from './commands.js';
+import { ensurePackages } from './packages.js';
 
 const AT_ONCE = 2;
+const cores = os.availableParallelism();
+const halfTheCores = Math.ceil(cores / 2);
 
-// The slowest start first, so that the short ones fill the gaps.
-const CHECKS = [
-  { script: 'test:browser', isJest: true },
-  { script: 'test:server', isJest: true },
-  { script: 'test:bundles' },
-  { script: 'test:app', isJest: true },
-  { script: 'lint' },
+const npm = (name, options) => ({ name, command: `npm run --silent ${name}`, ...options });
+const ensure = name => ({ name, command: `node scripts/ensure.js ${name}` });
+
+// What needs no database runs while SQLite compiles. The browser tests often wait, and are the
+// longest, so they take more than their share of workers.
+const STEPS = [
+  ensure('sqlite'),
+  ensure('webApp'),
+  ensure('chromium'),
+  npm('test:bundles'),
+  npm('test:browser', { needs: ['sqlite', 'webApp', 'chromium'], jestWorkers: Math.min(cores, 4) }),
+  npm('test:app', { needs: ['sqlite'], jestWorkers: halfTheCores }),
+  npm('test:server', { needs: ['sqlite'], jestWorkers: halfTheCores }),
+  npm('lint'),
 ];
 
-const jestWorkers = Math.max(1, Math.floor(os.availableParallelism() / AT_ONCE));
+// Babel and Jest make much short-lived garbage, for which Node's default leaves too little room.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
-async function runCheck({ script, isJest }, folder) {
-  const report = path.join(folder, `${script.replace(':', '-')}.json`);
-  const options = isJest ? `-- --maxWorkers=${jestWorkers} --json --outputFile="${report}"` : '';
+async function runStep({ name, command, jestWorkers }, folder) {
+  const report = path.join(folder, `${name.replace(':', '-')}.json`);
+  const options = jestWorkers
+    ? `-- --maxWorkers=${jestWorkers} --json --outputFile="${report}"`
+    : '';
   const startedAt = Date.now();
-  console.log(`Started ${script}`);
-  const child = spawn(`npm run --silent ${script} ${options}`, {
+  console.log(`Started ${name}`);
+  const child = spawn(`${command} ${options}`, {
     cwd: ROOT,
+    env: { ...process.env, NODE_OPTIONS },
     shell: true,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -37,34 +50,50 @@ async function runCheck({ script, isJest }, folder) {
 
   const isPassed = status === 0;
   const seconds = Math.round((Date.now() - startedAt) / 1000);
-  console.log(`\n== ${script} ${isPassed ? 'passed' : 'FAILED'} in ${seconds} s ==`);
+  console.log(`\n== ${name} ${isPassed ? 'passed' : 'FAILED'} in ${seconds} s ==`);
   console.log(Buffer.concat(output).toString());
 
   const counts = fs.existsSync(report) ? JSON.parse(fs.readFileSync(report, 'utf8')) : {};
   return {
-    script,
+    name,
     isPassed,
     passed: counts.numPassedTests ?? 0,
-    // A check that broke without a failing test counts as one, so "0 failed" can be trusted.
+    // A step that broke without a failing test counts as one, so "0 failed" can be trusted.
     failed: counts.numFailedTests || Number(!isPassed),
   };
 }
 
-ensureChromium();
+/** Starts the first step whose needs have ended, whenever there is room. */
+async function runSteps(folder) {
+  const waiting = new Set(STEPS);
+  const running = new Set();
+  const ended = new Map();
+  while (ended.size < STEPS.length) {
+    const next = [...waiting].find(({ needs = [] }) => needs.every(name => ended.has(name)));
+    if (next && running.size < AT_ONCE) {
+      waiting.delete(next);
+      const run = runStep(next, folder).then(result => {
+        ended.set(next.name, result);
+        running.delete(run);
+      });
+      running.add(run);
+    } else {
+      await Promise.race(running);
+    }
+  }
+  return [...ended.values()];
+}
+
+ensurePackages();
 
 const reports = fs.mkdtempSync(path.join(os.tmpdir(), 'afib-tests-'));
-const waiting = [...CHECKS];
-const results = [];
-await Promise.all(
-  Array.from({ length: AT_ONCE }, async () => {
-    while (waiting.length > 0) results.push(await runCheck(waiting.shift(), reports));
-  }),
-);
+const results = await runSteps(reports);
 fs.rmSync(reports, { recursive: true });
 
-const broken = results.filter(({ isPassed }) => !isPassed).map(({ script }) => script);
+const broken = results.filter(({ isPassed }) => !isPassed).map(({ name }) => name);
 if (broken.length > 0) {
   console.log(`Failed checks: ${broken.join(', ')}`);
   process.exitCode = 1;
 }
-console.log(`${sumBy(results, 'passed')} passed, ${sumBy(results, 'failed')} failed`);
+const total = count => results.reduce((sum, result) => sum + result[count], 0);
+console.log(`${total('passed')} passed, ${total('failed')} failed`);
