@@ -4,9 +4,10 @@ module.exports = {
   testMatch: ['<rootDir>/src/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest/deviceMocks.js'],
   moduleNameMapper: { '^rules/(.*)$': '<rootDir>/../rules/$1' },
-  transform: { '\\.[cm]?[jt]sx?$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
+  transform: { '\\.[cm]?[jt]sx?$': './jest/transformer.js' },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@shopify|@noble|@reduxjs|react-redux|immer|uuid|standard-navigation))',
   ],
-  testTimeout: 60000,
+  // The first screen drawn also waits for Babel to transform React Native.
+  testTimeout: 180000,
 };

@@ -1,4 +1,6 @@
 // One user's device. It finds controls as a person or a screen reader would: by role and name.
+import { storageAtRest } from './storageWork.js';
+
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
 
 export class Phone {
@@ -11,11 +13,19 @@ export class Phone {
     page.on('pageerror', error => this.crashes.push(error.stack));
   }
 
-  open(path) {
+  async open(path) {
+    await storageAtRest(this.page);
     return this.page.goto(`${this.server.url}/app/${path}`);
   }
 
-  restart() {
+  /** Changes the address without loading it. */
+  async setAddress(path) {
+    await this.page.waitForURL(/\/app\/./);
+    await this.page.evaluate(to => history.replaceState(null, '', to), `/app/${path}`);
+  }
+
+  async restart() {
+    await storageAtRest(this.page);
     return this.page.reload();
   }
 

@@ -3,6 +3,7 @@ import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/chromium.js';
 import { TIME_ZONE } from '../../server/__tests__/support/clinic.js';
 import { Phone } from './Phone.js';
+import { watchStorage } from './storageWork.js';
 
 // This list replaces Playwright's own, so it repeats the part that matters here.
 const UNWANTED_FEATURES = [
@@ -40,8 +41,15 @@ const QUIET = [
   '--disable-gpu',
 ];
 
+// A test's page lives for seconds: too short to repay optimising its code, or more processes.
+const THRIFTY = [
+  '--js-flags=--no-maglev --no-turbofan --min-semi-space-size=32 --single-threaded-gc',
+  '--in-process-gpu',
+  '--enable-features=NetworkServiceInProcess2',
+];
+
 export const launchBrowser = async () =>
-  chromium.launch({ executablePath: await findChromium(), args: QUIET });
+  chromium.launch({ executablePath: await findChromium(), args: [...QUIET, ...THRIFTY] });
 
 /** A new device with nothing stored. Options are Playwright's, such as `locale` or `viewport`. */
 export async function openPhone(browser, server, options) {
@@ -53,7 +61,8 @@ export async function openPhone(browser, server, options) {
     permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
     ...options,
   });
-  context.setDefaultTimeout(15000);
+  context.setDefaultTimeout(30000);
+  await watchStorage(context);
   const phone = new Phone(await context.newPage(), server);
   await phone.open('');
   return phone;
@@ -84,9 +93,13 @@ export function phonesForThisFile(server) {
     /** A phone on which this member has signed in, at `path` if one is given. */
     async of(member, { path, ...options } = {}) {
       const phone = await fresh(options);
+      // Once signed in, the app starts from the address, which saves loading it twice.
+      if (path) await phone.setAddress(path);
       await phone.signIn(member.user.email);
-      await phone.page.getByRole('tablist').waitFor();
-      if (path) await phone.open(path);
+      await phone.page
+        .getByRole('tablist', { includeHidden: true })
+        .first()
+        .waitFor({ state: 'attached' });
       return phone;
     },
   };

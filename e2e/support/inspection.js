@@ -1,9 +1,14 @@
 // Automatic checks of whatever a phone shows.
-import axe from 'axe-core';
+import fs from 'node:fs';
+
+const AXE = fs.readFileSync(
+  new URL('../../node_modules/axe-core/axe.min.js', import.meta.url),
+  'utf8',
+);
 
 /** Serious and critical findings of axe, one line each. */
 export async function accessProblems({ page }) {
-  await page.evaluate(axe.source);
+  await page.evaluate(AXE);
   const { violations } = await page.evaluate(() =>
     window.axe.run({ exclude: [['[aria-hidden="true"]']] }, { resultTypes: ['violations'] }),
   );

@@ -7,7 +7,10 @@ import { App } from '../src/App';
 import { endSession } from '../src/services/session';
 import { startRealServer } from './realServer';
 
-configure({ asyncUtilTimeout: 15000 });
+configure({ asyncUtilTimeout: 30000 });
+
+// React takes a stack trace for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 15;
 
 // The handler's own promise is dropped: it may be waiting for the test's next tap.
 export async function tap(name, role = 'button') {

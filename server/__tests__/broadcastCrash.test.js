@@ -61,4 +61,4 @@ test('a server killed in mid-send leaves no broadcast or a whole one, and a retr
     expect((await send(owner, { id })).recipientCount).toBe(PATIENTS);
     expect(await scope.receipts.count({})).toBe(PATIENTS * (round + 2));
   }
-}, 120000);
+});

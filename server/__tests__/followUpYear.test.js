@@ -77,4 +77,4 @@ test('no series drifts, doubles or ends', async () => {
   }
   expect(now.year).toBe(START.year + 1);
   expect(restarts).toBeGreaterThan(1);
-}, 120000);
+});

@@ -305,4 +305,4 @@ test('any run of edits, dropped answers, restarts and reconnections ends with ev
     // A run that failed leaves its edits on the phones, which would mislead the shrinking.
     endOnFailure: true,
   });
-}, 180000);
+});

@@ -14,7 +14,7 @@ export async function refusalOf(call) {
 }
 
 /** Repeats a check until it passes, for what arrives over a socket or on a screen. */
-export async function eventually(check, timeoutMs = 10000) {
+export async function eventually(check, timeoutMs = 30000) {
   const deadline = Date.now() + timeoutMs;
   for (;;) {
     try {
