@@ -4,8 +4,8 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import cli from '@react-native-community/cli';
-import { bundleCommand } from '@react-native/community-cli-plugin';
+import { unstable_buildBundleWithConfig as buildBundle } from '@react-native/community-cli-plugin';
+import { loadConfig, mergeConfig } from 'metro';
 import { ROOT } from './commands.js';
 
 const HERMESC = {
@@ -16,14 +16,18 @@ const HERMESC = {
 const hermesc = path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC[process.platform]);
 
 process.chdir(path.join(ROOT, 'mobile'));
-const project = await cli.loadConfigAsync({});
+const config = mergeConfig(await loadConfig(), {
+  // In one process, the second bundle reuses most of the first.
+  maxWorkers: 1,
+  transformerPath: path.join(ROOT, 'scripts/sharedTransformer.cjs'),
+  // Errors are thrown, so this only hides the banner.
+  reporter: { update() {} },
+});
 
 async function bundleFor(platform, folder) {
   const bundle = path.join(folder, `${platform}.js`);
   const bytecode = path.join(folder, `${platform}.hbc`);
-  // What `react-native bundle` runs.
-  await bundleCommand.func([], project, {
-    config: path.join(ROOT, 'scripts/metro/config.cjs'),
+  const options = {
     platform,
     dev: false,
     minify: false,
@@ -31,7 +35,9 @@ async function bundleFor(platform, folder) {
     entryFile: 'index.js',
     bundleOutput: bundle,
     assetsDest: path.join(folder, platform),
-  });
+  };
+  // What `react-native bundle` runs.
+  await buildBundle(options, config);
   execFileSync(hermesc, ['-emit-binary', '-O0', '-w', '-out', bytecode, bundle], {
     stdio: 'inherit',
   });

@@ -6,7 +6,11 @@ const babel = createTransformer({ configFile: require.resolve('../babel.config.j
 
 function runsAsItIs(source, file) {
   // Flow's `call<Type>(value)` would pass for two comparisons, and Babel hoists `jest.mock`.
-  if (!file.includes('node_modules') || !/\.c?js$/.test(file) || /@flow|jest\.mock/.test(source)) {
+  if (
+    !file.includes('node_modules') ||
+    !/\.c?js$/.test(file) ||
+    /@(no)?flow|jest\.mock/.test(source)
+  ) {
     return false;
   }
   try {
