@@ -21,7 +21,7 @@ const SHEETS = [
   ['broadcasts/:broadcastId/copy', ['Send']],
   ['follow-ups?list=needsDate', [/\sy · /]],
   ['follow-ups/:assignmentId', ['Reschedule']],
-  ['follow-ups', [/Margaret Hale/, /^Void/]],
+  ['follow-ups', [/\sy · /, /^Void/]],
   ['templates/starters', ['Preview']],
 ];
 
