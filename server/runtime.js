@@ -24,6 +24,8 @@ export async function createRuntime(settings, { isBesideServer, ...parts } = {})
     // Keeps clinics apart that share one Redis.
     clinicKey: `afib:${fingerprintOf(secret)}`,
     deliverCode: createCodeDelivery(settings),
+    // Tells long tasks whether anyone else is using the server.
+    callCount: 0,
     soon: new SoonTasks(),
     database: await openDatabase(settings, { isBesideServer }),
 

@@ -23,6 +23,14 @@ const ANSWER_SCHEMAS = {
   yesno: () => z.boolean(),
 };
 
+// Building a schema takes far longer than using it.
+const built = new WeakMap();
+
+function schemaOf(question) {
+  if (!built.has(question)) built.set(question, ANSWER_SCHEMAS[question.type](question));
+  return built.get(question);
+}
+
 const answerTo = (id, answers) => (Object.hasOwn(answers, id) ? answers[id] : undefined);
 
 /** The questions that apply. One that depends on a hidden question is hidden too. */
@@ -31,8 +39,7 @@ export function shownQuestions(questions, answers) {
   for (const question of questions) {
     const { showIf } = question;
     const parent = showIf && shown.find(({ id }) => id === showIf.questionId);
-    const answer =
-      parent && ANSWER_SCHEMAS[parent.type](parent).safeParse(answerTo(parent.id, answers)).data;
+    const answer = parent && schemaOf(parent).safeParse(answerTo(parent.id, answers)).data;
     if (!showIf || [answer].flat().includes(showIf.equals)) shown.push(question);
   }
   return shown;
@@ -54,9 +61,7 @@ export const answersSchema = questions =>
         if (question.required) context.addIssue(withProblem('required', [question.id]));
         continue;
       }
-      const { data, error } = ANSWER_SCHEMAS[question.type](question).safeParse(answer, {
-        reportInput: true,
-      });
+      const { data, error } = schemaOf(question).safeParse(answer, { reportInput: true });
       error?.issues.forEach(({ message, ...issue }) =>
         context.addIssue({ ...issue, path: [question.id] }),
       );

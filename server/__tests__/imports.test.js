@@ -85,7 +85,7 @@ test('a patient is already there by ID number or, where either lacks one, by nam
     row('Tom Hale', three),
     row('Tom Hale', null, '1950-03-06'),
     row('Sam Lane'),
-    row('Wei Zhang', two),
+    row('Ai Zhang', two),
   ]);
 
   expect(await importAs(owner, file)).toMatchObject({

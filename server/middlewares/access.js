@@ -15,6 +15,7 @@ const CHECKS = {
 };
 
 export async function admit(runtime, access, accessToken) {
+  runtime.callCount += 1;
   if (access === 'public') return runtime.openScope();
   const scope = await authenticate(runtime, accessToken);
   const refusal = CHECKS[access](scope);

@@ -84,6 +84,7 @@ async function createAssignments(createTable) {
       indexes: [
         ['patientId', 'state'],
         ['studioId', 'state', 'dueDate', 'id'],
+        // services/followUps/reports.js names this one by its position.
         ['templateId', 'dueDate', 'id'],
         ['seriesId', 'state', 'ordinal'],
       ],

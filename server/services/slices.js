@@ -1,8 +1,23 @@
 // Work on many rows at once, without holding up other requests.
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 
 export const SLICE = 500;
+
+const LONGEST_REST_MS = 50;
+
+/** Does one step of a long task. If other requests came meanwhile, they then get as much time. */
+export async function givingWay({ runtime }, step) {
+  const { callCount } = runtime;
+  const startedAt = performance.now();
+  const result = await step();
+  const stepMs = performance.now() - startedAt;
+  await nextTurn();
+  if (runtime.callCount > callCount) {
+    await pause(Math.min(stepMs, LONGEST_REST_MS));
+  }
+  return result;
+}
 
 export async function inSlices(list, work, size = SLICE) {
   for (const [index, slice] of chunk(list, size).entries()) {
@@ -14,10 +29,11 @@ export async function inSlices(list, work, size = SLICE) {
 /** Walks a table's `page` query to its end. */
 export async function inPages(table, query, work) {
   let cursor;
-  do {
+  async function takePage() {
     const page = await table.page(query, { cursor, limit: SLICE });
     await work(page.items);
-    cursor = page.nextCursor;
-    await nextTurn();
-  } while (cursor);
+    return page.nextCursor;
+  }
+  do cursor = await givingWay(table.scope, takePage);
+  while (cursor);
 }

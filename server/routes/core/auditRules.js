@@ -9,7 +9,7 @@
 //   files          (scope, input) => the patients' ids, asked before the route runs
 //   filesAfter     (scope, input, {result, startedAt}) => the same, asked afterwards
 import camelCase from 'lodash/camelCase.js';
-import { ownersOf, startingPlan, withAnswersTo } from '../../services/audit/files.js';
+import { ownersOf, startingPlan } from '../../services/audit/files.js';
 import { patientsInBacklog } from '../../services/followUps/backlog.js';
 import { AWAITS_LINK } from '../../services/imports/inviteCodes.js';
 
@@ -43,6 +43,7 @@ const EXCEPTIONS = {
   'POST /consultations/:id/records': { part: 'records' },
   'POST /consultations/:id/replies': NAMED_BY_RESULT,
   'POST /consultations/:id/notes': NAMED_BY_RESULT,
+  'POST /assignments/:id/submit': NAMED_BY_RESULT,
 
   'POST /patients': { action: 'created', filesAfter: (_scope, _input, { result }) => [result.id] },
   'DELETE /patients/:id': { action: 'deleted' },
@@ -59,10 +60,8 @@ const EXCEPTIONS = {
   'POST /plans/:id/stop': { filesAfter: patientsInBacklog },
   'DELETE /plans/:id': { filesAfter: patientsInBacklog },
 
-  'GET /templates/:id/export': {
-    action: 'exported',
-    filesAfter: (scope, { id, query }) => withAnswersTo(scope, id, query.days),
-  },
+  // It writes its own entry, of the patients whose answers it has read.
+  'GET /templates/:id/export': null,
   'POST /patients/invite-codes': {
     action: 'exported',
     part: 'inviteCodes',

@@ -1,7 +1,6 @@
 // Finds whose files a request is about.
 import union from 'lodash/union.js';
 import { patientsInBacklog } from '../followUps/backlog.js';
-import { periodQuery } from '../followUps/reports.js';
 
 /** The patients to whom the matching rows belong. */
 export async function ownersOf(table, match, { column = 'patientId', where, params } = {}) {
@@ -19,10 +18,3 @@ export async function startingPlan(scope, planId, startedAt) {
   const dated = await ownersOf(scope.assignments, { planId, state: 'pending' }, justCreated);
   return union(dated, await patientsInBacklog(scope));
 }
-
-export const withAnswersTo = (scope, templateId, days) =>
-  ownersOf(
-    scope.assignments,
-    { templateId, state: 'submitted' },
-    periodQuery(scope, templateId, days),
-  );

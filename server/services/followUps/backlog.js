@@ -3,6 +3,7 @@
 // writes get their turn, nothing is done twice, and a job finishes whatever a crash interrupts.
 import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
+import { givingWay } from '../slices.js';
 import { PATIENTS_PER_WRITE } from './bulk.js';
 import { awaitStartDates, dismissStartDates, startSeries } from './scheduling.js';
 import { stopOpenForms } from './stopping.js';
@@ -32,7 +33,7 @@ const doSlice = (scope, query) =>
 
 export async function clearBacklog(scope, query) {
   while (await scope.backlogSlices.findOne({}, { ...query, columns: 'id' })) {
-    await doSlice(scope, query);
+    await givingWay(scope, () => doSlice(scope, query));
   }
 }
 

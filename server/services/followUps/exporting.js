@@ -1,11 +1,11 @@
 // A template's submitted answers as a spreadsheet, headed in the form's own language.
-import { DateTime } from 'luxon';
 import { answerText, languageOf } from '../../../rules/followUps/note.js';
 import { unitOf } from '../../../rules/followUps/questions.js';
+import { recordDeed } from '../audit/entries.js';
 import { toCsv } from '../spreadsheet.js';
 import { WITH_PATIENT } from './assignments.js';
 import { inPages } from '../slices.js';
-import { periodQuery, questionColumns } from './reports.js';
+import { BY_TEMPLATE, periodQuery, questionColumns } from './reports.js';
 import { getTemplate } from './templates.js';
 
 // prettier-ignore
@@ -22,7 +22,7 @@ const WORDS = {
   },
 };
 
-const COLUMNS = `assignments.id, patientId, state, dueDate, submittedAt, wasMissed, submittedByName,
+const COLUMNS = `assignments.id, patientId, dueDate, submittedAt, wasMissed, submittedByName,
   revision, templateVersion, answers, patients.name, patients.sex, patients.birthDate`;
 
 const headingOf = ({ question }) =>
@@ -35,11 +35,12 @@ export async function exportAnswers(scope, templateId, { days }) {
   // Numbers stay numbers, and a question that was skipped or not asked stays empty.
   const cellOf = answer =>
     answer === undefined || typeof answer === 'number' ? answer : answerText({ answer }, language);
-  const localTime = instant =>
-    DateTime.fromMillis(Date.parse(instant), { zone: scope.studio.timeZone })
-      .toISO()
-      .slice(0, 16)
-      .replace('T', ' ');
+  // Swedish writes 2030-03-05 09:00. One formatter is several times quicker than a DateTime a row.
+  const { format: localTime } = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: scope.studio.timeZone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
 
   function rowOf(row) {
     const cells = columns.map(() => null);
@@ -52,7 +53,7 @@ export async function exportAnswers(scope, templateId, { days }) {
       words.sexes[row.sex],
       row.birthDate,
       row.dueDate,
-      localTime(row.submittedAt),
+      localTime(Date.parse(row.submittedAt)),
       cellOf(!row.wasMissed),
       row.submittedByName ?? words.patient,
       cellOf(row.revision > 0),
@@ -62,13 +63,17 @@ export async function exportAnswers(scope, templateId, { days }) {
   }
 
   const parts = [Buffer.from(toCsv([[...words.headings, ...columns.map(headingOf)]]))];
-  // Chosen here, so that each page is a plain range of one index.
-  const isSubmitted = ({ state }) => state === 'submitted';
-  await inPages(
-    scope.assignments,
-    { ...periodQuery(scope, templateId, days), columns: COLUMNS, join: WITH_PATIENT },
-    page =>
-      parts.push(Buffer.from(toCsv(page.filter(isSubmitted).map(rowOf), { isFirstPart: false }))),
-  );
+  const patientIds = new Set();
+  const query = {
+    ...periodQuery(scope, templateId, days),
+    match: { templateId, state: 'submitted' },
+    columns: COLUMNS,
+    join: `${BY_TEMPLATE} ${WITH_PATIENT}`,
+  };
+  await inPages(scope.assignments, query, page => {
+    page.forEach(({ patientId }) => patientIds.add(patientId));
+    parts.push(Buffer.from(toCsv(page.map(rowOf), { isFirstPart: false })));
+  });
+  await recordDeed(scope, { action: 'exported', part: 'followUps' }, [...patientIds]);
   return Buffer.concat(parts);
 }

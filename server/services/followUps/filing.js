@@ -1,5 +1,6 @@
 // Files a submitted form: answers, timeline note, readings and successor, all or nothing.
 import isEqual from 'lodash/isEqual.js';
+import memoize from 'lodash/memoize.js';
 import { z } from 'zod';
 import { Refusal } from '../../../rules/errors/index.js';
 import { answersSchema } from '../../../rules/followUps/answers.js';
@@ -23,8 +24,13 @@ import { refreshSeries } from './worklistRows.js';
 
 const CONCERNS_IN_A_ROW = 4;
 
-export const parseAnswers = (questions, input) =>
-  parseInput(z.object({ answers: answersSchema(questions) }), input).answers;
+// One for each version of a form, of which a clinic has few.
+const schemaFor = memoize(
+  questions => z.object({ answers: answersSchema(questions) }),
+  JSON.stringify,
+);
+
+export const parseAnswers = (questions, input) => parseInput(schemaFor(questions), input).answers;
 
 export function headlineOf(lines) {
   const concerns = concernsIn(lines);

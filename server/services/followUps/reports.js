@@ -34,6 +34,10 @@ export async function questionColumns(scope, templateId) {
   return { columns, askedIn: version => asked.get(version) ?? [] };
 }
 
+// Unless told, MariaDB reads this index from the template's start for every page. To SQLite the
+// hint is a comment.
+export const BY_TEMPLATE = '/*! FORCE INDEX (assignments_2) */';
+
 /** The template's assignments that were due in the last `days` days or are still to come. */
 export const periodQuery = (scope, templateId, days) => ({
   match: { templateId },
@@ -74,6 +78,7 @@ export async function getReport(scope, templateId, { days }) {
     scope.assignments,
     {
       ...periodQuery(scope, templateId, days),
+      join: BY_TEMPLATE,
       columns: 'id, dueDate, state, wasMissed, endedAs, templateVersion, answers',
     },
     page => page.forEach(take),

@@ -1,10 +1,11 @@
 // How an assignment stops being pending. The first such moment, and no other, creates its
 // successor, which is why each one gets exactly one.
+import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import { successorDates } from '../../../rules/followUps/dueDates.js';
 import { OPEN_STATES } from '../../../rules/followUps/rescheduling.js';
 import { newIdColumn } from '../ids.js';
-import { inSlices } from '../slices.js';
+import { givingWay } from '../slices.js';
 import { idsOf, PATIENTS_PER_WRITE } from './bulk.js';
 import { studioDates } from './studioDates.js';
 import { refreshSeries, refreshWorklist } from './worklistRows.js';
@@ -61,7 +62,9 @@ export async function markOverdue(scope) {
     { columns: 'id', where: ['dueDate <= :date'], params: { date } },
   );
   if (due.length === 0) return;
-  await inSlices(idsOf(due), ids => markMissed(scope, ids, date), PATIENTS_PER_WRITE);
+  for (const ids of chunk(idsOf(due), PATIENTS_PER_WRITE)) {
+    await givingWay(scope, () => markMissed(scope, ids, date));
+  }
   await markOverdue(scope);
 }
 

@@ -1,6 +1,6 @@
 // Brings a clinic's patient list in. Each slice is one write that checks for itself who is already
 // there, so other writes get their turn, and an import that is cut off or repeated doubles nobody.
-import { setTimeout as pause } from 'node:timers/promises';
+import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { matchKey } from '../../../rules/text.js';
 import { addFilesToEntry, newEntry } from '../audit/entries.js';
@@ -8,12 +8,10 @@ import { findOrCreateDiagnosis } from '../diagnoses.js';
 import { idCounter } from '../ids.js';
 import { insertPatients } from '../patients/editing.js';
 import { namedAnyOf } from '../patients/search.js';
+import { givingWay } from '../slices.js';
 import { createTag } from '../tags.js';
 import { readApart } from './readApart.js';
 import { Register } from './Register.js';
-
-// Long enough for a request that is under way to finish before the next slice.
-const BREATHER_MS = 5;
 
 /** The studio's patients, archived ones too, who may be one of these. */
 async function registerFor(scope, rows) {
@@ -111,13 +109,14 @@ export async function importPatients(scope, bytes, { dryRun, language }) {
   try {
     for (const slice of slices) {
       const rows = JSON.parse(slice);
-      const sorted = await (dryRun ? sortOut(scope, rows, inFile) : scope.write(() => save(rows)));
+      const sorted = await givingWay(scope, () =>
+        dryRun ? sortOut(scope, rows, inFile) : scope.write(() => save(rows)),
+      );
       created.push(...sorted.fresh);
       duplicates.push(...sorted.duplicates);
-      await pause(BREATHER_MS);
     }
   } finally {
     if (!dryRun && created.length > 0) scope.changed(['patients']);
   }
-  return { created, duplicates, ...list };
+  return { created: sortBy(created, 'row'), duplicates: sortBy(duplicates, 'row'), ...list };
 }

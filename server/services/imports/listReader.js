@@ -2,6 +2,7 @@
 import chunk from 'lodash/chunk.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { readPatientList } from './patientList.js';
+import { inSavingOrder } from './savingOrder.js';
 
 const ROWS_PER_SLICE = 50;
 
@@ -9,7 +10,9 @@ process.on('message', async ({ bytes, options }) => {
   try {
     const { patients, ...others } = await readPatientList(bytes, options);
     // As text, so that the server can unpack each slice when its turn comes.
-    const slices = chunk(patients, ROWS_PER_SLICE).map(slice => JSON.stringify(slice));
+    const slices = chunk(inSavingOrder(patients), ROWS_PER_SLICE).map(slice =>
+      JSON.stringify(slice),
+    );
     process.send({ list: { slices, ...others } });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
