@@ -38,6 +38,7 @@ export function MessageBubble({
   look,
   showsSender,
   isRead,
+  numberOfLines,
   onPress,
   onLongPress,
   onRetry,
@@ -75,7 +76,8 @@ export function MessageBubble({
         {Boolean(message.text) && (
           <Text
             color={text}
-            selectable={!onLongPress}
+            numberOfLines={numberOfLines}
+            selectable={!onLongPress && !onPress}
             style={Boolean(message.withdrawnAt) && styles.withdrawn}
           >
             {message.text}

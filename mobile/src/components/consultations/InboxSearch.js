@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useInbox, useMessageSearch } from '../../hooks/consultations/useInbox';
 import { useThreadSearch } from '../../hooks/consultations/useThread';
 import { describePatient } from '../../i18n/format';
-import { Button, Card, EmptyState, PagedList, Sheet, Stack, Text } from '../common';
+import { Button, Card, EmptyState, Inset, PagedList, Sheet, Text } from '../common';
 import { ConsultationRow } from './ConsultationRow';
 import { QuotedMessage } from './QuotedMessage';
 
@@ -71,7 +71,7 @@ export function InboxSearch({ query }) {
         query={byText}
         renderItem={renderThread}
         header={
-          <Stack isPadded gap="sm">
+          <Inset gap="sm">
             {hasPatients && <Heading>{t('inbox.patientHits')}</Heading>}
             {byPatient.data?.map(thread => (
               <ConsultationRow key={thread.id} consultation={thread} />
@@ -85,7 +85,7 @@ export function InboxSearch({ query }) {
               />
             )}
             {hasHits && <Heading>{t('inbox.messageHits')}</Heading>}
-          </Stack>
+          </Inset>
         }
         empty={
           hasPatients ? null : (

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
@@ -13,7 +13,7 @@ import { UrgentPill } from './ThreadPills';
 
 function lookOf({ kind, senderKind, withdrawnAt }) {
   if (kind === 'note') return 'note';
-  if (kind === 'notice' || withdrawnAt) return 'faint';
+  if (withdrawnAt) return 'faint';
   return senderKind === 'staff' ? 'ours' : 'theirs';
 }
 
@@ -31,6 +31,21 @@ function Labels({ message: { kind, alarms, mentionIds, withdrawnAt } }) {
         <Pill tone="primary" icon="at" label={t('consultations.mentionsYou')} />
       )}
     </Row>
+  );
+}
+
+/** Folded until it is tapped, or it would push the message that it answers out of sight. */
+function AutomaticNotice({ message }) {
+  const [isFolded, setIsFolded] = useState(true);
+  return (
+    <MessageBubble
+      message={message}
+      look="faint"
+      numberOfLines={isFolded ? 1 : undefined}
+      onPress={() => setIsFolded(!isFolded)}
+    >
+      <Labels message={message} />
+    </MessageBubble>
   );
 }
 
@@ -68,6 +83,8 @@ export const ThreadEntry = memo(function Entry({
       </Text>
     );
   }
+  if (kind === 'notice') return <AutomaticNotice key={message.id} message={message} />;
+
   const select = isFileable(message) ? () => actions.select(message) : undefined;
   const hasCheckbox = select && isSelected !== undefined;
   return (

@@ -6,6 +6,8 @@ import { DueFields, StartDates } from '../../components/followUps/sending/Schedu
 import { SendingPreview } from '../../components/followUps/sending/SendingPreview';
 import { FormActions, SwitchField } from '../../components/forms';
 import { useSendingForm } from '../../hooks/followUps/useSendingForm';
+import { usePatient } from '../../hooks/patients/usePatients';
+import { identifyBriefly } from '../../i18n/format';
 
 /** Its `patientId` param may list several ids, with commas between. */
 export function SendFollowUpScreen({ route: { params: { patientId, templateId = null } = {} } }) {
@@ -14,11 +16,14 @@ export function SendFollowUpScreen({ route: { params: { patientId, templateId = 
     templateId,
     audience: patientId ? { type: 'list', ids: patientId.split(',') } : startingAudience(),
   });
-  const { type } = request.audience;
+  const { type, ids } = request.audience;
+  // The recipients are below the forms, and may be out of sight.
+  const onlyPatient = usePatient(type === 'list' && ids.length === 1 ? ids[0] : null).data;
 
   return (
     <Screen
       title={t('followUps.send')}
+      subtitle={onlyPatient && identifyBriefly(onlyPatient)}
       footer={
         <FormActions
           form={form}
