@@ -9,22 +9,22 @@ import { ROOT } from './commands.js';
 import { ensurePackages } from './packages.js';
 
 const AT_ONCE = 2;
-const cores = os.availableParallelism();
+const cores = Math.min(os.availableParallelism(), 4);
 const halfTheCores = Math.ceil(cores / 2);
 
 const npm = (name, options) => ({ name, command: `npm run --silent ${name}`, ...options });
 const ensure = name => ({ name, command: `node scripts/ensure.js ${name}` });
 
-// What needs no database runs while SQLite compiles. The browser tests often wait, and are the
-// longest, so they take more than their share of workers.
+// What needs no database runs while SQLite compiles. Browser and server tests often wait, for a
+// frame or the disk, so they take more than their share of workers.
 const STEPS = [
   ensure('sqlite'),
   ensure('webApp'),
   ensure('chromium'),
   npm('test:bundles'),
-  npm('test:browser', { needs: ['sqlite', 'webApp', 'chromium'], jestWorkers: Math.min(cores, 4) }),
+  npm('test:browser', { needs: ['sqlite', 'webApp', 'chromium'], jestWorkers: cores }),
   npm('test:app', { needs: ['sqlite'], jestWorkers: halfTheCores }),
-  npm('test:server', { needs: ['sqlite'], jestWorkers: halfTheCores }),
+  npm('test:server', { needs: ['sqlite'], jestWorkers: cores }),
   npm('lint'),
 ];
 
