@@ -79,6 +79,15 @@ test('a patient who is archived or deleted in mid-send is left with no open form
   expect(await countForms({ state: 'pending' })).toBe(PATIENTS - 2);
 });
 
+test('an edit in mid-send changes nobody’s questions', async () => {
+  const { owner, template, acceptSending, countForms } = await largeClinic();
+  await acceptSending();
+  await owner.patch(`/templates/${template.id}`, { title: 'Another check' });
+  await server.runJobs();
+
+  expect(await countForms({ templateVersion: template.version })).toBe(PATIENTS);
+});
+
 test('a stop in mid-send reaches everyone', async () => {
   const { owner, template, acceptSending, countForms, worklist } = await largeClinic();
   await acceptSending();

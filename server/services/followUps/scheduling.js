@@ -13,7 +13,7 @@ const PLANS_PER_SLICE = 50;
 
 export async function startSeries(scope, patientIds, series) {
   const { templateId, dueDate, recurrenceDays, endsOn } = series;
-  const { version: templateVersion } = await scope.templates.get(templateId);
+  const templateVersion = series.templateVersion ?? (await scope.templates.get(templateId)).version;
   const form = {
     templateId,
     templateVersion,

@@ -29,7 +29,9 @@ export const sendFollowUp = (scope, input) =>
     const { audienceIds, recipientIds, skippedCount } = await pickRecipients(scope, input);
     const daysToAnswer = daysBetween(scope.today(), dueDate);
     if (daysToAnswer < 0) throw new Refusal('due_date_past', { field: 'dueDate' });
-    const series = { templateId, dueDate, recurrenceDays, endsOn };
+    // Everyone gets this version, even if the form is edited before the last slice.
+    const { version: templateVersion } = await scope.templates.get(templateId);
+    const series = { templateId, templateVersion, dueDate, recurrenceDays, endsOn };
     await addToBacklog(scope, 'startSeries', recipientIds, series);
     if (input.follows) {
       const rule = { audience, templateId, recurrenceDays, endsOn, daysToAnswer };
