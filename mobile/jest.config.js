@@ -10,4 +10,6 @@ module.exports = {
   ],
   // The first screen drawn also waits for Babel to transform React Native.
   testTimeout: 180000,
+  // The app leaves timers running, and a failed test can leave its server.
+  forceExit: true,
 };
