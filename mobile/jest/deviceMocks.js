@@ -28,6 +28,15 @@ jest.mock('@react-native-documents/picker', () => ({
   types: { allFiles: '*/*' },
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
 }));
+jest.mock('@dr.pogodin/react-native-fs', () => {
+  const { readdirSync, rmSync } = require('node:fs');
+  const folder = `${require('node:os').tmpdir()}/afib-phone-${process.pid}`;
+  return {
+    TemporaryDirectoryPath: `${folder}/`,
+    readDir: async path => readdirSync(path).map(name => ({ name, path: `${path}/${name}` })),
+    unlink: jest.fn(async path => rmSync(path, { recursive: true })),
+  };
+});
 jest.mock('react-native-biometrics', () => {
   const sensor = {
     isSensorAvailable: jest.fn(async () => ({ available: true })),

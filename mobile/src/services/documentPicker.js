@@ -1,23 +1,26 @@
 import { errorCodes, pick, types } from '@react-native-documents/picker';
 import { readLocalFile } from './dataUri';
+import { removeTemporaryFile } from './temporaryFiles';
 
-/** Resolves with {name, size, asFormFile()}, or null if the user backs out. */
-export async function pickDocument() {
+// A copy: Android sends only as much of a cloud drive's file as has already arrived.
+const asFormFile = async uri => ({
+  uri: await readLocalFile(uri),
+  name: 'file',
+  type: 'application/octet-stream',
+});
+
+/** Resolves with {name, formFile}, or null if the user backs out. One over `maxBytes` has no `formFile`. */
+export async function pickDocument(maxBytes) {
+  let picked;
   try {
     // Any type: chat apps and mail hand a CSV over under many, and the server reads the content.
-    const [{ uri, name, size }] = await pick({ type: types.allFiles });
-    return {
-      name,
-      size,
-      // A copy: Android sends only as much of a cloud drive's file as has already arrived.
-      asFormFile: async () => ({
-        uri: await readLocalFile(uri),
-        name: 'file',
-        type: 'application/octet-stream',
-      }),
-    };
+    [picked] = await pick({ type: types.allFiles });
+    const { uri, name, size } = picked;
+    return size > maxBytes ? { name } : { name, formFile: await asFormFile(uri) };
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) return null;
     throw error;
+  } finally {
+    await removeTemporaryFile(picked?.uri);
   }
 }

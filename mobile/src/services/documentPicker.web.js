@@ -1,4 +1,4 @@
-export async function pickDocument() {
+export async function pickDocument(maxBytes) {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     accept: '.xlsx,.csv,.tsv,.txt',
@@ -9,10 +9,7 @@ export async function pickDocument() {
   });
   const [file] = input.files;
   if (!file) return null;
-  return {
-    name: file.name,
-    size: file.size,
-    // A copy, since a browser refuses to send a file that was saved again after it was picked.
-    asFormFile: async () => new Blob([await file.arrayBuffer()]),
-  };
+  const { name, size } = file;
+  // A copy, since a browser refuses to send a file that was saved again after it was picked.
+  return size > maxBytes ? { name } : { name, formFile: new Blob([await file.arrayBuffer()]) };
 }

@@ -7,6 +7,7 @@ import { selectServerAddress } from '../store/settings';
 import { storedNameOf } from '../store/sliceStorage';
 import { storedPicturesOf } from './edits/pictures';
 import { sealedStorage } from './sealedStorage';
+import { clearTemporaryFiles } from './temporaryFiles';
 import { saveTokens } from './tokens';
 
 const discard = edits => store.dispatch(editsDiscarded(edits.map(({ id }) => id)));
@@ -17,7 +18,10 @@ export function wipeDevice(owner) {
   queryClient.clear();
   const { queue } = store.getState().edits;
   const kept = queue.length > 0 ? [storedNameOf('edits'), ...storedPicturesOf(queue)] : [];
-  return sealedStorage.wipe(owner, kept).catch(reportStorageFailure);
+  return Promise.all([
+    sealedStorage.wipe(owner, kept).catch(reportStorageFailure),
+    clearTemporaryFiles(),
+  ]);
 }
 
 /** What is stored belongs to one user, studio and server; any other starts with nothing. */

@@ -10,6 +10,7 @@ import { keepAppOnDevice } from './page';
 import { sealedStorage } from './sealedStorage';
 import { wipeDevice } from './session';
 import { restartOnStoredChange } from './tabs';
+import { clearTemporaryFiles } from './temporaryFiles';
 import { getTokens, restoreTokens, saveTokens } from './tokens';
 
 // Neither Hermes nor the page's security policy lets zod compile code at run time.
@@ -36,5 +37,6 @@ export async function restoreApp() {
   startSavingQueries();
   restartOnStoredChange(storedNameOf('session'), session => session?.dataOwner !== dataOwner());
   keepAppOnDevice();
+  clearTemporaryFiles(store.getState().outbox.flatMap(({ picked }) => picked?.uri ?? []));
   removeAbandonedPictures(store.getState().edits.queue).catch(reportStorageFailure);
 }

@@ -5,6 +5,7 @@ import { completeMention } from 'rules/mentions.js';
 import { maxScales } from '../../config/theme';
 import { useDraft } from '../../hooks/common/useDraft';
 import { useAnnounceTyping } from '../../hooks/consultations/usePresence';
+import { usePickedImages } from '../../hooks/images/usePickedImages';
 import { Composer } from '../chat/Composer';
 import { Chip, Fill, IconButton, Row, Text } from '../common';
 import { ImageSourceButtons } from '../images/ImageSourceButtons';
@@ -27,7 +28,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
   const [isNote, setIsNote] = useState(
     () => Boolean(noteDraft.readDraft()) && !replyDraft.readDraft(),
   );
-  const [images, setImages] = useState([]);
+  const { images, ...pictures } = usePickedImages();
   const [isPicking, setIsPicking] = useState(false);
   const announceTyping = useAnnounceTyping(id);
   // What arrives while a reply is being written does not count as seen: eyes are on the keyboard.
@@ -41,9 +42,9 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
   function send(text) {
     if (isNote) return onSend([{ kind: 'note', text }]);
     const lastSeenSeq = seenAtStart.current ?? seenSeq;
-    const parts = [...(text ? [{ text }] : []), ...images.map(picked => ({ text: '', picked }))];
+    const photos = pictures.handOn().map(picked => ({ text: '', picked }));
+    const parts = [...(text ? [{ text }] : []), ...photos];
     onSend(parts.map(part => ({ ...part, kind: 'message', lastSeenSeq })));
-    setImages([]);
   }
 
   useImperativeHandle(ref, () => ({
@@ -52,7 +53,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
       if (isNote) replyDraft.saveDraft(restore(replyDraft.readDraft() ?? ''));
       else composer.current.edit(restore);
       setIsNote(false);
-      setImages([...images, ...messages.flatMap(({ picked }) => picked ?? [])]);
+      pictures.add(messages.flatMap(({ picked }) => picked ?? []));
     },
   }));
 
@@ -83,7 +84,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
         isCompact
         limit={MAX_IMAGES - images.length}
         disabled={images.length >= MAX_IMAGES}
-        onPicked={picked => setImages(before => [...before, ...picked])}
+        onPicked={pictures.add}
       />
     </>
   );
@@ -109,7 +110,9 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
             ) : (
               <ReplyWarning consultation={consultation} />
             )}
-            {!isNote && images.length > 0 && <PickedImages images={images} onChange={setImages} />}
+            {!isNote && images.length > 0 && (
+              <PickedImages images={images} onRemove={pictures.remove} />
+            )}
             <Row gap={isNote ? 'sm' : 'xs'}>
               <Chip
                 role="checkbox"

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { removeTemporaryFile } from '../../services/temporaryFiles';
 import { IconButton, ProgressLine, Row } from '../common';
 import { FieldFrame } from '../forms';
 import { ImageSourceButtons } from './ImageSourceButtons';
@@ -9,7 +10,11 @@ import { Thumbnail } from './Thumbnail';
 export function ImageField({ form, name, label, upload }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
-  const attach = async ([picked]) => field.onChange((await upload.run(picked)) ?? null);
+
+  async function attach([picked]) {
+    field.onChange((await upload.run(picked)) ?? null);
+    removeTemporaryFile(picked.uri);
+  }
 
   return (
     <FieldFrame label={label} isOptional error={fieldState.error}>

@@ -5,7 +5,7 @@ import { IconButton, Row } from '../common';
 import { Thumbnail } from './Thumbnail';
 
 /** Pictures waiting to be sent, each of which can be looked at or taken out again. */
-export function PickedImages({ images, onChange }) {
+export function PickedImages({ images, onRemove }) {
   const { t } = useTranslation();
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
@@ -16,7 +16,7 @@ export function PickedImages({ images, onChange }) {
             label={t('images.remove')}
             icon="close-circle"
             color="muted"
-            onPress={() => onChange(images.filter(image => image !== picked))}
+            onPress={() => onRemove(picked)}
           />
         </Row>
       ))}

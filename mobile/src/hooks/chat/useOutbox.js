@@ -1,10 +1,11 @@
 // Sending that shows a message at once, keeps it through failures and restarts, and never doubles it.
 import { useEffect, useMemo, useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { uploadImage } from '../../api/images';
 import { haptics } from '../../services/haptics';
 import { serverNow } from '../../services/studioClock';
+import { removeUnsentMessage, unsentMessage } from '../../services/unsentMessages';
 import { messageChanged, messageQueued, messageRemoved } from '../../store/outbox';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
@@ -19,24 +20,22 @@ export function useOutbox(roomId, delivered, deliver) {
   const me = useMe();
   const outbox = useSelector(state => state.outbox);
 
-  const store = useStore();
   const [upload, setUpload] = useState(null);
 
   // Each try reads the entry afresh: a second upload would make the repeat a different request.
   async function tryToDeliver({ id }) {
-    const stored = () => store.getState().outbox.find(entry => entry.id === id);
-    const { picked, imageUrl } = stored() ?? {};
+    const { picked, imageUrl } = unsentMessage(id) ?? {};
     if (picked && !imageUrl) {
       const url = await uploadImage(picked, progress => setUpload({ id, progress }));
       dispatch(messageChanged({ id, imageUrl: url }));
     }
-    if (stored()) await deliver(stored());
+    if (unsentMessage(id)) await deliver(unsentMessage(id));
   }
 
   const { attempt } = useAction(tryToDeliver, {
     // One at a time, so that they arrive in the order they were written.
     scope: { id: roomId },
-    onSuccess: (_, { id }) => dispatch(messageRemoved(id)),
+    onSuccess: (_, { id }) => removeUnsentMessage(id),
     onError: (error, { id }) => {
       haptics.error();
       dispatch(messageChanged({ id, failure: { ...error } }));
@@ -55,7 +54,7 @@ export function useOutbox(roomId, delivered, deliver) {
   }, [outbox, roomId, delivered, upload]);
 
   // The server may have taken a message whose answer never came back.
-  useEffect(() => arrivedIds.forEach(id => dispatch(messageRemoved(id))), [arrivedIds, dispatch]);
+  useEffect(() => arrivedIds.forEach(removeUnsentMessage), [arrivedIds]);
 
   const actions = useMemo(() => {
     const start = ({ id }) => void attempt({ id }).catch(() => {});
@@ -81,7 +80,9 @@ export function useOutbox(roomId, delivered, deliver) {
         dispatch(messageChanged({ ...changes, id: entry.id, failure: null }));
         start(entry);
       },
-      discard: ({ id }) => dispatch(messageRemoved(id)),
+      discard: ({ id }) => removeUnsentMessage(id),
+      /** For editing, so its photo stays on the phone. */
+      takeOut: ({ id }) => dispatch(messageRemoved(id)),
     };
   }, [attempt, dispatch, me, roomId]);
 

@@ -6,7 +6,7 @@ import { isHeld } from './useThreadMessages';
  * The replies that a newer message held back, and the two ways on: to send them anyway, or to take
  * them back into `composer`. Both functions never change, so that no row redraws for them.
  */
-export function useHeldReplies({ messages, newestSeq, retry, discard }, composer) {
+export function useHeldReplies({ messages, newestSeq, retry, takeOut }, composer) {
   const held = messages.filter(isHeld);
   const lastHeldId = held.at(-1)?.id;
   const latest = useRef(null);
@@ -25,8 +25,8 @@ export function useHeldReplies({ messages, newestSeq, retry, discard }, composer
 
   const editHeld = useCallback(() => {
     composer.current.takeBack(latest.current.held);
-    latest.current.held.forEach(discard);
-  }, [composer, discard]);
+    latest.current.held.forEach(takeOut);
+  }, [composer, takeOut]);
 
   return { held, lastHeldId, sendHeld, editHeld };
 }

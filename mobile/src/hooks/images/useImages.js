@@ -7,6 +7,7 @@ import * as api from '../../api/images';
 import { confirm, toastError } from '../../services/feedback';
 import { pickImages } from '../../services/imagePicker';
 import { openSystemSettings } from '../../services/systemSettings';
+import { removeTemporaryFile } from '../../services/temporaryFiles';
 import { useAction } from '../common/useAction';
 
 /** A stored image as a data URI. `size` is thumb or full. */
@@ -22,6 +23,7 @@ export const useImage = (url, size) =>
 function withoutOversized(picked) {
   const [oversized, others] = partition(picked, ({ size }) => size > MAX_IMAGE_MEGABYTES * 2 ** 20);
   if (oversized.length > 0) toastError({ code: 'too_large', max: `${MAX_IMAGE_MEGABYTES} MB` });
+  oversized.forEach(({ uri }) => removeTemporaryFile(uri));
   return others;
 }
 

@@ -37,11 +37,10 @@ export function useImport() {
 
   async function choose() {
     try {
-      const picked = await pickDocument();
-      if (!picked) return;
-      if (picked.size > MAX_IMPORT_MEGABYTES * 2 ** 20) {
-        fail(t('imports.tooLarge', { max: MAX_IMPORT_MEGABYTES }), { file: { name: picked.name } });
-      } else await check({ name: picked.name, formFile: await picked.asFormFile() });
+      const file = await pickDocument(MAX_IMPORT_MEGABYTES * 2 ** 20);
+      if (!file) return;
+      if (file.formFile) await check(file);
+      else fail(t('imports.tooLarge', { max: MAX_IMPORT_MEGABYTES }), { file });
     } catch {
       fail(t('imports.pickFailed'));
     }

@@ -2,9 +2,9 @@
 import { queryClient } from '../../api/queryClient';
 import { flushStore, store } from '../../store';
 import { draftSaved } from '../../store/drafts';
-import { messageRemoved } from '../../store/outbox';
 import { sealedStorage } from '../sealedStorage';
 import { watchOwner } from '../session';
+import { removeUnsentMessage } from '../unsentMessages';
 import { QUERIES, queryKeyIn } from './names';
 import { flushQueries } from './savedQueries';
 
@@ -73,9 +73,7 @@ export async function forgetPatients(patientIds) {
     for (const name of theirs) await scrubSaved(name, ids, isCurrent);
   }
   const { drafts, outbox } = store.getState();
-  outbox
-    .filter(({ roomId }) => ids.has(roomId))
-    .forEach(({ id }) => store.dispatch(messageRemoved(id)));
+  outbox.filter(({ roomId }) => ids.has(roomId)).forEach(({ id }) => removeUnsentMessage(id));
   Object.keys(drafts)
     .filter(key => mentions(key, ids))
     .forEach(key => store.dispatch(draftSaved({ key, value: null })));
