@@ -5,6 +5,9 @@ import { colors, maxScales, opacity, radius, sizes, space } from '../../config/t
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+// So that a narrow tile does not end a line with "follow-".
+const keepHyphenated = text => text.replace(/-/g, '-\u2060');
+
 /** `mode` is filled, outlined, text, or tile (a small label under the icon). `grows` shares a row's width. */
 export function Button({
   label,
@@ -50,7 +53,7 @@ export function Button({
           isCentered
           style={styles.label}
         >
-          {label}
+          {isTile ? keepHyphenated(label) : label}
         </Text>
       </View>
     </TouchableRipple>

@@ -28,5 +28,5 @@ export const CountTabs = props => (
 );
 
 const styles = StyleSheet.create({
-  tab: { justifyContent: 'flex-start', paddingVertical: space.sm },
+  tab: { justifyContent: 'flex-start', paddingHorizontal: space.xs, paddingVertical: space.sm },
 });
