@@ -1,6 +1,5 @@
 // Short messages and confirmations, callable from anywhere. The topmost FeedbackHost draws them.
 import { t } from 'i18next';
-import debounce from 'lodash/debounce';
 import { AccessibilityInfo } from 'react-native';
 import { errorMessage } from '../i18n/errors';
 import { createEmitter } from './emitter';
@@ -10,6 +9,7 @@ const TOAST_MS = 4000;
 
 const changes = createEmitter();
 let shown = { toast: null, toastTop: 0, question: null, hosts: [] };
+let toastTimer;
 
 function show(parts) {
   shown = { ...shown, ...parts };
@@ -22,16 +22,23 @@ export const onFeedback = listener => changes.on('change', listener);
 /** Puts a host on top until the returned function is called. */
 export function addFeedbackHost(id) {
   show({ hosts: [...shown.hosts, id] });
-  return () => show({ hosts: shown.hosts.filter(host => host !== id) });
+  return () => {
+    show({ hosts: shown.hosts.filter(host => host !== id) });
+    if (shown.hosts.length === 0) hideToast();
+  };
 }
 
-// Timed here, since each sheet that opens or closes draws the toast anew.
-const hideToastSoon = debounce(() => show({ toast: null }), TOAST_MS);
+function hideToast() {
+  clearTimeout(toastTimer);
+  show({ toast: null });
+}
 
 export function toast(text) {
   show({ toast: text });
   AccessibilityInfo.announceForAccessibility(text);
-  hideToastSoon();
+  // Timed here, since each sheet that opens or closes draws the toast anew.
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(hideToast, TOAST_MS);
 }
 
 export const placeToasts = toastTop => show({ toastTop });
