@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import range from 'lodash/range.js';
 import { DEFAULT_INBOX_SETTINGS } from '../../rules/schemas/inboxSettings.js';
-import { mayContain, WITH_SIEVE } from '../services/consultations/threadSieves.js';
+import { ruledOutUpTo, WITH_SIEVE } from '../services/consultations/threadSieves.js';
 import { codeOf, refusalOf } from './support/expectations.js';
 import { serverForThisFile } from './support/testServer.js';
 import { openThread } from './support/threads.js';
@@ -119,7 +119,8 @@ test('a sieve spares a search the threads that lack the word', async () => {
   await addThread('曾国平', '都好 and well');
   await server.runJobs();
   const { consultations } = server.runtime.openScope({ studio });
-  const passing = word => consultations.count({}, { join: WITH_SIEVE, where: [mayContain(word)] });
+  const passing = word =>
+    consultations.count({}, { join: WITH_SIEVE, where: [`lastSeq > ${ruledOutUpTo(word)}`] });
   expect(await Promise.all(['头晕', 'dizzy', 'and', '咯血'].map(passing))).toEqual([1, 1, 2, 0]);
 });
 

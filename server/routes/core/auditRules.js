@@ -55,7 +55,7 @@ const EXCEPTIONS = {
   'POST /assignments': { filesAfter: patientsInBacklog },
   'POST /templates/:id/stop': { filesAfter: patientsInBacklog },
   'POST /plans/start': {
-    filesAfter: (scope, { body }, { startedAt }) => startingPlan(scope, body.planId, startedAt),
+    filesAfter: (scope, { body }, { startedAt }) => startingPlan(scope, body, startedAt),
   },
   'POST /plans/:id/stop': { filesAfter: patientsInBacklog },
   'DELETE /plans/:id': { filesAfter: patientsInBacklog },

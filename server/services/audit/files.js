@@ -13,8 +13,9 @@ export async function ownersOf(table, match, { column = 'patientId', where, para
 }
 
 /** Those who were just given the plan's forms, and those who are to wait for a date to start it. */
-export async function startingPlan(scope, planId, startedAt) {
+export async function startingPlan(scope, { planId, startDates }, startedAt) {
   const justCreated = { where: ['createdAt >= :startedAt'], params: { startedAt } };
-  const dated = await ownersOf(scope.assignments, { planId, state: 'pending' }, justCreated);
+  const patientId = startDates.map(start => start.patientId);
+  const dated = await ownersOf(scope.assignments, { patientId, planId }, justCreated);
   return union(dated, await patientsInBacklog(scope));
 }

@@ -6,17 +6,31 @@ import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
 import { excerptAround } from '../../../rules/excerpt.js';
 import { CONTAINS_NEEDLE } from './messages.js';
-import { mayContain, WITH_SIEVE } from './threadSieves.js';
+import { ruledOutUpTo, WITH_SIEVE } from './threadSieves.js';
 
 const THREADS_PER_READ = 25;
 const THREADS_PER_SIFT = 200;
 
+/** An SQL condition, with its params: the message is in one of these threads, relative to its `seq`. */
+const atPlaces = (places, comparison) => ({
+  condition: places
+    .map((_, at) => `(threadId = :thread${at} AND seq ${comparison} :seq${at})`)
+    .join(' OR '),
+  params: Object.fromEntries(
+    places.flatMap(({ threadId, seq }, at) => [
+      [`thread${at}`, threadId],
+      [`seq${at}`, seq],
+    ]),
+  ),
+});
+
 async function hitsIn(scope, threads, needle) {
+  const unsifted = threads.map(({ id, ruledOutSeq }) => ({ threadId: id, seq: ruledOutSeq }));
+  const { condition, params } = atPlaces(unsifted, '>');
   const hits = await scope.messages.select({
     columns: 'threadId, MAX(seq) AS seq, COUNT(*) AS total',
-    match: { threadId: threads.map(({ id }) => id) },
-    where: [CONTAINS_NEEDLE],
-    params: { needle },
+    where: [condition, CONTAINS_NEEDLE],
+    params: { ...params, needle },
     groupBy: 'threadId',
   });
   return keyBy(hits, 'threadId');
@@ -26,8 +40,8 @@ async function hitsIn(scope, threads, needle) {
 export async function searchThreads(scope, { threads, needle, byPatient }, { cursor, limit }) {
   const query = {
     ...threads,
-    columns: `id, inboxKey, ${byPatient ? byPatient.condition : 0} AS isOfPatient,
-      ${mayContain(needle)} AS passesSieve`,
+    columns: `id, inboxKey, lastSeq, ${byPatient ? byPatient.condition : 0} AS isOfPatient,
+      ${ruledOutUpTo(needle)} AS ruledOutSeq`,
     join: WITH_SIEVE,
     params: { ...threads.params, ...byPatient.params },
   };
@@ -36,7 +50,7 @@ export async function searchThreads(scope, { threads, needle, byPatient }, { cur
   let paging = { cursor, limit: THREADS_PER_READ };
   for (;;) {
     const { items, nextCursor } = await scope.consultations.page(query, paging);
-    const candidates = items.filter(thread => thread.isOfPatient || thread.passesSieve);
+    const candidates = items.filter(one => one.isOfPatient || one.lastSeq > one.ruledOutSeq);
     for (const some of chunk(candidates, THREADS_PER_READ)) {
       const hits = await hitsIn(scope, some, needle);
       for (const { id, isOfPatient } of some) if (isOfPatient || hits[id]) found.set(id, hits[id]);
@@ -53,15 +67,11 @@ export async function searchThreads(scope, { threads, needle, byPatient }, { cur
 export async function withHits(scope, rows, found, query) {
   const hits = rows.map(({ id }) => found.get(id)).filter(Boolean);
   if (hits.length === 0) return rows;
+  const { condition, params } = atPlaces(hits, '=');
   const messages = await scope.messages.select({
     columns: 'id, threadId, seq, internal, senderKind, senderName, text, withdrawnAt, sentAt',
-    where: [hits.map((_, at) => `(threadId = :thread${at} AND seq = :seq${at})`).join(' OR ')],
-    params: Object.fromEntries(
-      hits.flatMap(({ threadId, seq }, at) => [
-        [`thread${at}`, threadId],
-        [`seq${at}`, seq],
-      ]),
-    ),
+    where: [condition],
+    params,
   });
   const byThread = keyBy(messages, 'threadId');
   return rows.map(row => {

@@ -1,5 +1,5 @@
 // Each thread's sieve lets a search skip its messages. Sieves are brought up to date in the
-// background, so that no message waits for one; a thread that is ahead of its sieve is just read.
+// background, so that no message waits for one; messages newer than their sieve are just read.
 import groupBy from 'lodash/groupBy.js';
 import { inSlices } from '../slices.js';
 import { probesFor, widenSieve } from './sieve.js';
@@ -7,14 +7,13 @@ import { probesFor, widenSieve } from './sieve.js';
 const THREADS_PER_WRITE = 20;
 
 export const WITH_SIEVE = 'LEFT JOIN thread_sieves ON thread_sieves.threadId = consultations.id';
-const IS_AHEAD = 'lastSeq > COALESCE(sievedSeq, 0)';
 
-/** SQL that is false only for a thread, joined `WITH_SIEVE`, in which no message has the needle. */
-export function mayContain(needle) {
+/** SQL for a thread joined `WITH_SIEVE`: the seq up to which no message can contain the needle. */
+export function ruledOutUpTo(needle) {
   const tests = probesFor(needle).map(
     ({ position, digits }) => `INSTR('${digits}', SUBSTR(sieve, ${position}, 1)) > 0`,
   );
-  return tests.length > 0 ? `(${IS_AHEAD} OR ${tests.join(' AND ')})` : '1';
+  return `CASE WHEN NOT (${['1', ...tests].join(' AND ')}) THEN sievedSeq ELSE 0 END`;
 }
 
 const sieveThreads = (scope, ids) =>
@@ -47,7 +46,7 @@ export async function updateSieves(scope) {
   const ahead = await scope.consultations.select({
     columns: 'id',
     join: WITH_SIEVE,
-    where: [IS_AHEAD],
+    where: ['lastSeq > COALESCE(sievedSeq, 0)'],
   });
   const ids = ahead.map(({ id }) => id);
   await inSlices(ids, slice => sieveThreads(scope, slice), THREADS_PER_WRITE);
