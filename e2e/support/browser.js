@@ -48,8 +48,11 @@ const THRIFTY = [
   '--enable-features=NetworkServiceInProcess2',
 ];
 
-export const launchBrowser = async () =>
-  chromium.launch({ executablePath: await findChromium(), args: [...QUIET, ...THRIFTY] });
+export const launchBrowser = async ({ isTimed } = {}) =>
+  chromium.launch({
+    executablePath: await findChromium(),
+    args: isTimed ? QUIET : [...QUIET, ...THRIFTY],
+  });
 
 /** A new device with nothing stored. Options are Playwright's, such as `locale` or `viewport`. */
 export async function openPhone(browser, server, options) {
