@@ -94,7 +94,7 @@ test('a worrying answer arrives live, is cleared in three taps, and can be corre
     'Call',
     'Add record',
   );
-  await phone.fill(/What was done/, 'Sent to emergency.');
+  await phone.fill(/^Action/, 'Sent to emergency.');
   await phone.tap('Mark reviewed');
   await phone.sees('Nothing to review');
   expect(phone.taps).toBeLessThanOrEqual(3);

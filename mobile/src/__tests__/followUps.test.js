@@ -27,7 +27,7 @@ test('an alert opens the worrying form, from which the patient is called and it 
   await tap('Call');
   expect(Linking.openURL).toHaveBeenCalledWith('tel:13800001234');
   await screen.findByText('Called by Dr Lin');
-  await fill(/What was done/, 'Coming in today.');
+  await fill(/^Action/, 'Coming in today.');
   await tap('Mark reviewed');
 
   await waitFor(async () =>

@@ -74,7 +74,7 @@ export default {
   },
   review: {
     label: ['Mark reviewed', '标为已审核'],
-    note: ['What was done (optional)', '处理说明（选填）'],
+    note: ['Action (optional)', '处理说明（选填）'],
     done: ['Marked as reviewed', '已标为已审核'],
   },
   correct: {
