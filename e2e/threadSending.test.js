@@ -93,8 +93,9 @@ test('pictures go several at once, zoom, and are refused with a reason', async (
   await phone.sees(/20 MB/);
   await phone.chooseFiles('Choose photo', [file('a.png'), file('b.png'), file('c.png')]);
   await phone.tap('Remove picture');
-  const uploadsMayGo = page.waitForEvent('request', request => request.url().endsWith('/images'));
-  const letThrough = await holdRequests(phone, '**/images');
+  const uploads = new RegExp(`/images[?]patientId=${patient.id}$`);
+  const uploadsMayGo = page.waitForRequest(uploads);
+  const letThrough = await holdRequests(phone, uploads);
   await dropNextAnswer(phone);
   await phone.tap('Send');
   await uploadsMayGo;

@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import sharp from 'sharp';
 import { codeOf } from './support/expectations.js';
-import { blankPicture } from './support/pictures.js';
+import { blankPicture, PICTURE } from './support/pictures.js';
 import { createWorld } from './support/samples.js';
 import { serverForThisFile } from './support/testServer.js';
 
@@ -69,4 +69,20 @@ test('a patient sees a staff image once it is sent to them, and cannot pass it o
   expect(
     await codeOf(replyTo(await neighbour.app.post('/companion/messages', { text: 'Hi' }))),
   ).toBe('image_of_other_patient');
+});
+
+test('a picture for a patient is deleted with them, though it was never sent', async () => {
+  const world = await createWorld(server);
+  const { owner } = world;
+  const { id, name } = await world.addLinkedPatient();
+  const uploadAs = member => member.upload(`/images?patientId=${id}`, PICTURE);
+  const storedFiles = () => fs.readdir(`${server.runtime.settings.dataDir}/images`);
+  const before = await storedFiles();
+
+  const { url } = await uploadAs(owner);
+  expect(await codeOf(uploadAs((await createWorld(server)).owner))).toBe('not_found');
+  await owner.delete(`/patients/${id}`, { confirmName: name });
+  expect(await codeOf(owner.get(url))).toBe('not_found');
+  expect(await codeOf(uploadAs(owner))).toBe('not_found');
+  expect(await storedFiles()).toEqual(before);
 });

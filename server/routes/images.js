@@ -1,20 +1,28 @@
-import { imageQuery, MAX_IMAGE_MEGABYTES } from '../../rules/schemas/images.js';
+import { imageQuery, MAX_IMAGE_MEGABYTES, uploadQuery } from '../../rules/schemas/images.js';
 import { byCaller, limitRequests } from '../middlewares/limits.js';
 import { readImage } from '../services/images/access.js';
 import { storeImage } from '../services/images/storage.js';
 import { get, post } from './core/route.js';
 
 const upload = {
-  summary: 'Upload a picture; gives {url}',
   upload: MAX_IMAGE_MEGABYTES,
   status: 201,
   limits: [limitRequests({ by: byCaller, max: 200, minutes: 10 })],
-  handle: (scope, { file }) => storeImage(scope, file.buffer),
 };
 
 export default [
-  post('/images', upload),
-  post('/companion/images', { ...upload, access: 'patient' }),
+  post('/images', {
+    ...upload,
+    summary: 'Upload a picture; gives {url}. With a patientId, it is deleted with that patient',
+    query: uploadQuery,
+    handle: (scope, { file, query }) => storeImage(scope, file.buffer, query.patientId),
+  }),
+  post('/companion/images', {
+    ...upload,
+    summary: 'Upload a picture; gives {url}',
+    access: 'patient',
+    handle: (scope, { file }) => storeImage(scope, file.buffer, scope.patient.id),
+  }),
   get('/images/:id', {
     summary: 'A picture or its thumbnail, as JPEG',
     access: 'memberOrPatient',

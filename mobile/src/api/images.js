@@ -5,12 +5,13 @@ import { request } from './client';
 const SLOW_LINE_MS = 5 * 60000;
 
 /** Resolves with the stored image's url. `onProgress` gets 0 to 1. */
-export async function uploadImage(picked, onProgress) {
+export async function uploadImage(picked, { patientId, onProgress }) {
   const data = new FormData();
   data.append('file', await asFormFile(picked));
   const { url } = await request({
     method: 'post',
     url: '/images',
+    params: { patientId },
     data,
     timeout: SLOW_LINE_MS,
     headers: { 'Content-Type': 'multipart/form-data' },

@@ -36,6 +36,8 @@ const EXCEPTIONS = {
   'GET /audit': null,
   // It writes its own entry, which grows with each slice that it commits.
   'POST /patients/import': null,
+  // A picture changes a file only once it is attached.
+  'POST /images': null,
   // A link card opens no file, and team chat is private even from the owner.
   'POST /conversations/:id/messages': null,
   'POST /consultations/:id/presence': { action: 'opened' },

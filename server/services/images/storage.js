@@ -12,7 +12,8 @@ const removeFiles = (scope, id) =>
     Object.keys(IMAGE_SIZES).map(size => fs.rm(imagePath(scope, id, size), { force: true })),
   );
 
-export async function storeImage(scope, bytes) {
+/** A picture that has its patient from the start goes with them even if it is never attached. */
+export async function storeImage(scope, bytes, ownerPatientId) {
   const id = randomUUID();
   const jpegs = await convertImage(bytes);
   // Files first, so that no row ever names a file that is missing.
@@ -20,11 +21,14 @@ export async function storeImage(scope, bytes) {
     for (const [size, jpeg] of Object.entries(jpegs)) {
       await fs.writeFile(imagePath(scope, id, size), jpeg, { mode: 0o600, flush: true });
     }
+    await scope.write(async () => {
+      if (ownerPatientId) await scope.patients.requireAll([ownerPatientId]);
+      await scope.images.create({ id, uploaderId: scope.callerId, ownerPatientId });
+    });
   } catch (error) {
     await removeFiles(scope, id);
     throw error;
   }
-  await scope.images.create({ id, uploaderId: scope.callerId, ownerPatientId: scope.patient?.id });
   return { url: `/images/${id}` };
 }
 

@@ -13,9 +13,9 @@ import { useAction } from '../common/useAction';
 /**
  * `delivered` is the room's messages from the server, newest first, and `deliver(entry)` sends one.
  * Returns them oldest first as `messages`, followed by those that are `isUnsent`.
- * An entry's `picked` image is uploaded first, and becomes its `imageUrl`.
+ * An entry's `picked` image is uploaded first, for the room's patient, and becomes its `imageUrl`.
  */
-export function useOutbox(roomId, delivered, deliver) {
+export function useOutbox(roomId, delivered, deliver, patientId) {
   const dispatch = useDispatch();
   const me = useMe();
   const outbox = useSelector(state => state.outbox);
@@ -26,7 +26,10 @@ export function useOutbox(roomId, delivered, deliver) {
   async function tryToDeliver({ id }) {
     const { picked, imageUrl } = unsentMessage(id) ?? {};
     if (picked && !imageUrl) {
-      const url = await uploadImage(picked, progress => setUpload({ id, progress }));
+      const url = await uploadImage(picked, {
+        patientId,
+        onProgress: progress => setUpload({ id, progress }),
+      });
       dispatch(messageChanged({ id, imageUrl: url }));
     }
     if (unsentMessage(id)) await deliver(unsentMessage(id));

@@ -54,5 +54,5 @@ export function useThreadMessages({ id: threadId, patientId }, block) {
     isOld && pagesFrom(threadId, block),
   );
   const newestSeq = useMemo(() => newestSeqOf(query.data), [query.data]);
-  return { query, newestSeq, ...useOutbox(threadId, query.data, deliver) };
+  return { query, newestSeq, ...useOutbox(threadId, query.data, deliver, patientId) };
 }

@@ -48,5 +48,5 @@ export function usePickImages() {
 
 export function useUploadImage() {
   const [progress, setProgress] = useState(0);
-  return { ...useAction(picked => api.uploadImage(picked, setProgress)), progress };
+  return { ...useAction(picked => api.uploadImage(picked, { onProgress: setProgress })), progress };
 }

@@ -28,10 +28,10 @@ const SENDERS = {
 };
 
 /** Uploads the edit's picture, once, and resolves with the changes as the server takes them. */
-export async function prepareChanges({ id, changes, uploadedUrl }) {
+export async function prepareChanges({ id, patientId, changes, uploadedUrl }) {
   if (!isKeptPicture(changes.attachmentUrl)) return changes;
   const attachmentUrl =
-    uploadedUrl ?? (await uploadImage(await readPicture(changes.attachmentUrl)));
+    uploadedUrl ?? (await uploadImage(await readPicture(changes.attachmentUrl), { patientId }));
   await changeQueue(editChanged({ id, uploadedUrl: attachmentUrl }));
   return { ...changes, attachmentUrl };
 }
