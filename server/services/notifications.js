@@ -1,10 +1,11 @@
 // Push notifications to members. They never say more than "New consultation".
+import uniqBy from 'lodash/uniqBy.js';
 import { wantsNotification } from './accounts/profile.js';
 
 const NOTIFICATION_TEXT = { en: 'New consultation', zh: '新咨询' };
 
 const PER_DEVICE = {
-  columns: 'DISTINCT users.id, pushToken, notifications',
+  columns: 'users.id, pushToken, notifications',
   join: 'JOIN sessions ON sessions.userId = users.id AND pushToken IS NOT NULL',
 };
 
@@ -27,7 +28,9 @@ export function alertMembers(scope, topic, ids, userIds) {
       .filter(member => member.id !== scope.callerId && wantsNotification(member, topic))
       .map(({ id, pushToken }) => ({ userId: id, pushToken }));
     if (devices.length > 0) {
-      await scope.runtime.pushGateway.send(devices, { text: NOTIFICATION_TEXT, data: ids });
+      // A device that signed in twice has two sessions. DISTINCT would cost MySQL a table on disk.
+      const distinct = uniqBy(devices, ({ userId, pushToken }) => userId + pushToken);
+      await scope.runtime.pushGateway.send(distinct, { text: NOTIFICATION_TEXT, data: ids });
     }
   });
 }
