@@ -30,8 +30,10 @@ test('colleagues see each other, pass the claim around, and never answer over ea
   await lin.fill(REPLY, 'Come in today.');
   await wu.sees('Dr Lin is typing…');
   await wu.fill(REPLY, 'Rest at home.');
+  await lin.sees('Nurse Wu is typing…');
   await wu.tap('Send');
   await lin.sees('Rest at home.', 'Nurse Wu · Nurse');
+  expect(await lin.text('Nurse Wu is viewing').count()).toBe(1);
   await lin.tap('Send');
   await lin.sees('Not sent yet: read the new message above.', 'Come in today.');
   expect(await textsOf(patient)).toEqual(['My heart is racing.', 'Rest at home.']);

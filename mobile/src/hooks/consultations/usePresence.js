@@ -45,6 +45,13 @@ export function usePresence(threadId) {
     refresh();
   });
 
+  useLiveEvent('message:new', message => {
+    const sender = message.threadId === threadId && heard.current.get(message.senderId);
+    if (!sender) return;
+    sender.typedAt = undefined;
+    refresh();
+  });
+
   const hasCompany = others.length > 0;
   useEffect(() => {
     if (!hasCompany) return;
