@@ -100,6 +100,5 @@ export const paperTheme = {
     outline: colors.outline,
     outlineVariant: colors.divider,
     backdrop: colors.backdrop,
-    elevation: { ...MD3LightTheme.colors.elevation, level2: colors.card, level3: colors.card },
   },
 };

@@ -2,7 +2,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 import { colors, radius, shadow, sizes, space } from '../../config/theme';
 import { addFeedbackHost, getFeedback, onFeedback } from '../../services/feedback';
 import { Button } from './Button';
@@ -13,8 +13,14 @@ function Confirmation({ title, message, confirmLabel, cancelLabel, isDangerous, 
   const { t } = useTranslation();
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-      <ScrollPage role="alertdialog" aria-label={title} style={styles.dialogContent}>
+    // Paper's Dialog would name its backdrop in English.
+    <Modal
+      visible
+      overlayAccessibilityLabel={t('common.close')}
+      onDismiss={() => onAnswer(false)}
+      contentContainerStyle={styles.dialog}
+    >
+      <ScrollPage role="alertdialog" aria-label={title}>
         <Text variant="heading">{title}</Text>
         {Boolean(message) && <Text color="muted">{message}</Text>}
         <Row wraps style={styles.answers}>
@@ -26,7 +32,7 @@ function Confirmation({ title, message, confirmLabel, cancelLabel, isDangerous, 
           <Button label={confirmLabel} isDangerous={isDangerous} onPress={() => onAnswer(true)} />
         </Row>
       </ScrollPage>
-    </Dialog>
+    </Modal>
   );
 }
 
@@ -59,8 +65,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.dialog,
     maxHeight: '90%',
     borderRadius: radius.bubble,
+    backgroundColor: colors.card,
   },
-  dialogContent: { marginTop: 0 },
   answers: { justifyContent: 'flex-end' },
   toastLane: {
     position: 'absolute',
