@@ -149,6 +149,20 @@ test('a cold start without a connection has the lists, every patient, and what w
   await phone.sees('Patient invite code');
 });
 
+test('a server that has gone silent shows as offline while the first request is still waiting', async () => {
+  const { owner, addPatient } = await createClinic(server);
+  const patient = await addPatient();
+  const phone = await phones.of(owner, { path: `patients/${patient.id}` });
+  await phone.settle();
+  await phone.page.route('**/*', () => {});
+  const firstGivenUp = phone.page.waitForEvent('requestfailed');
+
+  await addRecord(phone, 'Dizzy in the lift');
+  await phone.sees(OFFLINE, 'Pending');
+
+  expect((await firstGivenUp).url()).toBe(`${server.url}/health`);
+});
+
 test('refused edits stay with their reasons, to fix or discard, and the rest go through', async () => {
   const { owner, addPatient } = await createClinic(server);
   const tag = await owner.post('/tags', { name: 'High risk' });

@@ -8,6 +8,8 @@ import { getTokens, saveTokens } from '../services/tokens';
 import { store } from '../store';
 import { selectServerAddress } from '../store/settings';
 
+const LATE_MS = 3000;
+
 const http = axios.create({ timeout: 15000 });
 
 http.interceptors.request.use(config => {
@@ -43,12 +45,18 @@ async function asApiError({ response }) {
   });
 }
 
-/** Tells of each request whether it was `answered` or went `unanswered`. */
+/** Tells of each request whether it was `answered`, went `unanswered` or is `late`. */
 export const serverEvents = createEmitter();
+
+function send(config) {
+  // One that sets its own timeout, such as an upload, is expected to take long.
+  const timer = config.timeout ? undefined : setTimeout(() => serverEvents.emit('late'), LATE_MS);
+  return http.request(config).finally(() => clearTimeout(timer));
+}
 
 /** Resolves with the answer's body. Rejects with {code, message, fields?, status?, isTemporary}. */
 export async function request(config) {
-  const { data, status, headers } = await http.request(config).catch(async failure => {
+  const { data, status, headers } = await send(config).catch(async failure => {
     const error = await asApiError(failure);
     // A server without its database (503) is of no more use than a silent one.
     serverEvents.emit(error.status && error.status !== 503 ? 'answered' : 'unanswered');

@@ -45,6 +45,7 @@ export function watchConnection(onReturn) {
   const stops = [
     serverEvents.on('answered', hearAnswer),
     serverEvents.on('unanswered', doubt),
+    serverEvents.on('late', doubt),
     realtime.on('offline', () => {
       report({ isSocketDown: true });
       doubt();
