@@ -2,8 +2,8 @@
 import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 
-export const SLICE = 500;
-
+const SLICE = 500;
+const ROWS_PER_PAGE = 200;
 const LONGEST_REST_MS = 50;
 
 /** Does one step of a long task. If other requests came meanwhile, they then get as much time. */
@@ -30,7 +30,7 @@ export async function inSlices(list, work, size = SLICE) {
 export async function inPages(table, query, work) {
   let cursor;
   async function takePage() {
-    const page = await table.page(query, { cursor, limit: SLICE });
+    const page = await table.page(query, { cursor, limit: ROWS_PER_PAGE });
     await work(page.items);
     return page.nextCursor;
   }
