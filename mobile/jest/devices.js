@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { startPoorWifi } from './poorWifi';
 import { startRealServer } from './realServer';
 
-export const trueNow = Date.now;
+const trueNow = Date.now;
 
 // Android cannot read a larger row back.
 const ROW_LIMIT = 2 * 2 ** 20;
