@@ -41,6 +41,9 @@ test('a record takes every field and a picture, and an edit changes only what wa
   const [{ id, attachmentUrl }] = await records();
   expect(attachmentUrl).toMatch(/^\/images\//);
 
+  const timeline = /\/records(\?|$)/;
+  const reads = [];
+  phone.page.on('request', request => timeline.test(request.url()) && reads.push(request));
   await phone.tap('Edit record');
   await phone.fill('Symptoms', 'Less tired');
   await phone.tap('Remove picture');
@@ -55,9 +58,11 @@ test('a record takes every field and a picture, and an edit changes only what wa
     ]),
   );
 
-  await phone.page.route(/\/records(\?|$)/, route =>
+  await phone.page.route(timeline, route =>
     route.fulfill({ status: 500, json: { code: 'server_error' } }),
   );
+  // A read that is already on its way could still bring the next change.
+  await Promise.all(reads.map(request => request.response()));
   await owner.patch(`/records/${id}`, { medications: 'Warfarin' });
   await phone.sees('Couldn’t refresh', /^Last updated Today/, 'Edoxaban');
 });
