@@ -96,7 +96,10 @@ test('a cold start without a connection has the lists, every patient, and what w
   await addPatient({ name: '曾小贤', phone: '13700004321' });
   const phone = await installedPhone(owner);
   await phone.tap(/My heart is racing/);
-  await hasStored(phone, '"messages"', 'patients/contents');
+  // The contents are stored from the first part on, and only a whole copy is used.
+  const { versions } = await owner.get('/patient-copy');
+  const parts = Object.keys(versions).map(part => `patients/${part}`);
+  await hasStored(phone, '"messages"', 'patients/contents', ...parts);
   await phone.open(`patients/${patient.id}`);
   await phone.page.waitForLoadState('networkidle');
   await hasStored(phone, '"spo2"', '"episodes"', `"patients",{"patientId":"${patient.id}"`);

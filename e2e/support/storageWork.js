@@ -1,7 +1,7 @@
 // A test can reload sooner than any person, before the app has stored what was just typed.
 const QUIET_MS = 30;
 
-/** Counts the IndexedDB transactions of every page that a browser context opens. */
+/** Counts the encryptions and IndexedDB transactions of every page that a browser context opens. */
 export const watchStorage = context =>
   context.addInitScript(() => {
     const work = (window.storageWork = { begun: 0, ended: 0 });
@@ -11,6 +11,12 @@ export const watchStorage = context =>
       work.begun += 1;
       for (const end of ['complete', 'abort']) begun.addEventListener(end, () => (work.ended += 1));
       return begun;
+    };
+    if (!window.isSecureContext) return;
+    const { encrypt } = SubtleCrypto.prototype;
+    SubtleCrypto.prototype.encrypt = function (...options) {
+      work.begun += 1;
+      return encrypt.apply(this, options).finally(() => (work.ended += 1));
     };
   });
 
