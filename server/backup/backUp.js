@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { requireDataFolder } from '../config/dataFolder.js';
 import { SetupError } from '../config/settings.js';
-import { knownMigrations } from '../models/core/migrate.js';
+import { loadMigrations, namesOf } from '../models/migrator/index.js';
 import { createRuntime } from '../runtime.js';
 import { IMAGE_SIZES } from '../services/images/conversion.js';
 import { imagePath } from '../services/images/storage.js';
@@ -73,7 +73,7 @@ async function* entriesOf(runtime, read, report) {
   const manifest = {
     format: FORMAT,
     createdAt: new Date().toISOString(),
-    migrations: await knownMigrations(),
+    migrations: namesOf(await loadMigrations()),
     tables,
   };
   yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) };

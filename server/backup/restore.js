@@ -10,11 +10,12 @@ import { SetupError } from '../config/settings.js';
 import { connect } from '../models/core/database.js';
 import { pairWithKey } from '../models/core/keyPairing.js';
 import {
-  appliedMigrations,
-  knownMigrations,
+  begunMigrations,
+  loadMigrations,
   migrate,
+  namesOf,
   tableNamesIn,
-} from '../models/core/migrate.js';
+} from '../models/migrator/index.js';
 import { notABackup, readArchive, writeWhole } from './archive.js';
 import { FORMAT, imageOfEntry, MANIFEST, manifestSchema, SECRET, tableOfEntry } from './format.js';
 
@@ -38,7 +39,8 @@ export async function checkBackup(file) {
     else if (!tableOfEntry(name) && !imageOfEntry(name)) throw notABackup(file);
   }
   const manifest = parseManifest(file, found.get(MANIFEST));
-  if (manifest.format > FORMAT || difference(manifest.migrations, await knownMigrations()).length) {
+  const known = namesOf(await loadMigrations());
+  if (manifest.format > FORMAT || difference(manifest.migrations, known).length > 0) {
     throw new SetupError(`${file} is from a newer release. Install that release to restore it.`);
   }
   if (!found.has(SECRET)) throw notABackup(file);
@@ -55,15 +57,15 @@ async function requireNoRows(tableNames, { execute }) {
   }
 }
 
-async function prepareTables(driver, manifest) {
-  const applied = await appliedMigrations(driver);
-  await requireNoRows(await tableNamesIn(driver), driver);
-  if (difference(applied, manifest.migrations).length > 0) {
+async function prepareTables(settings, { driver, manifest, migrations }) {
+  const begun = await begunMigrations(settings, migrations);
+  await requireNoRows(await tableNamesIn(settings), driver);
+  if (difference(begun, manifest.migrations).length > 0) {
     throw new SetupError(
       'This backup is from an older release. Restore it into a new database, on which no server has started.',
     );
   }
-  await migrate(driver, manifest.migrations);
+  await migrate(settings, { migrations, names: manifest.migrations });
 }
 
 /** A move to MySQL may keep its DATA_DIR, and then finds every image already there. */
@@ -105,18 +107,18 @@ async function load(transaction, { file, manifest, dataDir }) {
   return rowCount;
 }
 
-/** Resolves with `{rows, createdAt}`. */
-export async function restore(settings, file) {
+/** Resolves with `{rows, createdAt}`. `migrations` replaces this release's. */
+export async function restore(settings, file, { migrations } = {}) {
   const { dataDir } = settings;
   const manifest = await checkBackup(file);
   prepareDataFolder(dataDir);
   const database = await connect(settings);
   try {
-    await prepareTables(database.driver, manifest);
+    await prepareTables(settings, { driver: database.driver, manifest, migrations });
     const rows = await database.writes.run(null, transaction =>
       load(transaction, { file, manifest, dataDir }),
     );
-    await migrate(database.driver);
+    await migrate(settings, { migrations });
     await database.refreshStatistics();
     return { rows, createdAt: manifest.createdAt };
   } finally {

@@ -9,9 +9,9 @@ import {
   string,
 } from '../models/core/columns.js';
 
-export async function up({ createTable, queryInterface }) {
+export async function up({ createTable, changeData }) {
   await createTable('account_lock', { id: key(integer()) });
-  await queryInterface.bulkInsert('account_lock', [{ id: 1 }], { ignoreDuplicates: true });
+  await changeData(({ query }) => query('INSERT INTO account_lock (id) VALUES (1)'));
   await createTable(
     'studios',
     {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import sortBy from 'lodash/sortBy.js';
 import { imagesFolder } from '../../config/dataFolder.js';
 import { connect } from '../../models/core/database.js';
-import { tableNamesIn } from '../../models/core/migrate.js';
+import { tableNamesIn } from '../../models/migrator/index.js';
 import { startCommand } from './command.js';
 import { environmentFor } from './serverProcess.js';
 import { createThrowAwayStorage } from './testServer.js';
@@ -28,7 +28,7 @@ export function storageForThisFile() {
 export async function rowsIn(settings) {
   const { driver, close } = await connect(settings, { isBesideServer: true });
   const tables = {};
-  for (const name of await tableNamesIn(driver)) {
+  for (const name of await tableNamesIn(settings)) {
     const rows = await driver.execute(`SELECT * FROM \`${name}\``);
     tables[name] = sortBy(
       rows.map(row => ({ ...row })),

@@ -11,7 +11,7 @@
 //   alone(work)         runs a change to the tables while no other process does
 //   close()
 import { importFolder } from '../../config/importFolder.js';
-import { migrate, requireMigrated } from './migrate.js';
+import { migrate, requireMigrated } from '../migrator/index.js';
 import { lockDataFolder } from './serverLock.js';
 import { openSqlite } from './sqliteDriver.js';
 import { describeTable } from './Table.js';
@@ -58,7 +58,7 @@ export async function connect({ databaseUrl, dataDir }, { isBesideServer } = {})
 export async function openDatabase(settings, { isBesideServer } = {}) {
   const database = await connect(settings, { isBesideServer });
   try {
-    await (isBesideServer ? requireMigrated : migrate)(database.driver);
+    await (isBesideServer ? requireMigrated : migrate)(settings);
   } catch (error) {
     await database.close();
     throw error;
