@@ -10,7 +10,8 @@ import { loadMigrations, migrate } from '../../models/migrator/index.js';
 import { environmentFor } from '../support/serverProcess.js';
 import { rowsIn, storageForThisFile } from '../support/storedData.js';
 import { up as everyOperation } from './support/everyOperation.js';
-import { contentsOf, FIRST_BACKUP, followedBy, withFirstRelease } from './support/firstRelease.js';
+import { contentsOf, FIRST_BACKUP, withFirstRelease } from './support/firstRelease.js';
+import { followedBy } from './support/followedBy.js';
 
 const KILLED_UPGRADE = fileURLToPath(new URL('support/killedUpgrade.js', import.meta.url));
 const newStorage = storageForThisFile();

@@ -17,7 +17,8 @@ import {
 } from '../../models/core/columns.js';
 import { migrate } from '../../models/migrator/index.js';
 import { storageForThisFile } from '../support/storedData.js';
-import { contentsOf, FIRST_BACKUP, followedBy, withFirstRelease } from './support/firstRelease.js';
+import { contentsOf, FIRST_BACKUP, withFirstRelease } from './support/firstRelease.js';
+import { followedBy } from './support/followedBy.js';
 
 const newStorage = storageForThisFile();
 const AWKWARD = `房颤 💓 it's "b" \\n ? :name $1`;

@@ -8,7 +8,8 @@ import { restore } from '../../backup/restore.js';
 import { connect } from '../../models/core/database.js';
 import { migrate, schemaOf } from '../../models/migrator/index.js';
 import { storageForThisFile } from '../support/storedData.js';
-import { contentsOf, FIRST_BACKUP, followedBy, withFirstRelease } from './support/firstRelease.js';
+import { contentsOf, FIRST_BACKUP, withFirstRelease } from './support/firstRelease.js';
+import { followedBy } from './support/followedBy.js';
 
 // What 0.1.0 stored and later migrations removed or renamed on purpose, as 'table' or
 // 'table.column'. Whatever moved needs a test that it arrived.

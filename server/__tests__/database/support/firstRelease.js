@@ -1,19 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import * as tar from 'tar';
 import { restore } from '../../../backup/restore.js';
-import { loadMigrations, schemaOf } from '../../../models/migrator/index.js';
+import { schemaOf } from '../../../models/migrator/index.js';
 import { rowsIn } from '../../support/storedData.js';
+import { followedBy } from './followedBy.js';
 
 const fixture = name => fileURLToPath(new URL(`../../releases/0.1.0/${name}`, import.meta.url));
 
 export const FIRST_BACKUP = fixture('backup.tar');
-
-const firstMigrations = (await loadMigrations()).filter(({ name }) => name < '10');
-
-/** The options of `migrate` or `restore` for a release that follows 0.1.0 with these `up`s. */
-export const followedBy = (...ups) => ({
-  migrations: [...firstMigrations, ...ups.map((up, index) => ({ name: `${10 + index}-next`, up }))],
-});
 
 /** Puts the clinic of release 0.1.0 into empty storage, without upgrading it. */
 export async function withFirstRelease(settings) {

@@ -4,8 +4,9 @@ import fs from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import mysql from 'mysql2';
 import { readSettings } from '../../../config/settings.js';
-import { loadMigrations, migrate } from '../../../models/migrator/index.js';
+import { migrate } from '../../../models/migrator/index.js';
 import { up } from './everyOperation.js';
+import { followedBy } from './followedBy.js';
 
 const [log] = process.argv.slice(2);
 const seen = fs.readFileSync(log, 'utf8').split('\n');
@@ -37,5 +38,4 @@ for (const method of ['query', 'execute']) {
   };
 }
 
-const first = (await loadMigrations()).filter(({ name }) => name < '10');
-await migrate(readSettings(process.env), { migrations: [...first, { name: '10-next', up }] });
+await migrate(readSettings(process.env), followedBy(up));
