@@ -6,8 +6,9 @@ import { pairWithKey } from './models/core/keyPairing.js';
 import { scopeOpener } from './models/core/Scope.js';
 import { createRealtime } from './realtime.js';
 import { createCodeDelivery } from './services/accounts/mail.js';
+import { DeferredTasks } from './services/common/DeferredTasks.js';
+import { DERIVATIONS } from './services/derivedData.js';
 import { createLocalPushGateway } from './services/notifications.js';
-import { SoonTasks } from './services/SoonTasks.js';
 
 /**
  * `parts` replaces `clock`, `deliverCode` or `pushGateway`, or sets `isDemo`. With
@@ -26,11 +27,11 @@ export async function createRuntime(settings, { isBesideServer, ...parts } = {})
     deliverCode: createCodeDelivery(settings),
     // Tells long tasks whether anyone else is using the server.
     callCount: 0,
-    soon: new SoonTasks(),
+    deferred: new DeferredTasks(),
     database: await openDatabase(settings, { isBesideServer }),
 
     async close() {
-      await runtime.soon.finish();
+      await runtime.deferred.finish();
       await runtime.database.close();
       runtime.redis?.close();
     },
@@ -40,7 +41,7 @@ export async function createRuntime(settings, { isBesideServer, ...parts } = {})
     if (settings.redisUrl) {
       runtime.redis = await (await import('./config/redis.js')).connectRedis(settings.redisUrl);
     }
-    runtime.openScope = scopeOpener(runtime);
+    runtime.openScope = scopeOpener(runtime, DERIVATIONS);
     runtime.realtime = await createRealtime(runtime);
   } catch (error) {
     await runtime.close();

@@ -48,7 +48,7 @@ export const handoverSchema = claimSchema.extend({
   note: text(MESSAGE_LIMIT).default(''),
 });
 
-export const marksSchema = z.object({ isUrgent: z.boolean(), needsDoctor: z.boolean() }).partial();
+export const threadFlagsSchema = z.object({ isUrgent: z.boolean(), needsDoctor: z.boolean() }).partial();
 
 export const filingSchema = z
   .object({

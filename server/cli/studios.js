@@ -35,7 +35,7 @@ async function findUser(accounts, typedEmail) {
   if (!isAllowedEmail(accounts, email)) {
     throw new SetupError(`${email} is outside EMAIL_DOMAINS, and so could not sign in.`);
   }
-  const user = await accounts.users.findOne({ email });
+  const user = await accounts.unscoped.users.findOne({ email });
   if (!user) throw new SetupError(`Nobody has signed in as ${email}. Have them sign in first.`);
   return user;
 }
@@ -43,7 +43,7 @@ async function findUser(accounts, typedEmail) {
 async function findStudio(accounts, user, id = user.studioId) {
   const help = '`afib-doctor studios` lists the ids';
   if (!id) throw new SetupError(`${user.email} is in no studio. Add --studio ID; ${help}.`);
-  const studio = await accounts.studios.findOne({ id });
+  const studio = await accounts.unscoped.studios.findOne({ id });
   if (!studio) throw new SetupError(`No studio has the id ${id}; ${help}.`);
   if (user.studioId && user.studioId !== studio.id) {
     throw new SetupError(`${user.email} is in another studio, whose owner must remove them first.`);

@@ -1,7 +1,7 @@
-import { forgetAbandonedReviews } from '../services/broadcasts/expectations.js';
+import { deleteAbandonedSnapshots } from '../services/broadcasts/audienceSnapshots.js';
 import { settleScheduled } from '../services/broadcasts/scheduling.js';
 
 export default [
   { name: 'scheduled broadcasts', schedule: '*/10 * * * * *', eachStudio: settleScheduled },
-  { name: 'abandoned reviews', schedule: '43 * * * *', eachStudio: forgetAbandonedReviews },
+  { name: 'abandoned reviews', schedule: '43 * * * *', eachStudio: deleteAbandonedSnapshots },
 ];

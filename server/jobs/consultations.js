@@ -1,3 +1,5 @@
-import { updateSieves } from '../services/consultations/threadSieves.js';
+import { updateSearchFilters } from '../services/consultations/searchFilters.js';
 
-export default [{ name: 'search sieves', schedule: '3-59/10 * * * *', eachStudio: updateSieves }];
+export default [
+  { name: 'search filters', schedule: '3-59/10 * * * *', eachStudio: updateSearchFilters },
+];

@@ -1,7 +1,9 @@
-import { disconnectLapsed, forgetExpiredSignIns } from '../services/accounts/sessions.js';
+import { disconnectLapsed, deleteExpiredSignIns } from '../services/accounts/sessions.js';
+import { deleteExpiredKeys } from '../services/common/idempotency.js';
 
 export default [
-  { name: 'expired sign-ins', schedule: '17 * * * *', once: forgetExpiredSignIns },
+  { name: 'expired idempotency keys', schedule: '29 * * * *', eachStudio: deleteExpiredKeys },
+  { name: 'expired sign-ins', schedule: '17 * * * *', once: deleteExpiredSignIns },
   {
     name: 'lapsed connections',
     schedule: '*/5 * * * * *',

@@ -1,6 +1,17 @@
-import { id, instant, integer, json, key, nullable, string, withDefault } from './core/columns.js';
+import {
+  childOf,
+  id,
+  instant,
+  integer,
+  json,
+  key,
+  nullable,
+  string,
+  withDefault,
+} from './core/columns.js';
 
-export default {
+// People and their sign-ins exist before, and apart from, any studio.
+export const unscoped = {
   studios: {
     id: key(),
     name: string(60),
@@ -28,13 +39,22 @@ export default {
   // One signed-in device, a member's or a patient's.
   sessions: {
     id: key(),
-    userId: nullable(id()),
+    userId: nullable(childOf('users')),
     patientId: nullable(id()),
     tokenHash: string(43),
     previousTokenHash: nullable(string(43)),
     pushToken: nullable(string(500)),
     expiresAt: instant(),
   },
+};
+
+export default {
   // Creates that carried a client's id, so that a repeat is recognised.
-  requests: { id: key(), studioId: id(), fingerprint: string(43), result: nullable(json()) },
+  idempotencyKeys: {
+    id: key(),
+    studioId: id(),
+    fingerprint: string(43),
+    result: nullable(json()),
+    createdAt: instant(),
+  },
 };

@@ -1,4 +1,5 @@
 import {
+  childOf,
   date,
   flag,
   id,
@@ -59,8 +60,8 @@ export default {
   },
   // One row per recipient, and one per patient whom it was meant for but could not be sent to.
   receipts: {
-    broadcastId: key(),
-    patientId: key(),
+    broadcastId: key(childOf('broadcasts')),
+    patientId: key(childOf('patients')),
     studioId: id(),
     status: string(10),
     // Counts down from A to Z, so that a list is read from an index with no sorting.
@@ -76,7 +77,7 @@ export default {
     toldByName: nullable(string(50)),
   },
   // Whom the sender saw in the audience, when it was `reviewed` or `scheduled`, until it goes out.
-  expectedAudiences: {
+  audienceSnapshots: {
     studioId: key(),
     id: key(),
     stage: key(string(9)),

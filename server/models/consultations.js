@@ -1,4 +1,5 @@
 import {
+  childOf,
   flag,
   id,
   instant,
@@ -17,7 +18,7 @@ export default {
   consultations: {
     id: key(),
     studioId: id(),
-    patientId: id(),
+    patientId: childOf('patients'),
     state: string(8),
     claimedBy: nullable(id()),
     claimedByName: nullable(string(50)),
@@ -32,20 +33,16 @@ export default {
     // The inbox's preview line, kept here so that a page is one query.
     lastMessage: nullable(json()),
     lastSeq: counter(),
-    lastPatientSeq: counter(),
     patientReadSeq: counter(),
     // Where the last episode ended.
     closedSeq: counter(),
-    patientMessageCount: counter(),
-    // See services/consultations/unreadMarks.js.
-    unreadMarks: withDefault(text(), ''),
     // Rises with every change, so that a client can ignore an update that arrives late.
     revision: counter(),
     inboxKey: string(16),
   },
   // Everything in a thread: a `message`, a staff `note`, the automatic `notice`, or an `event`.
   messages: {
-    threadId: key(),
+    threadId: key(childOf('consultations')),
     seq: key(integer()),
     id: id(),
     studioId: id(),
@@ -64,15 +61,30 @@ export default {
     withdrawnAt: nullable(instant()),
     sentAt: instant(),
   },
-  // See services/consultations/threadSieves.js.
-  threadSieves: { threadId: key(), studioId: id(), sievedSeq: integer(), sieve: string(1364) },
+  // See services/consultations/searchFilters.js.
+  searchFilters: {
+    threadId: key(childOf('consultations')),
+    studioId: id(),
+    indexedSeq: integer(),
+    bits: string(1364),
+  },
   // A row exists while a member has unread messages in a thread.
-  unreads: { threadId: key(), userId: key(), studioId: id() },
+  unreads: {
+    threadId: key(childOf('consultations')),
+    userId: key(),
+    studioId: id(),
+    // The first unread entry.
+    fromSeq: integer(),
+    // The patient's messages and the mentions of the member, from there on.
+    messageCount: integer(),
+    // The last of those mentions, or 0.
+    mentionSeq: counter(),
+  },
   // A stretch of a thread that ended with its closing.
   episodes: {
     id: key(),
     studioId: id(),
-    patientId: id(),
+    patientId: childOf('patients'),
     threadId: id(),
     firstSeq: integer(),
     opening: text(),
@@ -83,7 +95,7 @@ export default {
   },
   // How long each answered waiting period lasted.
   replyTimes: {
-    threadId: key(),
+    threadId: key(childOf('consultations')),
     seq: key(integer()),
     studioId: id(),
     repliedAt: instant(),

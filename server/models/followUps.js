@@ -1,4 +1,5 @@
 import {
+  childOf,
   date,
   flag,
   id,
@@ -24,7 +25,7 @@ export default {
   },
   // Never changed, so that an assignment keeps the questions as they were sent.
   templateVersions: {
-    templateId: key(),
+    templateId: key(childOf('templates')),
     version: key(integer()),
     studioId: id(),
     title: string(100),
@@ -43,7 +44,7 @@ export default {
   assignments: {
     id: key(),
     studioId: id(),
-    patientId: id(),
+    patientId: childOf('patients'),
     templateId: id(),
     templateVersion: integer(),
     // A series is one form for one patient: sent once, recurring, or as steps of a plan.
@@ -83,7 +84,7 @@ export default {
   assignmentEvents: {
     id: key(),
     studioId: id(),
-    patientId: id(),
+    patientId: childOf('patients'),
     assignmentId: id(),
     seriesId: id(),
     kind: string(12),
@@ -106,11 +107,15 @@ export default {
     createdAt: instant(),
   },
   // Whom a rule has dealt with, so that a series which staff stopped is not started again.
-  enrolments: { patientId: key(), ruleId: key(), studioId: id() },
+  enrolments: {
+    patientId: key(childOf('patients')),
+    ruleId: key(childOf('enrolment_rules')),
+    studioId: id(),
+  },
   awaitedDates: {
     id: key(),
     studioId: id(),
-    patientId: id(),
+    patientId: childOf('patients'),
     planId: id(),
     ruleId: nullable(id()),
     createdAt: instant(),
@@ -123,26 +128,14 @@ export default {
     patientIds: json(),
     detail: json(),
   },
-  // Derived from the tables above by services/followUps/worklistRows.js.
-  worklistRows: {
+  // Derived by services/followUps/worklistEntries.js.
+  worklistEntries: {
     studioId: key(),
     list: key(string(12)),
     since: key(string(24)),
+    // An assignment's, or the patient's where nothing is scheduled.
     id: key(),
-    patientId: id(),
-    seriesId: nullable(id()),
-    title: nullable(string(100)),
+    patientId: childOf('patients'),
     missedCount: nullable(integer()),
-    headline: nullable(json()),
-  },
-  worklistCounts: {
-    studioId: key(),
-    // The last due date that `dueSoon` covers.
-    horizon: date(),
-    review: integer(),
-    overdue: integer(),
-    dueSoon: integer(),
-    unscheduled: integer(),
-    needsDate: integer(),
   },
 };

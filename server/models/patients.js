@@ -1,4 +1,5 @@
 import {
+  childOf,
   date,
   id,
   instant,
@@ -10,7 +11,12 @@ import {
   withDefault,
 } from './core/columns.js';
 
-const link = { studioId: id(), patientStatus: string(8), patientSortName: string(80) };
+const link = {
+  patientId: key(childOf('patients')),
+  studioId: id(),
+  patientStatus: string(8),
+  patientSortName: string(80),
+};
 
 export default {
   patients: {
@@ -32,16 +38,14 @@ export default {
     createdAt: instant(),
     updatedAt: instant(),
   },
-  // Kept true by services/patients/changing.js, as are the parts of the phones' list.
-  patientCounts: {
-    studioId: key(),
-    groupKey: key(string(46)),
-    reachable: integer(),
-    unlinked: integer(),
-    archived: integer(),
-  },
+  // A keyed hash of each deleted patient's id.
+  tombstones: { id: key(), studioId: id() },
   patientCopyParts: { studioId: key(), part: key(string(2)), version: string(8) },
-  patientSearchKeys: { studioId: key(), searchKey: key(string(32)), patientId: key() },
+  patientSearchKeys: {
+    studioId: key(),
+    searchKey: key(string(32)),
+    patientId: key(childOf('patients')),
+  },
   tags: { id: key(), studioId: id(), name: string(20), nameKey: string(400), color: string(7) },
   diagnoses: {
     id: key(),
@@ -51,6 +55,6 @@ export default {
     conceptId: nullable(string(50)),
     source: nullable(string(20)),
   },
-  patientTags: { patientId: key(), tagId: key(), ...link },
-  patientDiagnoses: { patientId: key(), diagnosisId: key(), ...link },
+  patientTags: { ...link, tagId: key(childOf('tags')) },
+  patientDiagnoses: { ...link, diagnosisId: key(childOf('diagnoses')) },
 };

@@ -1,4 +1,5 @@
 import {
+  childOf,
   date,
   flag,
   id,
@@ -18,14 +19,14 @@ export default {
     studioId: id(),
     uploaderId: id(),
     // The patient whose file holds it. A shared image is a notice's, and nobody's in particular.
-    ownerPatientId: nullable(id()),
+    ownerPatientId: nullable(childOf('patients')),
     isShared: flag(),
     createdAt: instant(),
   },
   records: {
     id: key(),
     studioId: id(),
-    patientId: id(),
+    patientId: childOf('patients'),
     authorId: nullable(id()),
     authorName: nullable(string(80)),
     date: date(),
@@ -44,7 +45,7 @@ export default {
   readings: {
     id: key(),
     studioId: id(),
-    patientId: id(),
+    patientId: childOf('patients'),
     kind: string(4),
     systolic: nullable(integer()),
     diastolic: nullable(integer()),

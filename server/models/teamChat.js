@@ -1,4 +1,5 @@
 import {
+  childOf,
   flag,
   id,
   instant,
@@ -21,7 +22,7 @@ export default {
     lastMessageAt: instant(),
   },
   conversationMembers: {
-    conversationId: key(),
+    conversationId: key(childOf('conversations')),
     userId: key(),
     studioId: id(),
     readSeq: withDefault(integer(), 0),
@@ -31,7 +32,7 @@ export default {
   chatMessages: {
     id: key(),
     studioId: id(),
-    threadId: id(),
+    threadId: childOf('conversations'),
     seq: integer(),
     senderId: id(),
     senderName: string(50),
@@ -39,7 +40,7 @@ export default {
     text: text(),
     // The card outlives its patient; the id does not.
     hasPatientCard: flag(),
-    patientId: nullable(id()),
+    patientId: { ...nullable(childOf('patients')), onDelete: 'SET NULL' },
     sentAt: instant(),
   },
 };

@@ -9,6 +9,7 @@ import { getProfile, updateProfile } from '../services/accounts/profile.js';
 import { refreshSession } from '../services/accounts/sessions.js';
 import { sendSignInCode, signOut, verifySignInCode } from '../services/accounts/signIn.js';
 import { get, patch, post } from './core/route.js';
+import { OWN_WRITES } from './core/transactions.js';
 
 export default [
   post('/auth/code', {
@@ -19,6 +20,7 @@ export default [
       limitRequests({ by: byField('email'), max: 10, minutes: 60 }),
       limitRequests({ by: byAddress, max: 1000, minutes: 60 }),
     ],
+    transaction: OWN_WRITES,
     handle: (scope, { body }) => sendSignInCode(scope, body),
   }),
   post('/auth/verify', {
@@ -26,6 +28,7 @@ export default [
     access: 'public',
     body: verifyCodeSchema,
     limits: [limitWrongGuesses({ by: byAddress, max: 200, minutes: 15 })],
+    transaction: OWN_WRITES,
     handle: (scope, { body }) => verifySignInCode(scope, body),
   }),
   post('/auth/refresh', {

@@ -2,11 +2,14 @@ import { imageQuery, MAX_IMAGE_MEGABYTES, uploadQuery } from '../../rules/schema
 import { byCaller, limitRequests } from '../middlewares/limits.js';
 import { readImage } from '../services/images/access.js';
 import { storeImage } from '../services/images/storage.js';
+import { NO_ENTRY, opens, ownersOf } from './core/audit.js';
 import { get, post } from './core/route.js';
+import { OWN_WRITES } from './core/transactions.js';
 
 const upload = {
   upload: MAX_IMAGE_MEGABYTES,
   status: 201,
+  transaction: OWN_WRITES,
   limits: [limitRequests({ by: byCaller, max: 200, minutes: 10 })],
 };
 
@@ -15,6 +18,8 @@ export default [
     ...upload,
     summary: 'Upload a picture; gives {url}. With a patientId, it is deleted with that patient',
     query: uploadQuery,
+    // A picture changes a file only once it is attached.
+    audit: NO_ENTRY,
     handle: (scope, { file, query }) => storeImage(scope, file.buffer, query.patientId),
   }),
   post('/companion/images', {
@@ -28,6 +33,7 @@ export default [
     access: 'memberOrPatient',
     query: imageQuery,
     produces: 'image/jpeg',
+    audit: opens(ownersOf('images', 'ownerPatientId')),
     handle: (scope, { id, query }) => readImage(scope, id, query.size),
   }),
 ];

@@ -13,6 +13,7 @@ import {
   joinStudio,
   removeMember,
 } from '../services/studios.js';
+import { NO_ENTRY } from './core/audit.js';
 import { get, patch, post, remove } from './core/route.js';
 
 export default [
@@ -35,23 +36,27 @@ export default [
   }),
   get('/studio', {
     summary: 'The caller’s studio and its members',
+    audit: NO_ENTRY,
     handle: scope => getStudio(scope),
   }),
   patch('/studio', {
     summary: 'Change the studio’s time zone',
     access: 'owner',
     body: studioPatchSchema,
+    audit: NO_ENTRY,
     handle: (scope, { body }) => changeTimeZone(scope, body),
   }),
   post('/studio/owner', {
     summary: 'Hand the studio to another member',
     access: 'owner',
     body: handOverSchema,
+    audit: NO_ENTRY,
     handle: (scope, { body }) => handOverStudio(scope, body),
   }),
   remove('/studio/members/:userId', {
     summary: 'Remove a member, release their claims and replace the invite code',
     access: 'owner',
+    audit: NO_ENTRY,
     handle: (scope, { userId }) => removeMember(scope, userId),
   }),
 ];

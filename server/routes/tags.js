@@ -8,31 +8,40 @@ import {
   listTags,
   updateTag,
 } from '../services/tags.js';
+import { changes, foundBy, NO_ENTRY } from './core/audit.js';
 import { get, patch, post, remove } from './core/route.js';
 
 export default [
   get('/tags', {
     summary: 'The studio’s tags',
     query: pageQuery,
+    audit: NO_ENTRY,
     handle: (scope, { query }) => listTags(scope, query),
   }),
   post('/tags', {
     summary: 'Create a tag',
     body: tagSchema,
     creates: getTag,
+    audit: NO_ENTRY,
     handle: (scope, { body }) => createTag(scope, body),
   }),
   get('/tags/:id', {
     summary: 'One tag, with how many patients have it',
+    audit: NO_ENTRY,
     handle: (scope, { id }) => getTagWithCount(scope, id),
   }),
   patch('/tags/:id', {
     summary: 'Rename or recolour a tag',
     body: tagPatchSchema,
+    audit: NO_ENTRY,
     handle: (scope, { id, body }) => updateTag(scope, id, body),
   }),
   remove('/tags/:id', {
     summary: 'Delete a tag and take it off its patients',
+    audit: changes(
+      'details',
+      foundBy((scope, { id }) => scope.patientTags.distinct('patientId', { tagId: id })),
+    ),
     handle: (scope, { id }) => deleteTag(scope, id),
   }),
 ];

@@ -2,7 +2,7 @@
 import { searchTerms, termById, termNamed } from '../../rules/diagnosisTerms.js';
 import { Refusal } from '../../rules/errors/index.js';
 import { cutText, hasChinese, matchKey } from '../../rules/text.js';
-import { countMembers, forgetCounts } from './patients/counts.js';
+import { countMembers } from './patients/counts.js';
 
 const SOURCE = 'ICD-10';
 
@@ -54,34 +54,30 @@ const findNamed = (scope, { conceptId, labelKey }) =>
   scope.diagnoses.findOne(conceptId ? { conceptId } : { labelKey });
 
 /** The studio's one diagnosis for this term or label, made if it is new. */
-export const findOrCreateDiagnosis = (scope, { id, label, conceptId }) =>
-  scope.write(async () => {
-    const term = conceptId ? termById(conceptId) : termNamed(label);
-    if (conceptId && !term) throw new Refusal('unknown_term', { field: 'conceptId' });
-    const naming = namingOf(term, label);
-    const existing = await findNamed(scope, naming);
-    if (existing) return present(existing);
-    scope.changed(['diagnoses']);
-    return present(await scope.diagnoses.create({ id, ...naming }));
-  });
+export async function findOrCreateDiagnosis(scope, { id, label, conceptId }) {
+  const term = conceptId ? termById(conceptId) : termNamed(label);
+  if (conceptId && !term) throw new Refusal('unknown_term', { field: 'conceptId' });
+  const naming = namingOf(term, label);
+  const existing = await findNamed(scope, naming);
+  if (existing) return present(existing);
+  scope.changed(['diagnoses']);
+  return present(await scope.diagnoses.create({ id, ...naming }));
+}
 
 /** It keeps its code, unless the new label is another term's name. */
-export const renameDiagnosis = (scope, id, { label }) =>
-  scope.write(async () => {
-    const diagnosis = await scope.diagnoses.get(id);
-    const naming = namingOf(termNamed(label), label);
-    const holder = await findNamed(scope, naming);
-    if (holder && holder.id !== id) {
-      throw new Refusal('diagnosis_name_taken', { field: 'label', label: holder.label });
-    }
-    scope.changed(['diagnoses']);
-    return present(await scope.diagnoses.save(diagnosis, { ...naming, ...(holder && { label }) }));
-  });
+export async function renameDiagnosis(scope, id, { label }) {
+  const diagnosis = await scope.diagnoses.get(id);
+  const naming = namingOf(termNamed(label), label);
+  const holder = await findNamed(scope, naming);
+  if (holder && holder.id !== id) {
+    throw new Refusal('diagnosis_name_taken', { field: 'label', label: holder.label });
+  }
+  scope.changed(['diagnoses']);
+  return present(await scope.diagnoses.save(diagnosis, { ...naming, ...(holder && { label }) }));
+}
 
-export const deleteDiagnosis = (scope, id) =>
-  scope.write(async () => {
-    await scope.diagnoses.get(id);
-    await scope.diagnoses.destroy({ id });
-    await forgetCounts(scope, { type: 'diagnosis', id });
-    scope.changed(['diagnoses', 'patients']);
-  });
+export async function deleteDiagnosis(scope, id) {
+  await scope.diagnoses.get(id);
+  await scope.diagnoses.destroy({ id });
+  scope.changed(['diagnoses', 'patients']);
+}

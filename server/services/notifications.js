@@ -22,8 +22,8 @@ export const createLocalPushGateway = realtime => ({
 export function alertMembers(scope, topic, ids, userIds) {
   scope.afterCommit(async () => {
     const members = await scope.runtime
-      .openScope()
-      .users.findAll({ studioId: scope.studioId, ...(userIds && { id: userIds }) }, PER_DEVICE);
+      .openScope({ studio: scope.studio })
+      .members.findAll(userIds ? { id: userIds } : {}, PER_DEVICE);
     const devices = members
       .filter(member => member.id !== scope.callerId && wantsNotification(member, topic))
       .map(({ id, pushToken }) => ({ userId: id, pushToken }));

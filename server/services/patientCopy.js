@@ -2,6 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import uniq from 'lodash/uniq.js';
 import { PART_LENGTH } from '../../rules/schemas/patientCopy.js';
+import { perPatient } from './common/perPatient.js';
 import { GROUP_COLUMNS, splitIds } from './patients/groups.js';
 
 const COLUMNS = `id, name, sortName, sex, birthDate, phone, linkedPatientUserId, status, ${GROUP_COLUMNS},
@@ -13,13 +14,16 @@ export async function getCopyVersions(scope) {
   return { versions: Object.fromEntries(parts.map(({ part, version }) => [part, version])) };
 }
 
-/** For patients who were added, edited or deleted. A count could repeat itself after a restore. */
-export async function renewCopyVersions(scope, patientIds) {
-  const parts = uniq(patientIds.map(id => id.slice(0, PART_LENGTH)));
-  const version = randomBytes(6).toString('base64url');
-  await scope.patientCopyParts.destroy({ part: parts });
-  await scope.patientCopyParts.createMany(parts.map(part => ({ part, version })));
-}
+/** A version is random, since a counter could repeat itself after a restore. */
+export const copyVersions = perPatient(
+  { patients: 'any', patientTags: 'any', patientDiagnoses: 'any' },
+  async (scope, patientIds) => {
+    const parts = uniq(patientIds.map(id => id.slice(0, PART_LENGTH)));
+    const version = randomBytes(6).toString('base64url');
+    await scope.patientCopyParts.destroy({ part: parts });
+    await scope.patientCopyParts.createMany(parts.map(part => ({ part, version })));
+  },
+);
 
 function present(row) {
   row.tagIds = splitIds(row.tagIds);

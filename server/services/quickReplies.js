@@ -7,25 +7,21 @@ export const getQuickReply = (scope, id) => scope.quickReplies.get(id);
 export const listQuickReplies = (scope, page) =>
   scope.quickReplies.page({ orderBy: ['createdAt', 'id'] }, page);
 
-const changing = (scope, work) =>
-  scope.write(() => {
-    scope.changed(['quickReplies']);
-    return work();
-  });
+export async function createQuickReply(scope, input) {
+  if ((await scope.quickReplies.count({})) >= MAX_QUICK_REPLIES) {
+    throw new Refusal('too_many_quick_replies', { max: MAX_QUICK_REPLIES });
+  }
+  scope.changed(['quickReplies']);
+  return scope.quickReplies.create(input);
+}
 
-export const createQuickReply = (scope, input) =>
-  changing(scope, async () => {
-    if ((await scope.quickReplies.count({})) >= MAX_QUICK_REPLIES) {
-      throw new Refusal('too_many_quick_replies', { max: MAX_QUICK_REPLIES });
-    }
-    return scope.quickReplies.create(input);
-  });
+export async function updateQuickReply(scope, id, changes) {
+  scope.changed(['quickReplies']);
+  return scope.quickReplies.save(await getQuickReply(scope, id), changes);
+}
 
-export const updateQuickReply = (scope, id, changes) =>
-  changing(scope, async () => scope.quickReplies.save(await getQuickReply(scope, id), changes));
-
-export const deleteQuickReply = (scope, id) =>
-  changing(scope, async () => {
-    await scope.quickReplies.requireAll([id]);
-    await scope.quickReplies.destroy({ id });
-  });
+export async function deleteQuickReply(scope, id) {
+  await scope.quickReplies.requireAll([id]);
+  scope.changed(['quickReplies']);
+  await scope.quickReplies.destroy({ id });
+}

@@ -70,13 +70,12 @@ function timeOfMeasuring(scope, { measuredAt, date, time }) {
 export const readingsOfForm = (scope, { id, patientId }) =>
   scope.readings.findAll({ patientId, assignmentId: id }, { orderBy: ['kind'] });
 
-export const removeReading = (scope, { id, patientId }) =>
-  scope.write(async () => {
-    await scope.readings.destroy({ id });
-    scope.changed(['readings'], patientId);
-  });
+export async function removeReading(scope, { id, patientId }) {
+  await scope.readings.destroy({ id });
+  scope.changed(['readings'], patientId);
+}
 
-/** Inside a write, for a patient of the studio. */
+/** For a patient of the studio. */
 export async function insertReading(scope, patientId, input) {
   const reading = await scope.readings.create({
     ...input,
@@ -93,8 +92,7 @@ export async function insertReading(scope, patientId, input) {
   return reading;
 }
 
-export const createReading = (scope, patientId, input) =>
-  scope.write(async () => {
-    await scope.patients.requireAll([patientId]);
-    return insertReading(scope, patientId, input);
-  });
+export async function createReading(scope, patientId, input) {
+  await scope.patients.requireAll([patientId]);
+  return insertReading(scope, patientId, input);
+}

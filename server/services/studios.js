@@ -8,10 +8,10 @@ import { leaveConversations } from './teamChat/conversations.js';
 const newInviteCode = () => randomCode(8);
 
 const listMembers = (scope, studioId = scope.studioId) =>
-  scope.users.findAll({ studioId }, { orderBy: ['createdAt', 'id'] });
+  scope.unscoped.users.findAll({ studioId }, { orderBy: ['createdAt', 'id'] });
 
 export async function getStudio(scope, studioId = scope.studioId) {
-  const studio = await scope.studios.get(studioId);
+  const studio = await scope.unscoped.studios.get(studioId);
   const members = await listMembers(scope, studioId);
   const localTime = scope.runtime.openScope({ studio }).localTime();
   return {
@@ -33,26 +33,30 @@ export async function getStudio(scope, studioId = scope.studioId) {
 }
 
 /** Puts the caller into the studio that `findOrCreate` gives. Repeating it changes nothing. */
-const enterStudio = (scope, isSameRequest, findOrCreate) =>
-  scope.write(async () => {
-    const user = await scope.users.get(scope.user.id);
-    if (user.studioId) {
-      if (!isSameRequest(await scope.studios.get(user.studioId))) {
-        throw new Refusal('already_in_studio');
-      }
-      return getStudio(scope, user.studioId);
+async function enterStudio(scope, isSameRequest, findOrCreate) {
+  const user = await scope.unscoped.users.get(scope.user.id);
+  if (user.studioId) {
+    if (!isSameRequest(await scope.unscoped.studios.get(user.studioId))) {
+      throw new Refusal('already_in_studio');
     }
-    const studio = await findOrCreate();
-    await scope.users.save(user, { studioId: studio.id });
-    scope.emit({ studioId: studio.id }, 'data:changed', { subjects: ['studio'] });
-    return getStudio(scope, studio.id);
-  });
+    return getStudio(scope, user.studioId);
+  }
+  const studio = await findOrCreate();
+  await scope.unscoped.users.save(user, { studioId: studio.id });
+  scope.changed(['studio'], undefined, { studioId: studio.id });
+  return getStudio(scope, studio.id);
+}
 
 export const createStudio = (scope, input) =>
   enterStudio(
     scope,
     current => Boolean(input.id) && isMatch(current, { ...input, ownerId: scope.user.id }),
-    () => scope.studios.create({ ...input, ownerId: scope.user.id, inviteCode: newInviteCode() }),
+    () =>
+      scope.unscoped.studios.create({
+        ...input,
+        ownerId: scope.user.id,
+        inviteCode: newInviteCode(),
+      }),
   );
 
 export const joinStudio = (scope, { inviteCode }) =>
@@ -60,44 +64,40 @@ export const joinStudio = (scope, { inviteCode }) =>
     scope,
     current => current.inviteCode === inviteCode,
     async () => {
-      const studio = await scope.studios.findOne({ inviteCode });
+      const studio = await scope.unscoped.studios.findOne({ inviteCode });
       if (!studio) throw new Refusal('wrong_invite_code', { field: 'inviteCode' });
       return studio;
     },
   );
 
-export const changeTimeZone = (scope, { timeZone }) =>
-  scope.write(async () => {
-    await scope.studios.update({ id: scope.studioId }, { timeZone });
-    scope.changed(['studio', 'readings', 'assignments']);
-    return getStudio(scope);
-  });
+export async function changeTimeZone(scope, { timeZone }) {
+  await scope.unscoped.studios.update({ id: scope.studioId }, { timeZone });
+  scope.changed(['studio', 'readings', 'assignments']);
+  return getStudio(scope);
+}
 
 /** Ownership is read again inside the write, since it may have just been handed over. */
 async function memberForOwner(scope, userId) {
-  const { ownerId } = await scope.studios.get(scope.studioId);
+  const { ownerId } = await scope.unscoped.studios.get(scope.studioId);
   if (ownerId !== scope.user.id) throw new Refusal('owner_only');
-  const member = await scope.users.findOne({ id: userId, studioId: scope.studioId });
-  if (!member) throw new Refusal('not_found');
-  return member;
+  return scope.members.get(userId);
 }
 
-export const handOverStudio = (scope, { userId }) =>
-  scope.write(async () => {
-    await memberForOwner(scope, userId);
-    await scope.studios.update({ id: scope.studioId }, { ownerId: userId });
-    scope.changed(['studio']);
-    return getStudio(scope);
-  });
+export async function handOverStudio(scope, { userId }) {
+  await memberForOwner(scope, userId);
+  await scope.unscoped.studios.update({ id: scope.studioId }, { ownerId: userId });
+  scope.changed(['studio']);
+  return getStudio(scope);
+}
 
-export const removeMember = (scope, userId) =>
-  scope.write(async () => {
-    const member = await memberForOwner(scope, userId);
-    if (member.id === scope.user.id) throw new Refusal('owner_not_removable');
-    await scope.users.save(member, { studioId: null });
-    await scope.studios.update({ id: scope.studioId }, { inviteCode: newInviteCode() });
-    scope.afterCommit(() => scope.runtime.realtime.disconnect({ userIds: [userId] }));
-    await releaseClaimsOf(scope, userId);
-    await leaveConversations(scope, member);
-    scope.changed(['studio', 'conversations']);
-  });
+export async function removeMember(scope, userId) {
+  const member = await memberForOwner(scope, userId);
+  if (member.id === scope.user.id) throw new Refusal('owner_not_removable');
+  await scope.members.save(member, { studioId: null });
+  await scope.unscoped.studios.update({ id: scope.studioId }, { inviteCode: newInviteCode() });
+  scope.afterCommit(() => scope.runtime.realtime.disconnect({ userIds: [userId] }));
+  await scope.unreads.destroy({ userId });
+  await releaseClaimsOf(scope, userId);
+  await leaveConversations(scope, member);
+  scope.changed(['studio', 'conversations']);
+}

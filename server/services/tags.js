@@ -1,7 +1,8 @@
 import { Refusal } from '../../rules/errors/index.js';
 import { TAG_COLORS } from '../../rules/schemas/tags.js';
 import { matchKey } from '../../rules/text.js';
-import { countMembers, forgetCounts } from './patients/counts.js';
+import { keepTagExcluded } from './followUps/enrolment.js';
+import { countMembers } from './patients/counts.js';
 
 const present = ({ nameKey, ...tag }) => tag;
 
@@ -21,26 +22,23 @@ async function freeNameKey(scope, name, ownId) {
   return nameKey;
 }
 
-export const createTag = (scope, input) =>
-  scope.write(async () => {
-    const nameKey = await freeNameKey(scope, input.name);
-    const color = input.color ?? TAG_COLORS[(await scope.tags.count({})) % TAG_COLORS.length];
-    scope.changed(['tags']);
-    return present(await scope.tags.create({ ...input, nameKey, color }));
-  });
+export async function createTag(scope, input) {
+  const nameKey = await freeNameKey(scope, input.name);
+  const color = input.color ?? TAG_COLORS[(await scope.tags.count({})) % TAG_COLORS.length];
+  scope.changed(['tags']);
+  return present(await scope.tags.create({ ...input, nameKey, color }));
+}
 
-export const updateTag = (scope, id, changes) =>
-  scope.write(async () => {
-    const tag = await scope.tags.get(id);
-    const nameKey = changes.name && (await freeNameKey(scope, changes.name, id));
-    scope.changed(['tags']);
-    return present(await scope.tags.save(tag, { ...changes, nameKey }));
-  });
+export async function updateTag(scope, id, changes) {
+  const tag = await scope.tags.get(id);
+  const nameKey = changes.name && (await freeNameKey(scope, changes.name, id));
+  scope.changed(['tags']);
+  return present(await scope.tags.save(tag, { ...changes, nameKey }));
+}
 
-export const deleteTag = (scope, id) =>
-  scope.write(async () => {
-    await scope.tags.get(id);
-    await scope.tags.destroy({ id });
-    await forgetCounts(scope, { type: 'tag', id });
-    scope.changed(['tags', 'patients']);
-  });
+export async function deleteTag(scope, id) {
+  await scope.tags.get(id);
+  await keepTagExcluded(scope, id);
+  await scope.tags.destroy({ id });
+  scope.changed(['tags', 'patients']);
+}

@@ -13,7 +13,17 @@ import { followedBy } from './support/followedBy.js';
 
 // What 0.1.0 stored and later migrations removed or renamed on purpose, as 'table' or
 // 'table.column'. Whatever moved needs a test that it arrived.
-const REMOVED = [];
+const REMOVED = [
+  'consultations.lastPatientSeq',
+  'consultations.patientMessageCount',
+  'consultations.unreadMarks',
+  'expected_audiences',
+  'patient_counts',
+  'requests',
+  'thread_sieves',
+  'worklist_counts',
+  'worklist_rows',
+];
 
 const WITHOUT_MODEL = ['account_lock', 'key_pairing', 'migrations'];
 

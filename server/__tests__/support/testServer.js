@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import mapValues from 'lodash/mapValues.js';
 import mysql from 'mysql2/promise';
 import { createApiClient } from '../../cli/apiClient.js';
 import { startServer } from '../../index.js';
@@ -33,11 +34,11 @@ export async function createThrowAwayStorage() {
   };
 }
 
-export async function startTestServer({ settings, ...parts } = {}) {
-  const storage = await createThrowAwayStorage();
+export async function startTestServer({ settings, storage: given, startsAt, ...parts } = {}) {
+  const storage = given ?? (await createThrowAwayStorage());
   const codes = new Map();
   const sockets = [];
-  let offset = 0;
+  let offset = startsAt ? Date.parse(startsAt) - Date.now() : 0;
   const clock = () => Date.now() + offset;
   const start = port =>
     startServer(
@@ -59,6 +60,20 @@ export async function startTestServer({ settings, ...parts } = {}) {
     },
     client: tokens => createApiClient(url, tokens),
     codeFor: email => codes.get(email),
+    /** Runs `work(scope)` in a write, as a route would. */
+    write(caller, work) {
+      const scope = running.runtime.openScope(caller);
+      return scope.write(() => work(scope));
+    },
+    /** Every table that `caller` can reach, by name, the unscoped ones too. */
+    tablesFor(caller) {
+      const scope = running.runtime.openScope(caller);
+      return mapValues(
+        running.runtime.database.tables,
+        (_, name) => scope[name] ?? scope.unscoped[name],
+      );
+    },
+    stopJobs: () => running.scheduler.stop(),
     runJobs: () => running.scheduler.runAll(),
 
     setTime(isoTime) {

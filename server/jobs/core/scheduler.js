@@ -9,7 +9,7 @@ async function runJob(runtime, { name, once, eachStudio }) {
   const report = error => logFailure(name, error);
   const accounts = runtime.openScope();
   if (once) return once(accounts).catch(report);
-  for (const studio of (await accounts.studios.findAll({}).catch(report)) ?? []) {
+  for (const studio of (await accounts.unscoped.studios.findAll({}).catch(report)) ?? []) {
     await eachStudio(runtime.openScope({ studio })).catch(report);
   }
 }

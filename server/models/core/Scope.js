@@ -1,21 +1,20 @@
 // The one way to the database and to live events. A scope belongs to one request or job and to
-// one studio: its tables (`scope.patients`, `scope.tags`…) reach that studio's rows and no other's.
+// one studio: its tables (`scope.patients`, `scope.members`…) reach that studio's rows and no
+// other's. Accounts exist apart from any studio, and are under `scope.unscoped`.
 import { DateTime } from 'luxon';
-import { Refusal } from '../../../rules/errors/index.js';
-import { logFailure } from '../../config/logger.js';
+import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
+import { checkSubject } from '../../../rules/subjects.js';
+import { watchersOf } from './ChangeLog.js';
 import { Table } from './Table.js';
-
-const DUPLICATE = /^(ER_DUP_ENTRY|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/;
-
-function refuseDuplicate(error) {
-  throw DUPLICATE.test(error.code) ? new Refusal('id_in_use') : error;
-}
+import { UnitOfWork } from './UnitOfWork.js';
 
 class Scope {
-  #transaction = null;
-  #afterCommit = [];
+  #unit;
+  #isReadOnly = false;
 
   constructor(runtime, { studio = null, user = null, patient = null, sessionId = null } = {}) {
+    this.#unit = new UnitOfWork(runtime.database);
     Object.assign(this, {
       runtime,
       studio,
@@ -26,12 +25,32 @@ class Scope {
     });
   }
 
+  /** A subclass that has these tables and derivations. */
+  static with(tables, derivations) {
+    class RuntimeScope extends Scope {}
+    const define = (name, get) => Object.defineProperty(RuntimeScope.prototype, name, { get });
+    const open = (scope, description) => new Table(scope, scope.#unit, description);
+
+    const scoped = { ...pickBy(tables, 'isScoped'), members: { ...tables.users, isScoped: true } };
+    for (const [name, description] of Object.entries(scoped)) {
+      define(name, function () {
+        return open(this, description);
+      });
+    }
+    const unscoped = pickBy(tables, ({ isScoped }) => !isScoped);
+    define('unscoped', function () {
+      return mapValues(unscoped, description => open(this, description));
+    });
+    define('derivations', () => derivations);
+    return RuntimeScope;
+  }
+
   get callerId() {
     return (this.user ?? this.patient)?.id ?? null;
   }
 
   get isWriting() {
-    return this.#transaction !== null;
+    return this.#unit.isWriting;
   }
 
   now() {
@@ -48,32 +67,35 @@ class Scope {
   }
 
   /**
-   * Runs `work` in a transaction, alone among the studio's writes; inside another it just joins.
-   * Await each write before starting the next on the same scope.
+   * Runs `work` in a transaction, while no other write of the studio runs, and updates the derived
+   * data before the commit. Writes do not nest, and no row can be changed outside one.
    */
   async write(work) {
-    if (this.#transaction) return work();
-    const followers = (this.#afterCommit = []);
-    const result = await this.runtime.database.writes
-      .run(this.studioId, async transaction => {
-        this.#transaction = transaction;
-        try {
-          return await work();
-        } finally {
-          this.#transaction = null;
-        }
-      })
-      .catch(refuseDuplicate);
-    followers.forEach(follow => follow());
-    return result;
+    if (this.#isReadOnly) throw new Error('This route is declared read-only.');
+    return this.#unit.write(this.studioId, async () => {
+      const result = await work();
+      await this.updateDerivedData();
+      return result;
+    });
+  }
+
+  /** Needed only by a write that goes on to read what is derived from its own changes. */
+  updateDerivedData() {
+    return this.#unit.changeLog.apply(this.derivations, this);
+  }
+
+  async readOnly(work) {
+    this.#isReadOnly = true;
+    try {
+      return await work();
+    } finally {
+      this.#isReadOnly = false;
+    }
   }
 
   /** Runs `action` once the current write is committed, and never if it fails. */
   afterCommit(action) {
-    // The write stands whatever happens here, so a failure is logged rather than reported.
-    const follow = () => (async () => action())().catch(error => logFailure('after commit', error));
-    if (this.#transaction) this.#afterCommit.push(follow);
-    else follow();
+    this.#unit.afterCommit(action);
   }
 
   /** Sends a live event, after the commit, to `{studioId}`, `{userIds}` or `{patientIds}`. */
@@ -86,44 +108,22 @@ class Scope {
   }
 
   /** Tells members' open screens to reload these subjects, for one patient if one is named. */
-  changed(subjects, patientId) {
-    this.emitToStudio('data:changed', { subjects, patientId });
+  changed(subjects, patientId, listeners = { studioId: this.studioId }) {
+    this.emit(listeners, 'data:changed', { subjects: subjects.map(checkSubject), patientId });
   }
 
-  /** SQL that a table's methods cannot express. It has to confine itself with `:studioId`. */
-  execute(sql, params) {
-    if (!sql.includes(':studioId')) throw new Error('Hand-written SQL must use :studioId.');
-    return this.write(() => this.send(this.fill(sql, params)));
-  }
-
-  /** Puts escaped values at the `:name` marks of our own SQL, before any user's text is in it. */
-  fill(sql, params = {}) {
-    return sql.replace(/:([a-zA-Z]\w*)/g, (_, name) => {
-      const value = name === 'studioId' ? this.studioId : params[name];
-      if (value === undefined) throw new Error(`No value for :${name}.`);
-      return this.runtime.database.sequelize.escape(value) || 'NULL';
-    });
-  }
-
-  /** This and `sendChange` are for Table alone: ESLint keeps services from calling them. */
-  send(sql) {
-    return (this.#transaction ?? this.runtime.database.driver).execute(sql).catch(refuseDuplicate);
-  }
-
-  sendChange(sql) {
-    return this.write(() => this.#transaction.change(sql).catch(refuseDuplicate));
+  /** Several counts in one statement. `counts` maps each name to [table, query], as for `select`. */
+  countEach(counts) {
+    return Table.countEach(this.#unit, counts);
   }
 }
 
-/** Returns the function that opens a scope on this runtime's database. */
-export function scopeOpener(runtime) {
-  class RuntimeScope extends Scope {}
-  for (const [name, description] of Object.entries(runtime.database.tables)) {
-    Object.defineProperty(RuntimeScope.prototype, name, {
-      get() {
-        return new Table(this, description);
-      },
-    });
-  }
+/** Returns the function that opens a scope on this runtime's database. See ChangeLog.js. */
+export function scopeOpener(runtime, derivations) {
+  const tables = mapValues(runtime.database.tables, (description, name) => ({
+    ...description,
+    watchers: watchersOf(name, derivations),
+  }));
+  const RuntimeScope = Scope.with(tables, derivations);
   return caller => new RuntimeScope(runtime, caller);
 }

@@ -52,27 +52,25 @@ export class WriteQueue {
   /** The row lock extends the queue to other server processes. */
   async #lock(lane, { execute }) {
     if (this.isEmbedded) return;
-    await execute(
-      lane
-        ? `SELECT id FROM studios WHERE id = ${this.driver.sequelize.escape(lane)} FOR UPDATE`
-        : 'SELECT id FROM account_lock FOR UPDATE',
-    );
+    await (lane
+      ? execute('SELECT id FROM studios WHERE id = ? FOR UPDATE', [lane])
+      : execute('SELECT id FROM account_lock FOR UPDATE'));
   }
 
+  /** Gives the functions that settle each job's promise, to be called after the commit. */
   async #runBatch(batch, transaction) {
     const isShared = batch.length > 1;
     const settlers = [];
-    for (const [index, { work, resolve, reject }] of batch.entries()) {
-      const fail = error => (settlers[index] = () => reject(error));
-      if (isShared) await transaction.beginJob();
+    for (const { work, resolve, reject } of batch) {
+      if (isShared) await transaction.execute('SAVEPOINT job');
       try {
         const result = await work(transaction);
-        settlers[index] = () => resolve(result);
-        if (isShared) await transaction.endJob(fail);
+        settlers.push(() => resolve(result));
       } catch (error) {
         if (!isShared) throw error;
-        await transaction.undoJob();
-        fail(error);
+        // After a deadlock or a full disk the savepoint is gone, and so is the whole batch.
+        await transaction.execute('ROLLBACK TO SAVEPOINT job').catch(() => Promise.reject(error));
+        settlers.push(() => reject(error));
       }
     }
     return settlers;

@@ -2,10 +2,8 @@
 import fs from 'node:fs';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { Sequelize } from 'sequelize';
 import { databaseFile } from '../../config/dataFolder.js';
-import { dialectOver } from './sqliteDialect.js';
-import { statementRunner } from './sqliteStatements.js';
+import { bindList, statementRunner } from './sqliteStatements.js';
 
 const LONGEST_TURN_MS = 3;
 
@@ -32,7 +30,7 @@ async function within(handle, begin, work) {
 function transactionOn(writer, run) {
   let lastFailure;
   let yieldedAt = performance.now();
-  async function execute(sql) {
+  async function execute(sql, values) {
     // Reads have a connection of their own, so a long write need not keep them waiting.
     if (performance.now() - yieldedAt > LONGEST_TURN_MS) {
       await nextTurn();
@@ -41,7 +39,7 @@ function transactionOn(writer, run) {
     // A full disk makes SQLite roll back by itself. What follows must not be saved on its own.
     if (!writer.inTransaction) throw lastFailure ?? new Error('The transaction has ended.');
     try {
-      return run(sql);
+      return run(sql, values);
     } catch (error) {
       lastFailure = error;
       throw error;
@@ -49,10 +47,6 @@ function transactionOn(writer, run) {
   }
   return {
     execute,
-    change: execute,
-    beginJob: () => execute('SAVEPOINT job'),
-    endJob: () => execute('RELEASE job'),
-    undoJob: () => execute('ROLLBACK TO SAVEPOINT job'),
     insertRows(tableName, columns, rows) {
       const insert = writer.prepare(
         `INSERT INTO "${tableName}" ("${columns.join('","')}") VALUES (${columns.map(() => '?')})`,
@@ -63,7 +57,7 @@ function transactionOn(writer, run) {
   };
 }
 
-export function openSqlite(dataDir, sequelizeOptions) {
+export function openSqlite(dataDir) {
   const file = databaseFile(dataDir);
   // Closing any handle of a file drops this process's locks on it, so an existing one is left be.
   if (!fs.existsSync(file)) fs.writeFileSync(file, '', { flag: 'a', mode: 0o600 });
@@ -73,14 +67,8 @@ export function openSqlite(dataDir, sequelizeOptions) {
   const write = statementRunner(writer);
 
   return {
-    sequelize: new Sequelize({
-      ...sequelizeOptions,
-      dialect: 'sqlite',
-      dialectModule: dialectOver(reader),
-      storage: file,
-      foreignKeys: false,
-    }),
-    execute: async sql => read(sql),
+    bindList,
+    execute: async (sql, values) => read(sql, values),
     async transaction(work) {
       // One turn of the event loop per transaction keeps timers and other requests moving.
       await nextTurn();
@@ -96,7 +84,6 @@ export function openSqlite(dataDir, sequelizeOptions) {
         frozen.close();
       }
     },
-    alone: work => within(reader, 'BEGIN IMMEDIATE', work),
     close: () => [reader, writer].forEach(handle => handle.close()),
   };
 }

@@ -1,26 +1,19 @@
-// Runs SQL on one SQLite connection. Statements arrive with their values written in. Taking those
-// out again lets one prepared statement serve every request of its shape, which saves planning
-// it each time, and the native memory that discarded statements hold until they are collected.
+// Runs statements on one SQLite connection. Keeping them prepared saves planning each one again,
+// and the native memory that discarded ones hold until they are collected.
+import { expandList } from './statements.js';
 
-const SHAPES_KEPT = 400;
-const LONGEST_KEPT = 8000;
+const STATEMENTS_KEPT = 400;
+const LONGEST_EXPANDED_LIST = 16;
 
-const TEXT = "'[^']*(?:''[^']*)*'";
-const wholeNumberAfter = signs => `(?<=[${signs}] ?)\\d{1,15}(?![\\w.])`;
-// Elsewhere a number may be a column's position, as in ORDER BY 1, 2.
-const VALUES = new RegExp(`${TEXT}|${wholeNumberAfter('=<>')}`, 'g');
-const INSERTED_VALUES = new RegExp(`${TEXT}|${wholeNumberAfter('(,')}`, 'g');
+/** A long list is one value, since a statement can have only 32,766. */
+export const bindList = values =>
+  values.length > LONGEST_EXPANDED_LIST
+    ? { sql: 'SELECT value FROM json_each(?)', values: [JSON.stringify(values)] }
+    : expandList(values);
 
-function separate(sql) {
-  const values = [];
-  const isPlainInsert = /^INSERT INTO \S+ \([^)]*\) VALUES/.test(sql);
-  const shape = sql.replace(isPlainInsert ? INSERTED_VALUES : VALUES, literal => {
-    // The driver would bind a Number as a real.
-    values.push(literal[0] === "'" ? literal.slice(1, -1).replaceAll("''", "'") : BigInt(literal));
-    return '?';
-  });
-  return { shape, values };
-}
+// The driver refuses a boolean, and would bind a Number as a real.
+const bindable = value =>
+  typeof value === 'boolean' || Number.isInteger(value) ? BigInt(value) : value;
 
 function prepare(handle, sql) {
   const statement = handle.prepare(sql);
@@ -38,18 +31,16 @@ function prepare(handle, sql) {
   return values => statement.all(values).map(asRow);
 }
 
-/** Returns a function from SQL to its rows, or to the number of rows that it changed. */
+/** Returns a function from SQL and values to the rows, or to the number of rows changed. */
 export function statementRunner(handle) {
   const prepared = new Map();
-  return sql => {
-    if (sql.length > LONGEST_KEPT) return prepare(handle, sql)([]);
-    const { shape, values } = separate(sql);
-    let run = prepared.get(shape);
+  return (sql, values = []) => {
+    let run = prepared.get(sql);
     if (!run) {
-      if (prepared.size === SHAPES_KEPT) prepared.delete(prepared.keys().next().value);
-      run = prepare(handle, shape);
-      prepared.set(shape, run);
+      if (prepared.size === STATEMENTS_KEPT) prepared.delete(prepared.keys().next().value);
+      run = prepare(handle, sql);
+      prepared.set(sql, run);
     }
-    return run(values);
+    return run(values.map(bindable));
   };
 }

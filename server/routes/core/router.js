@@ -3,8 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import { importFolder } from '../../config/importFolder.js';
 import { requireAccess } from '../../middlewares/access.js';
 import { checkInput, readJson, readUpload } from '../../middlewares/input.js';
-import { createOnce } from '../../services/requests.js';
-import { audited } from './audited.js';
+import { createOnce } from '../../services/common/idempotency.js';
 
 const hasParams = ({ path }) => Number(path.includes(':'));
 
@@ -16,8 +15,10 @@ export async function loadRoutes() {
     .sort((a, b) => hasParams(a) - hasParams(b));
 }
 
-async function perform({ prepare, creates }, { scope, input, path }) {
-  const create = await prepare(scope, input);
+/** A repeated create changes nothing, and so leaves no audit entry. */
+function perform({ handle, audit, creates }, { scope, input, path }) {
+  const work = () => handle(scope, input);
+  const create = () => (audit.around ? audit.around(scope, input, work) : work());
   if (!creates || !input.body?.id) return create();
   return createOnce(scope, {
     id: input.body.id,
@@ -28,9 +29,11 @@ async function perform({ prepare, creates }, { scope, input, path }) {
 }
 
 const respond = route => async (request, response) => {
-  if (route.isLocalised) request.input.language = request.acceptsLanguages('en', 'zh') || 'en';
-  const run = () => perform(route, request);
-  const result = await (route.around?.(request.scope, run) ?? run());
+  const { scope, input } = request;
+  if (route.isLocalised) input.language = request.acceptsLanguages('en', 'zh') || 'en';
+  await route.before?.(scope);
+  const result = await route.transaction.run(scope, () => perform(route, request));
+  await route.audit.afterwards?.(scope, input, request.url);
   if (result === undefined) return response.status(204).end();
   if (route.produces) return response.type(route.produces).send(result);
   return response.status(route.status ?? (route.creates ? 201 : 200)).json(result);
@@ -45,7 +48,7 @@ function routerOf(runtime, routes) {
       route.upload && readUpload(route.upload),
       checkInput(route),
       ...route.limits.map(limit => limit(runtime)),
-      respond({ ...route, prepare: audited(route, runtime.database.tables) }),
+      respond(route),
     ];
     router[route.method](route.path, steps.filter(Boolean));
   }

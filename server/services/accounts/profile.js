@@ -9,7 +9,7 @@ const PUSH_TOKEN = `(SELECT pushToken FROM sessions WHERE userId = users.id AND 
   ORDER BY sessions.id = :sessionId DESC LIMIT 1) AS pushToken`;
 
 export async function getProfile(scope, userId = scope.user.id) {
-  const { ownerId, ...user } = await scope.users.get(userId, {
+  const { ownerId, ...user } = await scope.unscoped.users.get(userId, {
     columns: `users.*, studios.ownerId, ${PUSH_TOKEN}`,
     params: { sessionId: scope.sessionId },
     join: 'LEFT JOIN studios ON studios.id = users.studioId',
@@ -23,16 +23,15 @@ export async function getProfile(scope, userId = scope.user.id) {
   };
 }
 
-export const updateProfile = (scope, { pushToken, ...changes }) =>
-  scope.write(async () => {
-    const user = await scope.users.get(scope.user.id);
-    await scope.users.save(user, {
-      ...changes,
-      notifications: { ...user.notifications, ...changes.notifications },
-    });
-    await scope.sessions.update({ id: scope.sessionId }, { pushToken });
-    if (scope.studioId && (changes.displayName || changes.title)) {
-      scope.changed(['studio', 'conversations']);
-    }
-    return getProfile(scope);
+export async function updateProfile(scope, { pushToken, ...changes }) {
+  const user = await scope.unscoped.users.get(scope.user.id);
+  await scope.unscoped.users.save(user, {
+    ...changes,
+    notifications: { ...user.notifications, ...changes.notifications },
   });
+  await scope.unscoped.sessions.update({ id: scope.sessionId }, { pushToken });
+  if (scope.studioId && (changes.displayName || changes.title)) {
+    scope.changed(['studio', 'conversations']);
+  }
+  return getProfile(scope);
+}

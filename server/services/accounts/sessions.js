@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import keyBy from 'lodash/keyBy.js';
 import { Refusal } from '../../../rules/errors/index.js';
-import { inSlices } from '../slices.js';
+import { inSlices } from '../common/slices.js';
 import { isAllowedEmail } from './emailDomains.js';
 import { keyedHash } from './secrets.js';
 
@@ -32,7 +32,7 @@ function tokensFor({ runtime }, session, refreshToken) {
 export async function startSession(scope, holder) {
   const id = randomUUID();
   const refreshToken = `${id}.${randomBytes(32).toString('base64url')}`;
-  const session = await scope.sessions.create({
+  const session = await scope.unscoped.sessions.create({
     id,
     ...holder,
     tokenHash: hashToken(scope, refreshToken),
@@ -41,45 +41,46 @@ export async function startSession(scope, holder) {
   return tokensFor(scope, session, refreshToken);
 }
 
-export const refreshSession = (scope, { refreshToken }) =>
-  scope.write(async () => {
-    const [id] = refreshToken.split('.');
-    const session = await scope.sessions.findOne({ id });
-    const hash = hashToken(scope, refreshToken);
-    if (
-      !session ||
-      session.expiresAt < scope.now() ||
-      ![session.tokenHash, session.previousTokenHash].includes(hash)
-    ) {
-      throw new Refusal('not_signed_in');
-    }
-    // The operator may have narrowed the domains since this device signed in.
-    if (session.userId && !isAllowedEmail(scope, (await scope.users.get(session.userId)).email)) {
-      throw new Refusal('not_signed_in');
-    }
-    // Derived from the old token, so that a refresh whose answer was lost gives the same again.
-    const next = `${id}.${keyedHash(scope, 'successor', refreshToken)}`;
-    await scope.sessions.save(session, {
-      tokenHash: hashToken(scope, next),
-      previousTokenHash: hash,
-      expiresAt: expiryOf(scope, session),
-    });
-    return tokensFor(scope, session, next);
+export async function refreshSession(scope, { refreshToken }) {
+  const [id] = refreshToken.split('.');
+  const session = await scope.unscoped.sessions.findOne({ id });
+  const hash = hashToken(scope, refreshToken);
+  if (
+    !session ||
+    session.expiresAt < scope.now() ||
+    ![session.tokenHash, session.previousTokenHash].includes(hash)
+  ) {
+    throw new Refusal('not_signed_in');
+  }
+  // The operator may have narrowed the domains since this device signed in.
+  if (
+    session.userId &&
+    !isAllowedEmail(scope, (await scope.unscoped.users.get(session.userId)).email)
+  ) {
+    throw new Refusal('not_signed_in');
+  }
+  // Derived from the old token, so that a refresh whose answer was lost gives the same again.
+  const next = `${id}.${keyedHash(scope, 'successor', refreshToken)}`;
+  await scope.unscoped.sessions.save(session, {
+    tokenHash: hashToken(scope, next),
+    previousTokenHash: hash,
+    expiresAt: expiryOf(scope, session),
   });
+  return tokensFor(scope, session, next);
+}
 
 /** Signs out the devices that match `{id}`, `{userId}` or `{patientId}`, and closes their sockets. */
-export const endSessions = (scope, match) =>
-  scope.write(async () => {
-    const sessionIds = (await scope.sessions.findAll(match)).map(({ id }) => id);
-    await scope.sessions.destroy(match);
-    scope.afterCommit(() => scope.runtime.realtime.disconnect({ sessionIds }));
-  });
+export async function endSessions(scope, match) {
+  const sessionIds = (await scope.unscoped.sessions.findAll(match)).map(({ id }) => id);
+  await scope.unscoped.sessions.destroy(match);
+  scope.afterCommit(() => scope.runtime.realtime.disconnect({ sessionIds }));
+}
 
 /** Another server may have ended a session or removed a member while it could not reach Redis. */
 export async function disconnectLapsed(scope) {
   const { realtime } = scope.runtime;
   await inSlices(realtime.admitted(), async admitted => {
-    const sessions = await scope.sessions.findAll(
+    const sessions = await scope.unscoped.sessions.findAll(
       { id: admitted.map(({ sessionId }) => sessionId) },
       {
         columns: 'sessions.id, userId, users.studioId',
@@ -124,7 +125,7 @@ function readClaims(runtime, accessToken) {
 export async function authenticate(runtime, accessToken) {
   const { sid, kind } = readClaims(runtime, accessToken);
   const accounts = runtime.openScope();
-  const row = await accounts.sessions.findOne({ id: sid }, HOLDER_QUERIES[kind]);
+  const row = await accounts.unscoped.sessions.findOne({ id: sid }, HOLDER_QUERIES[kind]);
   if (!row || (row.email && !isAllowedEmail(accounts, row.email))) {
     throw new Refusal('not_signed_in');
   }
@@ -133,8 +134,9 @@ export async function authenticate(runtime, accessToken) {
   return runtime.openScope({ studio, [kind]: holder, sessionId: sid });
 }
 
-export async function forgetExpiredSignIns(scope) {
-  const expired = { where: ['expiresAt < :now'], params: { now: scope.now() } };
-  await scope.sessions.destroy({}, expired);
-  await scope.signInCodes.destroy({}, expired);
-}
+export const deleteExpiredSignIns = scope =>
+  scope.write(async () => {
+    const expired = { where: ['expiresAt < :now'], params: { now: scope.now() } };
+    await scope.unscoped.sessions.destroy({}, expired);
+    await scope.unscoped.signInCodes.destroy({}, expired);
+  });

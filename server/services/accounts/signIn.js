@@ -14,8 +14,8 @@ export async function sendSignInCode(scope, { email }) {
   requireAllowedEmail(scope, email);
   const code = randomCode(6, '0123456789');
   await scope.write(async () => {
-    await scope.signInCodes.destroy({ email });
-    await scope.signInCodes.create({
+    await scope.unscoped.signInCodes.destroy({ email });
+    await scope.unscoped.signInCodes.create({
       email,
       codeHash: hashCode(scope, email, code),
       expiresAt: new Date(scope.runtime.clock() + CODE_MINUTES * 60000).toISOString(),
@@ -26,25 +26,26 @@ export async function sendSignInCode(scope, { email }) {
 }
 
 /** Signs in someone who has proved that the address is theirs. */
-export const signInAs = (scope, email) =>
-  scope.write(async () => {
-    const { id } = (await scope.users.findOne({ email })) ?? (await scope.users.create({ email }));
-    return { ...(await startSession(scope, { userId: id })), user: await getProfile(scope, id) };
-  });
+export async function signInAs(scope, email) {
+  const { id } =
+    (await scope.unscoped.users.findOne({ email })) ??
+    (await scope.unscoped.users.create({ email }));
+  return { ...(await startSession(scope, { userId: id })), user: await getProfile(scope, id) };
+}
 
 export async function verifySignInCode(scope, { email, code }) {
   requireAllowedEmail(scope, email);
   // Refusing inside the write would roll back the count of wrong tries.
   const signedIn = await scope.write(async () => {
-    const sent = await scope.signInCodes.findOne({ email });
+    const sent = await scope.unscoped.signInCodes.findOne({ email });
     if (!sent || sent.expiresAt <= scope.now() || sent.wrongTries >= WRONG_TRIES_ALLOWED) {
       return null;
     }
     if (sent.codeHash !== hashCode(scope, email, code)) {
-      await scope.signInCodes.update({ email }, { wrongTries: sent.wrongTries + 1 });
+      await scope.unscoped.signInCodes.update({ email }, { wrongTries: sent.wrongTries + 1 });
       return null;
     }
-    await scope.signInCodes.destroy({ email });
+    await scope.unscoped.signInCodes.destroy({ email });
     return signInAs(scope, email);
   });
   if (!signedIn) throw new Refusal('wrong_code', { field: 'code' });

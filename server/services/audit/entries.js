@@ -1,6 +1,5 @@
 // Writes the audit trail. An entry says who, what, whose file and when, and holds none of its content.
 import { randomUUID } from 'node:crypto';
-import { inSlices } from '../slices.js';
 
 let lastMillis = 0;
 let serial = 0;
@@ -30,24 +29,21 @@ export function newEntry(scope, { action, part = null }) {
 }
 
 /** Adds patients to an entry about many, storing the entry with the first of them. */
-export const addFilesToEntry = (scope, entry, patientIds) =>
-  scope.write(async () => {
-    if (patientIds.length === 0) return;
-    const { id } = entry;
-    if (!(await scope.auditEntries.findOne({ id }))) await scope.auditEntries.create(entry);
-    await scope.auditEntries.update({ id }, {}, { add: { fileCount: patientIds.length } });
-    await inSlices(patientIds.toSorted(), ids =>
-      scope.auditFiles.change(
-        `INSERT INTO audit_files (entryId, fileId, studioId)
-       SELECT :id, id, studioId FROM patients WHERE studioId = :studioId AND id IN (:ids)`,
-        { id, ids },
-      ),
-    );
-  });
+export async function addFilesToEntry(scope, entry, patientIds) {
+  if (patientIds.length === 0) return;
+  const { id } = entry;
+  if (!(await scope.auditEntries.findOne({ id }))) await scope.auditEntries.create(entry);
+  await scope.auditEntries.update(
+    { id },
+    {},
+    { set: { fileCount: 'fileCount + :added' }, params: { added: patientIds.length } },
+  );
+  await scope.auditFiles.createMany(patientIds.toSorted().map(fileId => ({ entryId: id, fileId })));
+}
 
-/** One entry for one deed, however many files it touched. Inside a write, it commits with it. */
-export function recordDeed(scope, deed, patientIds) {
-  const entry = newEntry(scope, deed);
+/** One entry for one action, however many files it touched. */
+export function addAuditEntry(scope, rule, patientIds) {
+  const entry = newEntry(scope, rule);
   return patientIds.length === 1
     ? scope.auditEntries.create({ ...entry, fileId: patientIds[0], fileCount: 1 })
     : addFilesToEntry(scope, entry, patientIds);

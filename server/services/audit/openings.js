@@ -43,13 +43,16 @@ class Openings {
   }
 
   async #storeWaiting() {
-    const { auditEntries } = this.runtime.openScope({ studio: this.studio });
+    const scope = this.runtime.openScope({ studio: this.studio });
     const retriedIds = this.#unconfirmed.map(({ id }) => id);
     this.#unconfirmed = [...this.#unconfirmed, ...this.#waiting.splice(0)];
+    if (this.#unconfirmed.length === 0) return;
     try {
-      // A try that failed here may have been committed all the same.
-      if (retriedIds.length > 0) await auditEntries.destroy({ id: retriedIds });
-      await auditEntries.createMany(this.#unconfirmed);
+      await scope.write(async () => {
+        // A try that failed here may have been committed all the same.
+        if (retriedIds.length > 0) await scope.auditEntries.destroy({ id: retriedIds });
+        await scope.auditEntries.createMany(this.#unconfirmed);
+      });
       this.#unconfirmed = [];
     } catch (error) {
       this.#storeIn(RETRY_MS);
@@ -58,7 +61,7 @@ class Openings {
   }
 
   #storeIn(delayMs) {
-    this.runtime.soon.schedule(`openings ${this.studio.id}`, delayMs, () => this.store());
+    this.runtime.deferred.schedule(`openings ${this.studio.id}`, delayMs, () => this.store());
   }
 }
 

@@ -1,7 +1,7 @@
 // Tells connected patients of a notice. The others find it when they next connect.
 import groupBy from 'lodash/groupBy.js';
 import { RECEIPT_STATUSES } from '../../../rules/broadcasts/receipts.js';
-import { inPages } from '../slices.js';
+import { inPages } from '../common/slices.js';
 import { asNotice } from './notices.js';
 
 async function emitNotices(scope, broadcastId, occasion) {
@@ -27,7 +27,7 @@ async function emitNotices(scope, broadcastId, occasion) {
 export function announce(scope, broadcastId, occasion) {
   const { runtime, studio } = scope;
   scope.afterCommit(() =>
-    runtime.soon.schedule(`${occasion}:${broadcastId}`, 0, () =>
+    runtime.deferred.schedule(`${occasion}:${broadcastId}`, 0, () =>
       emitNotices(runtime.openScope({ studio }), broadcastId, occasion),
     ),
   );

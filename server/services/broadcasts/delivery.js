@@ -1,31 +1,33 @@
-// Sends a stored broadcast. Call it inside a write, so that it happens whole or not at all.
+// Sends a stored broadcast.
+import sortBy from 'lodash/sortBy.js';
 import { usesField } from '../../../rules/broadcasts/fields.js';
-import { tally } from '../../../rules/broadcasts/receipts.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { announce } from './announcing.js';
-import { takeAudienceChange } from './expectations.js';
+import { takeAudienceChange } from './audienceSnapshots.js';
 
 export async function deliver(scope, broadcast, { join, condition, params, reach }) {
   const { id, text } = broadcast;
-  await scope.execute(
-    `INSERT INTO receipts (broadcastId, patientId, studioId, status, place, patientName)
-     SELECT :id, patients.id, :studioId, REPLACE(${reach}, 'reachable', 'sent'),
-       ROW_NUMBER() OVER (ORDER BY patients.sortName DESC),
-       ${usesField(text, 'patientName') ? 'patients.name' : 'NULL'}
-     FROM patients ${join} WHERE ${condition}`,
-    { ...params, id },
+  const patients = await scope.patients.select({
+    columns: `patients.id AS patientId, REPLACE(${reach}, 'reachable', 'sent') AS status,
+      ROW_NUMBER() OVER (ORDER BY patients.sortName DESC) AS place,
+      ${usesField(text, 'patientName') ? 'patients.name' : 'NULL'} AS patientName`,
+    join,
+    where: [condition],
+    params,
+  });
+  if (!patients.some(({ status }) => status === 'sent')) {
+    throw new Refusal('empty_audience', { field: 'audience' });
+  }
+  // In the order of the table's key, the rows fill its pages one after another.
+  await scope.receipts.createMany(
+    sortBy(patients, 'patientId').map(patient => ({ ...patient, broadcastId: id })),
   );
-  const byStatus = await scope.receipts.findAll(
-    { broadcastId: id },
-    { columns: 'status, COUNT(*) AS total', groupBy: 'status' },
-  );
-  const counts = tally(byStatus.map(row => [row, row.total]));
-  if (counts.recipientCount === 0) throw new Refusal('empty_audience', { field: 'audience' });
+  // The sender's answer holds the counts.
+  await scope.updateDerivedData();
   const sentAt = scope.now();
   await scope.broadcasts.update(
     { id },
     {
-      ...counts,
       state: 'sent',
       sentAt,
       listedAt: sentAt,

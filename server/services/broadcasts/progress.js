@@ -6,7 +6,7 @@ const BATCH_MS = 300;
 export function reportProgress(scope, broadcastId) {
   const { runtime, studio } = scope;
   scope.afterCommit(() =>
-    runtime.soon.schedule(`progress:${broadcastId}`, BATCH_MS, async () => {
+    runtime.deferred.schedule(`progress:${broadcastId}`, BATCH_MS, async () => {
       const later = runtime.openScope({ studio });
       const columns = ['id', ...COUNTS].join();
       later.emitToStudio(

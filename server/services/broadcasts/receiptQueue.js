@@ -11,21 +11,22 @@ const REST_MS = 1;
 
 const queuesByRuntime = new WeakMap();
 
-const saveBatch = (scope, batch) =>
-  scope.write(async () => {
-    for (const alike of Object.values(groupBy(batch, ({ id, status }) => status + id))) {
-      const [{ id, status }] = alike;
-      const patientIds = alike.map(({ patientId }) => patientId);
-      const statuses = await advanceReceipts(scope, id, patientIds, status);
-      alike.forEach(report => (report.outcome = statuses.get(report.patientId)));
-    }
-  });
+async function saveBatch(scope, batch) {
+  for (const alike of Object.values(groupBy(batch, ({ id, status }) => status + id))) {
+    const [{ id, status }] = alike;
+    const patientIds = alike.map(({ patientId }) => patientId);
+    const statuses = await advanceReceipts(scope, id, patientIds, status);
+    alike.forEach(report => (report.outcome = statuses.get(report.patientId)));
+  }
+}
 
 async function drain(scope, queues) {
   const waiting = queues.get(scope.studioId);
   while (waiting.length > 0) {
     const batch = waiting.splice(0, BATCH_SIZE);
-    await saveBatch(scope, batch).catch(error => batch.forEach(({ reject }) => reject(error)));
+    await scope
+      .write(() => saveBatch(scope, batch))
+      .catch(error => batch.forEach(({ reject }) => reject(error)));
     for (const { resolve, outcome } of batch) {
       resolve(outcome);
       await pause(REST_MS);

@@ -1,32 +1,26 @@
-// Every change to a receipt passes through here, which keeps the broadcast's counts true.
+// How a recipient's status moves forward.
 import groupBy from 'lodash/groupBy.js';
-import { hasComeTo, RECEIPT_STATUSES, tally } from '../../../rules/broadcasts/receipts.js';
+import { hasComeTo, RECEIPT_STATUSES } from '../../../rules/broadcasts/receipts.js';
 import { Refusal } from '../../../rules/errors/index.js';
+import { patientIdsOf } from '../common/perPatient.js';
 import { reportProgress } from './progress.js';
 
 /** Makes the same change to some of one broadcast's receipts. */
 export async function changeReceipts(scope, broadcastId, receipts, changes) {
-  const add = tally(
-    receipts.flatMap(receipt => [
-      [receipt, -1],
-      [{ ...receipt, ...changes }, 1],
-    ]),
-  );
-  const patientId = receipts.map(receipt => receipt.patientId);
-  await scope.receipts.update({ broadcastId, patientId }, changes);
-  await scope.broadcasts.update({ id: broadcastId }, {}, { add });
+  await scope.receipts.update({ broadcastId, patientId: patientIdsOf(receipts) }, changes);
   reportProgress(scope, broadcastId);
 }
 
 /**
  * Moves patients' statuses forward, through any steps that they skip, and returns a Map of each
- * recipient's status. A withdrawn notice's stand still: opening the withdrawal is not reading it.
+ * recipient's status. Those of a withdrawn notice stay as they are: opening the withdrawal is not
+ * reading the notice.
  */
 export async function advanceReceipts(scope, broadcastId, patientIds, status) {
   const receipts = await scope.receipts.findAll(
     { broadcastId, patientId: patientIds },
     {
-      columns: 'patientId, status, toldAt, withdrawnAt',
+      columns: 'patientId, status, withdrawnAt',
       join: 'JOIN broadcasts ON broadcasts.id = receipts.broadcastId',
     },
   );
@@ -47,18 +41,7 @@ export async function advanceReceipts(scope, broadcastId, patientIds, status) {
 }
 
 /** A patient can answer only a notice of their own, and by answering shows that they read it. */
-export const acceptAnswerTo = (scope, broadcastId) =>
-  scope.write(async () => {
-    const statuses = await advanceReceipts(scope, broadcastId, [scope.patient.id], 'read');
-    if (statuses.size === 0) throw new Refusal('not_found', { field: 'broadcastId' });
-  });
-
-/** Before a patient is deleted with their receipts, so that counts and lists go on agreeing. */
-export async function uncountReceiptsOf(scope, patientId) {
-  const receipts = await scope.receipts.findAll({ patientId });
-  for (const alike of Object.values(groupBy(receipts, row => row.status + Boolean(row.toldAt)))) {
-    const id = alike.map(({ broadcastId }) => broadcastId);
-    await scope.broadcasts.update({ id }, {}, { add: tally([[alike[0], -1]]) });
-  }
-  scope.changed(['broadcasts', 'recipients']);
+export async function acceptAnswerTo(scope, broadcastId) {
+  const statuses = await advanceReceipts(scope, broadcastId, [scope.patient.id], 'read');
+  if (statuses.size === 0) throw new Refusal('not_found', { field: 'broadcastId' });
 }

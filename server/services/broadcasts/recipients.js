@@ -21,7 +21,7 @@ const BY_STATUS = ['receipts.status', 'place'];
 
 const LISTS = {
   all: { orderBy: BY_STATUS },
-  // Not IS NULL, which would tempt the database to the index of calls and a sort of every row.
+  // With IS NULL, the database would use the index of calls and then sort every row.
   notReached: {
     condition: "receipts.status IN (:unreached) AND COALESCE(toldAt, '') = ''",
     orderBy: BY_STATUS,
@@ -48,16 +48,15 @@ export async function listRecipients(scope, broadcastId, { q, status, ...page })
   );
 }
 
-const changeCall = (scope, match, changesTo) =>
-  scope.write(async () => {
-    const receipt = await scope.receipts.findOne(match);
-    if (!receipt) throw new Refusal('not_found');
-    const changes = await changesTo(receipt);
-    if (changes) await changeReceipts(scope, match.broadcastId, [receipt], changes);
-    return withPatientCard(await scope.receipts.findOne(match, RECIPIENTS));
-  });
+async function changeCall(scope, match, changesTo) {
+  const receipt = await scope.receipts.findOne(match);
+  if (!receipt) throw new Refusal('not_found');
+  const changes = await changesTo(receipt);
+  if (changes) await changeReceipts(scope, match.broadcastId, [receipt], changes);
+  return withPatientCard(await scope.receipts.findOne(match, RECIPIENTS));
+}
 
-/** The first caller's name stands. */
+/** A second call does not replace the first caller's name. */
 export const recordCall = (scope, broadcastId, patientId) =>
   changeCall(scope, { broadcastId, patientId }, async ({ toldAt }) => {
     refuseUnlessStanding(await scope.broadcasts.get(broadcastId));
@@ -73,26 +72,25 @@ export const takeBackCall = (scope, broadcastId, patientId) =>
     return { toldAt: null, toldById: null, toldByName: null };
   });
 
-export const remindUnread = (scope, broadcastId) =>
-  scope.write(async () => {
-    const broadcast = await scope.broadcasts.get(broadcastId);
-    refuseUnlessStanding(broadcast);
-    const { remindedByName } = broadcast;
-    if (broadcast.remindedAt) throw new Refusal('already_reminded', { remindedByName });
-    const unread = { broadcastId, status: UNREAD_STATUSES };
-    const where = [
-      `EXISTS (SELECT 1 FROM patients WHERE patients.id = receipts.patientId AND ${HAS_REACH.reachable})`,
-    ];
-    const remindedCount = await scope.receipts.count(unread, { where });
-    if (remindedCount === 0) throw new Refusal('nobody_to_remind');
-    const remindedAt = scope.now();
-    await scope.receipts.update(unread, { remindedAt }, { where });
-    await scope.broadcasts.save(broadcast, {
-      remindedAt,
-      remindedCount,
-      remindedByName: scope.user.displayName,
-    });
-    announce(scope, broadcastId, 'reminded');
-    scope.changed(['broadcasts', 'recipients']);
-    return getBroadcast(scope, broadcastId);
+export async function remindUnread(scope, broadcastId) {
+  const broadcast = await scope.broadcasts.get(broadcastId);
+  refuseUnlessStanding(broadcast);
+  const { remindedByName } = broadcast;
+  if (broadcast.remindedAt) throw new Refusal('already_reminded', { remindedByName });
+  const unread = { broadcastId, status: UNREAD_STATUSES };
+  const where = [
+    `EXISTS (SELECT 1 FROM patients WHERE patients.id = receipts.patientId AND ${HAS_REACH.reachable})`,
+  ];
+  const remindedCount = await scope.receipts.count(unread, { where });
+  if (remindedCount === 0) throw new Refusal('nobody_to_remind');
+  const remindedAt = scope.now();
+  await scope.receipts.update(unread, { remindedAt }, { where });
+  await scope.broadcasts.save(broadcast, {
+    remindedAt,
+    remindedCount,
+    remindedByName: scope.user.displayName,
   });
+  announce(scope, broadcastId, 'reminded');
+  scope.changed(['broadcasts', 'recipients']);
+  return getBroadcast(scope, broadcastId);
+}

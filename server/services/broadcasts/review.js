@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 import { matchKey } from '../../../rules/text.js';
 import { pageByReach } from '../audiences.js';
 import { countAudience } from '../patients/counts.js';
-import { expectedIds, rememberExpected, sentIds } from './expectations.js';
+import { snapshotIds, saveSnapshot, sentIds } from './audienceSnapshots.js';
 import { groupNamesOf } from './groupNames.js';
 import { countSelection, recipientIdsOf, recipientsOf, selectionFor } from './selection.js';
 import { findSlot, placesLeft } from './slots.js';
@@ -51,7 +51,7 @@ async function findRepeat(scope, { id, text }, patientIds) {
   for (const other of candidates) {
     const theirs = await (other.state === 'sent'
       ? sentIds(scope, other.id)
-      : expectedIds(scope, other.id, 'scheduled'));
+      : snapshotIds(scope, other.id, 'scheduled'));
     const sharedCount = intersection(theirs, patientIds).length;
     if (sharedCount > 0) return { ...other, sharedCount };
   }
@@ -70,7 +70,7 @@ export async function reviewBroadcast(scope, input) {
   const selection = await selectionFor(scope, input);
   const { sendDay, remaining } = await findSlot(scope, input);
   const patientIds = await recipientIdsOf(scope, selection);
-  if (input.id) await rememberExpected(scope, input.id, 'reviewed', patientIds);
+  if (input.id) await scope.write(() => saveSnapshot(scope, input.id, 'reviewed', patientIds));
   return {
     earlier,
     recipientCount: patientIds.length,

@@ -19,21 +19,17 @@ async function checkedColumns(scope, notice) {
   return { ...notice, titleKey };
 }
 
-export const saveNotice = (scope, input) =>
-  scope.write(async () =>
-    present(await scope.savedNotices.create(await checkedColumns(scope, input))),
-  );
+export const saveNotice = async (scope, input) =>
+  present(await scope.savedNotices.create(await checkedColumns(scope, input)));
 
-export const editSavedNotice = (scope, id, changes) =>
-  scope.write(async () => {
-    const notice = await scope.savedNotices.get(id);
-    const columns = await checkedColumns(scope, { ...notice, ...changes });
-    return present(await scope.savedNotices.save(notice, columns));
-  });
+export async function editSavedNotice(scope, id, changes) {
+  const notice = await scope.savedNotices.get(id);
+  const columns = await checkedColumns(scope, { ...notice, ...changes });
+  return present(await scope.savedNotices.save(notice, columns));
+}
 
-export const deleteSavedNotice = (scope, id) =>
-  scope.write(async () => {
-    await scope.savedNotices.get(id);
-    await scope.savedNotices.destroy({ id });
-    scope.changed(['savedNotices']);
-  });
+export async function deleteSavedNotice(scope, id) {
+  await scope.savedNotices.get(id);
+  await scope.savedNotices.destroy({ id });
+  scope.changed(['savedNotices']);
+}

@@ -2,21 +2,20 @@
 import { audienceCondition, missingFrom } from '../audiences.js';
 import { alertMembers } from '../notifications.js';
 import { deliver } from './delivery.js';
-import { forgetExpected } from './expectations.js';
+import { deleteSnapshots } from './audienceSnapshots.js';
 import { getBroadcast } from './history.js';
 import { audienceSelection, recipientsOf } from './selection.js';
 import { placeBroadcast } from './sending.js';
 import { refuseUnlessScheduled } from './states.js';
 
 /** Whoever edits it becomes its sender, so that nobody's name stands under another's words. */
-export const editScheduled = (scope, id, changes) =>
-  scope.write(async () => {
-    const broadcast = await scope.broadcasts.get(id);
-    refuseUnlessScheduled(broadcast);
-    return placeBroadcast(scope, { ...broadcast, ...changes }, columns =>
-      scope.broadcasts.update({ id }, columns),
-    );
-  });
+export async function editScheduled(scope, id, changes) {
+  const broadcast = await scope.broadcasts.get(id);
+  refuseUnlessScheduled(broadcast);
+  return placeBroadcast(scope, { ...broadcast, ...changes }, columns =>
+    scope.broadcasts.update({ id }, columns),
+  );
+}
 
 async function cancel(scope, id, cancelReason) {
   const cancelledAt = scope.now();
@@ -30,26 +29,25 @@ async function cancel(scope, id, cancelReason) {
       stoppedByName: scope.user?.displayName,
     },
   );
-  await forgetExpected(scope, id);
+  await deleteSnapshots(scope, id);
   scope.changed(['broadcasts']);
 }
 
-export const cancelScheduled = (scope, id) =>
-  scope.write(async () => {
-    const broadcast = await scope.broadcasts.get(id);
-    if (broadcast.state !== 'cancelled') {
-      refuseUnlessScheduled(broadcast);
-      await cancel(scope, id, 'by_member');
-    }
-    return getBroadcast(scope, id);
-  });
+export async function cancelScheduled(scope, id) {
+  const broadcast = await scope.broadcasts.get(id);
+  if (broadcast.state !== 'cancelled') {
+    refuseUnlessScheduled(broadcast);
+    await cancel(scope, id, 'by_member');
+  }
+  return getBroadcast(scope, id);
+}
 
 const selectionOf = ({ audience }) => audienceSelection(audienceCondition(audience));
 
 /** `wait`, `send`, or the reason to cancel. A deleted patient just drops out of the audience. */
 async function verdictOn(scope, broadcast) {
   const { senderId, audience, sendAt } = broadcast;
-  const sender = await scope.users.findOne({ id: senderId, studioId: scope.studioId });
+  const sender = await scope.members.findOne({ id: senderId });
   if (!sender) return 'sender_removed';
   if ((await missingFrom(scope, audience, ['tag', 'diagnosis'])).length > 0) return 'group_deleted';
   if (sendAt > scope.now()) return 'wait';
@@ -58,16 +56,15 @@ async function verdictOn(scope, broadcast) {
 }
 
 // Read again inside the write, since another pass or a member may have been quicker.
-const settle = (scope, id) =>
-  scope.write(async () => {
-    const broadcast = await scope.broadcasts.findOne({ id, state: 'scheduled' });
-    const verdict = broadcast ? await verdictOn(scope, broadcast) : 'wait';
-    if (verdict === 'wait') return;
-    if (verdict === 'send') return deliver(scope, broadcast, selectionOf(broadcast));
-    await cancel(scope, id, verdict);
-    const whoToTell = verdict === 'sender_removed' ? scope.studio.ownerId : broadcast.senderId;
-    alertMembers(scope, 'broadcasts', { broadcastId: id }, [whoToTell]);
-  });
+async function settle(scope, id) {
+  const broadcast = await scope.broadcasts.findOne({ id, state: 'scheduled' });
+  const verdict = broadcast ? await verdictOn(scope, broadcast) : 'wait';
+  if (verdict === 'wait') return;
+  if (verdict === 'send') return deliver(scope, broadcast, selectionOf(broadcast));
+  await cancel(scope, id, verdict);
+  const whoToTell = verdict === 'sender_removed' ? scope.studio.ownerId : broadcast.senderId;
+  alertMembers(scope, 'broadcasts', { broadcastId: id }, [whoToTell]);
+}
 
 /** Sends what is due, and cancels what can no longer go out as it was meant. */
 export async function settleScheduled(scope) {
@@ -76,6 +73,8 @@ export async function settleScheduled(scope) {
     { columns: 'id, senderId, audience, sendAt', orderBy: ['listedAt'] },
   );
   for (const broadcast of waiting) {
-    if ((await verdictOn(scope, broadcast)) !== 'wait') await settle(scope, broadcast.id);
+    if ((await verdictOn(scope, broadcast)) !== 'wait') {
+      await scope.write(() => settle(scope, broadcast.id));
+    }
   }
 }

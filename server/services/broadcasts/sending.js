@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 import { matchKey } from '../../../rules/text.js';
 import { attachImage } from '../images/access.js';
 import { deliver } from './delivery.js';
-import { forgetExpected, rememberExpected } from './expectations.js';
+import { deleteSnapshots, saveSnapshot } from './audienceSnapshots.js';
 import { groupNamesOf } from './groupNames.js';
 import { getBroadcast } from './history.js';
 import { recipientIdsOf, selectionFor } from './selection.js';
@@ -34,8 +34,8 @@ export async function placeBroadcast(scope, input, store) {
     listedAt: sendAt ?? scope.now(),
   });
   if (sendAt) {
-    await forgetExpected(scope, id);
-    await rememberExpected(scope, id, 'scheduled', planned);
+    await deleteSnapshots(scope, id);
+    await saveSnapshot(scope, id, 'scheduled', planned);
     scope.changed(['broadcasts']);
   } else {
     await deliver(scope, input, selection);
@@ -44,12 +44,10 @@ export async function placeBroadcast(scope, input, store) {
 }
 
 export const sendBroadcast = (scope, { id = randomUUID(), ...input }) =>
-  scope.write(() =>
-    placeBroadcast(scope, { ...input, id }, async columns => {
-      await scope.broadcasts.create(columns);
-      if (!input.correctsId) return;
-      // Two versions of a notice must not stand side by side.
-      await withdrawBroadcast(scope, input.correctsId);
-      await scope.broadcasts.update({ id: input.correctsId }, { correctionId: id });
-    }),
-  );
+  placeBroadcast(scope, { ...input, id }, async columns => {
+    await scope.broadcasts.create(columns);
+    if (!input.correctsId) return;
+    // Two versions of a notice must not stand side by side.
+    await withdrawBroadcast(scope, input.correctsId);
+    await scope.broadcasts.update({ id: input.correctsId }, { correctionId: id });
+  });

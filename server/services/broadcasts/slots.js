@@ -22,7 +22,7 @@ function timeToSend(scope, typed) {
   return time;
 }
 
-/** A broadcast that is being edited does not stand in its own way. */
+/** `ownId` is a broadcast that is being edited, whose own place is not counted. */
 export async function placesLeft(scope, sendDay, ownId = '') {
   const taken = await scope.broadcasts.count(
     { senderId: scope.user.id, sendDay },

@@ -2,7 +2,6 @@
 import { Refusal } from '../../../rules/errors/index.js';
 import { UNCLAIMED } from '../../../rules/threadState.js';
 import { appendToThread, eventEntry, loadThread, presentThread, recordEvent } from './threads.js';
-import { forgetUnreadOf } from './unread.js';
 import { mentionColleagues } from './writing.js';
 
 const heldBy = ({ id, displayName }) => ({ claimedBy: id, claimedByName: displayName });
@@ -14,16 +13,15 @@ function refuseIfColleagues(scope, { claimedBy, claimedByName }, takeOverFrom) {
   }
 }
 
-export const claimThread = (scope, threadId, { takeOverFrom }) =>
-  scope.write(async () => {
-    const thread = await loadThread(scope, threadId);
-    if (thread.claimedBy === scope.user.id) return presentThread(thread);
-    refuseIfColleagues(scope, thread, takeOverFrom);
-    const event = thread.claimedBy
-      ? { type: 'tookOver', name: thread.claimedByName }
-      : { type: 'claimed' };
-    return recordEvent(scope, thread, event, { changes: heldBy(scope.user) });
-  });
+export async function claimThread(scope, threadId, { takeOverFrom }) {
+  const thread = await loadThread(scope, threadId);
+  if (thread.claimedBy === scope.user.id) return presentThread(thread);
+  refuseIfColleagues(scope, thread, takeOverFrom);
+  const event = thread.claimedBy
+    ? { type: 'tookOver', name: thread.claimedByName }
+    : { type: 'claimed' };
+  return recordEvent(scope, thread, event, { changes: heldBy(scope.user) });
+}
 
 const release = (scope, thread) =>
   recordEvent(
@@ -33,28 +31,25 @@ const release = (scope, thread) =>
     { changes: UNCLAIMED },
   );
 
-export const releaseThread = (scope, threadId) =>
-  scope.write(async () => {
-    const thread = await loadThread(scope, threadId);
-    refuseIfColleagues(scope, thread);
-    return thread.claimedBy ? release(scope, thread) : presentThread(thread);
-  });
+export async function releaseThread(scope, threadId) {
+  const thread = await loadThread(scope, threadId);
+  refuseIfColleagues(scope, thread);
+  return thread.claimedBy ? release(scope, thread) : presentThread(thread);
+}
 
-export const handOver = (scope, threadId, { toUserId, note: text, takeOverFrom }) =>
-  scope.write(async () => {
-    const thread = await loadThread(scope, threadId);
-    const colleague = await scope.users.findOne({ id: toUserId, studioId: scope.studioId });
-    if (!colleague) throw new Refusal('not_found', { field: 'toUserId' });
-    refuseIfColleagues(scope, thread, takeOverFrom);
-    const { note, unreadMarks } = await mentionColleagues(scope, thread, text, [toUserId]);
-    const entries = [eventEntry({ type: 'handedOver', name: colleague.displayName }), text && note];
-    const changes = { ...heldBy(colleague), unreadMarks };
-    return (await appendToThread(scope, thread, entries, { changes })).consultation;
-  });
+export async function handOver(scope, threadId, { toUserId, note: text, takeOverFrom }) {
+  const thread = await loadThread(scope, threadId);
+  const colleague = await scope.members.findOne({ id: toUserId });
+  if (!colleague) throw new Refusal('not_found', { field: 'toUserId' });
+  refuseIfColleagues(scope, thread, takeOverFrom);
+  const { note, unreads } = await mentionColleagues(scope, thread, text, [toUserId]);
+  const entries = [eventEntry({ type: 'handedOver', name: colleague.displayName }), text && note];
+  const changes = { ...heldBy(colleague), unreads };
+  return (await appendToThread(scope, thread, entries, { changes })).consultation;
+}
 
 /** For a member who is being removed. */
 export async function releaseClaimsOf(scope, userId) {
-  await forgetUnreadOf(scope, userId);
   for (const { id } of await scope.consultations.findAll({ claimedBy: userId })) {
     await release(scope, await loadThread(scope, id));
   }

@@ -1,6 +1,6 @@
 // Closing divides a thread into episodes.
 import { getRecord } from '../records.js';
-import { createOnce } from '../requests.js';
+import { createOnce } from '../common/idempotency.js';
 import { fileToRecord } from './filing.js';
 import { loadThread, presentThread, recordEvent, shortened } from './threads.js';
 import { refuseIfOvertaken } from './writing.js';
@@ -35,17 +35,16 @@ function fileOnce(scope, threadId, record) {
 }
 
 /** A summary is filed even if a colleague closed the thread first. */
-export const closeThread = (scope, threadId, { record, ...seen }) =>
-  scope.write(async () => {
-    const thread = await loadThread(scope, threadId);
-    const isClosed = thread.state === 'closed';
-    if (!isClosed) await refuseIfOvertaken(scope, thread, seen);
-    if (record) await fileOnce(scope, threadId, record);
-    if (isClosed && !thread.claimedBy && !thread.isUrgent) return presentThread(thread);
-    if (!isClosed) await endEpisode(scope, thread, record?.summary);
-    const changes = { closedSeq: thread.lastSeq + 1 };
-    return recordEvent(scope, thread, { type: 'closed' }, { action: 'close', changes });
-  });
+export async function closeThread(scope, threadId, { record, ...seen }) {
+  const thread = await loadThread(scope, threadId);
+  const isClosed = thread.state === 'closed';
+  if (!isClosed) await refuseIfOvertaken(scope, thread, seen);
+  if (record) await fileOnce(scope, threadId, record);
+  if (isClosed && !thread.claimedBy && !thread.isUrgent) return presentThread(thread);
+  if (!isClosed) await endEpisode(scope, thread, record?.summary);
+  const changes = { closedSeq: thread.lastSeq + 1 };
+  return recordEvent(scope, thread, { type: 'closed' }, { action: 'close', changes });
+}
 
 export async function listEpisodes(scope, patientId, page) {
   await scope.patients.requireAll([patientId]);

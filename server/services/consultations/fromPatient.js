@@ -1,4 +1,4 @@
-// What a patient's message sets off: unread marks, alarm phrases, the out-of-hours notice, an alert.
+// What a patient's message sets off: unread counts, alarm phrases, the out-of-hours notice, an alert.
 import union from 'lodash/union.js';
 import { alarmsIn } from '../../../rules/alarmPhrases.js';
 import { isWorkingTime } from '../../../rules/workingHours.js';
@@ -8,7 +8,7 @@ import { alertMembers } from '../notifications.js';
 import { forPatient } from './messages.js';
 import { withDefaults } from './settings.js';
 import { appendToThread, threadOfPatient } from './threads.js';
-import { markUnread } from './unread.js';
+import { addUnread } from './unread.js';
 
 // Read with the thread, which saves two statements on the busiest write.
 const ABOUT_STUDIO = [
@@ -29,33 +29,30 @@ function noticeFor(scope, thread, { sendsNotice, workingHours, noticeText, emerg
   };
 }
 
-export const writeAsPatient = (scope, { broadcastId, ...input }) =>
-  scope.write(async () => {
-    if (broadcastId) await acceptAnswerTo(scope, broadcastId);
-    await attachImage(scope, input.imageUrl, scope.patient.id);
-    const found = await threadOfPatient(scope, scope.patient.id, ABOUT_STUDIO);
-    const { memberIds, settings: stored, ...thread } = found;
-    const settings = withDefaults(JSON.parse(stored));
-    const alarms = alarmsIn(input.text, settings.alarmPhrases);
-    const isAlarming = alarms.length > 0;
-    const extras = { ...(broadcastId && { broadcastId }), ...(isAlarming && { alarms }) };
-    const notice = noticeFor(scope, thread, settings);
+export async function writeAsPatient(scope, { broadcastId, ...input }) {
+  if (broadcastId) await acceptAnswerTo(scope, broadcastId);
+  await attachImage(scope, input.imageUrl, scope.patient.id);
+  const found = await threadOfPatient(scope, scope.patient.id, ABOUT_STUDIO);
+  const { memberIds, settings: stored, ...thread } = found;
+  const settings = withDefaults(JSON.parse(stored));
+  const alarms = alarmsIn(input.text, settings.alarmPhrases);
+  const isAlarming = alarms.length > 0;
+  const extras = { ...(broadcastId && { broadcastId }), ...(isAlarming && { alarms }) };
+  const notice = noticeFor(scope, thread, settings);
 
-    const { row } = await appendToThread(
-      scope,
-      thread,
-      [{ ...input, kind: 'message', extras: broadcastId || isAlarming ? extras : null }, notice],
-      {
-        action: 'patientMessage',
-        changes: {
-          unreadMarks: await markUnread(scope, thread, memberIds.split(',')),
-          lastPatientSeq: thread.lastSeq + 1,
-          patientMessageCount: thread.patientMessageCount + 1,
-          ...(isAlarming && { isUrgent: true, alarms: union(thread.alarms, alarms) }),
-          ...(notice && { wasGivenNotice: true }),
-        },
+  const { row } = await appendToThread(
+    scope,
+    thread,
+    [{ ...input, kind: 'message', extras: broadcastId || isAlarming ? extras : null }, notice],
+    {
+      action: 'patientMessage',
+      changes: {
+        unreads: await addUnread(scope, thread, memberIds.split(',')),
+        ...(isAlarming && { isUrgent: true, alarms: union(thread.alarms, alarms) }),
+        ...(notice && { wasGivenNotice: true }),
       },
-    );
-    alertMembers(scope, 'consultations', { consultationId: thread.id });
-    return forPatient(row);
-  });
+    },
+  );
+  alertMembers(scope, 'consultations', { consultationId: thread.id });
+  return forPatient(row);
+}

@@ -1,11 +1,11 @@
 // Threads as the inbox lists and counts them.
 import { matchKey } from '../../../rules/text.js';
 import { COUNT_CEILING, INBOX_FILTERS, RANKS, THREAD_STATES } from '../../../rules/threadState.js';
+import { splitIds } from '../patients/groups.js';
 import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 import { matchingPatients } from '../patients/search.js';
 import { searchThreads, withHits } from './search.js';
 import { threadFields, WITH_PATIENT } from './threads.js';
-import { markOf, marksOf } from './unreadMarks.js';
 
 const FILTERS = {
   mine: 'claimedBy = :userId',
@@ -17,23 +17,26 @@ const FILTERS = {
 
 const COLUMNS = `consultations.id, patientId, state, claimedBy, claimedByName,
   waitingSince, isUrgent, alarms, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
-  unreadMarks, patientMessageCount, ${PATIENT_CARD_COLUMNS}`;
+  own.fromSeq, own.messageCount, own.mentionSeq, ${PATIENT_CARD_COLUMNS}`;
+const UNREAD_FOR = `(SELECT GROUP_CONCAT(userId) FROM unreads WHERE threadId = consultations.id)`;
+const JOINS = `${WITH_PATIENT}
+  LEFT JOIN unreads own ON own.threadId = consultations.id AND own.userId = :userId`;
 
 function presentRow(scope, row, isBrief) {
-  const own = markOf(row, scope.user.id);
   const shown = threadFields(withPatientCard(row));
-  shown.unreadCount = own ? row.patientMessageCount - own.countBefore : 0;
-  shown.unreadFromSeq = own?.fromSeq;
-  shown.mentionSeq = own?.mentionSeq || undefined;
+  shown.unreadCount = row.messageCount ?? 0;
+  shown.unreadFromSeq = row.fromSeq ?? undefined;
+  shown.mentionSeq = row.mentionSeq || undefined;
   if (isBrief) return shown;
   shown.studioId = scope.studioId;
-  shown.unreadFor = marksOf(row).map(({ userId }) => userId);
+  shown.unreadFor = splitIds(row.unreadFor);
   return shown;
 }
 
 // Sorting a few unread threads is quick. With many, walking the inbox fills a page sooner.
 const MANY_UNREAD = 100;
-const UNREAD_AMONG_MANY = 'INSTR(unreadMarks, :userId) > 0';
+const UNREAD_AMONG_MANY = `(SELECT COUNT(*) FROM unreads
+  WHERE threadId = consultations.id AND userId = :userId) > 0`;
 
 async function hasManyUnread(scope) {
   const query = { columns: '1 AS one', limit: MANY_UNREAD };
@@ -64,11 +67,9 @@ export async function listConsultations(scope, query) {
   const { q, searchIn, brief, cursor, limit, ...filters } = query;
   const threads = await filteredBy(scope, filters);
   const present = row => presentRow(scope, row, brief);
+  const columns = brief ? COLUMNS : `${COLUMNS}, ${UNREAD_FOR} AS unreadFor`;
   const pageOf = (narrowing, paging) =>
-    scope.consultations.page(
-      { columns: COLUMNS, join: WITH_PATIENT, present, ...threads, ...narrowing },
-      paging,
-    );
+    scope.consultations.page({ columns, join: JOINS, present, ...threads, ...narrowing }, paging);
   const needle = q && matchKey(q);
   if (!needle) return pageOf({}, { cursor, limit });
 
@@ -83,25 +84,16 @@ export async function listConsultations(scope, query) {
   return { ...page, items: await withHits(scope, page.items, found, q) };
 }
 
-const COUNTED = {
-  ...Object.fromEntries(
-    THREAD_STATES.map(state => [
-      state,
-      `consultations WHERE state = '${state}' AND inboxKey < '${RANKS.blank}'`,
-    ]),
-  ),
-  unread: 'unreads WHERE userId = :userId',
-  mine: `consultations WHERE ${FILTERS.mine}`,
-  urgent: `consultations WHERE ${FILTERS.urgent}`,
-  needsDoctor: `consultations WHERE ${FILTERS.needsDoctor}`,
-};
-
-const COUNT_COLUMNS = Object.entries(COUNTED)
-  .map(
-    ([name, rows]) => `(SELECT COUNT(*) FROM
-      (SELECT 1 FROM ${rows} AND studioId = :studioId LIMIT ${COUNT_CEILING}) counted) AS \`${name}\``,
-  )
-  .join();
-
-export const countConsultations = scope =>
-  scope.studios.get(scope.studioId, { columns: COUNT_COLUMNS, params: { userId: scope.user.id } });
+export function countConsultations(scope) {
+  const params = { userId: scope.user.id };
+  const counted = (table, query) => [table, { ...query, params, limit: COUNT_CEILING }];
+  const threads = query => counted(scope.consultations, query);
+  const inState = state => threads({ match: { state }, where: [`inboxKey < '${RANKS.blank}'`] });
+  return scope.countEach({
+    ...Object.fromEntries(THREAD_STATES.map(state => [state, inState(state)])),
+    unread: counted(scope.unreads, { match: params }),
+    mine: threads({ where: [FILTERS.mine] }),
+    urgent: threads({ where: [FILTERS.urgent] }),
+    needsDoctor: threads({ where: [FILTERS.needsDoctor] }),
+  });
+}

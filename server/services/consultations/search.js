@@ -1,15 +1,15 @@
 // Finds threads by the text of their messages. No index serves "any part of a Chinese sentence"
-// on both databases, so the threads that pass their sieves are read in inbox order, a few at a
-// time, until a page is full.
+// on both databases, so the threads that pass their Bloom filters are read in inbox order, a few
+// at a time, until a page is full.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
 import { excerptAround } from '../../../rules/excerpt.js';
 import { CONTAINS_NEEDLE } from './messages.js';
-import { ruledOutUpTo, WITH_SIEVE } from './threadSieves.js';
+import { ruledOutUpTo, WITH_SEARCH_FILTER } from './searchFilters.js';
 
 const THREADS_PER_READ = 25;
-const THREADS_PER_SIFT = 200;
+const THREADS_PER_SCAN = 200;
 
 /** An SQL condition, with its params: the message is in one of these threads, relative to its `seq`. */
 const atPlaces = (places, comparison) => ({
@@ -25,8 +25,8 @@ const atPlaces = (places, comparison) => ({
 });
 
 async function hitsIn(scope, threads, needle) {
-  const unsifted = threads.map(({ id, ruledOutSeq }) => ({ threadId: id, seq: ruledOutSeq }));
-  const { condition, params } = atPlaces(unsifted, '>');
+  const starts = threads.map(({ id, ruledOutSeq }) => ({ threadId: id, seq: ruledOutSeq }));
+  const { condition, params } = atPlaces(starts, '>');
   const hits = await scope.messages.select({
     columns: 'threadId, MAX(seq) AS seq, COUNT(*) AS total',
     where: [condition, CONTAINS_NEEDLE],
@@ -42,7 +42,7 @@ export async function searchThreads(scope, { threads, needle, byPatient }, { cur
     ...threads,
     columns: `id, inboxKey, lastSeq, ${byPatient ? byPatient.condition : 0} AS isOfPatient,
       ${ruledOutUpTo(needle)} AS ruledOutSeq`,
-    join: WITH_SIEVE,
+    join: WITH_SEARCH_FILTER,
     params: { ...threads.params, ...byPatient.params },
   };
   const found = new Map();
@@ -58,7 +58,7 @@ export async function searchThreads(scope, { threads, needle, byPatient }, { cur
       await nextTurn();
     }
     if (!nextCursor) return found;
-    paging = { cursor: nextCursor, limit: THREADS_PER_SIFT };
+    paging = { cursor: nextCursor, limit: THREADS_PER_SCAN };
     await nextTurn();
   }
 }

@@ -8,15 +8,14 @@ export const withDefaults = stored => ({ ...DEFAULT_INBOX_SETTINGS, ...stored })
 export const getInboxSettings = async scope =>
   withDefaults((await scope.inboxSettings.findOne({}))?.settings);
 
-const changeSettings = (scope, changesTo) =>
-  scope.write(async () => {
-    const before = await getInboxSettings(scope);
-    const settings = { ...before, ...changesTo(before) };
-    await scope.inboxSettings.destroy({});
-    await scope.inboxSettings.create({ settings });
-    scope.changed(['inboxSettings']);
-    return settings;
-  });
+async function changeSettings(scope, changesTo) {
+  const before = await getInboxSettings(scope);
+  const settings = { ...before, ...changesTo(before) };
+  await scope.inboxSettings.destroy({});
+  await scope.inboxSettings.create({ settings });
+  scope.changed(['inboxSettings']);
+  return settings;
+}
 
 export const updateInboxSettings = (scope, changes) => changeSettings(scope, () => changes);
 

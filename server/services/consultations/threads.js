@@ -1,23 +1,27 @@
-// Loading, showing and changing one thread. Every change is made inside a write.
+// Loading, showing and changing one thread.
 import pickBy from 'lodash/pickBy.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { cutText, matchKey } from '../../../rules/text.js';
 import { inboxKey, RANKS, threadChangesFor } from '../../../rules/threadState.js';
 import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 import { forPatient, forStaff } from './messages.js';
-import { marksOf } from './unreadMarks.js';
 
 const PREVIEW_LENGTH = 80;
 
 export const WITH_PATIENT = 'JOIN patients ON patients.id = consultations.patientId';
 
-const COLUMNS = `consultations.*, ${PATIENT_CARD_COLUMNS}`;
+const COLUMNS = `consultations.*, ${PATIENT_CARD_COLUMNS},
+  (SELECT GROUP_CONCAT(JSON_OBJECT('userId', userId, 'fromSeq', fromSeq,
+    'messageCount', messageCount, 'mentionSeq', mentionSeq))
+    FROM unreads WHERE threadId = consultations.id) AS unreads`;
 
 /** With all that a change needs, so that nothing is read again to announce it. */
 export async function findThread(scope, match, moreColumns = []) {
   const columns = [COLUMNS, ...moreColumns].join();
   const row = await scope.consultations.findOne(match, { columns, join: WITH_PATIENT });
-  return row && withPatientCard(row);
+  if (!row) return null;
+  row.unreads = JSON.parse(`[${row.unreads ?? ''}]`);
+  return withPatientCard(row);
 }
 
 export async function loadThread(scope, id) {
@@ -58,15 +62,15 @@ export const threadFields = thread => ({
 
 export function presentThread(thread) {
   const unread = {};
-  for (const { userId, fromSeq, countBefore } of marksOf(thread)) {
-    unread[userId] = { fromSeq, count: thread.patientMessageCount - countBefore };
+  for (const { userId, fromSeq, messageCount } of thread.unreads) {
+    unread[userId] = { fromSeq, count: messageCount };
   }
   return Object.assign(threadFields(thread), {
     studioId: thread.studioId,
     patientReadSeq: thread.patientReadSeq,
     closedSeq: thread.closedSeq,
     revision: thread.revision,
-    unreadFor: Object.keys(unread),
+    unreadFor: Object.keys(unread).sort(),
     unread,
   });
 }
@@ -74,15 +78,14 @@ export function presentThread(thread) {
 export const getConsultation = async (scope, id) => presentThread(await loadThread(scope, id));
 
 /** The patient's thread, for staff who want to write first. */
-export const startThread = (scope, patientId) =>
-  scope.write(async () => {
-    const { linkedPatientUserId } = await scope.patients.get(patientId);
-    const thread = await (linkedPatientUserId
-      ? threadOfPatient(scope, patientId)
-      : findThread(scope, { patientId }));
-    if (!thread) throw new Refusal('thread_needs_link');
-    return presentThread(thread);
-  });
+export async function startThread(scope, patientId) {
+  const { linkedPatientUserId } = await scope.patients.get(patientId);
+  const thread = await (linkedPatientUserId
+    ? threadOfPatient(scope, patientId)
+    : findThread(scope, { patientId }));
+  if (!thread) throw new Refusal('thread_needs_link');
+  return presentThread(thread);
+}
 
 /** Saves changes to a thread and shows them on every member's screen. */
 export async function changeThread(scope, thread, changes) {

@@ -1,60 +1,65 @@
-// What each member, and the patient, has read. The helpers return the thread's new `unreadMarks`,
-// and keep the `unreads` table, by which a member's unread threads are found, in step with them.
+// What each member, and the patient, has read. The helpers give the thread's new `unreads`.
+import map from 'lodash/map.js';
+import partition from 'lodash/partition.js';
 import { changeThread, findThread, loadThread, presentThread } from './threads.js';
-import { markOf, marksOf, packMarks } from './unreadMarks.js';
 
 /** Call before appending what is to be unread. A mention counts as one message, for those it names. */
-export async function markUnread(scope, thread, userIds, { isMention } = {}) {
-  const { id: threadId, lastSeq, patientMessageCount: countBefore } = thread;
-  const known = marksOf(thread);
-  const added = userIds
-    .filter(id => !known.some(({ userId }) => userId === id))
-    .map(userId => ({ userId, fromSeq: lastSeq + 1, countBefore, mentionSeq: 0 }));
-  await scope.unreads.createMany(added.map(({ userId }) => ({ threadId, userId })));
-  const withMention = mark =>
-    isMention && userIds.includes(mark.userId)
-      ? { ...mark, countBefore: mark.countBefore - 1, mentionSeq: lastSeq + 1 }
-      : mark;
-  return packMarks([...known, ...added].map(withMention));
+export async function addUnread(scope, thread, userIds, { isMention } = {}) {
+  const { id: threadId, unreads } = thread;
+  const seq = thread.lastSeq + 1;
+  const mention = isMention ? { mentionSeq: seq } : {};
+  const [raised, others] = partition(unreads, ({ userId }) => userIds.includes(userId));
+  const raisedIds = map(raised, 'userId');
+  if (raised.length > 0) {
+    const set = { messageCount: 'messageCount + 1' };
+    await scope.unreads.update({ threadId, userId: raisedIds }, mention, { set });
+  }
+  const added = await scope.unreads.createMany(
+    userIds
+      .filter(userId => !raisedIds.includes(userId))
+      .map(userId => ({ threadId, userId, fromSeq: seq, messageCount: 1, ...mention })),
+  );
+  const raise = unread => ({ ...unread, ...mention, messageCount: unread.messageCount + 1 });
+  return [...others, ...raised.map(raise), ...added];
 }
 
-const marksWithout = (thread, userId) =>
-  packMarks(marksOf(thread).filter(mark => mark.userId !== userId));
+const splitOwn = (scope, { unreads }) => {
+  const [[own], others] = partition(unreads, { userId: scope.user.id });
+  return { own, others };
+};
 
 export async function clearOwnUnread(scope, thread) {
-  const userId = scope.user.id;
-  if (!markOf(thread, userId)) return thread.unreadMarks;
-  await scope.unreads.destroy({ threadId: thread.id, userId });
-  return marksWithout(thread, userId);
+  const { own, others } = splitOwn(scope, thread);
+  if (own) await scope.unreads.destroy({ threadId: thread.id, userId: own.userId });
+  return others;
 }
 
-/** For a member who is being removed. */
-export async function forgetUnreadOf(scope, userId) {
-  const threads = await scope.consultations.select({
-    columns: 'id, unreadMarks',
-    where: ['id IN (SELECT threadId FROM unreads WHERE userId = :userId)'],
-    params: { userId },
-  });
-  for (const thread of threads) {
-    await scope.consultations.save(thread, { unreadMarks: marksWithout(thread, userId) });
+/** What came after `seq` has not been seen, and stays unread. */
+export async function markRead(scope, threadId, { seq }) {
+  const thread = await loadThread(scope, threadId);
+  const { own, others } = splitOwn(scope, thread);
+  if (!own || seq < own.fromSeq) return presentThread(thread);
+  const mentionSeq = own.mentionSeq > seq ? own.mentionSeq : 0;
+  const { fromSeq, messageCount } = await scope.messages.findOne(
+    { threadId },
+    {
+      columns: 'MIN(seq) AS fromSeq, COUNT(*) AS messageCount',
+      where: ['seq > :seq', "senderKind = 'patient' OR seq = :mentionSeq"],
+      params: { seq, mentionSeq },
+    },
+  );
+  if (messageCount === 0) {
+    return changeThread(scope, thread, { unreads: await clearOwnUnread(scope, thread) });
   }
-  await scope.unreads.destroy({ userId });
+  const rest = { fromSeq, messageCount, mentionSeq };
+  await scope.unreads.update({ threadId, userId: own.userId }, rest);
+  return changeThread(scope, thread, { unreads: [...others, { ...own, ...rest }] });
 }
 
-/** A message that arrived after `seq` has not been seen, and keeps the thread unread. */
-export const markRead = (scope, threadId, { seq }) =>
-  scope.write(async () => {
-    const thread = await loadThread(scope, threadId);
-    const own = markOf(thread, scope.user.id);
-    if (!own || seq < Math.max(thread.lastPatientSeq, own.mentionSeq)) return presentThread(thread);
-    return changeThread(scope, thread, { unreadMarks: await clearOwnUnread(scope, thread) });
-  });
-
-export const markReadByPatient = (scope, { seq }) =>
-  scope.write(async () => {
-    const thread = await findThread(scope, {});
-    const patientReadSeq = thread && Math.min(seq, thread.lastSeq);
-    if (thread && patientReadSeq > thread.patientReadSeq) {
-      await changeThread(scope, thread, { patientReadSeq });
-    }
-  });
+export async function markReadByPatient(scope, { seq }) {
+  const thread = await findThread(scope, {});
+  const patientReadSeq = thread && Math.min(seq, thread.lastSeq);
+  if (thread && patientReadSeq > thread.patientReadSeq) {
+    await changeThread(scope, thread, { patientReadSeq });
+  }
+}

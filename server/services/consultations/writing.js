@@ -6,7 +6,7 @@ import { alertMembers } from '../notifications.js';
 import { forStaff } from './messages.js';
 import { recordReplyTime } from './replyTimes.js';
 import { announceMessage, appendToThread, loadThread, recordEvent } from './threads.js';
-import { clearOwnUnread, markUnread } from './unread.js';
+import { clearOwnUnread, addUnread } from './unread.js';
 
 async function seqOf(scope, thread, id) {
   const message = await scope.messages.findOne({ id, threadId: thread.id }, { columns: 'seq' });
@@ -25,25 +25,21 @@ export async function refuseIfOvertaken(scope, thread, { lastSeenMessageId, last
   if (unseen) throw new Refusal('thread_changed');
 }
 
-export const reply = (scope, threadId, { id, text, imageUrl, ...seen }) =>
-  scope.write(async () => {
-    const thread = await loadThread(scope, threadId);
-    await refuseIfOvertaken(scope, thread, seen);
-    await attachImage(scope, imageUrl, thread.patientId);
-    const { row } = await appendToThread(scope, thread, [{ id, text, imageUrl, kind: 'message' }], {
-      action: 'reply',
-      changes: { unreadMarks: await clearOwnUnread(scope, thread) },
-    });
-    if (thread.waitingSince) await recordReplyTime(scope, thread.waitingSince, row);
-    return forStaff(row);
+export async function reply(scope, threadId, { id, text, imageUrl, ...seen }) {
+  const thread = await loadThread(scope, threadId);
+  await refuseIfOvertaken(scope, thread, seen);
+  await attachImage(scope, imageUrl, thread.patientId);
+  const { row } = await appendToThread(scope, thread, [{ id, text, imageUrl, kind: 'message' }], {
+    action: 'reply',
+    changes: { unreads: await clearOwnUnread(scope, thread) },
   });
+  if (thread.waitingSince) await recordReplyTime(scope, thread.waitingSince, row);
+  return forStaff(row);
+}
 
 /** Alerts the colleagues whom a note names, and those in `alsoIds`. Call it before appending. */
 export async function mentionColleagues(scope, thread, text, alsoIds = []) {
-  const members = await scope.users.findAll(
-    { studioId: scope.studioId },
-    { columns: 'id, displayName' },
-  );
+  const members = await scope.members.findAll({}, { columns: 'id, displayName' });
   const named = mentionedIn(text, members).map(({ id }) => id);
   const mentionIds = [...new Set([...named, ...alsoIds])].filter(id => id !== scope.user.id);
   if (mentionIds.length > 0) {
@@ -51,37 +47,33 @@ export async function mentionColleagues(scope, thread, text, alsoIds = []) {
   }
   return {
     note: { kind: 'note', text, extras: { mentionIds } },
-    unreadMarks: await markUnread(scope, thread, mentionIds, { isMention: true }),
+    unreads: await addUnread(scope, thread, mentionIds, { isMention: true }),
   };
 }
 
-export const addNote = (scope, threadId, { id, text }) =>
-  scope.write(async () => {
-    const thread = await loadThread(scope, threadId);
-    const { note, unreadMarks } = await mentionColleagues(scope, thread, text);
-    const { row } = await appendToThread(scope, thread, [{ ...note, id }], {
-      changes: { unreadMarks },
-    });
-    return forStaff(row);
-  });
+export async function addNote(scope, threadId, { id, text }) {
+  const thread = await loadThread(scope, threadId);
+  const { note, unreads } = await mentionColleagues(scope, thread, text);
+  const { row } = await appendToThread(scope, thread, [{ ...note, id }], { changes: { unreads } });
+  return forStaff(row);
+}
 
 /** The patient may already have acted on the reply, so a doctor has to look at the thread. */
-export const withdrawReply = (scope, messageId) =>
-  scope.write(async () => {
-    const message = await scope.messages.get(messageId);
-    if (message.kind !== 'message' || message.senderId !== scope.user.id) {
-      throw new Refusal('not_own_reply');
-    }
-    if (message.withdrawnAt) return forStaff(message);
-    const withdrawn = await scope.messages.save(message, { withdrawnAt: scope.now() });
-    announceMessage(scope, withdrawn, 'message:update');
+export async function withdrawReply(scope, messageId) {
+  const message = await scope.messages.get(messageId);
+  if (message.kind !== 'message' || message.senderId !== scope.user.id) {
+    throw new Refusal('not_own_reply');
+  }
+  if (message.withdrawnAt) return forStaff(message);
+  const withdrawn = await scope.messages.save(message, { withdrawnAt: scope.now() });
+  announceMessage(scope, withdrawn, 'message:update');
 
-    const thread = await loadThread(scope, message.threadId);
-    const isPreviewed = thread.lastMessage.seq === message.seq;
-    const changes = {
-      needsDoctor: true,
-      ...(isPreviewed && { lastMessage: { ...thread.lastMessage, isWithdrawn: true } }),
-    };
-    await recordEvent(scope, thread, { type: 'withdrawn' }, { changes });
-    return forStaff(withdrawn);
-  });
+  const thread = await loadThread(scope, message.threadId);
+  const isPreviewed = thread.lastMessage.seq === message.seq;
+  const changes = {
+    needsDoctor: true,
+    ...(isPreviewed && { lastMessage: { ...thread.lastMessage, isWithdrawn: true } }),
+  };
+  await recordEvent(scope, thread, { type: 'withdrawn' }, { changes });
+  return forStaff(withdrawn);
+}

@@ -6,12 +6,9 @@ import { OPEN_STATES } from '../../../rules/followUps/rescheduling.js';
 import { ASSIGNMENT_STATES } from '../../../rules/schemas/assignments.js';
 import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 import { eventsOf } from './events.js';
-import { markOverdue } from './series.js';
-import { formsOf } from './templates.js';
+import { formsOf, WITH_VERSION } from './templates.js';
 
-// These kinds of join make the database start from the assignments.
-const VERSION = `LEFT JOIN template_versions ON template_versions.templateId = assignments.templateId
-  AND template_versions.version = assignments.templateVersion`;
+// CROSS makes the database start from the assignments.
 export const WITH_PATIENT = 'CROSS JOIN patients ON patients.id = assignments.patientId';
 const BY_DUE_DATE = ['assignments.dueDate', 'assignments.id'];
 
@@ -37,10 +34,10 @@ export const forPatient = assignment => pick(assignment, [...SHARED_FIELDS, 'tit
 export const forStaff = assignment => omit(assignment, ['noticeStage', 'headline', 'isChased']);
 
 /** The whole row, with the title and questions that it was sent with. */
-export async function loadAssignment(scope, id, ...moreColumns) {
+export async function loadAssignment(scope, id) {
   const row = await scope.assignments.get(id, {
-    columns: ['assignments.*, title, questions', PATIENT_CARD_COLUMNS, ...moreColumns].join(),
-    join: `${WITH_PATIENT} ${VERSION}`,
+    columns: `assignments.*, title, questions, ${PATIENT_CARD_COLUMNS}`,
+    join: `${WITH_PATIENT} ${WITH_VERSION}`,
   });
   return { ...withPatientCard(row), questions: JSON.parse(row.questions) };
 }
@@ -75,7 +72,6 @@ async function changesOf(scope, assignment) {
 
 /** One assignment with its log and, once submitted, what changed since the answers before. */
 export async function getAssignment(scope, id) {
-  await markOverdue(scope);
   const assignment = await loadAssignment(scope, id);
   return {
     ...forStaff(assignment),
@@ -84,12 +80,11 @@ export async function getAssignment(scope, id) {
   };
 }
 
-export async function listAssignments(scope, { patientId, state, past, ...page }) {
-  await markOverdue(scope);
+export function listAssignments(scope, { patientId, state, past, ...page }) {
   return scope.assignments.page(
     {
       columns: LIST_COLUMNS,
-      join: VERSION,
+      join: WITH_VERSION,
       match: { ...(patientId && { patientId }), ...(state && { state }) },
       where: [past && 'assignments.state IN (:pastStates)'],
       params: { pastStates: ASSIGNMENT_STATES.filter(name => name !== 'pending') },
@@ -107,12 +102,11 @@ export const IS_OFFERED = `assignments.opensOn <= :today AND (assignments.state 
     WHERE later.seriesId = assignments.seriesId
       AND later.ordinal > assignments.ordinal AND later.opensOn <= :today))`;
 
-export async function listOwnAssignments(scope, page) {
-  await markOverdue(scope);
+export function listOwnAssignments(scope, page) {
   return scope.assignments.page(
     {
       columns: `${PATIENTS_COLUMNS}, title, questions`,
-      join: VERSION,
+      join: WITH_VERSION,
       match: { state: OPEN_STATES },
       where: [IS_OFFERED],
       params: { today: scope.today() },

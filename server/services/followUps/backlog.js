@@ -3,50 +3,63 @@
 // writes get their turn, nothing is done twice, and a job finishes whatever a crash interrupts.
 import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
-import { givingWay } from '../slices.js';
-import { PATIENTS_PER_WRITE } from './bulk.js';
+import { PATIENTS_PER_WRITE, withYield } from '../common/slices.js';
 import { awaitStartDates, dismissStartDates, startSeries } from './scheduling.js';
 import { stopOpenForms } from './stopping.js';
 
 // Each takes (scope, patientIds, detail). Stored slices name them, so they cannot be renamed.
 const WORK = { startSeries, awaitStartDates, dismissStartDates, stopOpenForms };
 
-/** Inside a write that began with `clearBacklog`, so that slices can be done in any order. */
-export const addToBacklog = (scope, work, patientIds, detail) =>
-  scope.backlogSlices.createMany(
-    // In the order of the patients' index, each slice touches few of its pages.
-    chunk(patientIds.toSorted(), PATIENTS_PER_WRITE).map(ids => ({
-      work,
-      patientIds: ids,
-      detail,
-    })),
-  );
+// The scopes whose write began with an empty backlog, so that slices can be done in any order.
+const accepting = new WeakSet();
 
-// Found again inside the write, since another request or server may have been quicker.
-const doSlice = (scope, query) =>
-  scope.write(async () => {
-    const slice = await scope.backlogSlices.findOne({}, query);
-    if (!slice) return;
-    await WORK[slice.work](scope, slice.patientIds, slice.detail);
-    await scope.backlogSlices.destroy({ id: slice.id });
-  });
+export function addToBacklog(scope, work, patientIds, detail) {
+  if (!accepting.has(scope)) throw new Error('This route must be declared WITH_BACKLOG.');
+  // In the order of the patients' index, each slice touches few of its pages.
+  const slices = chunk(patientIds.toSorted(), PATIENTS_PER_WRITE);
+  return scope.backlogSlices.createMany(slices.map(ids => ({ work, patientIds: ids, detail })));
+}
 
-export async function clearBacklog(scope, query) {
-  while (await scope.backlogSlices.findOne({}, { ...query, columns: 'id' })) {
-    await givingWay(scope, () => doSlice(scope, query));
+async function doSlice(scope, { id, work, patientIds, detail }) {
+  // One of its patients may just have been deleted.
+  await WORK[work](scope, await scope.patients.distinct('id', { id: patientIds }), detail);
+  await scope.backlogSlices.destroy({ id });
+}
+
+const hasBacklog = scope => scope.backlogSlices.findOne({}, { columns: 'id' });
+
+export async function drainBacklog(scope) {
+  const doNextSlice = async () => {
+    // Found again inside the write, since another request or server may have been quicker.
+    const slice = await scope.backlogSlices.findOne({});
+    if (slice) await doSlice(scope, slice);
+  };
+  while (await hasBacklog(scope)) await withYield(scope, () => scope.write(doNextSlice));
+}
+
+/** Does, in the current write, the slices that hold any of these patients. */
+export async function finishBacklogOf(scope, patientIds) {
+  const wanted = new Set(patientIds);
+  for (const slice of await scope.backlogSlices.findAll({})) {
+    if (slice.patientIds.some(id => wanted.has(id))) await doSlice(scope, slice);
   }
 }
 
-/** Before a change that the stored work did not foresee, such as archiving one of its patients. */
-export const clearBacklogOf = (scope, patientId) =>
-  clearBacklog(scope, { where: ['INSTR(patientIds, :patientId) > 0'], params: { patientId } });
-
-/** For a route that adds to the backlog: it waits its turn, and answers when the work is done. */
-export async function withBacklog(scope, accept) {
-  await clearBacklog(scope);
-  const result = await accept();
-  await clearBacklog(scope);
-  return result;
+/** A write that sees all earlier bulk work done, and may call `addToBacklog`. */
+export async function writeAfterBacklog(scope, work) {
+  for (;;) {
+    await drainBacklog(scope);
+    const outcome = await scope.write(async () => {
+      if (await hasBacklog(scope)) return null;
+      accepting.add(scope);
+      try {
+        return { result: await work() };
+      } finally {
+        accepting.delete(scope);
+      }
+    });
+    if (outcome) return outcome.result;
+  }
 }
 
 export const patientsInBacklog = async scope =>

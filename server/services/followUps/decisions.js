@@ -13,20 +13,17 @@ import { logEvents } from './events.js';
 import { alertOf, headlineOf, noteOf, parseAnswers } from './filing.js';
 import { startSeries } from './scheduling.js';
 import { cancelledAs } from './series.js';
-import { refreshSeries } from './worklistRows.js';
 
 /** Makes a service of `work(scope, assignment, input)`, which resolves with the row's changes. */
-const decision = work => (scope, id, input) =>
-  scope.write(async () => {
-    const assignment = await loadAssignment(scope, id);
-    if (assignment.state !== 'submitted') throw new Refusal('not_submitted');
-    if ((input.revision ?? assignment.revision) !== assignment.revision) {
-      throw new Refusal('answers_changed');
-    }
-    await scope.assignments.save(assignment, await work(scope, assignment, input));
-    await refreshSeries(scope, [assignment], ['review']);
-    return getAssignment(scope, id);
-  });
+const decision = work => async (scope, id, input) => {
+  const assignment = await loadAssignment(scope, id);
+  if (assignment.state !== 'submitted') throw new Refusal('not_submitted');
+  if ((input.revision ?? assignment.revision) !== assignment.revision) {
+    throw new Refusal('answers_changed');
+  }
+  await scope.assignments.save(assignment, await work(scope, assignment, input));
+  return getAssignment(scope, id);
+};
 
 /** Readings whose values stand are left alone, so that they do not alert twice. */
 async function replaceReadings(scope, assignment, readings) {

@@ -1,48 +1,53 @@
 // Forms and plans that follow a tag or diagnosis. Joining enrols a patient once; leaving stops
 // nothing that is running, and lets a later return enrol them again.
 import isEqual from 'lodash/isEqual.js';
+import map from 'lodash/map.js';
+import union from 'lodash/union.js';
+import without from 'lodash/without.js';
 import { addDays } from '../../../rules/calendar.js';
 import { audienceCondition } from '../audiences.js';
-import { inSlices } from '../slices.js';
-import { clearBacklog } from './backlog.js';
-import { idsOf } from './bulk.js';
 import { IS_RUNNING } from './recipients.js';
 import { awaitStartDates, startSeries } from './scheduling.js';
-import { refreshWorklist } from './worklistRows.js';
 
 const IS_ENROLLED = `EXISTS (SELECT 1 FROM enrolments
   WHERE enrolments.patientId = patients.id AND enrolments.ruleId = :ruleId)`;
 
 const markEnrolled = (scope, ruleId, patientIds) =>
-  inSlices(patientIds, ids =>
-    scope.execute(
-      `INSERT INTO enrolments (patientId, ruleId, studioId)
-      SELECT id, :ruleId, :studioId FROM patients WHERE id IN (:ids)`,
-      { ruleId, ids },
-    ),
-  );
+  scope.enrolments.createMany(patientIds.map(patientId => ({ patientId, ruleId })));
 
-/** Those of the matched patients who have joined or left the rule's audience. */
-function findMoved(scope, { id: ruleId, audience, templateId, planId }, match) {
+/** Those of these patients who have joined or left the rule's audience. */
+function findMoved(scope, { id: ruleId, audience, templateId, planId }, patientIds) {
   const { condition, params } = audienceCondition(audience);
-  return scope.patients.findAll(match, {
-    columns: `id, ${IS_ENROLLED} AS hasLeft, ${IS_RUNNING} AS isRunning`,
-    where: [`COALESCE(patients.status = 'active' AND ${condition}, 0) <> ${IS_ENROLLED}`],
-    params: { ...params, ruleId, templateId, planId },
-  });
+  return scope.patients.findAll(
+    { id: patientIds },
+    {
+      columns: `id, ${IS_ENROLLED} AS hasLeft, ${IS_RUNNING} AS isRunning`,
+      where: [`COALESCE(patients.status = 'active' AND ${condition}, 0) <> ${IS_ENROLLED}`],
+      params: { ...params, ruleId, templateId, planId },
+    },
+  );
 }
 
 async function applyRule(scope, rule, patientIds) {
   const { id: ruleId, planId, endsOn, daysToAnswer } = rule;
-  const moved = await findMoved(scope, rule, { id: patientIds });
-  const left = { ruleId, patientId: idsOf(moved.filter(({ hasLeft }) => hasLeft)) };
+  const moved = await findMoved(scope, rule, patientIds);
+  const left = {
+    ruleId,
+    patientId: map(
+      moved.filter(({ hasLeft }) => hasLeft),
+      'id',
+    ),
+  };
   if (left.patientId.length > 0) {
     await scope.enrolments.destroy(left);
     await scope.awaitedDates.destroy(left);
   }
   const joined = moved.filter(({ hasLeft }) => !hasLeft);
-  await markEnrolled(scope, ruleId, idsOf(joined));
-  const newIds = idsOf(joined.filter(({ isRunning }) => !isRunning));
+  await markEnrolled(scope, ruleId, map(joined, 'id'));
+  const newIds = map(
+    joined.filter(({ isRunning }) => !isRunning),
+    'id',
+  );
   if (newIds.length === 0) return;
   if (planId) return awaitStartDates(scope, newIds, { planId, ruleId });
   const dueDate = addDays(scope.today(), daysToAnswer);
@@ -57,21 +62,26 @@ const stillRunning = scope => ({
 const runningRules = scope =>
   scope.enrolmentRules.findAll({}, { ...stillRunning(scope), orderBy: ['createdAt', 'id'] });
 
-/** Call for any patients who were just created, imported, restored or given other tags or diagnoses. */
-export const enrolPatients = (scope, patientIds) =>
-  scope.write(async () => {
-    const rules = await runningRules(scope);
-    await inSlices(patientIds, async ids => {
-      for (const rule of rules) await applyRule(scope, rule, ids);
-      await refreshWorklist(scope, ids, ['unscheduled', 'needsDate']);
-    });
-  });
+export async function applyEnrolmentRules(scope, patientIds) {
+  for (const rule of await runningRules(scope)) await applyRule(scope, rule, patientIds);
+}
 
-/** The safety net for changes that did not come through `enrolPatients`, such as a deleted tag. */
-export async function enrolMissedPatients(scope) {
-  await clearBacklog(scope);
+/** For a tag that is being deleted: a rule that left its patients out goes on leaving them out. */
+export async function keepTagExcluded(scope, tagId) {
   for (const rule of await runningRules(scope)) {
-    await inSlices(idsOf(await findMoved(scope, rule, {})), ids => enrolPatients(scope, ids));
+    const { exclude } = rule.audience;
+    if (!exclude?.tagIds.includes(tagId)) continue;
+    const patientIds = union(
+      exclude.patientIds,
+      await scope.patientTags.distinct('patientId', { tagId }),
+    );
+    await scope.enrolmentRules.save(rule, {
+      audience: {
+        ...rule.audience,
+        exclude: { tagIds: without(exclude.tagIds, tagId), patientIds },
+      },
+    });
+    scope.changed(['templates']);
   }
 }
 
@@ -80,7 +90,10 @@ export async function followAudience(scope, fields, patientIds) {
   const { templateId = null, planId = null, audience } = fields;
   const others = await scope.enrolmentRules.findAll({ templateId, planId });
   await scope.enrolmentRules.destroy({
-    id: idsOf(others.filter(other => isEqual(other.audience, audience))),
+    id: map(
+      others.filter(other => isEqual(other.audience, audience)),
+      'id',
+    ),
   });
   const rule = await scope.enrolmentRules.create(fields);
   await markEnrolled(scope, rule.id, patientIds);
@@ -104,9 +117,8 @@ export const listRules = (scope, page) =>
   );
 
 /** Those who were enrolled go on. */
-export const deleteRule = (scope, id) =>
-  scope.write(async () => {
-    await scope.enrolmentRules.get(id);
-    await scope.enrolmentRules.destroy({ id });
-    scope.changed(['templates']);
-  });
+export async function deleteRule(scope, id) {
+  await scope.enrolmentRules.get(id);
+  await scope.enrolmentRules.destroy({ id });
+  scope.changed(['templates']);
+}

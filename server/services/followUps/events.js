@@ -1,6 +1,6 @@
 // The log of what members did about an assignment.
-import { idCounter } from '../ids.js';
-import { idsOf } from './bulk.js';
+import map from 'lodash/map.js';
+import { idCounter } from '../common/ids.js';
 
 const ATTEMPTS = ['called', 'reminded'];
 
@@ -25,7 +25,7 @@ export function logEvents(scope, assignments, kind, fieldsOf = () => ({})) {
 export async function logAttempts(scope, assignments, kind) {
   await logEvents(scope, assignments, kind);
   const lastAttempt = { kind, byName: scope.user.displayName, at: scope.now() };
-  await scope.assignments.update({ id: idsOf(assignments) }, { headline: { lastAttempt } });
+  await scope.assignments.update({ id: map(assignments, 'id') }, { headline: { lastAttempt } });
 }
 
 /** Newest first. While a form is chased, so are the attempts made for the rest of its series. */

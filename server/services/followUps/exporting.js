@@ -1,10 +1,10 @@
 // A template's submitted answers as a spreadsheet, headed in the form's own language.
 import { answerText, languageOf } from '../../../rules/followUps/note.js';
 import { unitOf } from '../../../rules/followUps/questions.js';
-import { recordDeed } from '../audit/entries.js';
-import { toCsv } from '../spreadsheet.js';
+import { addAuditEntry } from '../audit/entries.js';
+import { toCsv } from '../common/spreadsheet.js';
 import { WITH_PATIENT } from './assignments.js';
-import { inPages } from '../slices.js';
+import { inPages } from '../common/slices.js';
 import { BY_TEMPLATE, periodQuery, questionColumns } from './reports.js';
 import { getTemplate } from './templates.js';
 
@@ -74,6 +74,8 @@ export async function exportAnswers(scope, templateId, { days }) {
     page.forEach(({ patientId }) => patientIds.add(patientId));
     parts.push(Buffer.from(toCsv(page.map(rowOf), { isFirstPart: false })));
   });
-  await recordDeed(scope, { action: 'exported', part: 'followUps' }, [...patientIds]);
+  await scope.write(() =>
+    addAuditEntry(scope, { action: 'exported', part: 'followUps' }, [...patientIds]),
+  );
   return Buffer.concat(parts);
 }

@@ -4,7 +4,6 @@ import memoize from 'lodash/memoize.js';
 import { z } from 'zod';
 import { Refusal } from '../../../rules/errors/index.js';
 import { answersSchema } from '../../../rules/followUps/answers.js';
-import { successorDates } from '../../../rules/followUps/dueDates.js';
 import { concernsIn, noteBody, noteLines } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
 import { parseInput } from '../../../rules/problems/index.js';
@@ -13,14 +12,7 @@ import { insertReading } from '../readings.js';
 import { insertRecord } from '../records.js';
 import { forPatient, forStaff, loadAssignment } from './assignments.js';
 import { eventsOf } from './events.js';
-import {
-  createSuccessors,
-  ENDS_CHASE,
-  markOverdue,
-  needsSuccessor,
-  stopChasing,
-} from './series.js';
-import { refreshSeries } from './worklistRows.js';
+import { createSuccessors, stopChasing } from './series.js';
 
 const CONCERNS_IN_A_ROW = 4;
 
@@ -52,16 +44,7 @@ export const noteOf = ({ id, title }, { lines, readings, amendments = [] }) => (
   },
 });
 
-/** The only worklists that filing this form can change. */
-const listsTouchedBy = (assignment, { needsReview, endsChase }) =>
-  [
-    needsReview && 'review',
-    endsChase && 'overdue',
-    assignment.state === 'pending' && 'dueSoon',
-    !(needsSuccessor(assignment) && successorDates(assignment)) && 'unscheduled',
-  ].filter(Boolean);
-
-async function file(scope, assignment, { answers, endsChase }) {
+async function file(scope, assignment, answers) {
   const { id: assignmentId, patientId, title, questions } = assignment;
   const lines = noteLines(questions, answers);
   const readings = readingsIn(questions, answers);
@@ -75,7 +58,7 @@ async function file(scope, assignment, { answers, endsChase }) {
     await insertReading(scope, patientId, { ...reading, assignmentId });
   }
   await createSuccessors(scope, [assignment]);
-  if (endsChase) await stopChasing(scope, assignment);
+  await stopChasing(scope, assignment);
   const needsReview = concernsIn(lines).length > 0;
   const filed = await scope.assignments.save(assignment, {
     state: 'submitted',
@@ -86,7 +69,6 @@ async function file(scope, assignment, { answers, endsChase }) {
     needsReview,
     headline: needsReview ? headlineOf(lines) : null,
   });
-  await refreshSeries(scope, [assignment], listsTouchedBy(assignment, { needsReview, endsChase }));
   if (needsReview) alertOf(scope, assignment);
   return filed;
 }
@@ -97,23 +79,16 @@ const wasFiled = async (scope, assignment, answers) =>
   (await eventsOf(scope, assignment)).some(({ detail }) => isEqual(answers, detail?.answers));
 
 async function submit(scope, id, input) {
-  await markOverdue(scope);
-  return scope.write(async () => {
-    const { endsChase, ...assignment } = await loadAssignment(
-      scope,
-      id,
-      `${ENDS_CHASE} AS endsChase`,
-    );
-    const { state, opensOn, questions } = assignment;
-    if (state === 'cancelled') throw new Refusal('assignment_cancelled');
-    if (scope.patient && state === 'pending' && opensOn > scope.today()) {
-      throw new Refusal('assignment_not_open', { opensOn });
-    }
-    const answers = parseAnswers(questions, input);
-    if (state !== 'submitted') return file(scope, assignment, { answers, endsChase });
-    if (!(await wasFiled(scope, assignment, answers))) throw new Refusal('already_submitted');
-    return assignment;
-  });
+  const assignment = await loadAssignment(scope, id);
+  const { state, opensOn, questions } = assignment;
+  if (state === 'cancelled') throw new Refusal('assignment_cancelled');
+  if (scope.patient && state === 'pending' && opensOn > scope.today()) {
+    throw new Refusal('assignment_not_open', { opensOn });
+  }
+  const answers = parseAnswers(questions, input);
+  if (state !== 'submitted') return file(scope, assignment, answers);
+  if (!(await wasFiled(scope, assignment, answers))) throw new Refusal('already_submitted');
+  return assignment;
 }
 
 export const submitAssignment = async (scope, id, input) =>

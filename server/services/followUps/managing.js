@@ -1,43 +1,40 @@
 // What members do with open assignments, singly or in bulk. In a selection, those that an action
 // cannot apply to are left as they are; if that is all of them, the action is refused.
+import map from 'lodash/map.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { isOpen, OPEN_STATES, reschedule } from '../../../rules/followUps/rescheduling.js';
+import { patientIdsOf } from '../common/perPatient.js';
 import { getAssignment } from './assignments.js';
-import { inSlices } from '../slices.js';
-import { addToBacklog, clearBacklog } from './backlog.js';
-import { idsOf, patientIdsOf } from './bulk.js';
+import { inSlices } from '../common/slices.js';
+import { addToBacklog } from './backlog.js';
 import { authorOf, logAttempts, logEvents } from './events.js';
 import { closePlanToNewcomers, getPlan } from './plans.js';
 import { findOffered, remind, STAGES } from './reminders.js';
-import { cancelledAs, createSuccessors, markOverdue, stopChasing } from './series.js';
+import { cancelledAs, createSuccessors, stopChasing } from './series.js';
 import { stopForms } from './stopping.js';
 import { getTemplate } from './templates.js';
-import { OPEN_LISTS, refreshWorklist } from './worklistRows.js';
 
 const SELECTED_PER_SLICE = 50;
 
 /** `change` gets a slice of the selection, and resolves with how many of them it changed. */
-const changeSelection = (scope, ids, change, refusal = () => new Refusal('no_longer_open')) =>
-  scope.write(async () => {
-    await scope.assignments.requireAll(ids, 'ids');
-    await markOverdue(scope);
-    let changedCount = 0;
-    const changeSlice = async id => {
-      const selected = await scope.assignments.findAll({ id }, { orderBy: ['dueDate', 'id'] });
-      changedCount += await change(selected);
-      await refreshWorklist(scope, patientIdsOf(selected), OPEN_LISTS);
-    };
-    await inSlices(ids, changeSlice, SELECTED_PER_SLICE);
-    if (changedCount === 0) throw refusal();
-    return { changedCount, unchangedCount: ids.length - changedCount };
-  });
+async function changeSelection(scope, ids, change, refusal = () => new Refusal('no_longer_open')) {
+  await scope.assignments.requireAll(ids, 'ids');
+  let changedCount = 0;
+  const changeSlice = async id => {
+    const selected = await scope.assignments.findAll({ id }, { orderBy: ['dueDate', 'id'] });
+    changedCount += await change(selected);
+  };
+  await inSlices(ids, changeSlice, SELECTED_PER_SLICE);
+  if (changedCount === 0) throw refusal();
+  return { changedCount, unchangedCount: ids.length - changedCount };
+}
 
 export const skipAssignments = (scope, { ids }) =>
   changeSelection(scope, ids, async selected => {
     const open = selected.filter(isOpen);
     await createSuccessors(scope, open);
     for (const missed of open.filter(({ isChased }) => isChased)) await stopChasing(scope, missed);
-    await scope.assignments.update({ id: idsOf(open) }, cancelledAs('skipped'));
+    await scope.assignments.update({ id: map(open, 'id') }, cancelledAs('skipped'));
     await logEvents(scope, open, 'skipped');
     return open.length;
   });
@@ -55,31 +52,27 @@ export const stopSeries = (scope, { ids }) =>
   });
 
 async function stopForEveryone(scope, match) {
-  await markOverdue(scope);
-  const patientIds = patientIdsOf(
-    await scope.assignments.findAll({ ...match, state: OPEN_STATES }, { columns: 'patientId' }),
-  );
+  const patientIds = await scope.assignments.distinct('patientId', {
+    ...match,
+    state: OPEN_STATES,
+  });
   await addToBacklog(scope, 'stopOpenForms', patientIds, { match, author: authorOf(scope) });
   return { patientCount: patientIds.length };
 }
 
 /** Plans that use the form go on. */
-export const stopTemplate = (scope, templateId) =>
-  scope.write(async () => {
-    await clearBacklog(scope);
-    await getTemplate(scope, templateId);
-    await scope.enrolmentRules.destroy({ templateId });
-    scope.changed(['templates']);
-    return stopForEveryone(scope, { templateId, planId: null });
-  });
+export async function stopTemplate(scope, templateId) {
+  await getTemplate(scope, templateId);
+  await scope.enrolmentRules.destroy({ templateId });
+  scope.changed(['templates']);
+  return stopForEveryone(scope, { templateId, planId: null });
+}
 
-export const stopPlan = (scope, planId) =>
-  scope.write(async () => {
-    await clearBacklog(scope);
-    await getPlan(scope, planId);
-    await closePlanToNewcomers(scope, planId);
-    return stopForEveryone(scope, { planId });
-  });
+export async function stopPlan(scope, planId) {
+  await getPlan(scope, planId);
+  await closePlanToNewcomers(scope, planId);
+  return stopForEveryone(scope, { planId });
+}
 
 async function saveMove(scope, { id, dueDate, opensOn, noticeStage }) {
   // The new date gets reminders of its own.
@@ -139,11 +132,9 @@ export const remindPatients = (scope, { ids }) =>
     () => new Refusal('nothing_to_remind'),
   );
 
-export const logCall = (scope, id) =>
-  scope.write(async () => {
-    const assignment = await scope.assignments.get(id);
-    if (isOpen(assignment)) await logAttempts(scope, [assignment], 'called');
-    else await logEvents(scope, [assignment], 'called');
-    await refreshWorklist(scope, [assignment.patientId], ['overdue', 'dueSoon']);
-    return getAssignment(scope, id);
-  });
+export async function logCall(scope, id) {
+  const assignment = await scope.assignments.get(id);
+  if (isOpen(assignment)) await logAttempts(scope, [assignment], 'called');
+  else await logEvents(scope, [assignment], 'called');
+  return getAssignment(scope, id);
+}

@@ -1,10 +1,8 @@
 // Plans: forms at offsets from a date that differs per patient. An edit leaves running plans alone.
 import uniq from 'lodash/uniq.js';
 import { Refusal } from '../../../rules/errors/index.js';
-import { addToBacklog, clearBacklog } from './backlog.js';
-import { patientIdsOf } from './bulk.js';
+import { addToBacklog } from './backlog.js';
 import { newestVersions } from './templates.js';
-import { refreshWorklist } from './worklistRows.js';
 
 const templateIdsOf = steps => uniq(steps.map(({ templateId }) => templateId));
 
@@ -31,39 +29,30 @@ export async function getPlan(scope, id) {
   return (await withStepTitles(scope, [plan]))[0];
 }
 
-export const createPlan = (scope, input) =>
-  scope.write(async () => {
-    await scope.templates.requireAll(templateIdsOf(input.steps), 'steps');
-    const { id } = await scope.plans.create(input);
-    scope.changed(['templates']);
-    return getPlan(scope, id);
-  });
+export async function createPlan(scope, input) {
+  await scope.templates.requireAll(templateIdsOf(input.steps), 'steps');
+  const { id } = await scope.plans.create(input);
+  scope.changed(['templates']);
+  return getPlan(scope, id);
+}
 
-const patientsAwaiting = async (scope, planId) =>
-  patientIdsOf(await scope.awaitedDates.findAll({ planId }, { columns: 'patientId' }));
-
-export const updatePlan = (scope, id, changes) =>
-  scope.write(async () => {
-    await scope.templates.requireAll(templateIdsOf(changes.steps ?? []), 'steps');
-    const plan = await getPlan(scope, id);
-    const { title } = await scope.plans.save(plan, changes);
-    if (title !== plan.title) {
-      await refreshWorklist(scope, await patientsAwaiting(scope, id), ['needsDate']);
-    }
-    scope.changed(['templates']);
-    return getPlan(scope, id);
-  });
+export async function updatePlan(scope, id, changes) {
+  await scope.templates.requireAll(templateIdsOf(changes.steps ?? []), 'steps');
+  await scope.plans.save(await getPlan(scope, id), changes);
+  // The worklist shows its title.
+  scope.changed(['templates', 'assignments']);
+  return getPlan(scope, id);
+}
 
 /** Nobody new starts it: neither by a rule nor from the list of those who need a date. */
 export async function closePlanToNewcomers(scope, planId) {
   await scope.enrolmentRules.destroy({ planId });
-  await addToBacklog(scope, 'dismissStartDates', await patientsAwaiting(scope, planId), { planId });
+  const awaiting = await scope.awaitedDates.distinct('patientId', { planId });
+  await addToBacklog(scope, 'dismissStartDates', awaiting, { planId });
   scope.changed(['templates']);
 }
 
-export const retirePlan = (scope, id) =>
-  scope.write(async () => {
-    await clearBacklog(scope);
-    await scope.plans.save(await getPlan(scope, id), { retiredAt: scope.now() });
-    await closePlanToNewcomers(scope, id);
-  });
+export async function retirePlan(scope, id) {
+  await scope.plans.save(await getPlan(scope, id), { retiredAt: scope.now() });
+  await closePlanToNewcomers(scope, id);
+}

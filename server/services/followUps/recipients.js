@@ -2,7 +2,6 @@
 import { RECIPIENT_GROUPS } from '../../../rules/schemas/assignments.js';
 import { HAS_REACH, pageOfAudience, resolveAudience } from '../audiences.js';
 import { getPlan } from './plans.js';
-import { markOverdue } from './series.js';
 import { getTemplate } from './templates.js';
 
 const NAMED_IN_PREVIEW = 10;
@@ -27,7 +26,6 @@ async function audienceQuery(scope, { audience, includeRunning, includeIds, temp
   if (planId) await getPlan(scope, planId);
   await scope.patients.requireAll(includeIds, 'includeIds');
   const resolved = await resolveAudience(scope, audience);
-  await markOverdue(scope);
   return {
     ...resolved,
     params: {

@@ -1,10 +1,10 @@
 // What patients' apps are told: that a form has opened, and reminders before and after it is due.
+import map from 'lodash/map.js';
 import { addDays } from '../../../rules/calendar.js';
 import { OPENS_DAYS_AHEAD } from '../../../rules/followUps/dueDates.js';
 import { forPatient, IS_OFFERED, PATIENTS_COLUMNS, WITH_PATIENT } from './assignments.js';
-import { inSlices } from '../slices.js';
-import { idsOf } from './bulk.js';
-import { markOverdue } from './series.js';
+import { inSlices } from '../common/slices.js';
+import { markOverdue } from './overdue.js';
 import { formsOf } from './templates.js';
 
 const DAYTIME = { from: 9, until: 20 };
@@ -29,7 +29,7 @@ export const findOffered = (scope, match, { where = [], params, ...query } = {})
 
 async function tell(scope, event, assignments, changes) {
   if (assignments.length === 0) return;
-  await scope.assignments.update({ id: idsOf(assignments) }, changes);
+  await scope.assignments.update({ id: map(assignments, 'id') }, changes);
   const formOf = await formsOf(scope, assignments);
   const emit = assignment =>
     scope.runtime.realtime.emit(
@@ -46,9 +46,9 @@ const announce = (scope, assignments) =>
 export const remind = (scope, assignments, noticeStage) =>
   tell(scope, 'assignment:reminder', assignments, { noticeStage, remindedAt: scope.now() });
 
-/** Inside the write that created these assignments. */
+/** For assignments that were just created. */
 export const announceOpenForms = async (scope, created) =>
-  announce(scope, await findOffered(scope, { id: idsOf(created) }));
+  announce(scope, await findOffered(scope, { id: map(created, 'id') }));
 
 async function sendStage(scope, { stage, state, dueIn: [first, last] }) {
   const isReminder = stage > STAGES.announced;
@@ -66,7 +66,7 @@ async function sendStage(scope, { stage, state, dueIn: [first, last] }) {
     },
   };
   const candidates = await findOffered(scope, { state }, { ...query, columns: 'assignments.id' });
-  await inSlices(idsOf(candidates), id =>
+  await inSlices(map(candidates, 'id'), id =>
     // Found again inside the write, so that nobody who has just answered is reminded.
     scope.write(async () => {
       const assignments = (await findOffered(scope, { id }, query)).filter(

@@ -3,8 +3,7 @@ import { addDays } from '../../../rules/calendar.js';
 import { meetsAttentionRule } from '../../../rules/followUps/attention.js';
 import { meaningOf, unitOf } from '../../../rules/followUps/questions.js';
 import { spreadOf } from '../../../rules/followUps/spread.js';
-import { inPages } from '../slices.js';
-import { markOverdue } from './series.js';
+import { inPages } from '../common/slices.js';
 import { getTemplate } from './templates.js';
 
 /**
@@ -54,7 +53,6 @@ function outcomeOf({ state, wasMissed, endedAs }) {
 
 export async function getReport(scope, templateId, { days }) {
   const { columns, askedIn } = await questionColumns(scope, templateId);
-  await markOverdue(scope);
   const outcomes = { onTime: 0, late: 0, missed: 0, pending: 0, cancelled: 0 };
   const tallies = columns.map(() => ({ answeredCount: 0, attentionCount: 0, counts: new Map() }));
 

@@ -1,13 +1,13 @@
 // Gives patients their first assignments, whether staff sent them or a rule enrolled them.
-// Each function runs inside a write, for active patients of this studio.
+// Each function is for active patients of this studio.
+import difference from 'lodash/difference.js';
 import memoize from 'lodash/memoize.js';
 import { planSchedule } from '../../../rules/followUps/dueDates.js';
-import { idCounter, newIdColumn } from '../ids.js';
-import { inSlices } from '../slices.js';
-import { patientIdsOf } from './bulk.js';
+import { idCounter } from '../common/ids.js';
+import { inSlices } from '../common/slices.js';
+import { patientIdsOf } from '../common/perPatient.js';
 import { announceOpenForms } from './reminders.js';
 import { newestVersions } from './templates.js';
-import { refreshSeries, refreshWorklist } from './worklistRows.js';
 
 const PLANS_PER_SLICE = 50;
 
@@ -30,7 +30,6 @@ export async function startSeries(scope, patientIds, series) {
     }),
   );
   await announceOpenForms(scope, created);
-  await refreshSeries(scope, created, ['dueSoon', 'unscheduled']);
 }
 
 /** `starts` lists {patientId, startDate}. Resolves with how many steps were sent and left out. */
@@ -70,7 +69,6 @@ export async function startPlanSteps(scope, plan, starts) {
       const created = await scope.assignments.createMany(slice.flatMap(stepsOf));
       await scope.awaitedDates.destroy({ patientId: patientIds, planId: plan.id });
       await announceOpenForms(scope, created);
-      await refreshWorklist(scope, patientIds, ['dueSoon', 'unscheduled', 'needsDate']);
     },
     PLANS_PER_SLICE,
   );
@@ -79,17 +77,13 @@ export async function startPlanSteps(scope, plan, starts) {
 
 /** Lists patients as needing their start date for a plan. */
 export async function awaitStartDates(scope, patientIds, { planId, ruleId = null }) {
-  await scope.awaitedDates.change(
-    `INSERT INTO awaited_dates (id, studioId, patientId, planId, ruleId, createdAt)
-    SELECT ${newIdColumn()}, :studioId, id, :planId, :ruleId, :now FROM patients
-    WHERE id IN (:patientIds) AND NOT EXISTS (SELECT 1 FROM awaited_dates awaited
-      WHERE awaited.patientId = patients.id AND awaited.planId = :planId)`,
-    { patientIds, planId, ruleId, now: scope.now() },
+  const listed = await scope.awaitedDates.distinct('patientId', { patientId: patientIds, planId });
+  const nextId = idCounter();
+  await scope.awaitedDates.createMany(
+    difference(patientIds, listed).map(patientId => ({ id: nextId(), patientId, planId, ruleId })),
   );
-  await refreshWorklist(scope, patientIds, ['needsDate']);
 }
 
 export async function dismissStartDates(scope, patientIds, { planId }) {
   await scope.awaitedDates.destroy({ patientId: patientIds, planId });
-  await refreshWorklist(scope, patientIds, ['needsDate']);
 }

@@ -14,11 +14,10 @@ export const copyStarterForm = (scope, { id, name, language }) =>
   });
 
 /** Uses the studio's own copy of the plan's form where it has one. */
-export const copyStarterPlan = (scope, { id, language }) =>
-  scope.write(async () => {
-    const name = STARTER_PLAN_FORM;
-    const template =
-      (await scope.templates.findOne({ starter: keyOf(name, language), retiredAt: null })) ??
-      (await copyStarterForm(scope, { name, language }));
-    return createPlan(scope, { ...starterPlan(template.id, language), id });
-  });
+export async function copyStarterPlan(scope, { id, language }) {
+  const name = STARTER_PLAN_FORM;
+  const template =
+    (await scope.templates.findOne({ starter: keyOf(name, language), retiredAt: null })) ??
+    (await copyStarterForm(scope, { name, language }));
+  return createPlan(scope, { ...starterPlan(template.id, language), id });
+}

@@ -1,13 +1,12 @@
-// Cancels open forms without successors, which ends their series. Each runs inside a write.
+// Cancels open forms without successors, which ends their series.
+import map from 'lodash/map.js';
 import { OPEN_STATES } from '../../../rules/followUps/rescheduling.js';
-import { idsOf } from './bulk.js';
 import { logEvents } from './events.js';
 import { cancelledAs } from './series.js';
-import { OPEN_LISTS, refreshSeries } from './worklistRows.js';
 
 /** `author` stands in for the scope's member, where a job finishes what they began. */
 export async function stopForms(scope, assignments, author) {
-  await scope.assignments.update({ id: idsOf(assignments) }, cancelledAs('stopped'));
+  await scope.assignments.update({ id: map(assignments, 'id') }, cancelledAs('stopped'));
   await logEvents(scope, assignments, 'stopped', () => author);
 }
 
@@ -18,5 +17,4 @@ export async function stopOpenForms(scope, patientIds, { match, author }) {
     { columns: 'id, patientId, seriesId' },
   );
   await stopForms(scope, open, author);
-  await refreshSeries(scope, open, OPEN_LISTS);
 }

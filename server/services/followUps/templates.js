@@ -8,6 +8,10 @@ const NEWEST_VERSION = {
   join: 'JOIN template_versions ON template_versions.templateId = templates.id AND template_versions.version = templates.version',
 };
 
+/** Joins an assignment's `title` and `questions`. LEFT makes the database start from the assignments. */
+export const WITH_VERSION = `LEFT JOIN template_versions ON template_versions.templateId = assignments.templateId
+  AND template_versions.version = assignments.templateVersion`;
+
 const present = row => ({ ...row, questions: JSON.parse(row.questions) });
 
 export const listTemplates = (scope, page) =>
@@ -53,28 +57,25 @@ async function addVersion(scope, templateId, version, { title, questions }) {
   return getTemplate(scope, templateId);
 }
 
-export const createTemplate = (scope, input) =>
-  scope.write(async () => {
-    const { id } = await scope.templates.create({ ...input, version: 1 });
-    return addVersion(scope, id, 1, input);
-  });
+export async function createTemplate(scope, input) {
+  const { id } = await scope.templates.create({ ...input, version: 1 });
+  return addVersion(scope, id, 1, input);
+}
 
-export const updateTemplate = (scope, id, { version: editedVersion, ...changes }) =>
-  scope.write(async () => {
-    const template = await getTemplate(scope, id);
-    const edited = { ...template, ...changes };
-    if (isEqual(edited, template)) return template;
-    if (editedVersion && editedVersion !== template.version) {
-      throw new Refusal('template_changed', { version: template.version });
-    }
-    const { version } = await scope.templates.save(template, { version: template.version + 1 });
-    return addVersion(scope, id, version, edited);
-  });
+export async function updateTemplate(scope, id, { version: editedVersion, ...changes }) {
+  const template = await getTemplate(scope, id);
+  const edited = { ...template, ...changes };
+  if (isEqual(edited, template)) return template;
+  if (editedVersion && editedVersion !== template.version) {
+    throw new Refusal('template_changed', { version: template.version });
+  }
+  const { version } = await scope.templates.save(template, { version: template.version + 1 });
+  return addVersion(scope, id, version, edited);
+}
 
 /** Running series go on with its last version, but nobody new is enrolled. */
-export const retireTemplate = (scope, id) =>
-  scope.write(async () => {
-    await scope.templates.save(await getTemplate(scope, id), { retiredAt: scope.now() });
-    await scope.enrolmentRules.destroy({ templateId: id });
-    scope.changed(['templates']);
-  });
+export async function retireTemplate(scope, id) {
+  await scope.templates.save(await getTemplate(scope, id), { retiredAt: scope.now() });
+  await scope.enrolmentRules.destroy({ templateId: id });
+  scope.changed(['templates']);
+}

@@ -1,16 +1,44 @@
 // The studio's worklist as members read it.
-import { markOverdue } from './series.js';
-import { currentCounts } from './worklistRows.js';
+import mapValues from 'lodash/mapValues.js';
+import { studioDates } from './studioDates.js';
+import { WITH_VERSION } from './templates.js';
 
-const COLUMNS = `worklist_rows.id, since, title, missedCount, headline,
-  patientId, name, sex, birthDate, phone, linkedPatientUserId`;
+const PATIENT_COLUMNS = 'name, sex, birthDate, phone, linkedPatientUserId';
 
-const present = row => ({
+const storedList = (list, query) => ({
+  table: 'worklistEntries',
+  rows: { match: { list }, ...query },
+  columns: 'missedCount, title, headline AS headlineJson',
+  join: `LEFT JOIN assignments ON assignments.id = worklist_entries.id ${WITH_VERSION}`,
+  sortedBy: 'since',
+});
+
+// Longest waiting first, except that new patients lead those with nothing scheduled.
+const listsOf = scope => ({
+  review: {
+    table: 'assignments',
+    rows: { match: { needsReview: true } },
+    columns: 'title, headline AS headlineJson',
+    join: WITH_VERSION,
+    sortedBy: 'submittedAt',
+  },
+  overdue: storedList('overdue'),
+  dueSoon: storedList('dueSoon', { where: ['since <= :horizon'], params: studioDates(scope) }),
+  unscheduled: { ...storedList('unscheduled'), descending: true },
+  needsDate: {
+    table: 'awaitedDates',
+    columns: "title, CONCAT('', JSON_OBJECT('planId', planId)) AS headlineJson",
+    join: 'LEFT JOIN plans ON plans.id = planId',
+    sortedBy: 'createdAt',
+  },
+});
+
+const present = (row, since) => ({
   id: row.id,
-  since: row.since,
+  since,
   title: row.title,
-  missedCount: row.missedCount,
-  headline: row.headline,
+  missedCount: row.missedCount ?? null,
+  headline: JSON.parse(row.headlineJson),
   patient: {
     id: row.patientId,
     name: row.name,
@@ -21,23 +49,28 @@ const present = row => ({
   },
 });
 
-export async function countWorklist(scope) {
-  await markOverdue(scope);
-  return currentCounts(scope);
-}
+export const countWorklist = scope =>
+  scope.countEach(mapValues(listsOf(scope), ({ table, rows }) => [scope[table], rows]));
 
-/** Longest waiting first, except that new patients lead those with nothing scheduled. */
-export async function listWorklist(scope, { list, ...page }) {
-  await (list === 'dueSoon' || list === 'unscheduled' ? countWorklist(scope) : markOverdue(scope));
-  return scope.worklistRows.page(
+export function listWorklist(scope, { list, ...page }) {
+  const { table, rows, columns, join, sortedBy, descending } = listsOf(scope)[list];
+  const { tableName } = scope[table];
+  const orderBy = [`${tableName}.${sortedBy}`, `${tableName}.id`];
+  return scope[table].page(
     {
-      columns: COLUMNS,
-      join: 'CROSS JOIN patients ON patients.id = worklist_rows.patientId',
-      match: { list },
-      orderBy: ['worklist_rows.since', 'worklist_rows.id'],
-      descending: list === 'unscheduled',
-      present,
+      ...rows,
+      columns: `${orderBy}, ${tableName}.patientId, ${columns}, ${PATIENT_COLUMNS}`,
+      join: `CROSS JOIN patients ON patients.id = ${tableName}.patientId ${join}`,
+      orderBy,
+      descending,
+      present: row => present(row, row[sortedBy]),
     },
     page,
   );
+}
+
+/** Midnight brings more forms into "Due soon" without any write, so open screens are told. */
+export async function announceNewDay(scope) {
+  const { hour, minute } = scope.localTime();
+  if (hour === 0 && minute < 15) scope.changed(['assignments']);
 }

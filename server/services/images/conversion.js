@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import sharp from 'sharp';
 import { Refusal } from '../../../rules/errors/index.js';
-import { oneAtATime } from '../oneAtATime.js';
+import { oneAtATime } from '../common/oneAtATime.js';
 
 const MAX_MEGAPIXELS = 60;
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif', 'tiff'];

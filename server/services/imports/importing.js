@@ -5,21 +5,21 @@ import uniq from 'lodash/uniq.js';
 import { matchKey } from '../../../rules/text.js';
 import { addFilesToEntry, newEntry } from '../audit/entries.js';
 import { findOrCreateDiagnosis } from '../diagnoses.js';
-import { idCounter } from '../ids.js';
+import { idCounter } from '../common/ids.js';
 import { insertPatients } from '../patients/editing.js';
 import { namedAnyOf } from '../patients/search.js';
-import { givingWay } from '../slices.js';
+import { withYield } from '../common/slices.js';
 import { createTag } from '../tags.js';
-import { readApart } from './readApart.js';
-import { Register } from './Register.js';
+import { readInChildProcess } from './childProcess.js';
+import { DuplicateIndex } from './DuplicateIndex.js';
 
 /** The studio's patients, archived ones too, who may be one of these. */
-async function registerFor(scope, rows) {
+async function indexCandidates(scope, rows) {
   const columns = 'id, name, birthDate, idNumber, status, linkedPatientUserId';
   const named = namedAnyOf(uniq(rows.map(({ name }) => name)));
   const idNumber = rows.map(row => row.idNumber).filter(Boolean);
   const birthDate = uniq(rows.map(row => row.birthDate));
-  return new Register([
+  return new DuplicateIndex([
     ...(await scope.patients.findAll({ idNumber }, { columns })),
     ...(await scope.patients.findAll(
       { birthDate },
@@ -28,9 +28,9 @@ async function registerFor(scope, rows) {
   ]);
 }
 
-/** Parts a slice into new patients and duplicates, and adds the new ones to `inFile`. */
-async function sortOut(scope, rows, inFile) {
-  const inStudio = await registerFor(scope, rows);
+/** Splits a slice into new patients and duplicates, and adds the new ones to `inFile`. */
+async function splitDuplicates(scope, rows, inFile) {
+  const inStudio = await indexCandidates(scope, rows);
   const fresh = [];
   const duplicates = [];
   for (const patient of rows) {
@@ -94,14 +94,14 @@ async function create(scope, rows, auditEntry) {
 
 /** With `dryRun` the answer is the same but for ids and invite codes, and nothing is saved. */
 export async function importPatients(scope, bytes, { dryRun, language }) {
-  const { slices, ...list } = await readApart(bytes, { today: scope.today(), language });
+  const { slices, ...list } = await readInChildProcess(bytes, { today: scope.today(), language });
   const auditEntry = newEntry(scope, { action: 'imported' });
-  const inFile = new Register();
+  const inFile = new DuplicateIndex();
   const created = [];
   const duplicates = [];
 
   async function save(rows) {
-    const sorted = await sortOut(scope, rows, inFile);
+    const sorted = await splitDuplicates(scope, rows, inFile);
     await create(scope, sorted.fresh, auditEntry);
     return sorted;
   }
@@ -109,8 +109,8 @@ export async function importPatients(scope, bytes, { dryRun, language }) {
   try {
     for (const slice of slices) {
       const rows = JSON.parse(slice);
-      const sorted = await givingWay(scope, () =>
-        dryRun ? sortOut(scope, rows, inFile) : scope.write(() => save(rows)),
+      const sorted = await withYield(scope, () =>
+        dryRun ? splitDuplicates(scope, rows, inFile) : scope.write(() => save(rows)),
       );
       created.push(...sorted.fresh);
       duplicates.push(...sorted.duplicates);

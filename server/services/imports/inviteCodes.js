@@ -2,8 +2,8 @@
 // half of what links an app.
 import keyBy from 'lodash/keyBy.js';
 import { Refusal } from '../../../rules/errors/index.js';
-import { inSlices } from '../slices.js';
-import { toCsv } from '../spreadsheet.js';
+import { inSlices } from '../common/slices.js';
+import { toCsv } from '../common/spreadsheet.js';
 
 export const AWAITS_LINK = { status: 'active', linkedPatientUserId: null };
 

@@ -1,4 +1,4 @@
-// The process of readApart.js. It ends when the server has its answer, or is gone.
+// The process of childProcess.js. It ends when the server has its answer, or is gone.
 import chunk from 'lodash/chunk.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { readPatientList } from './patientList.js';

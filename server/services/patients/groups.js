@@ -55,17 +55,24 @@ export async function addToGroups(scope, patients) {
   }
 }
 
-/** After `changes` were saved to `patient`. They replace whichever of the two lists they have. */
-export async function updateGroups(scope, patient, changes) {
-  const match = { patientId: patient.id };
+/** `changes` replace whichever of the patient's two lists they have. */
+export async function replaceGroups(scope, patient, changes) {
   for (const { field, links } of Object.values(GROUPS)) {
-    if (changes[field]) await scope[links].destroy(match);
-    else if (changes.name || changes.status) {
-      await scope[links].update(match, placeInGroup(patient));
-    }
+    if (changes[field]) await scope[links].destroy({ patientId: patient.id });
   }
   await addToGroups(scope, [{ ...changes, ...patient }]);
 }
+
+export const groupOrder = {
+  sources: { patients: { reads: ['id', 'status', 'sortName'], columns: ['status', 'sortName'] } },
+  async update(scope, changes) {
+    for (const { after } of changes.filter(change => change.before && change.after)) {
+      for (const { links } of Object.values(GROUPS)) {
+        await scope[links].update({ patientId: after.id }, placeInGroup(after));
+      }
+    }
+  },
+};
 
 /**
  * A page, by name, of the patients with a status in one `group`, which is {type, id}. It costs the

@@ -1,16 +1,14 @@
 // Links a patient's companion app to their file.
 import { randomUUID } from 'node:crypto';
-
 import times from 'lodash/times.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { randomCode } from '../accounts/secrets.js';
 import { endSessions, startSession } from '../accounts/sessions.js';
-import { changePatients } from './changing.js';
 import { getPatient } from './reading.js';
 
 // The one look across studios: a code is all that says which studio a patient belongs to.
 const studioWithPatientCode = (scope, codes) =>
-  scope.studios.findOne(
+  scope.unscoped.studios.findOne(
     {},
     {
       where: ['id = (SELECT studioId FROM patients WHERE inviteCode IN (:codes) LIMIT 1)'],
@@ -24,10 +22,8 @@ export async function unusedInviteCodes(scope, count) {
   return codes.length === count && !isTaken ? codes : unusedInviteCodes(scope, count);
 }
 
-const saveLink = (scope, { id }, changes) =>
-  changePatients(scope, [id], () =>
-    scope.patients.update({ id }, { ...changes, updatedAt: scope.now() }),
-  );
+const saveLink = (scope, patient, changes) =>
+  scope.patients.save(patient, { ...changes, updatedAt: scope.now() });
 
 export async function linkPatient(anonymous, { inviteCode, birthDate }) {
   const studio = await studioWithPatientCode(anonymous, [inviteCode]);
@@ -47,12 +43,11 @@ export async function linkPatient(anonymous, { inviteCode, birthDate }) {
 }
 
 /** Issues a new code and signs the old phone out. */
-export const renewInviteCode = (scope, id) =>
-  scope.write(async () => {
-    const patient = await scope.patients.get(id);
-    const [inviteCode] = await unusedInviteCodes(scope, 1);
-    await saveLink(scope, patient, { inviteCode, linkedPatientUserId: null });
-    await endSessions(scope, { patientId: id });
-    scope.changed(['patients', 'consultations'], id);
-    return getPatient(scope, id);
-  });
+export async function renewInviteCode(scope, id) {
+  const patient = await scope.patients.get(id);
+  const [inviteCode] = await unusedInviteCodes(scope, 1);
+  await saveLink(scope, patient, { inviteCode, linkedPatientUserId: null });
+  await endSessions(scope, { patientId: id });
+  scope.changed(['patients', 'consultations'], id);
+  return getPatient(scope, id);
+}

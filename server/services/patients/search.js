@@ -4,11 +4,13 @@ import { pinyin } from 'pinyin-pro';
 import { KEY_LENGTH, phoneKey, plain, searchPrefixes } from '../../../rules/patientSearch.js';
 import { digitsOf } from '../../../rules/phone.js';
 import { cutText, hasChinese } from '../../../rules/text.js';
+import { perPatient } from '../common/perPatient.js';
+
 const LAST_CHARACTER = '\u{10FFFF}';
 
 const tails = parts => parts.map((_, start) => parts.slice(start).join(''));
 
-// Marked, so that only namedAnyOf finds it.
+// No query begins with a carriage return, so only namedAnyOf finds this key.
 const wholeNameKey = name => cutText(`\r${plain(name)}`, KEY_LENGTH);
 
 const syllablesOf = name =>
@@ -39,6 +41,12 @@ export function searchKeysOf({ id, name, phone }) {
   const ordered = keys.map(key => cutText([key, ...syllables].join(' '), KEY_LENGTH).trimEnd());
   return [wholeNameKey(name), ...new Set(ordered)].map(searchKey => ({ patientId: id, searchKey }));
 }
+
+export const searchKeys = perPatient({ patients: ['name', 'phone'] }, async (scope, ids) => {
+  const patients = await scope.patients.findAll({ id: ids }, { columns: 'id, name, phone' });
+  await scope.patientSearchKeys.destroy({ patientId: ids });
+  await scope.patientSearchKeys.createMany(patients.flatMap(searchKeysOf));
+});
 
 /** An SQL condition, with its params: the name is one of these, but for case, spaces and accents. */
 export const namedAnyOf = names => ({

@@ -1,5 +1,5 @@
-// The record of the request that created a patient holds their id, so it goes when they do.
-// A keyed hash of the id takes its place, to stop a late repeat from bringing them back.
+// Stops a late repeat of a create from bringing a deleted patient back. The idempotency key holds
+// the patient's id, so it goes with them, and a keyed hash of the id is kept for good.
 import { Refusal } from '../../../rules/errors/index.js';
 import { keyedHash } from '../accounts/secrets.js';
 
@@ -7,12 +7,12 @@ const tombstoneOf = (scope, patientId) =>
   keyedHash(scope, 'deleted', `${scope.studioId} ${patientId}`).slice(0, 36);
 
 export async function leaveTombstone(scope, patientId) {
-  await scope.requests.destroy({ id: patientId });
-  await scope.requests.create({ id: tombstoneOf(scope, patientId), fingerprint: '' });
+  await scope.idempotencyKeys.destroy({ id: patientId });
+  await scope.tombstones.create({ id: tombstoneOf(scope, patientId) });
 }
 
 export async function refuseIfDeleted(scope, patientId) {
-  if (await scope.requests.findOne({ id: tombstoneOf(scope, patientId) })) {
+  if (await scope.tombstones.findOne({ id: tombstoneOf(scope, patientId) })) {
     throw new Refusal('not_found');
   }
 }

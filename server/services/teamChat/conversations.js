@@ -18,7 +18,7 @@ export const getOwnConversation = (scope, id) =>
   scope.conversations.get(id, ownConversations(scope));
 
 export const reloadChatsOf = (scope, userIds) =>
-  scope.emit({ userIds }, 'data:changed', { subjects: ['conversations'] });
+  scope.changed(['conversations'], undefined, { userIds });
 
 const membersOf = (scope, conversationId) =>
   scope.conversationMembers.findAll(
@@ -80,30 +80,29 @@ export async function listConversations(scope, page) {
 }
 
 /** Two people without a title get the conversation they already have, even after one rejoined. */
-export const startConversation = (scope, { id, title, memberIds }) =>
-  scope.write(async () => {
-    const userIds = union([scope.user.id], memberIds).sort();
-    if (userIds.length < 2) throw new Refusal('no_colleague', { field: 'memberIds' });
-    if ((await scope.users.count({ id: userIds, studioId: scope.studioId })) < userIds.length) {
-      throw new Refusal('not_found', { field: 'memberIds' });
-    }
-    const pairKey = userIds.length === 2 && !title ? userIds.join(' ') : null;
-    reloadChatsOf(scope, userIds);
+export async function startConversation(scope, { id, title, memberIds }) {
+  const userIds = union([scope.user.id], memberIds).sort();
+  if (userIds.length < 2) throw new Refusal('no_colleague', { field: 'memberIds' });
+  if ((await scope.members.count({ id: userIds })) < userIds.length) {
+    throw new Refusal('not_found', { field: 'memberIds' });
+  }
+  const pairKey = userIds.length === 2 && !title ? userIds.join(' ') : null;
+  reloadChatsOf(scope, userIds);
 
-    const existing = pairKey && (await scope.conversations.findOne({ pairKey }));
-    if (existing) {
-      await scope.conversationMembers.update({ conversationId: existing.id }, { formerName: null });
-      return getConversation(scope, existing.id);
-    }
-    const { id: conversationId } = await scope.conversations.create({
-      id,
-      title,
-      pairKey,
-      lastMessageAt: scope.now(),
-    });
-    await scope.conversationMembers.createMany(userIds.map(userId => ({ conversationId, userId })));
-    return getConversation(scope, conversationId);
+  const existing = pairKey && (await scope.conversations.findOne({ pairKey }));
+  if (existing) {
+    await scope.conversationMembers.update({ conversationId: existing.id }, { formerName: null });
+    return getConversation(scope, existing.id);
+  }
+  const { id: conversationId } = await scope.conversations.create({
+    id,
+    title,
+    pairKey,
+    lastMessageAt: scope.now(),
   });
+  await scope.conversationMembers.createMany(userIds.map(userId => ({ conversationId, userId })));
+  return getConversation(scope, conversationId);
+}
 
 /** For a member who is being removed. */
 export const leaveConversations = (scope, { id, displayName }) =>

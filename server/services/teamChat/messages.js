@@ -28,40 +28,38 @@ export async function listChatMessages(scope, threadId, page) {
 const readUpTo = (scope, conversationId, readSeq) =>
   scope.conversationMembers.update({ conversationId, userId: scope.user.id }, { readSeq });
 
-export const sendChatMessage = (scope, threadId, input) =>
-  scope.write(async () => {
-    const conversation = await getOwnConversation(scope, threadId);
-    const members = await scope.conversationMembers.findAll({
-      conversationId: threadId,
-      formerName: null,
-    });
-    if (members.length < 2) throw new Refusal('nobody_left');
-    if (input.patientId) await scope.patients.requireAll([input.patientId], 'patientId');
-
-    const { id, seq, sentAt } = await scope.chatMessages.create({
-      ...input,
-      threadId,
-      seq: conversation.lastSeq + 1,
-      senderId: scope.user.id,
-      senderName: scope.user.displayName,
-      senderTitle: scope.user.title,
-      hasPatientCard: Boolean(input.patientId),
-      sentAt: scope.now(),
-    });
-    await scope.conversations.save(conversation, { lastSeq: seq, lastMessageAt: sentAt });
-    await readUpTo(scope, threadId, seq);
-
-    const message = await getChatMessage(scope, id);
-    const userIds = members.map(({ userId }) => userId);
-    scope.emit({ userIds }, 'chat:message', message);
-    alertMembers(scope, 'chat', { conversationId: threadId }, userIds);
-    return message;
+export async function sendChatMessage(scope, threadId, input) {
+  const conversation = await getOwnConversation(scope, threadId);
+  const members = await scope.conversationMembers.findAll({
+    conversationId: threadId,
+    formerName: null,
   });
+  if (members.length < 2) throw new Refusal('nobody_left');
+  if (input.patientId) await scope.patients.requireAll([input.patientId], 'patientId');
 
-export const markChatRead = (scope, threadId, { seq }) =>
-  scope.write(async () => {
-    const { readSeq, lastSeq } = await getOwnConversation(scope, threadId);
-    if (seq <= readSeq) return;
-    await readUpTo(scope, threadId, Math.min(seq, lastSeq));
-    reloadChatsOf(scope, [scope.user.id]);
+  const { id, seq, sentAt } = await scope.chatMessages.create({
+    ...input,
+    threadId,
+    seq: conversation.lastSeq + 1,
+    senderId: scope.user.id,
+    senderName: scope.user.displayName,
+    senderTitle: scope.user.title,
+    hasPatientCard: Boolean(input.patientId),
+    sentAt: scope.now(),
   });
+  await scope.conversations.save(conversation, { lastSeq: seq, lastMessageAt: sentAt });
+  await readUpTo(scope, threadId, seq);
+
+  const message = await getChatMessage(scope, id);
+  const userIds = members.map(({ userId }) => userId);
+  scope.emit({ userIds }, 'chat:message', message);
+  alertMembers(scope, 'chat', { conversationId: threadId }, userIds);
+  return message;
+}
+
+export async function markChatRead(scope, threadId, { seq }) {
+  const { readSeq, lastSeq } = await getOwnConversation(scope, threadId);
+  if (seq <= readSeq) return;
+  await readUpTo(scope, threadId, Math.min(seq, lastSeq));
+  reloadChatsOf(scope, [scope.user.id]);
+}

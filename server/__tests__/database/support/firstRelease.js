@@ -1,8 +1,11 @@
+import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import * as tar from 'tar';
 import { restore } from '../../../backup/restore.js';
+import { connect } from '../../../models/core/database.js';
 import { schemaOf } from '../../../models/migrator/index.js';
 import { rowsIn } from '../../support/storedData.js';
+import { createThrowAwayStorage, startTestServer } from '../../support/testServer.js';
 import { followedBy } from './followedBy.js';
 
 const fixture = name => fileURLToPath(new URL(`../../releases/0.1.0/${name}`, import.meta.url));
@@ -20,4 +23,24 @@ export async function withFirstRelease(settings) {
 export async function contentsOf(settings) {
   const { migrations, ...rows } = await rowsIn(settings);
   return { schema: await schemaOf(settings), rows };
+}
+
+/**
+ * Returns a function that lets `change(transaction, settings)` alter the clinic of 0.1.0 as that
+ * release could have, and then starts this release's server on it.
+ */
+export function firstReleaseForThisFile() {
+  const { madeAt, ownerTokens } = JSON.parse(fs.readFileSync(fixture('expected.json')));
+  const servers = [];
+  afterAll(() => Promise.all(servers.map(server => server.close())));
+
+  return async (change, options) => {
+    const storage = await createThrowAwayStorage();
+    const { driver, close } = await connect(await withFirstRelease(storage.settings));
+    await driver.transaction(transaction => change(transaction, storage.settings)).finally(close);
+    const server = await startTestServer({ storage, startsAt: madeAt, ...options });
+    servers.push(server);
+    const owner = server.client(ownerTokens);
+    return { server, owner, studio: await owner.get('/studio') };
+  };
 }

@@ -1,0 +1,26 @@
+// Turns our own SQL, with its `:name` parameters, into a statement for a driver: {sql, values}.
+// No value is ever written into the SQL.
+
+const PARAMETER = /:([a-zA-Z]\w*)/g;
+
+export const placeholders = count => `${'?,'.repeat(count - 1)}?`;
+
+/** A list becomes what the driver's `bindList` makes of it, and an empty one matches nothing. */
+export function bind(text, params, { bindList }) {
+  const parts = [];
+  const sql = text.replace(PARAMETER, (_, name) => {
+    const value = params[name];
+    if (value === undefined) throw new Error(`No value for :${name}.`);
+    if (!Array.isArray(value)) {
+      parts.push(value);
+      return '?';
+    }
+    if (value.length === 0) return 'NULL';
+    const list = bindList(value);
+    parts.push(list.values);
+    return list.sql;
+  });
+  return { sql, values: parts.flat() };
+}
+
+export const expandList = values => ({ sql: placeholders(values.length), values });
