@@ -4,10 +4,52 @@ const forbid = (files, ...groups) => ({
   excludedFiles: ['**/__tests__/**'],
   rules: { 'no-restricted-imports': ['error', { patterns: groups }] },
 });
+const ONE_WAY = 'Imports run one way: see docs/architecture.md.';
 const above = (...folders) => ({
   group: folders.map(folder => `**/${folder}/**`),
-  message: 'Imports run one way: see docs/architecture.md.',
+  message: ONE_WAY,
 });
+
+// Each folder may import those after it.
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'services',
+  'api',
+  'i18n',
+  'store',
+  'config',
+];
+const SERVICE_LAYERS = ['push', 'edits', 'cache', 'connection', 'session', 'storage', 'device'];
+const WITHOUT_API = ['screens', 'components', 'storage', 'device'];
+
+// By relative path, since store/ has files with the names of folders in services/.
+const appFolders = names => ({
+  group: names.flatMap(name => ['..', '../..', '../../..'].map(up => `${up}/${name}`)),
+  message: ONE_WAY,
+});
+const layered = (parent, layers, outerLayers = []) =>
+  layers.map((layer, index) =>
+    forbid(
+      [`${parent}/${layer}/**`],
+      above('server'),
+      appFolders([
+        'App',
+        ...outerLayers,
+        ...layers.slice(0, index),
+        ...(WITHOUT_API.includes(layer) ? ['api'] : []),
+      ]),
+    ),
+  );
+
+const SUBJECT_POSITIONS = [
+  'Property[key.name="queryKey"] > ArrayExpression > Literal:first-child',
+  'Property[key.name="reloads"] > ArrayExpression > Literal',
+  'CallExpression[callee.name="reloadSubjects"] > ArrayExpression > Literal',
+  'CallExpression[callee.name=/^(usePagedQuery|reloadWhere|queriesOf)$/] > Literal:first-child',
+];
 const onlyThroughScope = {
   group: ['sequelize', 'better-sqlite3', 'mysql2', '**/models/**'],
   message: 'Reach the database through the scope, which confines it to one studio.',
@@ -106,12 +148,23 @@ module.exports = {
       noHttp,
     ),
     forbid(['server/models/**'], above('services', 'routes', 'jobs', 'middlewares', 'cli')),
-    forbid(['mobile/src/screens/**'], above('server', 'navigation', 'api')),
-    forbid(['mobile/src/components/**'], above('server', 'navigation', 'screens', 'api')),
-    forbid(['mobile/src/hooks/**'], above('server', 'navigation', 'screens', 'components')),
-    forbid(
-      ['mobile/src/{api,store,services,config,i18n}/**'],
-      above('server', 'navigation', 'screens', 'components', 'hooks'),
-    ),
+    ...layered('mobile/src', APP_LAYERS),
+    ...layered('mobile/src/services', SERVICE_LAYERS, [
+      ...APP_LAYERS.slice(0, APP_LAYERS.indexOf('services')),
+      'startup',
+    ]),
+    {
+      files: ['mobile/src/**'],
+      excludedFiles: ['**/__tests__/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: SUBJECT_POSITIONS.join(),
+            message: 'Take it from SUBJECTS in rules/subjects.js.',
+          },
+        ],
+      },
+    },
   ],
 };

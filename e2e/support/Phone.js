@@ -1,5 +1,5 @@
 // One user's device. It finds controls as a person or a screen reader would: by role and name.
-import { storageAtRest } from './storageWork.js';
+import { waitForStorage } from './storageWork.js';
 
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
 
@@ -14,7 +14,7 @@ export class Phone {
   }
 
   async open(path) {
-    await storageAtRest(this.page);
+    await waitForStorage(this.page);
     return this.page.goto(`${this.server.url}/app/${path}`);
   }
 
@@ -25,7 +25,7 @@ export class Phone {
   }
 
   async restart() {
-    await storageAtRest(this.page);
+    await waitForStorage(this.page);
     return this.page.reload();
   }
 

@@ -1,30 +1,54 @@
 // A test can reload sooner than any person, before the app has stored what was just typed.
-const QUIET_MS = 30;
+import { eventually } from '../../server/__tests__/support/expectations.js';
 
-/** Counts the encryptions and IndexedDB transactions of every page that a browser context opens. */
+/**
+ * In every page of a browser context, counts the unfinished steps that storing can wait for:
+ * IndexedDB, Web Crypto, and the timers without a delay between one piece and the next. Each step
+ * starts the next within the task that ends it, so the count is zero only when all is stored.
+ */
 export const watchStorage = context =>
   context.addInitScript(() => {
-    const work = (window.storageWork = { begun: 0, ended: 0 });
-    const { transaction } = IDBDatabase.prototype;
-    IDBDatabase.prototype.transaction = function (...options) {
-      const begun = transaction.apply(this, options);
-      work.begun += 1;
-      for (const end of ['complete', 'abort']) begun.addEventListener(end, () => (work.ended += 1));
-      return begun;
-    };
+    const pending = (window.pendingStorageSteps = new Set());
+
+    /** Calls `track(result, args)` after each call of the method. */
+    function after(owner, method, track) {
+      const original = owner[method];
+      owner[method] = function (...args) {
+        const result = original.apply(this, args);
+        track(result, args);
+        return result;
+      };
+    }
+    const untilEvent =
+      (...events) =>
+      step => {
+        pending.add(step);
+        events.forEach(event => step.addEventListener(event, () => pending.delete(step)));
+      };
+
+    after(IDBFactory.prototype, 'open', untilEvent('success', 'error'));
+    after(IDBDatabase.prototype, 'transaction', untilEvent('complete', 'abort'));
+
+    const { setTimeout } = window;
+    after(window, 'setTimeout', (timer, [, delay]) => {
+      if (delay !== undefined) return;
+      pending.add(timer);
+      // Timers of one delay run in the order they were set.
+      setTimeout(() => pending.delete(timer));
+    });
+
     if (!window.isSecureContext) return;
-    const { encrypt } = SubtleCrypto.prototype;
-    SubtleCrypto.prototype.encrypt = function (...options) {
-      work.begun += 1;
-      return encrypt.apply(this, options).finally(() => (work.ended += 1));
-    };
+    for (const method of ['encrypt', 'decrypt', 'generateKey']) {
+      after(SubtleCrypto.prototype, method, step => {
+        const end = () => pending.delete(step);
+        pending.add(step);
+        step.then(end, end);
+      });
+    }
   });
 
-export const storageAtRest = page =>
-  page.evaluate(async quietMs => {
-    const work = window.storageWork;
-    for (let begun; work && (begun !== work.begun || begun !== work.ended);) {
-      begun = work.begun;
-      await new Promise(resolve => setTimeout(resolve, quietMs));
-    }
-  }, QUIET_MS);
+export const waitForStorage = page =>
+  eventually(async () => {
+    const count = await page.evaluate(() => window.pendingStorageSteps?.size);
+    if (count > 0) throw new Error(`The page is still storing: ${count} steps are unfinished.`);
+  });

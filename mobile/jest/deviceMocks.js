@@ -79,4 +79,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
-jest.mock('../src/services/realtime', () => require('./inProcessRealtime'));
+jest.mock('../src/services/connection/realtime', () => require('./inProcessRealtime'));

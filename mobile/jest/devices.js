@@ -20,10 +20,15 @@ const SHARED_LIBRARIES = {
   zod: require('zod'),
 };
 
+/** A test makes it fail by setting `isFull` or `failsToRead(key)` on `items`. */
 function storageOn(items) {
+  function read(key) {
+    if (items.failsToRead?.(key)) throw new Error('The database is locked.');
+    return items.get(key) ?? null;
+  }
   const storage = {
-    getItem: async key => items.get(key) ?? null,
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
+    getItem: async key => read(key),
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, read(key)])),
     getAllKeys: async () => [...items.keys()],
     setItem: (key, value) => storage.setMany({ [key]: value }),
     async setMany(entries) {
@@ -48,25 +53,28 @@ function loadApp({ plain, bulk, keychain }) {
   }));
   jest.doMock('react-native-encrypted-storage', () => storageOn(keychain));
   // Node's FormData takes files as a browser's does.
-  jest.doMock('../src/services/imagePicker', () => require('../src/services/imagePicker.web'));
+  jest.doMock('../src/services/device/imagePicker', () =>
+    require('../src/services/device/imagePicker.web'),
+  );
   return {
-    backoff: jest.spyOn(require('../src/services/backoff'), 'backoffMs'),
+    backoff: jest.spyOn(require('../src/services/connection/backoff'), 'backoffMs'),
     ...require('../src/api/client'),
     ...require('../src/api/queryClient'),
-    ...require('../src/services/cache/forgetting'),
+    ...require('../src/services/cache/purge'),
     ...require('../src/services/cache/patientCopy'),
     ...require('../src/services/cache/savedQueries'),
-    ...require('../src/services/cache/trimming'),
-    ...require('../src/services/connection'),
+    ...require('../src/services/cache/eviction'),
+    ...require('../src/services/connection/reachability'),
     ...require('../src/services/edits/overlay'),
-    ...require('../src/services/edits/pictures'),
+    ...require('../src/services/storage/localPictures'),
     ...require('../src/services/edits/queue'),
     ...require('../src/services/edits/sync'),
-    ...require('../src/services/sealedStorage'),
+    ...require('../src/services/storage/encryptedStorage'),
     ...require('../src/services/session'),
     ...require('../src/services/startup'),
-    ...require('../src/services/studioClock'),
-    ...require('../src/services/tokens'),
+    ...require('../src/store/studioClock'),
+    ...require('../src/services/session/tokens'),
+    ...require('../src/services/storage/persistence'),
     ...require('../src/store'),
     ...require('../src/store/settings'),
   };
@@ -84,18 +92,20 @@ async function createDevice(server) {
       return work(device.app);
     },
 
+    /** Resolves with the saved parts that could not be read. */
     async restart() {
       device.app?.queryClient.clear();
       device.app = loadApp(device.disk);
-      device.app.queryClient.setDefaultOptions({ queries: { gcTime: Infinity } });
-      await device.use(app => app.restoreApp());
+      const { queryKeyHashFn } = device.app.queryClient.getDefaultOptions().queries;
+      device.app.queryClient.setDefaultOptions({ queries: { gcTime: Infinity, queryKeyHashFn } });
+      return device.use(app => app.restoreApp());
     },
 
     signIn: email =>
       device.use(async app => {
         app.store.dispatch(app.settingsChanged({ serverAddress: device.wifi.url }));
         await app.beginSession(await server.signIn(email));
-        app.learnClock(await app.get('/studio'));
+        app.syncClock(await app.get('/studio'));
       }),
 
     edit: (kind, patient, targetId, values) =>
@@ -164,7 +174,7 @@ export function devicesForThisFile() {
  * Waits until the phone's idea of the server's time has passed the present. That idea lags by the
  * time one answer took, and a test's edits follow each other faster than that.
  */
-export async function letTimePass(device) {
+export async function waitForClockTick(device) {
   const present = trueNow() + 2;
   while (device.use(app => app.serverNow()) <= present) {
     await new Promise(resolve => setTimeout(resolve, 2));

@@ -1,5 +1,5 @@
 // The realtime interface without a socket: a test emits the server's events itself.
-import { createEmitter } from '../src/services/emitter';
+import { createEmitter } from '../src/api/emitter';
 
 const events = createEmitter();
 

@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -10,19 +9,14 @@ import { CrashBoundary } from './components/common/CrashBoundary';
 import { FeedbackHost } from './components/common/FeedbackHost';
 import { Icon } from './components/common/Icon';
 import { LockGate } from './components/lock/LockGate';
+import { StartupGate } from './components/offline/StartupGate';
 import { colors, paperTheme, sizes } from './config/theme';
 import { RootNavigator } from './navigation/RootNavigator';
-import { restoreApp } from './services/startup';
 import { store } from './store';
 
 const PAPER_SETTINGS = { icon: Icon };
 
 export function App() {
-  const [isRestored, setIsRestored] = useState(false);
-  useEffect(() => {
-    restoreApp().finally(() => setIsRestored(true));
-  }, []);
-
   return (
     <GestureHandlerRootView style={styles.window}>
       <View style={styles.column}>
@@ -31,14 +25,14 @@ export function App() {
             <QueryClientProvider client={queryClient}>
               <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
                 <StatusBar barStyle="light-content" />
-                {isRestored && (
+                <StartupGate>
                   <CrashBoundary>
                     <LockGate>
                       <RootNavigator />
                       <FeedbackHost />
                     </LockGate>
                   </CrashBoundary>
-                )}
+                </StartupGate>
               </PaperProvider>
             </QueryClientProvider>
           </StoreProvider>

@@ -30,7 +30,7 @@ test('cache, queue and drafts come back after a restart, and none can be read in
   });
   // Several times what Android holds in one row.
   const photo = { ...PICTURE, uri: `data:image/png;base64,${'Photo000'.repeat(2 ** 19)}` };
-  const attachmentUrl = await phone.app.holdPicture(photo);
+  const attachmentUrl = await phone.app.stagePicture(photo);
   await phone.edit('addRecord', patient, randomUUID(), { symptoms: 'Palpitations', attachmentUrl });
 
   await phone.restart();
@@ -172,7 +172,9 @@ test('a patient deleted while the phone was away leaves its file, thread, pictur
 
   expect(namesOn(phone)).not.toMatch(new RegExp([file.id, threadId, url].join('|')));
   const everything = await Promise.all(
-    (await phone.app.sealedStorage.list('')).map(({ name }) => phone.app.sealedStorage.read(name)),
+    (await phone.app.encryptedStorage.list('')).map(({ name }) =>
+      phone.app.encryptedStorage.read(name),
+    ),
   );
   expect(JSON.stringify(everything)).not.toMatch(/Zhang|dizzy|Sit down/);
   expect((await phone.cached(['patients', {}])).pages[0].items).toEqual([other]);
@@ -182,7 +184,7 @@ test('a patient deleted while the phone was away leaves its file, thread, pictur
 test('the cache drops what was loaded longest ago, and what an older version saved', async () => {
   const { phones } = await world.createClinic(1);
   const [phone] = phones;
-  await phone.app.sealedStorage.write('cache/0/query/["tags"]', []);
+  await phone.app.encryptedStorage.write('cache/0/query/["tags"]', []);
   phone.app.LIMITS.others.bytes = 5000;
   for (const page of [1, 2, 3, 4]) {
     phone.clockErrorMs += 1000;
@@ -190,9 +192,9 @@ test('the cache drops what was loaded longest ago, and what an older version sav
   }
   await open(phone, ['images', { url: '/images/1' }], 'x'.repeat(9000));
 
-  await phone.app.trimCache();
+  await phone.app.evictFromCache();
 
-  expect((await phone.app.sealedStorage.list('cache/')).map(({ name }) => name)).toEqual([
+  expect((await phone.app.encryptedStorage.list('cache/')).map(({ name }) => name)).toEqual([
     'cache/1/query/["records",{"page":3}]',
     'cache/1/query/["records",{"page":4}]',
     'cache/1/query/["images",{"url":"/images/1"}]',

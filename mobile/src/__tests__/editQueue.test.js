@@ -1,7 +1,7 @@
 // The queue of edits, on two phones against the real server.
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { devicesForThisFile, letTimePass, PICTURE } from '../../jest/devices';
+import { devicesForThisFile, waitForClockTick, PICTURE } from '../../jest/devices';
 
 const world = devicesForThisFile();
 
@@ -9,13 +9,29 @@ const HOUR = 3600000;
 const VISIT = { date: '2024-05-06', type: 'visit' };
 
 async function editPatient(phone, file, values) {
-  await letTimePass(phone);
+  await waitForClockTick(phone);
   await phone.edit('editPatient', file, file.id, values);
 }
 
-const until = async isTrue => {
-  while (!isTrue()) await new Promise(resolve => setTimeout(resolve, 10));
-};
+const DEADLINE_MS = 30000;
+
+/** Resolves as soon as the store holds so many edits, and fails with those it holds at the deadline. */
+function queueShrinksTo({ app }, count) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      unsubscribe();
+      reject(new Error(`Expected ${count} edits, got ${JSON.stringify(app.currentEdits())}`));
+    }, DEADLINE_MS);
+    const unsubscribe = app.store.subscribe(check);
+    function check() {
+      if (app.currentEdits().length !== count) return;
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+    check();
+  });
+}
 
 test.each([
   ['first', [0, 1]],
@@ -91,7 +107,7 @@ test('fixing a refused record sends it once, with the edits that waited behind i
   const { owner, file, phones } = await world.createClinic(1);
   const [phone] = phones;
   const recordId = randomUUID();
-  const broken = await phone.app.holdPicture({ ...PICTURE, uri: 'data:image/png;base64,AAAA' });
+  const broken = await phone.app.stagePicture({ ...PICTURE, uri: 'data:image/png;base64,AAAA' });
   await phone.edit('addRecord', file, recordId, { ...VISIT, attachmentUrl: broken });
   await phone.edit('editRecord', file, recordId, { symptoms: 'Tired' });
   await phone.sync();
@@ -105,7 +121,7 @@ test('fixing a refused record sends it once, with the edits that waited behind i
     kind: 'editRecord',
     patient: file,
     targetId: recordId,
-    values: { ...shown, attachmentUrl: await phone.app.holdPicture(PICTURE) },
+    values: { ...shown, attachmentUrl: await phone.app.stagePicture(PICTURE) },
     changedFields: ['attachmentUrl'],
   });
   await phone.sync();
@@ -130,13 +146,13 @@ test('an edit on which the server keeps failing steps aside, and is tried again 
   await phone.edit('addRecord', file, randomUUID(), VISIT);
   await editPatient(phone, file, { chadsVasc: 4 });
 
-  await until(() => phone.app.currentEdits().length === 1);
+  await queueShrinksTo(phone, 1);
   expect(phone.app.currentEdits()).toMatchObject([{ refusal: { code: 'server_error' } }]);
   expect((await owner('GET', `/patients/${file.id}`)).chadsVasc).toBe(4);
 
   phone.wifi.fate = () => 'passes';
   syncing.resume();
-  await until(() => phone.app.currentEdits().length === 0);
+  await queueShrinksTo(phone, 0);
   syncing.stop();
   expect((await owner('GET', `/patients/${file.id}/records`)).items).toHaveLength(1);
 });
@@ -149,7 +165,7 @@ test('a refused refresh keeps the edits for their user, out of another’s sight
   await colleague('PATCH', '/me', { displayName: 'Nurse Wu', title: 'Nurse' });
   await colleague('POST', '/studios/join', await owner('GET', '/studio'));
   await phone.openList(['patients', {}], '/patients');
-  const attachmentUrl = await phone.app.holdPicture(PICTURE);
+  const attachmentUrl = await phone.app.stagePicture(PICTURE);
   await phone.edit('addRecord', file, randomUUID(), { ...VISIT, attachmentUrl });
 
   await phone.app.post('/auth/sign-out');
@@ -178,10 +194,42 @@ test('when the device cannot store an edit it says so, and still sends it', asyn
   // redux-persist reports each failed write there.
   jest.spyOn(console, 'error').mockImplementation(() => {});
   phone.disk.bulk.isFull = true;
-  const attachmentUrl = await phone.app.holdPicture(PICTURE);
+  const attachmentUrl = await phone.app.stagePicture(PICTURE);
   await phone.edit('addRecord', file, randomUUID(), { ...VISIT, attachmentUrl });
   phone.app.releasePicture(attachmentUrl);
   expect(phone.app.store.getState().connection.isStorageFailing).toBe(true);
+  await phone.sync();
+  expect((await owner('GET', `/patients/${file.id}/records`)).items).toHaveLength(1);
+});
+
+test('an exception in updating the cache does not turn an accepted edit into a refused one', async () => {
+  const { owner, file, phones } = await world.createClinic(1);
+  const [phone] = phones;
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const timelineKey = ['records', { patientId: file.id }];
+  phone.app.queryClient.setQueryData(timelineKey, { pages: null });
+  await phone.edit('addRecord', file, randomUUID(), VISIT);
+
+  await phone.sync();
+
+  expect(phone.app.currentEdits()).toEqual([]);
+  expect((await owner('GET', `/patients/${file.id}/records`)).items).toHaveLength(1);
+  expect(logged).toHaveBeenCalledWith(expect.any(TypeError));
+  expect(phone.app.queryClient.getQueryState(timelineKey).isInvalidated).toBe(true);
+});
+
+test('an exception before an edit is sent leaves it to be tried again', async () => {
+  const { owner, file, phones } = await world.createClinic(1);
+  const [phone] = phones;
+  const attachmentUrl = await phone.app.stagePicture(PICTURE);
+  await phone.edit('addRecord', file, randomUUID(), { ...VISIT, attachmentUrl });
+  jest.spyOn(FormData.prototype, 'append').mockImplementationOnce(() => {
+    throw new RangeError('Out of memory.');
+  });
+
+  expect((await phone.sync()).error).toBeInstanceOf(RangeError);
+  expect(phone.app.currentEdits()[0].refusal).toBeUndefined();
+
   await phone.sync();
   expect((await owner('GET', `/patients/${file.id}/records`)).items).toHaveLength(1);
 });
@@ -223,7 +271,7 @@ test('any run of edits, dropped answers, restarts and reconnections ends with ev
   phones[0].clockErrorMs = 5 * HOUR;
   phones[1].clockErrorMs = -30 * HOUR;
   for (const phone of phones) {
-    await phone.use(async app => app.learnClock(await app.get('/studio')));
+    await phone.use(async app => app.syncClock(await app.get('/studio')));
   }
 
   async function play(steps) {
@@ -248,7 +296,7 @@ test('any run of edits, dropped answers, restarts and reconnections ends with ev
       async addRecord(phone, { hasPicture }, serial) {
         const id = randomUUID();
         const values = { ...VISIT, symptoms: `Added ${serial}`, medications: '' };
-        const attachmentUrl = hasPicture ? await phone.app.holdPicture(PICTURE) : null;
+        const attachmentUrl = hasPicture ? await phone.app.stagePicture(PICTURE) : null;
         expected.records[id] = {
           ...values,
           attachmentUrl: attachmentUrl && expect.stringMatching(/^\/images/),
@@ -278,7 +326,7 @@ test('any run of edits, dropped answers, restarts and reconnections ends with ev
 
     for (const [serial, step] of steps.entries()) {
       const phone = phones[step.phone];
-      await letTimePass(phone);
+      await waitForClockTick(phone);
       await actions[step.type](phone, step, serial);
       const ownShown = (await shownOn(phone))
         .map(({ id }) => id)

@@ -4,8 +4,8 @@ import { pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { temporaryFolderForThisFile } from '../../jest/temporaryFolder';
-import { pickDocument } from '../services/documentPicker';
-import { saveFile } from '../services/fileSaving';
+import { pickDocument } from '../services/device/documentPicker';
+import { saveFile } from '../services/device/fileSaving';
 
 const folder = temporaryFolderForThisFile();
 

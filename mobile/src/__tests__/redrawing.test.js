@@ -3,12 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { emitFromServer } from '../../jest/inProcessRealtime';
 import { appForThisFile, tap } from '../../jest/wholeApp';
 import { queryClient } from '../api/queryClient';
+import * as bubbles from '../components/chat/ChatBubble';
 import * as inboxRows from '../components/chat/ConversationRow';
-import * as bubbles from '../components/chat/MessageBubble';
 
 const app = appForThisFile();
 const rowDraws = jest.spyOn(inboxRows, 'ConversationRow');
-const bubbleDraws = jest.spyOn(bubbles, 'MessageBubble');
+const bubbleDraws = jest.spyOn(bubbles, 'ChatBubble');
 
 const drawn = (draws, name) => [...new Set(draws.mock.calls.map(([props]) => name(props)))];
 

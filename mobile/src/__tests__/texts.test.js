@@ -12,10 +12,10 @@ const entriesOf = (node, key) =>
       )
     : [[key, node]];
 
-const marksIn = text => [...new Set(text.match(/{{\w+}}/g))].sort().join();
+const placeholdersIn = text => [...new Set(text.match(/{{\w+}}/g))].sort().join();
 // English may spell out a count of one, where Chinese has a single form for every count.
 const comparable = (key, text) => (key.endsWith('_one') ? `${text}{{count}}` : text);
-// Three small letters in a row, outside a mark: a name such as CHA₂DS₂-VASc has none.
+// Three small letters in a row, outside a placeholder: a name such as CHA₂DS₂-VASc has none.
 const hasEnglishWords = text => /[a-z]{3}/.test(text.replace(/{{\w+}}/g, ''));
 
 function isInBothLanguages(key, pair) {
@@ -25,7 +25,7 @@ function isInBothLanguages(key, pair) {
   const [en, zh] = pair;
   return (
     Boolean(en.trim()) === Boolean(zh.trim()) &&
-    marksIn(comparable(key, en)) === marksIn(comparable(key, zh)) &&
+    placeholdersIn(comparable(key, en)) === placeholdersIn(comparable(key, zh)) &&
     (hasChinese(zh) || !hasEnglishWords(zh))
   );
 }
@@ -35,7 +35,7 @@ const faultyKeysOf = texts =>
     .filter(([key, pair]) => !isInBothLanguages(key, pair))
     .map(([key]) => key);
 
-test('every text exists in both languages, with the same marks', () => {
+test('every text exists in both languages, with the same placeholders', () => {
   expect(faultyKeysOf(TEXTS)).toEqual([]);
 });
 

@@ -5,8 +5,8 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PICTURE } from '../../jest/devices';
 import { temporaryFolderForThisFile } from '../../jest/temporaryFolder';
 import { appForThisFile, fill, tap } from '../../jest/wholeApp';
-import * as imagePicker from '../services/imagePicker';
-import { asFormFile } from '../services/imagePicker.web';
+import * as imagePicker from '../services/device/imagePicker';
+import { asFormFile } from '../services/device/imagePicker.web';
 import { endSession } from '../services/session';
 import { restoreApp } from '../services/startup';
 

@@ -2,11 +2,9 @@
 import axios from 'axios';
 import i18next from 'i18next';
 import { keepSignedIn } from 'rules/tokenRefresh.js';
-import { createEmitter } from '../services/emitter';
-import { leaveStudio, suspendSession } from '../services/session';
-import { getTokens, saveTokens } from '../services/tokens';
 import { store } from '../store';
 import { selectServerAddress } from '../store/settings';
+import { createEmitter } from './emitter';
 
 const LATE_MS = 3000;
 
@@ -18,15 +16,8 @@ http.interceptors.request.use(config => {
   return config;
 });
 
-const refresh = keepSignedIn(http, { getTokens, saveTokens, onRefused: suspendSession });
-
-/** Resolves with whether it worked. */
-export const renewTokens = async () =>
-  Boolean(getTokens()) &&
-  refresh().then(
-    () => true,
-    () => false,
-  );
+/** Takes {getTokens, saveTokens, onRefused}, and returns the function that refreshes the tokens. */
+export const authenticateRequests = session => keepSignedIn(http, session);
 
 // Anything but our own JSON, such as a Wi-Fi portal's page, means that our server did not answer.
 const unreachable = () =>
@@ -45,7 +36,7 @@ async function asApiError({ response }) {
   });
 }
 
-/** Tells of each request whether it was `answered`, went `unanswered` or is `late`. */
+/** Emits `answered`, `unanswered` or `late` for each request, and `noStudio` for a removed member. */
 export const serverEvents = createEmitter();
 
 function send(config) {
@@ -60,7 +51,7 @@ export async function request(config) {
     const error = await asApiError(failure);
     // A server without its database (503) is of no more use than a silent one.
     serverEvents.emit(error.status && error.status !== 503 ? 'answered' : 'unanswered');
-    if (error.code === 'no_studio') leaveStudio();
+    if (error.code === 'no_studio') serverEvents.emit('noStudio');
     throw error;
   });
   const isOurs = config.responseType

@@ -14,7 +14,7 @@ export const close = inThread('close');
 export const fileToRecord = inThread('records');
 export const markRead = inThread('read');
 export const announcePresence = inThread('presence');
-export const mark = (id, marks) => patch(`/consultations/${id}`, marks);
+export const setFlags = (id, flags) => patch(`/consultations/${id}`, flags);
 export const withdrawReply = messageId => post(`/messages/${messageId}/withdraw`);
 
 export const startThread = patientId => post(`/patients/${patientId}/consultation`);

@@ -1,13 +1,11 @@
-import { readDataUri } from '../services/dataUri';
-import { asFormFile } from '../services/imagePicker';
 import { request } from './client';
 
 const SLOW_LINE_MS = 5 * 60000;
 
 /** Resolves with the stored image's url. `onProgress` gets 0 to 1. */
-export async function uploadImage(picked, { patientId, onProgress }) {
+export async function postImage(formFile, { patientId, onProgress }) {
   const data = new FormData();
-  data.append('file', await asFormFile(picked));
+  data.append('file', formFile);
   const { url } = await request({
     method: 'post',
     url: '/images',
@@ -21,7 +19,5 @@ export async function uploadImage(picked, { patientId, onProgress }) {
 }
 
 /** Through the client, so that it is authorised and stays out of the system's image cache. */
-export const getImage = async ({ url, size }) =>
-  readDataUri(
-    await request({ url, params: { size }, responseType: 'blob', timeout: SLOW_LINE_MS }),
-  );
+export const getImageBlob = ({ url, size }) =>
+  request({ url, params: { size }, responseType: 'blob', timeout: SLOW_LINE_MS });

@@ -1,8 +1,9 @@
 // The cache of server data. A query's key is [subject, params], so a subject reloads as a whole.
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient } from '@tanstack/react-query';
+import { checkSubject, SUBJECTS } from 'rules/subjects.js';
 import { store } from '../store';
 import { selectIsOffline } from '../store/connection';
-import { keepUnchanged } from './keepUnchanged';
+import { reuseUnchangedRows } from './reuseUnchangedRows';
 
 const retrying = {
   // The device's idea of "online" says nothing about our server, so always try.
@@ -17,10 +18,14 @@ export const queryClient = new QueryClient({
     // Live events say when data is stale.
     queries: {
       ...retrying,
+      queryKeyHashFn(queryKey) {
+        checkSubject(queryKey[0]);
+        return hashKey(queryKey);
+      },
       staleTime: 60000,
       gcTime: 30 * 60000,
       refetchOnWindowFocus: false,
-      structuralSharing: keepUnchanged,
+      structuralSharing: reuseUnchangedRows,
     },
     mutations: retrying,
   },
@@ -28,8 +33,8 @@ export const queryClient = new QueryClient({
 
 const awaitingReload = new WeakSet();
 
-// An answer on its way may predate the change. Cancelling it could starve a slow connection,
-// so let it land and then ask once more.
+// A request in flight may predate the change. If each change cancelled it, a slow connection
+// might never finish one, so wait for it and then fetch again.
 async function reloadQuery(query) {
   if (awaitingReload.has(query)) return;
   if (query.state.fetchStatus === 'fetching') {
@@ -43,22 +48,40 @@ async function reloadQuery(query) {
   );
 }
 
-/** Reloads the queries whose key passes the test: now if on screen, otherwise when next shown. */
-export const reloadWhere = test =>
+/** React Query's filter for all the queries of a subject. */
+export const queriesOf = subject => ({ queryKey: [checkSubject(subject)] });
+
+const reloadMatching = filter =>
+  Promise.all(queryClient.getQueryCache().findAll(filter).map(reloadQuery));
+
+/** Reloads a subject's queries whose params pass: now if on screen, otherwise when next shown. */
+export const reloadWhere = (subject, test) =>
+  reloadMatching({ ...queriesOf(subject), predicate: ({ queryKey }) => test(queryKey[1] ?? {}) });
+
+/** With a patient, leaves out the queries that are about another one. */
+export const reloadSubjects = (subjects, patientId) =>
   Promise.all(
-    queryClient
-      .getQueryCache()
-      .getAll()
-      .filter(({ queryKey }) => test(...queryKey))
-      .map(reloadQuery),
+    subjects.map(subject =>
+      reloadWhere(subject, params => !patientId || (params.patientId ?? patientId) === patientId),
+    ),
   );
 
-/** With a patient, spares the queries that are about another one. */
-export const reloadSubjects = (subjects, patientId) =>
-  reloadWhere(
-    (subject, params) =>
-      subjects.includes(subject) && (!patientId || (params?.patientId ?? patientId) === patientId),
-  );
+/** Everything but pictures, which never change. */
+export const reloadAll = () =>
+  reloadMatching({ predicate: ({ queryKey }) => queryKey[0] !== SUBJECTS.images });
+
+/**
+ * Runs what the app does once the server has accepted a change, and never rejects: an exception
+ * here must not make the change look refused. The cache may then be half updated, so it reloads.
+ */
+export async function afterSuccess(work) {
+  try {
+    await work();
+  } catch (error) {
+    console.error(error);
+    reloadAll();
+  }
+}
 
 /** Applies a known change to a cached query without asking the server. */
 export function patchQuery(queryKey, update) {

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import truncate from 'lodash/truncate';
 import { ageOn, DATE_FORMAT, daysBetween } from 'rules/calendar.js';
 import { phoneSuffix } from 'rules/phone.js';
-import { studioTime, studioToday } from '../services/studioClock';
+import { studioTime, studioToday } from '../store/studioClock';
 
 const HALF_A_YEAR = 183;
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };

@@ -2,7 +2,6 @@
 import i18next from 'i18next';
 import mapValues from 'lodash/mapValues';
 import { initReactI18next } from 'react-i18next';
-import { announceLanguage, deviceLanguage } from '../services/deviceLocale';
 import { TEXTS } from './texts';
 
 export const LANGUAGES = [
@@ -13,10 +12,10 @@ export const LANGUAGES = [
 const textsAt = (position, node) =>
   Array.isArray(node) ? node[position] : mapValues(node, child => textsAt(position, child));
 
-export function startTranslations(chosenLanguage) {
-  i18next.on('languageChanged', announceLanguage);
+export function startTranslations(language, onChange) {
+  i18next.on('languageChanged', onChange);
   return i18next.use(initReactI18next).init({
-    lng: chosenLanguage ?? deviceLanguage,
+    lng: language,
     fallbackLng: 'en',
     resources: Object.fromEntries(
       LANGUAGES.map(({ value }, position) => [value, { translation: textsAt(position, TEXTS) }]),

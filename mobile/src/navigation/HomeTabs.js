@@ -10,12 +10,12 @@ import { colors, sizes, space, type } from '../config/theme';
 import { useLiveConnection } from '../hooks/common/useLiveConnection';
 import { usePushAlerts } from '../hooks/notifications/usePushAlerts';
 import { useStudio } from '../hooks/studios/useStudio';
-import { SUBJECTS, TABS } from './subjects';
+import { SUBJECT_MODULES, TABS } from './subjects';
 
 const Tabs = createBottomTabNavigator();
 
 // The list of subjects never changes, so these hooks run in the same order every time.
-const callHooks = name => SUBJECTS.map(subject => subject[name]?.());
+const callHooks = name => SUBJECT_MODULES.map(subject => subject[name]?.());
 
 export function HomeTabs({ navigation }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function HomeTabs({ navigation }) {
   const isPushRefused = usePushAlerts(
     useCallback(
       ids => {
-        const target = SUBJECTS.map(subject => subject.screenForAlert?.(ids)).find(Boolean);
+        const target = SUBJECT_MODULES.map(subject => subject.screenForAlert?.(ids)).find(Boolean);
         if (target) navigation.push(...target);
       },
       [navigation],

@@ -18,7 +18,7 @@ import settings from '../screens/settings';
 import tags from '../screens/tags';
 import teamChat from '../screens/teamChat';
 
-export const SUBJECTS = [
+export const SUBJECT_MODULES = [
   consultations,
   followUps,
   broadcasts,
@@ -33,6 +33,6 @@ export const SUBJECTS = [
   settings,
 ];
 
-export const TABS = SUBJECTS.map(({ tab }) => tab).filter(Boolean);
+export const TABS = SUBJECT_MODULES.map(({ tab }) => tab).filter(Boolean);
 
-export const STUDIO_SCREENS = Object.assign({}, ...SUBJECTS.map(({ screens }) => screens));
+export const STUDIO_SCREENS = Object.assign({}, ...SUBJECT_MODULES.map(({ screens }) => screens));

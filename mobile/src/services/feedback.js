@@ -1,9 +1,9 @@
 // Short messages and confirmations, callable from anywhere. The topmost FeedbackHost draws them.
 import { t } from 'i18next';
 import { AccessibilityInfo } from 'react-native';
+import { createEmitter } from '../api/emitter';
 import { errorMessage } from '../i18n/errors';
-import { createEmitter } from './emitter';
-import { haptics } from './haptics';
+import { haptics } from './device/haptics';
 
 const TOAST_MS = 4000;
 

@@ -1,10 +1,10 @@
 import { store } from '../store';
 import { messageRemoved } from '../store/outbox';
-import { removeTemporaryFile } from './temporaryFiles';
+import { removeTemporaryFile } from './device/temporaryFiles';
 
 export const unsentMessage = id => store.getState().outbox.find(entry => entry.id === id);
 
-/** For one that has arrived or is given up. Its photo goes with it. */
+/** Removes a delivered or discarded message, and its photo. */
 export function removeUnsentMessage(id) {
   removeTemporaryFile(unsentMessage(id)?.picked?.uri);
   store.dispatch(messageRemoved(id));

@@ -31,7 +31,7 @@ export const editsSlice = createSlice({
         Object.assign(edit, { editedAt: state.lastPinnedAt, isPinned: true });
       }
     },
-    /** It also overtakes the same fields of any refused edit before it. */
+    /** Removes the edit, and drops its fields from earlier refused edits, which it supersedes. */
     editSynced(state, { payload: { id, targetId, changes } }) {
       const position = state.queue.findIndex(edit => edit.id === id);
       state.queue = state.queue

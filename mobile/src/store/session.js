@@ -12,13 +12,13 @@ export const sessionSlice = createSlice({
     dataOwnerChanged(state, { payload }) {
       Object.assign(state, { dataOwner: payload, clock: null });
     },
-    clockLearned(state, { payload }) {
+    clockSynced(state, { payload }) {
       state.clock = payload;
     },
   },
 });
 
-export const { userChanged, dataOwnerChanged, clockLearned } = sessionSlice.actions;
+export const { userChanged, dataOwnerChanged, clockSynced } = sessionSlice.actions;
 
 export const selectUser = state => state.session.user;
 

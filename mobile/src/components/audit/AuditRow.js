@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { describePatient, formatDayAndTime, joinDetails } from '../../i18n/format';
 import { Card, Fill, Icon, Row, Text } from '../common';
-import { describeDeed, nameOfFile } from './wording';
+import { describeAction, nameOfFile } from './wording';
 
 const ICONS = {
   opened: 'eye-outline',
@@ -20,7 +20,7 @@ export function AuditRow({ entry, onPress }) {
       <Row gap="smd">
         <Icon name={ICONS[action]} color={action === 'deleted' ? 'danger' : 'primary'} />
         <Fill gap="xxs">
-          <Text variant="strong">{describeDeed(entry)}</Text>
+          <Text variant="strong">{describeAction(entry)}</Text>
           <Text variant="detail">
             {patientId
               ? joinDetails(nameOfFile(entry), patient && describePatient(patient))

@@ -1,4 +1,4 @@
-// The ways into broadcasts from the Patients tab and from a patient's file.
+// Buttons that open broadcasts from the Patients tab and from a patient's file.
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../common';
 

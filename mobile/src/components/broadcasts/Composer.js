@@ -22,7 +22,7 @@ export function Composer({ title, ...source }) {
     if (await confirmDiscard()) composer.startOver();
   }
 
-  // The field at fault may be far out of sight, so its problem is repeated by the button.
+  // The invalid field may be scrolled out of view, so its error is repeated by the button.
   const { errors } = form.formState;
   const [label, problem] =
     [

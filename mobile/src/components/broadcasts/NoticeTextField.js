@@ -11,16 +11,16 @@ export function NoticeTextField({ form, hidesLabel }) {
   const { t, i18n } = useTranslation();
   const text = useWatch({ control: form.control, name: 'text' });
   const cursor = useRef(null);
-  // Held only until the input has taken it up, so that it never fights the keyboard.
+  // The selection is controlled only until the input has applied it, or typing would jump.
   const [movedCursor, setMovedCursor] = useState(undefined);
 
-  function insert(mark) {
+  function insert(placeholder) {
     const { start, end } = cursor.current ?? { start: text.length, end: text.length };
-    form.setValue('text', text.slice(0, start) + mark + text.slice(end), {
+    form.setValue('text', text.slice(0, start) + placeholder + text.slice(end), {
       shouldDirty: true,
       shouldValidate: form.formState.isSubmitted,
     });
-    const after = Math.min(start, text.length) + mark.length;
+    const after = Math.min(start, text.length) + placeholder.length;
     cursor.current = { start: after, end: after };
     setMovedCursor(cursor.current);
     form.setFocus('text');
@@ -45,12 +45,12 @@ export function NoticeTextField({ form, hidesLabel }) {
         }}
       />
       <ChipGroup>
-        {Object.entries(FIELD_MARKS).map(([field, marks]) => (
+        {Object.entries(FIELD_MARKS).map(([field, placeholders]) => (
           <Chip
             key={field}
             icon="plus"
             label={t(`broadcasts.fields.${field}`)}
-            onPress={() => insert(marks[i18n.language])}
+            onPress={() => insert(placeholders[i18n.language])}
           />
         ))}
       </ChipGroup>

@@ -6,7 +6,7 @@ import { isNotReached } from 'rules/broadcasts/receipts.js';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useRecordCall, useTakeBackCall } from '../../hooks/broadcasts/useBroadcasts';
 import { describePatient } from '../../i18n/format';
-import { callPhone } from '../../services/dialler';
+import { callPhone } from '../../services/device/dialler';
 import { confirm, toastError } from '../../services/feedback';
 import { Button, Card, Fill, IconButton, ListItem, Row } from '../common';
 import { ReceiptPill } from './BroadcastPills';
@@ -20,7 +20,7 @@ export const RecipientRow = memo(function Entry({ broadcastId, isStanding, recei
   const takingBack = useTakeBackCall(broadcastId);
   const { patient, status, toldById } = receipt;
 
-  // Rows move as receipts arrive, so the question names whose row was hit.
+  // Rows move as receipts arrive, so the confirmation names the patient who was tapped.
   async function recordCall() {
     const question = {
       title: t('broadcasts.call.title', patient),

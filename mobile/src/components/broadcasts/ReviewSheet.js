@@ -1,11 +1,11 @@
-// The last look before a broadcast goes out.
+// The confirmation before a broadcast is sent.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BROADCASTS_PER_DAY } from 'rules/schemas/broadcasts.js';
 import { errorMessage } from '../../i18n/errors';
 import { formatDayAndTime } from '../../i18n/format';
-import { haptics } from '../../services/haptics';
-import { studioToday } from '../../services/studioClock';
+import { haptics } from '../../services/device/haptics';
+import { studioToday } from '../../store/studioClock';
 import { Banner, Button, Fact, Sheet, Stack, Text } from '../common';
 import { NoticeBubble } from './NoticeBubble';
 import { describeAudience, formatLocalTime } from './wording';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { addDays } from 'rules/calendar.js';
 import { useStudio } from '../../hooks/studios/useStudio';
 import { optionsFrom } from '../../i18n/format';
-import { studioToday } from '../../services/studioClock';
+import { studioToday } from '../../store/studioClock';
 import { ChoiceChips, Text } from '../common';
 import { DateField, TimeField } from '../forms';
 import { Step } from './Step';

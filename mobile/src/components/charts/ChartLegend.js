@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { colors, sizes, space } from '../../config/theme';
 import { Row, Text } from '../common';
-import { isCrowded, LINE_LOOKS, Mark } from './ChartLine';
+import { isCrowded, LINE_LOOKS, PointMarker } from './ChartLine';
 
 const CENTRE = sizes.iconSmall / 2;
 
@@ -30,12 +30,12 @@ export function ChartLegend({ series, thresholds }) {
     <Row wraps gap="smd" aria-hidden style={styles.legend}>
       {series.map(({ name }, index) => (
         <Entry key={name} label={name}>
-          <Mark x={CENTRE} y={CENTRE} look={LINE_LOOKS[index]} />
+          <PointMarker x={CENTRE} y={CENTRE} look={LINE_LOOKS[index]} />
         </Entry>
       ))}
       {hasFlags && (
         <Entry label={t('readings.flagged')}>
-          <Mark x={CENTRE} y={CENTRE} isFlagged />
+          <PointMarker x={CENTRE} y={CENTRE} isFlagged />
         </Entry>
       )}
       {thresholds.length > 0 && (

@@ -1,16 +1,16 @@
-// One series of a chart. A flag changes a mark's size and shape as well as its colour.
+// One series of a chart. A flag changes a marker's size and shape as well as its colour.
 import { Circle, G, Path, Polyline } from 'react-native-svg';
 import { colors } from '../../config/theme';
 import { columnsOf } from './geometry';
 
-const MOST_MARKS = 60;
+const MAX_MARKERS = 60;
 
 export const LINE_LOOKS = [
   { color: colors.primary, fill: colors.primary },
   { color: colors.outline, fill: colors.card },
 ];
 
-export function Mark({ x, y, isFlagged, look }) {
+export function PointMarker({ x, y, isFlagged, look }) {
   return isFlagged ? (
     <Path
       testID="chart-point"
@@ -31,9 +31,9 @@ export function Mark({ x, y, isFlagged, look }) {
   );
 }
 
-export const isCrowded = points => points.length > MOST_MARKS;
+export const isCrowded = points => points.length > MAX_MARKERS;
 
-/** Past MOST_MARKS the line follows the mean, over bars that reach every extreme. */
+/** With more than MAX_MARKERS points, it draws their mean as a line and their range as bars. */
 export function ChartLine({ points, look }) {
   const columns = isCrowded(points) && columnsOf(points);
   return (
@@ -54,7 +54,7 @@ export function ChartLine({ points, look }) {
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      {!columns && points.map((point, index) => <Mark key={index} {...point} look={look} />)}
+      {!columns && points.map((point, index) => <PointMarker key={index} {...point} look={look} />)}
     </G>
   );
 }

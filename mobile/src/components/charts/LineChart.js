@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 import { colors, space, type } from '../../config/theme';
 import { dateOf, formatDate } from '../../i18n/format';
-import { studioTime } from '../../services/studioClock';
+import { studioTime } from '../../store/studioClock';
 import { Stack } from '../common';
 import { ChartLegend, THRESHOLD_LOOK } from './ChartLegend';
 import { ChartLine, LINE_LOOKS } from './ChartLine';

@@ -40,7 +40,7 @@ export function dayTicks(from, lastMidnight, count) {
     .reverse();
 }
 
-/** Placed points that are too many to tell apart, as narrow columns with their mean and extremes. */
+/** Groups points that are too dense to draw into narrow columns, each with its mean and range. */
 export const columnsOf = points =>
   Object.values(groupBy(points, ({ x }) => Math.floor(x / COLUMN_WIDTH))).map(column => ({
     x: round(meanBy(column, 'x'), 1),

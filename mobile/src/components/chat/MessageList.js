@@ -17,8 +17,8 @@ const FOLLOW_THE_END = {
 const keyOf = ({ message }) => message.id;
 const typeOf = ({ message }) => `${message.kind} ${message.senderKind}`;
 
-// While there is an older page, the oldest message only tells whether the next begins a day.
-// No row then changes its height when that page arrives.
+// While there is an older page, the oldest message is not drawn: it only decides whether the next
+// one gets a day separator. So no row changes its height when that page arrives.
 const rowsOf = (messages, hasOlder) =>
   messages
     .map((message, index) => ({ message, previousAt: messages[index - 1]?.sentAt }))

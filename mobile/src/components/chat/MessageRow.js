@@ -5,7 +5,7 @@ import { colors, sizes, space } from '../../config/theme';
 import { dateOf, formatDay } from '../../i18n/format';
 import { Fill, Pill, Row, Text } from '../common';
 
-/** A message, under its day if the one before it, sent at `previousAt`, is of another. */
+/** A message, with a day separator if the previous one, sent at `previousAt`, is from another day. */
 export const MessageRow = memo(function Entry({ message, previousAt, isFirstNew, renderMessage }) {
   const { t } = useTranslation();
   const day = dateOf(message.sentAt);

@@ -5,7 +5,7 @@ import { colors, maxScales, opacity, radius, sizes, space } from '../../config/t
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-// So that a narrow tile does not end a line with "follow-".
+// Stops a narrow tile from breaking "follow-up" at its hyphen.
 const keepHyphenated = text => text.replace(/-/g, '-\u2060');
 
 /** `mode` is filled, outlined, text, or tile (a small label under the icon). `grows` shares a row's width. */

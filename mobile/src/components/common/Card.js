@@ -41,6 +41,6 @@ export function Card({ title, action, onPress, gap = 'sm', children, style, ...p
 const styles = StyleSheet.create({
   card: { ...shadow, backgroundColor: colors.card, borderRadius: radius.card },
   content: { padding: space.md },
-  // A button's touch area reaches into the padding, so that the title stays where it is without one.
+  // A button's touch area reaches into the padding, so that it does not move the title.
   action: { marginVertical: -space.smd, marginRight: -space.sm },
 });

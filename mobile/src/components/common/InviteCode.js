@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
-import { copyText } from '../../services/clipboard';
+import { copyText } from '../../services/device/clipboard';
+import { canShare, shareText } from '../../services/device/sharing';
 import { toast, toastError } from '../../services/feedback';
-import { canShare, shareText } from '../../services/sharing';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import { useLockState } from '../../hooks/lock/useLockState';
 import { getFeedback, onFeedback } from '../../services/feedback';
-import { Concealed } from '../lock/Concealed';
+import { HiddenWhileLocked } from '../lock/HiddenWhileLocked';
 import { FeedbackHost } from './FeedbackHost';
 
 /** A layer above its screen, for sheets and the picture viewer. It hides while another screen is on top. */
@@ -31,14 +31,14 @@ export function Overlay({ label, onClose, children }) {
       onRequestClose={goBack}
     >
       {/* A modal is a window of its own, which the app's lock, gestures and feedback do not reach. */}
-      <Concealed>
+      <HiddenWhileLocked>
         <GestureHandlerRootView style={styles.window}>
           <Portal.Host>
             {children}
             <FeedbackHost id={id} />
           </Portal.Host>
         </GestureHandlerRootView>
-      </Concealed>
+      </HiddenWhileLocked>
     </Modal>
   );
 }

@@ -23,7 +23,7 @@ export function HandoverSheet({
     toUserId: null,
     note: readDraft() ?? '',
   });
-  // The holder that the member was warned of. A later one makes the server refuse, once.
+  // The claim holder whom the warning named. If that has changed since, the server refuses.
   const [warnedOf, setWarnedOf] = useState(claimedBy);
   const handingOver = useHandOver(threadId);
   const handOver = form.submitWith(async values => {

@@ -9,7 +9,7 @@ import { Button, Card, EmptyState, Inset, PagedList, Sheet, Text } from '../comm
 import { ConsultationRow } from './ConsultationRow';
 import { QuotedMessage } from './QuotedMessage';
 
-function Hit({ message, query, children }) {
+function SearchResult({ message, query, children }) {
   const navigation = useNavigation();
   const { threadId, seq } = message;
   return (
@@ -20,12 +20,12 @@ function Hit({ message, query, children }) {
   );
 }
 
-function AllHits({ thread, query, onClose }) {
+function AllSearchResults({ thread, query, onClose }) {
   return (
     <Sheet title={thread.patient.name} holdsList onClose={onClose}>
       <PagedList
         query={useThreadSearch(thread.id, query)}
-        renderItem={message => <Hit message={message} query={query} />}
+        renderItem={message => <SearchResult message={message} query={query} />}
       />
     </Sheet>
   );
@@ -47,14 +47,14 @@ export function InboxSearch({ query }) {
 
   const renderThread = thread => (
     <>
-      <Hit message={thread.hit} query={query}>
+      <SearchResult message={thread.hit} query={query}>
         <Text variant="strong">
           {thread.patient.name}{' '}
           <Text variant="caption" color="muted">
             {describePatient(thread.patient)}
           </Text>
         </Text>
-      </Hit>
+      </SearchResult>
       {thread.hitCount > 1 && (
         <Button
           mode="text"
@@ -93,7 +93,9 @@ export function InboxSearch({ query }) {
           )
         }
       />
-      {expanded && <AllHits thread={expanded} query={query} onClose={() => setExpanded(null)} />}
+      {expanded && (
+        <AllSearchResults thread={expanded} query={query} onClose={() => setExpanded(null)} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-// What to know before replying. Slimmer than a banner, since it takes its room from the messages.
+// Warnings above the composer. Slimmer than a banner, to leave room for the messages.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, space } from '../../config/theme';

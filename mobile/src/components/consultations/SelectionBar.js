@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useWithdraw } from '../../hooks/consultations/useThread';
-import { copyText } from '../../services/clipboard';
+import { copyText } from '../../services/device/clipboard';
 import { confirm, toast } from '../../services/feedback';
 import { Button, Fill, IconButton, Row, ScreenFooter, Text } from '../common';
 import { FilingSheet } from './FilingSheet';

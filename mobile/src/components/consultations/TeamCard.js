@@ -12,7 +12,7 @@ const NOT_KNOWN = '–';
 const median = period =>
   period?.count > 0 ? formatDuration(Math.floor(period.medianSeconds / 60)) : NOT_KNOWN;
 
-function Figure({ value, label }) {
+function Statistic({ value, label }) {
   return (
     <View accessible style={styles.figure}>
       <Text variant="strong" color="primary" isCentered>
@@ -31,9 +31,9 @@ export function TeamCard() {
   const times = useReplyTimes().data;
   return (
     <Row role="group" aria-label={t('inbox.team')} style={styles.card}>
-      <Figure value={countText(counts?.open) ?? NOT_KNOWN} label={t('inbox.waitingNow')} />
-      <Figure value={median(times?.last7Days)} label={t('inbox.firstReply', { days: 7 })} />
-      <Figure value={median(times?.last30Days)} label={t('inbox.firstReply', { days: 30 })} />
+      <Statistic value={countText(counts?.open) ?? NOT_KNOWN} label={t('inbox.waitingNow')} />
+      <Statistic value={median(times?.last7Days)} label={t('inbox.firstReply', { days: 7 })} />
+      <Statistic value={median(times?.last30Days)} label={t('inbox.firstReply', { days: 30 })} />
     </Row>
   );
 }

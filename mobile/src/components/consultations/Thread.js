@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { isFileable } from '../../hooks/consultations/useFilingForm';
 import { useHeldReplies } from '../../hooks/consultations/useHeldReplies';
-import { useReading } from '../../hooks/consultations/useReading';
+import { useReadPosition } from '../../hooks/consultations/useReadPosition';
 import { blockAround, useThreadMessages } from '../../hooks/consultations/useThreadMessages';
 import { MessageList } from '../chat/MessageList';
 import { EmptyState, Fill } from '../common';
@@ -29,7 +29,7 @@ export function Thread({ consultation, focusSeq, sheet, onSheet }) {
   const [hasLeftStart, setHasLeftStart] = useState(false);
   const thread = useThreadMessages(consultation, block);
   const { query, messages, newestSeq, send, retry, discard } = thread;
-  const reading = useReading(consultation, newestSeq, focusSeq);
+  const reading = useReadPosition(consultation, newestSeq, focusSeq);
   const { held, lastHeldId, sendHeld, editHeld } = useHeldReplies(thread, composer);
 
   function showLatest() {

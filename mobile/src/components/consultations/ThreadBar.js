@@ -43,7 +43,7 @@ function ClaimButton({ consultation: { id, claimedBy, claimedByName } }) {
 export function ThreadBar({ consultation, onClose }) {
   const { t } = useTranslation();
   const { isFolded, toggle } = useContextFold();
-  // What the keyboard leaves of the screen goes to the messages.
+  // With the keyboard open, the messages need the remaining room.
   if (useHasKeyboard()) return null;
   const isClosed = consultation.state === 'closed';
   return (
@@ -69,7 +69,7 @@ export function ThreadBar({ consultation, onClose }) {
         {(!isClosed || consultation.claimedBy) && <ClaimButton consultation={consultation} />}
         {!isClosed && <Button {...ACTION} label={t('consultations.close')} onPress={onClose} />}
       </Row>
-      {/* Folded, the marks keep to one line, which leaves a small screen to the messages. */}
+      {/* When folded, the pills stay on one line, to leave room for messages on a small screen. */}
       <ScrollView
         key={isFolded}
         horizontal={isFolded}

@@ -31,7 +31,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
   const { images, ...pictures } = usePickedImages();
   const [isPicking, setIsPicking] = useState(false);
   const announceTyping = useAnnounceTyping(id);
-  // What arrives while a reply is being written does not count as seen: eyes are on the keyboard.
+  // A message that arrives during typing does not count as seen: the user may have missed it.
   const seenAtStart = useRef(null);
 
   function onTyped(text) {
@@ -42,7 +42,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
   function send(text) {
     if (isNote) return onSend([{ kind: 'note', text }]);
     const lastSeenSeq = seenAtStart.current ?? seenSeq;
-    const photos = pictures.handOn().map(picked => ({ text: '', picked }));
+    const photos = pictures.takeAll().map(picked => ({ text: '', picked }));
     const parts = [...(text ? [{ text }] : []), ...photos];
     onSend(parts.map(part => ({ ...part, kind: 'message', lastSeenSeq })));
   }

@@ -6,7 +6,7 @@ import { useMe } from '../../hooks/accounts/useAccount';
 import { isFileable } from '../../hooks/consultations/useFilingForm';
 import { isHeld } from '../../hooks/consultations/useThreadMessages';
 import { formatTime, joinDetails } from '../../i18n/format';
-import { MessageBubble } from '../chat/MessageBubble';
+import { ChatBubble } from '../chat/ChatBubble';
 import { Banner, Button, checkboxIcon, Fill, IconButton, Pill, Row, Text } from '../common';
 import { NoticeQuote } from './NoticeQuote';
 import { UrgentPill } from './ThreadPills';
@@ -38,18 +38,18 @@ function Labels({ message: { kind, alarms, mentionIds, withdrawnAt } }) {
 function AutomaticNotice({ message }) {
   const [isFolded, setIsFolded] = useState(true);
   return (
-    <MessageBubble
+    <ChatBubble
       message={message}
       look="faint"
       numberOfLines={isFolded ? 1 : undefined}
       onPress={() => setIsFolded(!isFolded)}
     >
       <Labels message={message} />
-    </MessageBubble>
+    </ChatBubble>
   );
 }
 
-function Held({ onSend, onEdit }) {
+function HeldReplyActions({ onSend, onEdit }) {
   const { t } = useTranslation();
   return (
     <>
@@ -89,7 +89,7 @@ export const ThreadEntry = memo(function Entry({
   const hasCheckbox = select && isSelected !== undefined;
   return (
     <>
-      <Row gap="xxs" style={(isFocused || isSelected) && styles.marked}>
+      <Row gap="xxs" style={(isFocused || isSelected) && styles.highlighted}>
         {hasCheckbox && (
           <IconButton
             role="checkbox"
@@ -103,7 +103,7 @@ export const ThreadEntry = memo(function Entry({
           />
         )}
         <Fill>
-          <MessageBubble
+          <ChatBubble
             message={message}
             look={lookOf(message)}
             showsSender={senderKind === 'staff'}
@@ -115,16 +115,16 @@ export const ThreadEntry = memo(function Entry({
           >
             <Labels message={message} />
             {quote && <NoticeQuote quote={quote} />}
-          </MessageBubble>
+          </ChatBubble>
         </Fill>
       </Row>
-      {isLastHeld && <Held onSend={actions.sendHeld} onEdit={actions.editHeld} />}
+      {isLastHeld && <HeldReplyActions onSend={actions.sendHeld} onEdit={actions.editHeld} />}
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  marked: {
+  highlighted: {
     marginHorizontal: -space.sm,
     marginVertical: -space.xxs,
     paddingHorizontal: space.sm,

@@ -38,7 +38,7 @@ export function UrgentPill({ alarms }) {
   );
 }
 
-/** A thread's state, marks, waiting time and claim. */
+/** A thread's state, flags, waiting time and claim. */
 export function ThreadPills({ consultation }) {
   const { t } = useTranslation();
   const { state, waitingSince, isUrgent, alarms, needsDoctor, claimedBy, patient } = consultation;

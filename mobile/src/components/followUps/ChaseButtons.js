@@ -1,4 +1,4 @@
-// The ways to get an open form answered. Each is logged under the member's name.
+// Buttons for chasing an unanswered form. Each is logged under the member's name.
 import { useTranslation } from 'react-i18next';
 import { useCall, useChasing } from '../../hooks/followUps/useChasing';
 import { Button, LinkButton, Row } from '../common';

@@ -6,7 +6,7 @@ import { Card, ListItem } from '../common';
 export function EndingActions({ kind, id, title, stopping, retiring, onDeleted }) {
   const { t } = useTranslation();
 
-  const agreesTo = (action, confirmLabel) =>
+  const confirmAction = (action, confirmLabel) =>
     confirm({
       title: t(`followUps.ending.${action}Question`, { title }),
       message: t(`followUps.${kind}.${action}Hint`),
@@ -15,12 +15,13 @@ export function EndingActions({ kind, id, title, stopping, retiring, onDeleted }
     });
 
   async function stop() {
-    const outcome = (await agreesTo('stop', t('followUps.stop.label'))) && (await stopping.run(id));
+    const outcome =
+      (await confirmAction('stop', t('followUps.stop.label'))) && (await stopping.run(id));
     if (outcome) toast(t('followUps.ending.stopped', { count: outcome.patientCount }));
   }
 
   async function retire() {
-    if (await agreesTo('delete', t('common.delete'))) {
+    if (await confirmAction('delete', t('common.delete'))) {
       await retiring.attempt(id).then(() => onDeleted(), toastError);
     }
   }

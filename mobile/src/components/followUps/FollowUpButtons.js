@@ -1,4 +1,4 @@
-// The ways into follow-ups from the Patients tab and from a patient's file.
+// Buttons that open follow-ups from the Patients tab and from a patient's file.
 import { useTranslation } from 'react-i18next';
 import { useWaitingCount } from '../../hooks/followUps/useWorklist';
 import { badgeText, LinkButton } from '../common';

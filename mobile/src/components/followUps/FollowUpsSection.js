@@ -7,7 +7,7 @@ import { Button, EmptyState, PagedList, QueryPlaceholder, Text } from '../common
 import { AssignmentCard } from './AssignmentCard';
 import { FormTrends } from './FormTrends';
 
-function Part({ heading, assignment, form, unloaded, more }) {
+function SectionItem({ heading, assignment, form, unloaded, more }) {
   const { t } = useTranslation();
   if (assignment) return <AssignmentCard assignment={assignment} />;
   if (form) return <FormTrends key={form.templateId} form={form} />;
@@ -20,7 +20,7 @@ function Part({ heading, assignment, form, unloaded, more }) {
   );
 }
 
-const renderPart = part => <Part {...part} />;
+const renderPart = part => <SectionItem {...part} />;
 
 const asParts = assignments => assignments.map(assignment => ({ id: assignment.id, assignment }));
 

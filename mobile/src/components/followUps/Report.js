@@ -21,7 +21,7 @@ function Bar({ label, figure, share }) {
   );
 }
 
-function Spread({ question }) {
+function AnswerDistribution({ question }) {
   const { t, i18n } = useTranslation(undefined, { keyPrefix: 'followUps.report' });
   const { text, unit, isCurrent, answeredCount, attentionCount, bars, min, median, max } = question;
   return (
@@ -78,7 +78,7 @@ export function Report({ report: { outcomes, questions, ...rates } }) {
         </Text>
       </Card>
       {questions.map((question, place) => (
-        <Spread key={place} question={question} />
+        <AnswerDistribution key={place} question={question} />
       ))}
     </>
   );

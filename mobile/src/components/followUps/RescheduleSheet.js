@@ -5,7 +5,7 @@ import { rescheduleSchema } from 'rules/schemas/assignments.js';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useSelectionAction } from '../../hooks/followUps/useChasing';
-import { studioToday } from '../../services/studioClock';
+import { studioToday } from '../../store/studioClock';
 import { Sheet } from '../common';
 import { DateField, FormActions } from '../forms';
 

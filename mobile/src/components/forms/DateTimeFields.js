@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseDate } from 'rules/calendar.js';
 import { parseTime } from 'rules/timeOfDay.js';
-import { studioTime, studioToday } from '../../services/studioClock';
+import { studioTime, studioToday } from '../../store/studioClock';
 import { PickerButton } from './PickerButton';
 import { TextField } from './TextField';
 

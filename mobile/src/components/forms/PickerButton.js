@@ -7,7 +7,7 @@ import { DATE_FORMAT } from 'rules/calendar.js';
 import { colors } from '../../config/theme';
 import { Button, IconButton, Sheet } from '../common';
 
-// The picker takes a moment on the phone's clock: at noon, or on a day when no zone changed its clocks.
+// The picker needs a Date. A date gets noon and a time a fixed day, to avoid daylight-saving shifts.
 const MODES = {
   date: { format: DATE_FORMAT, display: 'inline', whole: date => `${date} 12:00` },
   time: { format: 'HH:mm', display: 'spinner', whole: time => `2024-01-15 ${time}` },

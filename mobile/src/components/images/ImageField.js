@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { removeTemporaryFile } from '../../services/temporaryFiles';
+import { removeTemporaryFile } from '../../services/device/temporaryFiles';
 import { IconButton, ProgressLine, Row } from '../common';
 import { FieldFrame } from '../forms';
 import { ImageSourceButtons } from './ImageSourceButtons';

@@ -11,7 +11,7 @@ export function Thumbnail({ url, picked, size = sizes.thumbnail, onLongPress }) 
   const { t } = useTranslation();
   const { data, isError, refetch } = useImage(picked ? null : url, 'thumb');
   const uri = picked?.uri ?? data;
-  // Kept apart from the props, since a list may hand this view another row meanwhile.
+  // Held in state, since a list may recycle this view for another row while the viewer is open.
   const [opened, setOpened] = useState(null);
   return (
     <>

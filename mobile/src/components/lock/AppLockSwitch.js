@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppLockSetting, useOwnerCheck } from '../../hooks/lock/useAppLock';
-import { canLockApp } from '../../services/biometrics';
+import { canLockApp } from '../../services/device/biometrics';
 import { confirm } from '../../services/feedback';
 import { ListItem } from '../common';
 import { SwitchRow } from '../forms';

@@ -1,11 +1,11 @@
-// Stands between the user and the whole app while the lock is on.
+// Covers the whole app while it is locked.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { colors } from '../../config/theme';
 import { useAppLock } from '../../hooks/lock/useAppLock';
 import { LockStateContext } from '../../hooks/lock/useLockState';
-import { Concealed } from './Concealed';
+import { HiddenWhileLocked } from './HiddenWhileLocked';
 import { UnlockPage } from './UnlockPage';
 
 export function LockGate({ children }) {
@@ -14,10 +14,10 @@ export function LockGate({ children }) {
   if (state === 'open' && !hasOpened) setHasOpened(true);
   return (
     <LockStateContext value={state}>
-      <Concealed>
+      <HiddenWhileLocked>
         {/* Dialogs and toasts may name a patient, so they are drawn in here too. */}
         <Portal.Host>{hasOpened && children}</Portal.Host>
-      </Concealed>
+      </HiddenWhileLocked>
       {state !== 'open' && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
           {state === 'locked' && <UnlockPage onPassed={unlock} />}

@@ -12,7 +12,7 @@ import { CodeStep } from '../accounts/CodeStep';
 import { Banner, Button, Card, Icon, ScrollPage, Stack, Text } from '../common';
 
 /** Keeps the keyboard and Android's back button from acting on the screen underneath. */
-function useShutOut() {
+function useBlockUnderlyingScreen() {
   useEffect(() => {
     Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -23,7 +23,7 @@ function useShutOut() {
   }, []);
 }
 
-/** Asks the phone once by itself: its prompt takes the app out of the foreground and back. */
+/** Prompts automatically only once, since the prompt itself makes the app inactive and active. */
 function useDevicePrompt(onPassed) {
   const checkOwner = useOwnerCheck();
   const isActive = useIsAppActive();
@@ -52,7 +52,7 @@ export function UnlockPage({ onPassed }) {
   const request = useRequestCode();
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [error, setError] = useState(null);
-  useShutOut();
+  useBlockUnderlyingScreen();
 
   function sendCode() {
     setError(null);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { canOpenSystemSettings, openSystemSettings } from '../../services/systemSettings';
+import { canOpenSystemSettings, openSystemSettings } from '../../services/device/systemSettings';
 import { Banner, IconButton } from '../common';
 
 export function NotificationsBanner({ onClose }) {

@@ -5,7 +5,7 @@ import { Thumbnail } from '../images/Thumbnail';
 import { GroupPills } from '../patients/GroupPills';
 import { fieldLabel, fieldText, isBlank } from './editedFields';
 import { Refusal } from './Refusal';
-import { SyncMark } from './SyncMark';
+import { SyncStatusPill } from './SyncStatusPill';
 
 function Change({ field, value }) {
   const label = fieldLabel(field);
@@ -40,7 +40,7 @@ export function EditCard({ edit }) {
           {joinDetails(t(`offline.kinds.${kind}`), formatDayAndTime(editedAt))}
         </Text>
         <Row>
-          <SyncMark item={{ isPending: true, refusedEdit: refusal && edit }} />
+          <SyncStatusPill item={{ isPending: true, refusedEdit: refusal && edit }} />
         </Row>
       </Stack>
       {Object.entries(changes)

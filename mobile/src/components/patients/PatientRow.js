@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiagnoses } from '../../hooks/diagnoses/useDiagnoses';
 import { describePatient, joinDetails } from '../../i18n/format';
 import { Avatar, Card, Fill, Row, Text } from '../common';
-import { SyncMark } from '../offline/SyncMark';
+import { SyncStatusPill } from '../offline/SyncStatusPill';
 import { GroupPills, pickByIds } from './GroupPills';
 
 const PatientRow = memo(function Entry({ patient }) {
@@ -30,7 +30,7 @@ const PatientRow = memo(function Entry({ patient }) {
           )}
           {(tagIds.length > 0 || isPending || refusedEdit) && (
             <Row wraps gap="xs">
-              <SyncMark item={patient} />
+              <SyncStatusPill item={patient} />
               <GroupPills tagIds={tagIds} />
             </Row>
           )}

@@ -26,7 +26,7 @@ export function QuickReplySheet({ reply: { id, title = '', text = '' }, onClose 
     deleting.run(id);
   }
   const addName = () =>
-    form.setValue('text', form.getValues('text') + t('quickReplies.nameMark'), {
+    form.setValue('text', form.getValues('text') + t('quickReplies.namePlaceholder'), {
       shouldDirty: true,
     });
 

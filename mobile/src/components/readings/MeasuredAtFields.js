@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../i18n/format';
-import { serverNow, studioToday } from '../../services/studioClock';
+import { serverNow, studioToday } from '../../store/studioClock';
 import { TimeField, DateField, SwitchRow } from '../forms';
 
 /** Without a `date` and `time`, the server takes the moment of saving. */

@@ -8,7 +8,7 @@ import { FiledMessages } from '../consultations/FiledMessages';
 import { FiledAnswers } from '../followUps/FiledAnswers';
 import { Thumbnail } from '../images/Thumbnail';
 import { Refusal } from '../offline/Refusal';
-import { SyncMark } from '../offline/SyncMark';
+import { SyncStatusPill } from '../offline/SyncStatusPill';
 
 const TYPE_ICONS = {
   visit: 'stethoscope',
@@ -55,7 +55,7 @@ export const RecordCard = memo(function Entry({ record }) {
               label={t(`records.rhythms.${rhythm}`)}
             />
           )}
-          <SyncMark item={record} />
+          <SyncStatusPill item={record} />
         </Row>
       )}
       {Filed && <Filed record={record} />}

@@ -6,7 +6,7 @@ import { studioPatchSchema } from 'rules/schemas/accounts.js';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useUpdateStudio } from '../../hooks/studios/useStudio';
 import { joinDetails } from '../../i18n/format';
-import { deviceTimeZone } from '../../services/deviceLocale';
+import { deviceTimeZone } from '../../services/device/locale';
 import { Chip, ChipGroup, Icon, ListItem, Sheet } from '../common';
 import { FormActions, TextField } from '../forms';
 

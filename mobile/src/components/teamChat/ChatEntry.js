@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../../hooks/accounts/useAccount';
 import { describePatient } from '../../i18n/format';
-import { MessageBubble } from '../chat/MessageBubble';
+import { ChatBubble } from '../chat/ChatBubble';
 import { Card, Text } from '../common';
 
 function PatientLinkCard({ patient }) {
@@ -33,13 +33,13 @@ function PatientLinkCard({ patient }) {
 export const ChatEntry = memo(function Entry({ message, isGroup, ...actions }) {
   const isMine = message.senderId === useMe().id;
   return (
-    <MessageBubble
+    <ChatBubble
       message={message}
       look={isMine ? 'ours' : 'theirs'}
       showsSender={isGroup && !isMine}
       {...actions}
     >
       {message.hasPatientCard && <PatientLinkCard patient={message.patient} />}
-    </MessageBubble>
+    </ChatBubble>
   );
 });

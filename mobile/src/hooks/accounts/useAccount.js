@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/accounts';
 import { acceptUser, endSession } from '../../services/session';
 import { selectUser } from '../../store/session';
 import { settingsChanged } from '../../store/settings';
 import { useAction } from '../common/useAction';
 
-// Screens of a studio draw once more while a sign-out removes them.
+// A studio's screens render once more, without a user, during a sign-out.
 const NOBODY = { notifications: {} };
 
 export const useMe = () => useSelector(selectUser) ?? NOBODY;
@@ -16,7 +17,7 @@ export const useMe = () => useSelector(selectUser) ?? NOBODY;
 export function useAccountRefresh() {
   const userId = useMe().id;
   useQuery({
-    queryKey: ['studio', { userId }],
+    queryKey: [SUBJECTS.studio, { userId }],
     queryFn: () => api.getMe().then(user => acceptUser(user) ?? user),
     enabled: Boolean(userId),
   });

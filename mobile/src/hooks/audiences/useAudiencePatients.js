@@ -1,12 +1,13 @@
+import { SUBJECTS } from 'rules/subjects.js';
 import { listAudiencePatients } from '../../api/audiences';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 /** The names behind a preview's count. `params` are `audience`, `group` and `q`. */
 export const useAudiencePatients = params =>
-  usePagedQuery('patients', params, listAudiencePatients, {
+  usePagedQuery(SUBJECTS.patients, params, listAudiencePatients, {
     gcTime: 0,
     meta: { isUnsaved: true },
-    // Another group's names must never stand in under this group's heading.
+    // While loading, never show another group's names under this group's heading.
     placeholderData: (data, query) =>
       query?.queryKey[1].group === params.group ? data : undefined,
   });

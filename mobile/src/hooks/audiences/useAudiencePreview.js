@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { audienceSchema } from 'rules/schemas/audiences.js';
+import { SUBJECTS } from 'rules/subjects.js';
 
-/** Who an audience reaches right now. Filed under patients, so that it follows their changes. */
+/** Who an audience reaches right now. Its subject is patients, so it reloads when they change. */
 export const useAudiencePreview = (purpose, body, preview) =>
   useQuery({
-    queryKey: ['patients', { purpose, ...body }],
+    queryKey: [SUBJECTS.patients, { purpose, ...body }],
     queryFn: () => preview(body),
     enabled: !body.audience || audienceSchema.safeParse(body.audience).success,
     staleTime: 0,

@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Refusal } from 'rules/errors/index.js';
 import * as api from '../../api/broadcasts';
 import { queryClient } from '../../api/queryClient';
+import { haptics } from '../../services/device/haptics';
 import { confirm, toast } from '../../services/feedback';
-import { haptics } from '../../services/haptics';
 import { useAudiencePreview } from '../audiences/useAudiencePreview';
 import { useAction } from '../common/useAction';
-import { broadcastKey, SUBJECTS } from './useBroadcasts';
-import { useDraftedForm } from './useDraftedForm';
+import { broadcastKey, BROADCAST_SUBJECTS } from './useBroadcasts';
+import { useComposerForm } from './useComposerForm';
 
 /** With `isEdit`, `start` holds the id of the scheduled broadcast to change. */
 export function useComposer({ draftKey, start, isEdit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const draft = useDraftedForm(draftKey, start);
+  const draft = useComposerForm(draftKey, start);
   const { form } = draft;
   const [review, setReview] = useState(null);
   const { correctsId } = start;
@@ -26,10 +26,13 @@ export function useComposer({ draftKey, start, isEdit }) {
     api.previewBroadcast,
   );
   const check = useAction(api.reviewBroadcast);
-  const send = useAction(isEdit ? api.editBroadcast : api.sendBroadcast, { reloads: SUBJECTS });
+  const send = useAction(isEdit ? api.editBroadcast : api.sendBroadcast, {
+    reloads: BROADCAST_SUBJECTS,
+    onSuccess: broadcast => queryClient.setQueryData(broadcastKey(broadcast.id), broadcast),
+  });
 
   function finish(broadcastId) {
-    draft.forget();
+    draft.discardDraft();
     if (isEdit) navigation.popTo('Broadcast', { broadcastId });
     else navigation.replace('Broadcast', { broadcastId });
   }
@@ -62,9 +65,8 @@ export function useComposer({ draftKey, start, isEdit }) {
 
     async send() {
       // A retry must find its id again, even if nothing was typed.
-      draft.keep();
+      draft.saveDraftNow();
       const broadcast = await send.attempt(review.body);
-      queryClient.setQueryData(broadcastKey(broadcast.id), broadcast);
       haptics.sent();
       toast(
         broadcast.sentAt

@@ -1,22 +1,25 @@
 import throttle from 'lodash/throttle';
 import { useEffect, useState } from 'react';
-import { mapPages, queryClient, reloadSubjects } from '../../api/queryClient';
+import { SUBJECTS } from 'rules/subjects.js';
+import { mapPages, queriesOf, queryClient, reloadSubjects } from '../../api/queryClient';
 import { useLiveEvent } from '../common/useLiveEvent';
-import { SUBJECTS } from './useBroadcasts';
+import { BROADCAST_SUBJECTS } from './useBroadcasts';
 
 const RELOAD_MS = 3000;
 
 function showCounts(counts) {
   const update = broadcast =>
     broadcast.id === counts.id ? { ...broadcast, ...counts } : broadcast;
-  queryClient.setQueriesData({ queryKey: ['broadcasts'], type: 'active' }, data =>
+  queryClient.setQueriesData({ ...queriesOf(SUBJECTS.broadcasts), type: 'active' }, data =>
     data?.pages ? mapPages(data, items => items.map(update)) : data && update(data),
   );
 }
 
 /** Counts move with each event. The lists behind them follow every few seconds. */
 export function useLiveBroadcasts() {
-  const [reloadSoon] = useState(() => throttle(() => reloadSubjects(SUBJECTS), RELOAD_MS));
+  const [reloadSoon] = useState(() =>
+    throttle(() => reloadSubjects(BROADCAST_SUBJECTS), RELOAD_MS),
+  );
   useEffect(() => reloadSoon.cancel, [reloadSoon]);
   useLiveEvent('broadcast:progress', counts => {
     showCounts(counts);
@@ -24,6 +27,6 @@ export function useLiveBroadcasts() {
   });
   // A list of people to call must not keep a number that has just been corrected.
   useLiveEvent('data:changed', ({ subjects, patientId }) => {
-    if (subjects.includes('patients')) reloadSubjects(['recipients'], patientId);
+    if (subjects.includes(SUBJECTS.patients)) reloadSubjects([SUBJECTS.recipients], patientId);
   });
 }

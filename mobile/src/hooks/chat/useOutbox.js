@@ -1,21 +1,24 @@
 // Sending that shows a message at once, keeps it through failures and restarts, and never doubles it.
+import map from 'lodash/map';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
-import { uploadImage } from '../../api/images';
-import { haptics } from '../../services/haptics';
-import { serverNow } from '../../services/studioClock';
+import { afterSuccess } from '../../api/queryClient';
+import { haptics } from '../../services/device/haptics';
+import { uploadImage } from '../../services/images';
 import { removeUnsentMessage, unsentMessage } from '../../services/unsentMessages';
 import { messageChanged, messageQueued, messageRemoved } from '../../store/outbox';
+import { serverNow } from '../../store/studioClock';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
 
 /**
- * `delivered` is the room's messages from the server, newest first, and `deliver(entry)` sends one.
- * Returns them oldest first as `messages`, followed by those that are `isUnsent`.
+ * `delivered` is the room's messages from the server, newest first. They are returned oldest first
+ * as `messages`, followed by those that are `isUnsent`. `deliver(entry)` sends one, and
+ * `cacheMessage` gets the server's answer.
  * An entry's `picked` image is uploaded first, for the room's patient, and becomes its `imageUrl`.
  */
-export function useOutbox(roomId, delivered, deliver, patientId) {
+export function useOutbox(roomId, delivered, { deliver, cacheMessage, patientId }) {
   const dispatch = useDispatch();
   const me = useMe();
   const outbox = useSelector(state => state.outbox);
@@ -32,7 +35,9 @@ export function useOutbox(roomId, delivered, deliver, patientId) {
       });
       dispatch(messageChanged({ id, imageUrl: url }));
     }
-    if (unsentMessage(id)) await deliver(unsentMessage(id));
+    if (!unsentMessage(id)) return;
+    const message = await deliver(unsentMessage(id));
+    await afterSuccess(() => cacheMessage(message));
   }
 
   const { attempt } = useAction(tryToDeliver, {
@@ -52,7 +57,7 @@ export function useOutbox(roomId, delivered, deliver, patientId) {
     const hasArrived = entry => delivered?.some(({ id }) => id === entry.id);
     return [
       [...(delivered ?? [])].reverse().concat(own.filter(entry => !hasArrived(entry))),
-      own.filter(hasArrived).map(({ id }) => id),
+      map(own.filter(hasArrived), 'id'),
     ];
   }, [outbox, roomId, delivered, upload]);
 
@@ -84,8 +89,8 @@ export function useOutbox(roomId, delivered, deliver, patientId) {
         start(entry);
       },
       discard: ({ id }) => removeUnsentMessage(id),
-      /** For editing, so its photo stays on the phone. */
-      takeOut: ({ id }) => dispatch(messageRemoved(id)),
+      /** Unlike `discard`, it leaves the photo on the phone. */
+      removeForEditing: ({ id }) => dispatch(messageRemoved(id)),
     };
   }, [attempt, dispatch, me, roomId]);
 

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { askBeforeClosing } from '../../services/device/page';
 import { confirmDiscard } from '../../services/feedback';
-import { askBeforeClosing } from '../../services/page';
 
 /**
  * Asks before unsaved input is left behind, and calls `onDiscard` if the user agrees. Returns

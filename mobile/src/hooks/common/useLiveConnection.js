@@ -1,23 +1,24 @@
 import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
-import { reloadSubjects, reloadWhere } from '../../api/queryClient';
-import { forgetPatients } from '../../services/cache/forgetting';
+import { SUBJECTS } from 'rules/subjects.js';
+import { reloadAll, reloadSubjects } from '../../api/queryClient';
 import { updatePatientCopy } from '../../services/cache/patientCopy';
-import { watchConnection } from '../../services/connection';
+import { purgePatients } from '../../services/cache/purge';
+import { watchConnection } from '../../services/connection/reachability';
+import { realtime } from '../../services/connection/realtime';
 import { startSyncing } from '../../services/edits/sync';
-import { realtime } from '../../services/realtime';
 import { reportStorageFailure } from '../../store';
 
 const COPY_EVERY_MS = 3000;
 
-function keepInStep() {
+function startLiveSync() {
   const syncing = startSyncing();
   const updateCopy = throttle(() => void updatePatientCopy(), COPY_EVERY_MS);
 
   function catchUp() {
     syncing.resume();
-    // Changes were missed meanwhile. Only pictures never change.
-    reloadWhere(subject => subject !== 'images');
+    // Events were missed while the connection was down.
+    reloadAll();
     updateCopy();
   }
 
@@ -30,16 +31,20 @@ function keepInStep() {
     }),
     realtime.on('online', catchUp),
     realtime.on('data:changed', ({ subjects, patientId }) => {
-      reloadSubjects(subjects, patientId);
-      if (subjects.includes('patients')) updateCopy();
+      // A newer server may name subjects that this app does not have.
+      reloadSubjects(
+        subjects.filter(subject => subject in SUBJECTS),
+        patientId,
+      );
+      if (subjects.includes(SUBJECTS.patients)) updateCopy();
     }),
     realtime.on('patient:deleted', ({ patientId }) =>
-      forgetPatients([patientId]).catch(reportStorageFailure),
+      purgePatients([patientId]).catch(reportStorageFailure),
     ),
     realtime.open(),
   ];
   return () => stops.forEach(stop => stop());
 }
 
-/** While the user is in a studio: the socket, the queue of edits and the cache stay in step. */
-export const useLiveConnection = () => useEffect(keepInStep, []);
+/** While the user is in a studio: opens the socket, sends queued edits and keeps the cache fresh. */
+export const useLiveConnection = () => useEffect(startLiveSync, []);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { realtime } from '../../services/realtime';
+import { realtime } from '../../services/connection/realtime';
 
 export function useLiveEvent(event, handler) {
   const handle = useEffectEvent(handler);

@@ -3,8 +3,8 @@ import min from 'lodash/min';
 import { useContext, useEffect, useId, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { restoring } from '../../services/cache/savedQueries';
-import { onServerClock } from '../../services/studioClock';
 import { dataHidden, dataShown, selectIsOffline } from '../../store/connection';
+import { onServerClock } from '../../store/studioClock';
 
 export const useIsOffline = () => useSelector(selectIsOffline);
 

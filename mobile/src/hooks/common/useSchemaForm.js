@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { useForm } from 'react-hook-form';
 import { explainIssue } from 'rules/problems/index.js';
 import { errorMessage } from '../../i18n/errors';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../services/device/haptics';
 
 /**
  * A form checked by the same schema as its route. `submitWith(save)` makes the button's handler:

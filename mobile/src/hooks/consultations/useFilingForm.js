@@ -1,3 +1,4 @@
+import map from 'lodash/map';
 import { filingSchema } from 'rules/schemas/consultations.js';
 import { useClientId } from '../common/useClientId';
 import { useDraft } from '../common/useDraft';
@@ -12,7 +13,7 @@ export function useFilingForm(threadId, messages) {
     id: useClientId(),
     type: 'note',
     summary: readDraft() ?? '',
-    messageIds: messages.map(({ id }) => id),
+    messageIds: map(messages, 'id'),
   });
   return { form, saveDraft };
 }

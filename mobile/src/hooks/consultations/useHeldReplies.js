@@ -3,10 +3,10 @@ import { Keyboard } from 'react-native';
 import { isHeld } from './useThreadMessages';
 
 /**
- * The replies that a newer message held back, and the two ways on: to send them anyway, or to take
- * them back into `composer`. Both functions never change, so that no row redraws for them.
+ * Replies that the server refused because a newer message had arrived. They can be sent anyway or
+ * moved back into `composer`. Both functions are stable, so that no row redraws for them.
  */
-export function useHeldReplies({ messages, newestSeq, retry, takeOut }, composer) {
+export function useHeldReplies({ messages, newestSeq, retry, removeForEditing }, composer) {
   const held = messages.filter(isHeld);
   const lastHeldId = held.at(-1)?.id;
   const latest = useRef(null);
@@ -25,8 +25,8 @@ export function useHeldReplies({ messages, newestSeq, retry, takeOut }, composer
 
   const editHeld = useCallback(() => {
     composer.current.takeBack(latest.current.held);
-    latest.current.held.forEach(takeOut);
-  }, [composer, takeOut]);
+    latest.current.held.forEach(removeForEditing);
+  }, [composer, removeForEditing]);
 
   return { held, lastHeldId, sendHeld, editHeld };
 }

@@ -1,24 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/inbox';
 import { settingsChanged } from '../../store/settings';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 const NO_FILTERS = { state: null, only: [] };
 
-export const useInbox = filters => usePagedQuery('consultations', filters, api.listConsultations);
+export const useInbox = filters =>
+  usePagedQuery(SUBJECTS.consultations, filters, api.listConsultations);
 
 /** Threads with matching messages. Too costly to repeat on every live event, so it has its own key. */
 export const useMessageSearch = q =>
-  usePagedQuery('messageSearch', { q, searchIn: 'messages', limit: 20 }, api.listConsultations, {
-    gcTime: 0,
-  });
+  usePagedQuery(
+    SUBJECTS.messageSearch,
+    { q, searchIn: 'messages', limit: 20 },
+    api.listConsultations,
+    { gcTime: 0 },
+  );
 
 export const useInboxCounts = () =>
-  useQuery({ queryKey: ['consultations', { counts: true }], queryFn: api.countConsultations });
+  useQuery({
+    queryKey: [SUBJECTS.consultations, { counts: true }],
+    queryFn: api.countConsultations,
+  });
 
 export const useReplyTimes = () =>
-  useQuery({ queryKey: ['replyTimes'], queryFn: api.getReplyTimes });
+  useQuery({ queryKey: [SUBJECTS.replyTimes], queryFn: api.getReplyTimes });
 
 /** The `state` and further filters (`only`) that this device remembers, and their query `params`. */
 export function useInboxFilters() {

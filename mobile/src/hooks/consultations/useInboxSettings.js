@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/inbox';
 import { patchQuery } from '../../api/queryClient';
 import { useAction } from '../common/useAction';
 
-const KEY = ['inboxSettings'];
+const KEY = [SUBJECTS.inboxSettings];
 
 export const useInboxSettings = () => useQuery({ queryKey: KEY, queryFn: api.getInboxSettings });
 

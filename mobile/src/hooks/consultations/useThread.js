@@ -1,5 +1,6 @@
 // One thread, and the actions on it as a whole.
 import { useQuery } from '@tanstack/react-query';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/consultations';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
@@ -14,9 +15,9 @@ import {
 export function useConsultation(threadId) {
   const me = useMe();
   return useQuery({
-    queryKey: ['consultations', { threadId }],
+    queryKey: [SUBJECTS.consultations, { threadId }],
     queryFn: () => api.getConsultation(threadId),
-    // Stale from the start, so the whole thread loads at once. It also stays when that fails.
+    // Stale from the start, so the whole thread is fetched at once. It stays on screen if that fails.
     initialData: () => consultationFromInbox(threadId, me.id),
     initialDataUpdatedAt: 0,
   });
@@ -24,15 +25,16 @@ export function useConsultation(threadId) {
 
 export const useThreadContext = patientId =>
   useQuery({
-    queryKey: ['threadContext', { patientId }],
+    queryKey: [SUBJECTS.threadContext, { patientId }],
     queryFn: () => api.getThreadContext(patientId),
   });
 
-export const useEpisodes = patientId => usePagedQuery('episodes', { patientId }, api.listEpisodes);
+export const useEpisodes = patientId =>
+  usePagedQuery(SUBJECTS.episodes, { patientId }, api.listEpisodes);
 
 export const useThreadSearch = (threadId, q) =>
   usePagedQuery(
-    'messageSearch',
+    SUBJECTS.messageSearch,
     { threadId, q },
     ({ cursor }) => api.listMessages(threadId, { q, cursor }),
     { gcTime: 0 },
@@ -48,11 +50,12 @@ const useThreadAction = (threadId, action, reloads) =>
 export const useClaim = threadId => useThreadAction(threadId, api.claim);
 export const useRelease = threadId => useThreadAction(threadId, api.release);
 export const useHandOver = threadId => useThreadAction(threadId, api.handOver);
-export const useMark = threadId => useThreadAction(threadId, api.mark);
+export const useSetFlags = threadId => useThreadAction(threadId, api.setFlags);
 export const useMarkRead = threadId => useThreadAction(threadId, api.markRead);
-export const useClose = threadId => useThreadAction(threadId, api.close, ['records', 'episodes']);
+export const useClose = threadId =>
+  useThreadAction(threadId, api.close, [SUBJECTS.records, SUBJECTS.episodes]);
 
 export const useFileToRecord = threadId =>
-  useAction(body => api.fileToRecord(threadId, body), { reloads: ['records'] });
+  useAction(body => api.fileToRecord(threadId, body), { reloads: [SUBJECTS.records] });
 
 export const useWithdraw = () => useAction(api.withdrawReply, { onSuccess: putThreadMessage });

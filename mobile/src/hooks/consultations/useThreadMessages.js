@@ -1,5 +1,6 @@
 // A thread's messages, and the means to add to them.
 import { useMemo } from 'react';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/consultations';
 import { useOutbox } from '../chat/useOutbox';
 import { usePagedQuery } from '../common/usePagedQuery';
@@ -26,19 +27,17 @@ export const isHeld = ({ failure }) => failure?.code === 'thread_changed';
 
 async function deliver({ roomId, id, kind, text, imageUrl, lastSeenSeq }) {
   try {
-    putThreadMessage(
-      await (kind === 'note'
-        ? api.addNote(roomId, { id, text })
-        : api.sendReply(roomId, { id, text, imageUrl, lastSeenSeq })),
-    );
+    return await (kind === 'note'
+      ? api.addNote(roomId, { id, text })
+      : api.sendReply(roomId, { id, text, imageUrl, lastSeenSeq }));
   } catch (failure) {
-    // What held the reply has to be on screen before it can be sent anyway.
+    // The user has to see the newer message before choosing "send anyway".
     if (isHeld({ failure })) await reloadMessages(roomId);
     throw failure;
   }
 }
 
-/** Up to the first message that a lost event left out. */
+/** The highest seq before any gap that a missed event has left. */
 function newestSeqOf(newestFirst = []) {
   const oldestFirst = [...newestFirst].reverse();
   return oldestFirst.find(({ seq }, at) => oldestFirst[at + 1]?.seq !== seq + 1)?.seq ?? 0;
@@ -48,11 +47,16 @@ function newestSeqOf(newestFirst = []) {
 export function useThreadMessages({ id: threadId, patientId }, block) {
   const isOld = block !== undefined;
   const query = usePagedQuery(
-    'messages',
+    SUBJECTS.messages,
     { threadId, patientId, ...(isOld && { block }) },
     ({ cursor }) => api.listMessages(threadId, { cursor }),
     isOld && pagesFrom(threadId, block),
   );
   const newestSeq = useMemo(() => newestSeqOf(query.data), [query.data]);
-  return { query, newestSeq, ...useOutbox(threadId, query.data, deliver, patientId) };
+  const outbox = useOutbox(threadId, query.data, {
+    deliver,
+    cacheMessage: putThreadMessage,
+    patientId,
+  });
+  return { query, newestSeq, ...outbox };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { serverNow } from '../../services/studioClock';
+import { serverNow } from '../../store/studioClock';
 import { useInboxSettings } from './useInboxSettings';
 
 const TICK_MS = 20000;

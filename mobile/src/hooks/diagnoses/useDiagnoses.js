@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { diagnosisName } from 'rules/diagnosisTerms.js';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/diagnoses';
 import { reloadSubjects } from '../../api/queryClient';
 import { useAction } from '../common/useAction';
@@ -17,21 +18,21 @@ function useNaming() {
 }
 
 export const useDiagnoses = () =>
-  useQuery({ queryKey: ['diagnoses'], queryFn: api.listDiagnoses, select: useNaming() });
+  useQuery({ queryKey: [SUBJECTS.diagnoses], queryFn: api.listDiagnoses, select: useNaming() });
 
 export const useDiagnosisSearch = q =>
   useQuery({
-    queryKey: ['diagnoses', { q }],
+    queryKey: [SUBJECTS.diagnoses, { q }],
     queryFn: async () => (await api.searchDiagnoses(q)).items,
     select: useNaming(),
     placeholderData: keepPreviousData,
   });
 
 export const useCreateDiagnosis = () =>
-  useAction(api.createDiagnosis, { onSuccess: () => reloadSubjects(['diagnoses']) });
+  useAction(api.createDiagnosis, { onSuccess: () => reloadSubjects([SUBJECTS.diagnoses]) });
 
 export const useRenameDiagnosis = id =>
-  useAction(changes => api.renameDiagnosis(id, changes), { reloads: ['diagnoses'] });
+  useAction(changes => api.renameDiagnosis(id, changes), { reloads: [SUBJECTS.diagnoses] });
 
 export const useDeleteDiagnosis = () =>
-  useGroupRemoval('diagnoses', { get: api.getDiagnosis, remove: api.deleteDiagnosis });
+  useGroupRemoval(SUBJECTS.diagnoses, { get: api.getDiagnosis, remove: api.deleteDiagnosis });

@@ -21,12 +21,12 @@ export const toEditable = (question = {}) => ({
   id: newKey(),
   ...question,
   optionKeys: [...(question.options ?? [])],
-  // Until then, the wording proposes one.
+  // While false, the vital is guessed from the wording.
   isVitalChosen: Boolean(question.text),
   attention: { ...NO_ATTENTION, ...question.attention },
 });
 
-/** With its keys for options, as the rules about links expect. */
+/** The question with keys in place of its options' wording, as `linkBrokenBy` expects. */
 export const byKeys = question => ({ ...question, options: question.optionKeys });
 
 export const wordingOf = (question, key) =>

@@ -1,12 +1,13 @@
 // What members do about open forms. Each action takes ids and resolves with whether it was done.
 import { t } from 'i18next';
 import { v4 as uuid } from 'uuid';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
-import { callPhone } from '../../services/dialler';
+import { callPhone } from '../../services/device/dialler';
 import { confirm, toast, toastError } from '../../services/feedback';
 import { useAction } from '../common/useAction';
 
-const RELOADS = { reloads: ['assignments'] };
+const RELOADS = { reloads: [SUBJECTS.assignments] };
 
 /** Its `run` and `attempt` take {id, ids, …}, and say what came of it. */
 export const useSelectionAction = action =>
@@ -23,7 +24,7 @@ export const useSelectionAction = action =>
       ),
   });
 
-const agreesTo = (action, count) =>
+const confirmAction = (action, count) =>
   confirm({
     title: t(`followUps.${action}.question`, { count }),
     message: t(`followUps.${action}.hint`),
@@ -36,7 +37,7 @@ export function useChasing(action) {
   const { run, isPending } = useSelectionAction(action);
   async function act(ids) {
     const isAgreed =
-      (action === 'remind' && ids.length === 1) || (await agreesTo(action, ids.length));
+      (action === 'remind' && ids.length === 1) || (await confirmAction(action, ids.length));
     return isAgreed && Boolean(await run({ id: uuid(), ids }));
   }
   return { act, isPending };

@@ -1,16 +1,17 @@
 // Plans and enrolment rules show templates' titles, so they reload with that subject.
 import { useQuery } from '@tanstack/react-query';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
 import { useAction } from '../common/useAction';
 
-const RELOADS = { reloads: ['templates', 'assignments'] };
+const RELOADS = { reloads: [SUBJECTS.templates, SUBJECTS.assignments] };
 
 export const usePlans = () =>
-  useQuery({ queryKey: ['templates', { view: 'plans' }], queryFn: api.listPlans });
+  useQuery({ queryKey: [SUBJECTS.templates, { view: 'plans' }], queryFn: api.listPlans });
 
 export const usePlan = planId =>
   useQuery({
-    queryKey: ['templates', { planId }],
+    queryKey: [SUBJECTS.templates, { planId }],
     queryFn: () => api.getPlan(planId),
     enabled: Boolean(planId),
   });
@@ -23,6 +24,6 @@ export const useRetirePlan = () => useAction(api.retirePlan, RELOADS);
 export const useStopPlan = () => useAction(api.stopPlan, RELOADS);
 
 export const useEnrolmentRules = () =>
-  useQuery({ queryKey: ['templates', { view: 'rules' }], queryFn: api.listEnrolmentRules });
+  useQuery({ queryKey: [SUBJECTS.templates, { view: 'rules' }], queryFn: api.listEnrolmentRules });
 
 export const useDeleteEnrolmentRule = () => useAction(api.deleteEnrolmentRule, RELOADS);

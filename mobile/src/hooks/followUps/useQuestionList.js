@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { languageOf } from 'rules/followUps/note.js';
 import { linkBrokenBy } from 'rules/followUps/questions.js';
 import { readyMadeQuestions } from 'rules/followUps/starters.js';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../services/device/haptics';
 import { byKeys, newKey, toEditable } from './editableQuestions';
 
 const isUntouched = ({ text, type }) => !text && type === 'yesno';

@@ -1,4 +1,5 @@
 // The form behind Send Follow-up, which sends one template or starts one plan.
+import map from 'lodash/map';
 import pick from 'lodash/pick';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { errorMessage } from '../../i18n/errors';
 import { describeSchedule } from '../../i18n/followUps';
 import { describePatient, joinDetails } from '../../i18n/format';
 import { confirm, toast } from '../../services/feedback';
-import { studioToday } from '../../services/studioClock';
+import { studioToday } from '../../store/studioClock';
 import { useClientId } from '../common/useClientId';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useSchemaForm } from '../common/useSchemaForm';
@@ -24,16 +25,13 @@ const PREVIEWED = ['audience', 'templateId', 'planId', 'includeRunning', 'includ
 
 const planFormSchema = startPlanSchema.safeExtend({ dates: z.record(z.string(), optional(date)) });
 
-/** Checks the values as what they are about to become. Dates of patients out of sight are dropped. */
+/** Checks the values as a plan or as a form. Dates of patients who are not listed are dropped. */
 const schemaFor = datedPatients =>
   z.any().transform((values, context) => {
     const typed = {
       ...values,
       follows: values.follows && values.audience.type !== 'list',
-      dates: pick(
-        values.dates,
-        datedPatients.current.map(({ id }) => id),
-      ),
+      dates: pick(values.dates, map(datedPatients.current, 'id')),
     };
     const { data, error } = (values.planId ? planFormSchema : sendFollowUpSchema).safeParse(typed, {
       reportInput: true,
@@ -89,7 +87,7 @@ export function useSendingForm(starting) {
     return [outcome, skippedCount];
   }
 
-  const agreesToSend = (body, { recipientCount }) =>
+  const confirmSend = (body, { recipientCount }) =>
     body.audience.type === 'list' ||
     confirm({
       title: t('followUps.sending.question', { count: recipientCount }),
@@ -103,7 +101,7 @@ export function useSendingForm(starting) {
       confirmLabel: t('followUps.sending.send'),
     });
 
-  const agreesToRepeat = patient =>
+  const confirmRepeat = patient =>
     confirm({
       title: t('followUps.sending.repeatQuestion', patient),
       message: [describePatient(patient), t('followUps.sending.repeatHint')].join('\n'),
@@ -123,7 +121,7 @@ export function useSendingForm(starting) {
     if (!body.planId && body.dueDate < studioToday()) {
       return form.setError('dueDate', { message: errorMessage({ code: 'due_date_past' }) });
     }
-    if (!(await (repeated ? agreesToRepeat(repeated) : agreesToSend(body, data)))) return;
+    if (!(await (repeated ? confirmRepeat(repeated) : confirmSend(body, data)))) return;
     const agreed = repeated ? { ...body, includeIds: [repeated.id] } : body;
     const [outcome, skippedCount] = await (body.planId ? startPlan : sendForm)(agreed);
     toast(

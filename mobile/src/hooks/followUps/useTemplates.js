@@ -1,16 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
-import { saveFile } from '../../services/fileSaving';
-import { studioToday } from '../../services/studioClock';
+import { saveFile } from '../../services/device/fileSaving';
+import { studioToday } from '../../store/studioClock';
 import { useAction } from '../common/useAction';
 
-const RELOADS = { reloads: ['templates'] };
+const RELOADS = { reloads: [SUBJECTS.templates] };
 
-export const useTemplates = () => useQuery({ queryKey: ['templates'], queryFn: api.listTemplates });
+export const useTemplates = () =>
+  useQuery({ queryKey: [SUBJECTS.templates], queryFn: api.listTemplates });
 
 export const useTemplate = templateId =>
   useQuery({
-    queryKey: ['templates', { templateId }],
+    queryKey: [SUBJECTS.templates, { templateId }],
     queryFn: () => api.getTemplate(templateId),
     enabled: Boolean(templateId),
   });
@@ -24,7 +26,7 @@ export const useSaveTemplate = templateId =>
 export const useRetireTemplate = () => useAction(api.retireTemplate, RELOADS);
 
 export const useStopTemplate = () =>
-  useAction(api.stopTemplate, { reloads: ['templates', 'assignments'] });
+  useAction(api.stopTemplate, { reloads: [SUBJECTS.templates, SUBJECTS.assignments] });
 
 /** With a `name`, copies that starter form; without one, the starter plan. */
 export const useCopyStarter = () =>
@@ -33,7 +35,7 @@ export const useCopyStarter = () =>
 // Read afresh on each visit, but not on each answer that arrives: it walks every submission.
 export const useReport = (templateId, days) =>
   useQuery({
-    queryKey: ['templates', { templateId, view: 'report', days }],
+    queryKey: [SUBJECTS.templates, { templateId, view: 'report', days }],
     queryFn: () => api.getReport(templateId, { days }),
     staleTime: 0,
   });

@@ -3,18 +3,19 @@ import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_IMAGE_MEGABYTES } from 'rules/schemas/images.js';
-import * as api from '../../api/images';
+import { SUBJECTS } from 'rules/subjects.js';
+import { pickImages } from '../../services/device/imagePicker';
+import { openSystemSettings } from '../../services/device/systemSettings';
+import { removeTemporaryFile } from '../../services/device/temporaryFiles';
 import { confirm, toastError } from '../../services/feedback';
-import { pickImages } from '../../services/imagePicker';
-import { openSystemSettings } from '../../services/systemSettings';
-import { removeTemporaryFile } from '../../services/temporaryFiles';
+import { downloadImage, uploadImage } from '../../services/images';
 import { useAction } from '../common/useAction';
 
 /** A stored image as a data URI. `size` is thumb or full. */
 export const useImage = (url, size) =>
   useQuery({
-    queryKey: ['images', { url, size }],
-    queryFn: () => api.getImage({ url, size }),
+    queryKey: [SUBJECTS.images, { url, size }],
+    queryFn: () => downloadImage({ url, size }),
     enabled: Boolean(url),
     staleTime: Infinity,
     gcTime: 60000,
@@ -48,5 +49,5 @@ export function usePickImages() {
 
 export function useUploadImage() {
   const [progress, setProgress] = useState(0);
-  return { ...useAction(picked => api.uploadImage(picked, { onProgress: setProgress })), progress };
+  return { ...useAction(picked => uploadImage(picked, { onProgress: setProgress })), progress };
 }

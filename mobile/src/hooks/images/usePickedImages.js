@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { removeTemporaryFile } from '../../services/temporaryFiles';
+import { removeTemporaryFile } from '../../services/device/temporaryFiles';
 
 const removeFile = ({ uri }) => void removeTemporaryFile(uri);
 
-/** Pictures that wait to be sent. Their files go with them, unless `handOn` gives them away. */
+/** Pictures that wait to be sent. Their files go with them, unless `takeAll` gives them away. */
 export function usePickedImages() {
   const [images, setImages] = useState([]);
 
@@ -17,7 +17,7 @@ export function usePickedImages() {
       setImages(before => before.filter(image => image !== picked));
       removeFile(picked);
     },
-    handOn() {
+    takeAll() {
       setImages([]);
       return images;
     },

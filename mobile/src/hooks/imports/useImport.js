@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_IMPORT_MEGABYTES } from 'rules/schemas/imports.js';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/imports';
 import { errorMessage } from '../../i18n/errors';
-import { pickDocument } from '../../services/documentPicker';
-import { haptics } from '../../services/haptics';
+import { pickDocument } from '../../services/device/documentPicker';
+import { haptics } from '../../services/device/haptics';
 import { useAction } from '../common/useAction';
 
 /**
@@ -16,7 +17,7 @@ export function useImport() {
   const [state, setState] = useState({});
   const checking = useAction(api.importPatients);
   const saving = useAction(api.importPatients, {
-    reloads: ['patients', 'tags', 'diagnoses'],
+    reloads: [SUBJECTS.patients, SUBJECTS.tags, SUBJECTS.diagnoses],
     // After a lost answer, a silent retry would report the new patients as already there.
     retry: false,
   });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import * as api from '../../api/imports';
-import { saveFile } from '../../services/fileSaving';
+import { saveFile } from '../../services/device/fileSaving';
 import { useAction } from '../common/useAction';
 
 /** Saves the codes of a list's patients, also of those whom an earlier try had already added. */

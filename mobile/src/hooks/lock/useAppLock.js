@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { checkDeviceOwner } from '../../services/biometrics';
+import { checkDeviceOwner } from '../../services/device/biometrics';
 import { selectUser } from '../../store/session';
 import { selectIsAppLockOn, settingsChanged } from '../../store/settings';
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateMe } from '../../api/accounts';
-import { hasNotificationPermission, showNotification } from '../../services/notifications';
-import { pushGateway } from '../../services/pushGateway';
+import { hasNotificationPermission, showNotification } from '../../services/push/notifications';
+import { pushGateway } from '../../services/push/pushGateway';
 import { useIsAppActive } from '../common/useIsInFront';
 import { useLiveEvent } from '../common/useLiveEvent';
 import { useLockState } from '../lock/useLockState';
@@ -20,7 +20,7 @@ function usePushRegistration() {
     setIsRefused(!pushToken);
     if (pushToken) await updateMe({ pushToken });
   }
-  // A failure is mended by the next connection.
+  // After a failure, the next connection tries again.
   const tryToRegister = () => register().catch(() => {});
   useLiveEvent('online', tryToRegister);
 

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/patients';
 import { applyPatientEdits } from '../../services/edits/overlay';
 import { useAction } from '../common/useAction';
@@ -11,7 +12,7 @@ import { useEdits } from '../offline/useEdits';
 /** Filters are q, tag, diagnosis and status. Offline, the device's copy of the list answers. */
 export function usePatients(filters) {
   const edits = useEdits();
-  const query = usePagedQuery('patients', filters, api.listPatients, {
+  const query = usePagedQuery(SUBJECTS.patients, filters, api.listPatients, {
     placeholderData: keepPreviousData,
     select: useCallback(
       data => itemsOf(data).map(patient => applyPatientEdits(patient, edits)),
@@ -24,25 +25,29 @@ export function usePatients(filters) {
 }
 
 /** Reads the list from the device before its tab is opened, so that no tap waits for decrypting. */
-export const usePatientsAhead = () =>
-  usePagedQuery('patients', {}, api.listPatients, { enabled: false, notifyOnChangeProps: [] });
+export const usePreloadPatients = () =>
+  usePagedQuery(SUBJECTS.patients, {}, api.listPatients, {
+    enabled: false,
+    notifyOnChangeProps: [],
+  });
 
 export const usePatientCounts = () =>
-  useQuery({ queryKey: ['patients', { counts: true }], queryFn: api.countPatients });
+  useQuery({ queryKey: [SUBJECTS.patients, { counts: true }], queryFn: api.countPatients });
 
 /** With the user's waiting edits applied. */
 export function usePatient(patientId) {
   const edits = useEdits();
   return useQuery({
-    queryKey: ['patients', { patientId }],
+    queryKey: [SUBJECTS.patients, { patientId }],
     queryFn: () => api.getPatient(patientId),
     enabled: Boolean(patientId),
     select: useCallback(patient => applyPatientEdits(patient, edits), [edits]),
   });
 }
 
-export const useCreatePatient = () => useAction(api.createPatient, { reloads: ['patients'] });
+export const useCreatePatient = () =>
+  useAction(api.createPatient, { reloads: [SUBJECTS.patients] });
 
 /** For archiving and restoring, which need the server. The form's edits go through the queue. */
 export const useUpdatePatient = patientId =>
-  useAction(changes => api.updatePatient(patientId, changes), { reloads: ['patients'] });
+  useAction(changes => api.updatePatient(patientId, changes), { reloads: [SUBJECTS.patients] });

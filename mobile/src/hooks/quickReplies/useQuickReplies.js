@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/quickReplies';
 import { useAction } from '../common/useAction';
 
-const RELOADS = { reloads: ['quickReplies'] };
+const RELOADS = { reloads: [SUBJECTS.quickReplies] };
 
 export const useQuickReplies = () =>
-  useQuery({ queryKey: ['quickReplies'], queryFn: api.listQuickReplies });
+  useQuery({ queryKey: [SUBJECTS.quickReplies], queryFn: api.listQuickReplies });
 
 /** Edits the quick reply with this id or, without one, adds a new one. */
 export const useSaveQuickReply = id =>

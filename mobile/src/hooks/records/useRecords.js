@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/records';
 import { applyRecordEdits } from '../../services/edits/overlay';
 import { useMe } from '../accounts/useAccount';
@@ -19,7 +20,7 @@ function useWithEdits(records, patientId) {
 
 /** The timeline's query, and its `records` with the user's waiting edits applied. */
 export function useTimeline(patientId) {
-  const query = usePagedQuery('records', { patientId }, api.listRecords);
+  const query = usePagedQuery(SUBJECTS.records, { patientId }, api.listRecords);
   return { query, records: useWithEdits(query.data ?? NONE, patientId) };
 }
 
@@ -29,7 +30,7 @@ export function useRecord(patientId, recordId) {
   const timeline = useTimeline(patientId);
   const listed = timeline.records.find(isWanted);
   const query = useQuery({
-    queryKey: ['records', { patientId, recordId }],
+    queryKey: [SUBJECTS.records, { patientId, recordId }],
     queryFn: () => api.getRecord(recordId),
     enabled: !listed && !timeline.query.isPending,
   });

@@ -1,17 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/studios';
 import { acceptUser } from '../../services/session';
-import { learnClock } from '../../services/studioClock';
+import { syncClock } from '../../store/studioClock';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
 
 async function fetchStudio() {
   const studio = await api.getStudio();
-  learnClock(studio);
+  syncClock(studio);
   return studio;
 }
 
-export const useStudio = () => useQuery({ queryKey: ['studio'], queryFn: fetchStudio });
+export const useStudio = () => useQuery({ queryKey: [SUBJECTS.studio], queryFn: fetchStudio });
 
 function useEnterStudio(enter) {
   const me = useMe();
@@ -28,7 +29,7 @@ function useEnterStudio(enter) {
 export const useCreateStudio = () => useEnterStudio(api.createStudio);
 export const useJoinStudio = () => useEnterStudio(api.joinStudio);
 
-const useOwnerAction = action => useAction(action, { reloads: ['studio'] });
+const useOwnerAction = action => useAction(action, { reloads: [SUBJECTS.studio] });
 
 export const useUpdateStudio = () => useOwnerAction(api.updateStudio);
 export const useHandOver = () => useOwnerAction(api.handOverStudio);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { SUBJECTS } from 'rules/subjects.js';
 import { confirmDelete } from '../../services/feedback';
 import { useAction } from '../common/useAction';
 
@@ -6,7 +7,7 @@ import { useAction } from '../common/useAction';
 export function useGroupRemoval(subject, { get, remove }) {
   const { t } = useTranslation();
   const counting = useAction(get);
-  const removing = useAction(remove, { reloads: [subject, 'patients'] });
+  const removing = useAction(remove, { reloads: [subject, SUBJECTS.patients] });
   return async ({ id, name }) => {
     const group = await counting.run(id);
     if (!group) return;

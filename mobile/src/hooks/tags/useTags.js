@@ -1,15 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
+import { SUBJECTS } from 'rules/subjects.js';
 import { reloadSubjects } from '../../api/queryClient';
 import * as api from '../../api/tags';
 import { useAction } from '../common/useAction';
 import { useGroupRemoval } from './useGroupRemoval';
 
-export const useTags = () => useQuery({ queryKey: ['tags'], queryFn: api.listTags });
+export const useTags = () => useQuery({ queryKey: [SUBJECTS.tags], queryFn: api.listTags });
 
 export const useCreateTag = () =>
-  useAction(api.createTag, { onSuccess: () => reloadSubjects(['tags']) });
+  useAction(api.createTag, { onSuccess: () => reloadSubjects([SUBJECTS.tags]) });
 
-export const useUpdateTag = () => useAction(api.updateTag, { reloads: ['tags'] });
+export const useUpdateTag = () => useAction(api.updateTag, { reloads: [SUBJECTS.tags] });
 
 export const useDeleteTag = () =>
-  useGroupRemoval('tags', { get: api.getTag, remove: api.deleteTag });
+  useGroupRemoval(SUBJECTS.tags, { get: api.getTag, remove: api.deleteTag });

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/teamChat';
 import { useOutbox } from '../chat/useOutbox';
 import { useAction } from '../common/useAction';
@@ -8,13 +9,15 @@ import { putChatMessage } from './useLiveChat';
 
 /** A room's messages and the means to add to them. Seeing them marks them read. */
 export function useChatMessages({ id: conversationId, unreadCount }) {
-  const query = usePagedQuery('chatMessages', { conversationId }, api.listChatMessages);
-  const outbox = useOutbox(conversationId, query.data, async ({ id, text, patientId }) =>
-    putChatMessage(await api.sendChatMessage(conversationId, { id, text, patientId })),
-  );
+  const query = usePagedQuery(SUBJECTS.chatMessages, { conversationId }, api.listChatMessages);
+  const outbox = useOutbox(conversationId, query.data, {
+    deliver: ({ id, text, patientId }) =>
+      api.sendChatMessage(conversationId, { id, text, patientId }),
+    cacheMessage: putChatMessage,
+  });
 
   const { attempt: markRead } = useAction(seq => api.markChatRead(conversationId, { seq }), {
-    reloads: ['conversations'],
+    reloads: [SUBJECTS.conversations],
   });
   const isInFront = useIsInFront();
   const isUnread = unreadCount > 0;

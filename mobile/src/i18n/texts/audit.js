@@ -9,8 +9,8 @@ export default {
     exported: ['Exported', '导出'],
     deleted: ['Deleted', '删除'],
   },
-  deed: ['{{action}} {{part}}', '{{action}}{{part}}'],
-  // In place of `deed`: a reply or a reminder alters nothing that was there.
+  summary: ['{{action}} {{part}}', '{{action}}{{part}}'],
+  // In place of `summary`: a reply or a reminder alters nothing that was there.
   changed: {
     consultation: ['Handled the consultation', '处理咨询'],
     followUps: ['Handled follow-ups', '处理随访'],

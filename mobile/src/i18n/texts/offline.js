@@ -18,6 +18,25 @@ export default {
     'This device cannot store your edits. Keep the app open until they have synced.',
     '本机无法暂存您的修改，同步完成前请勿关闭应用。',
   ],
+  unreadable: {
+    title: ['Can’t read saved data', '无法读取本机数据'],
+    parts: {
+      edits: ['Any unsynced edits', '未同步的修改（如有）'],
+      outbox: ['Any unsent messages', '未发出的消息（如有）'],
+      drafts: ['Any drafts', '草稿（如有）'],
+      signIn: ['Your sign-in or settings', '登录状态或设置'],
+    },
+    hint: [
+      'Nothing has been deleted. Try again, and restart the device if that does not help.',
+      '这些内容没有被删除。请重试；如果仍然不行，请重启设备。',
+    ],
+    discard: ['Discard and continue', '放弃并继续'],
+    discardTitle: ['Discard what can’t be read?', '放弃无法读取的内容？'],
+    discardHint: [
+      'This cannot be undone. What has reached the server is safe. Check your latest records and replies afterwards.',
+      '放弃后无法恢复。已同步到服务器的内容不受影响，之后请核对最近的记录和回复。',
+    ],
+  },
   notSaved: ['Not saved on this device', '本机没有缓存此内容'],
   notSavedHint: ['It will load when the connection is back.', '恢复连接后会自动加载。'],
   olderNotSaved: ['The rest needs a connection.', '更多内容需要联网查看。'],
@@ -64,6 +83,10 @@ export default {
   signOutHint: ['Once you sign out, this cannot be brought back.', '退出后这些内容将无法找回。'],
   staySignedIn: ['Stay signed in', '暂不退出'],
   errors: {
+    picture_unreadable: [
+      'This device could not read the picture. Try again, or attach it again.',
+      '本机无法读取这张图片，请重试或重新添加。',
+    ],
     picture_lost: [
       'The picture is no longer on this device. Attach it again.',
       '本机已找不到这张图片，请重新添加。',

@@ -12,6 +12,6 @@ export default {
   text: ['Reply', '回复内容'],
   textHint: ['{name} becomes the patient’s name.', '{姓名} 会替换为患者姓名。'],
   addName: ['Add patient’s name', '插入患者姓名'],
-  nameMark: ['{name}', '{姓名}'],
+  namePlaceholder: ['{name}', '{姓名}'],
   deleteTitle: ['Delete “{{title}}” for everyone?', '为全体成员删除“{{title}}”？'],
 };

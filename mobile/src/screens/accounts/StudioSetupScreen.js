@@ -6,7 +6,7 @@ import { FormActions, TextField } from '../../components/forms';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useCreateStudio, useJoinStudio } from '../../hooks/studios/useStudio';
-import { deviceTimeZone } from '../../services/deviceLocale';
+import { deviceTimeZone } from '../../services/device/locale';
 
 export function StudioSetupScreen() {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-// The four ways into the composer. Each keeps a draft of its own, so none overwrites another.
+// The composer's four screens. Each keeps a draft of its own, so none overwrites another.
 import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
 import { startingAudience } from '../../components/audiences/AudienceField';

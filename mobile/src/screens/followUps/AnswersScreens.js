@@ -11,16 +11,16 @@ import { PatientLine } from '../../components/followUps/PatientLine';
 import { RestoredBanner } from '../../components/followUps/RestoredBanner';
 import { FormActions, TextField } from '../../components/forms';
 import { useClientId } from '../../hooks/common/useClientId';
+import { useFormWithDraft } from '../../hooks/common/useFormWithDraft';
 import { toEntries, withEntries } from '../../hooks/followUps/answerEntries';
-import { untilFresh } from '../../hooks/followUps/untilFresh';
 import { useAssignment, useAssignmentAction } from '../../hooks/followUps/useAssignments';
-import { useKeptForm } from '../../hooks/common/useKeptForm';
+import { withoutStaleData } from '../../hooks/followUps/withoutStaleData';
 import { identifyBriefly } from '../../i18n/format';
 import { toast } from '../../services/feedback';
 
 /** `closedNotice` says why nothing can be saved; what was typed stays in sight. */
-function AnswersPage({ assignment, kept, closedNotice, label, onSave, children }) {
-  const { form } = kept;
+function AnswersPage({ assignment, draft, closedNotice, label, onSave, children }) {
+  const { form } = draft;
   const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
   const isClosed = closedNotice && !isSubmitting && !(isSubmitSuccessful && !errors.root);
   return (
@@ -30,7 +30,7 @@ function AnswersPage({ assignment, kept, closedNotice, label, onSave, children }
           <PatientLine patient={assignment.patient} />
           <CallButton assignmentId={assignment.id} patient={assignment.patient} />
         </Card>
-        <RestoredBanner kept={kept} />
+        <RestoredBanner draft={draft} />
         <Card title={assignment.title} gap="md">
           <AnswerFields form={form} questions={assignment.questions} />
         </Card>
@@ -51,14 +51,14 @@ function FillIn({ assignment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: assignmentId, patientId, questions } = assignment;
-  const kept = useKeptForm(`answers:${patientId}:${assignmentId}`, withEntries(questions), {
+  const draft = useFormWithDraft(`answers:${patientId}:${assignmentId}`, withEntries(questions), {
     entries: toEntries(questions),
   });
   const { attempt } = useAssignmentAction(assignmentId, 'submit');
 
   async function save({ entries }) {
     const { needsReview } = await attempt({ answers: entries });
-    kept.forget();
+    draft.discardDraft();
     toast(t(needsReview ? 'followUps.fill.doneNeedsReview' : 'followUps.fill.done'));
     if (needsReview) navigation.popTo('FollowUp', { assignmentId });
     else navigation.goBack();
@@ -67,7 +67,7 @@ function FillIn({ assignment }) {
   return (
     <AnswersPage
       assignment={assignment}
-      kept={kept}
+      draft={draft}
       closedNotice={!isOpen(assignment) && t('followUps.fill.closed')}
       label={t('followUps.fill.file')}
       onSave={save}
@@ -82,7 +82,7 @@ function Correction({ assignment }) {
   // The answers that this correction started from, whatever arrives meanwhile.
   const [revision] = useState(assignment.revision);
   const id = useClientId();
-  const kept = useKeptForm(
+  const draft = useFormWithDraft(
     `answers:${patientId}:${assignmentId}:${revision}`,
     withEntries(questions, reasonSchema),
     { entries: toEntries(questions, answers ?? {}), reason: '' },
@@ -91,7 +91,7 @@ function Correction({ assignment }) {
 
   async function save({ entries, reason }) {
     await attempt({ id, revision, reason, answers: entries });
-    kept.forget();
+    draft.discardDraft();
     toast(t('followUps.correct.done'));
     navigation.goBack();
   }
@@ -99,14 +99,14 @@ function Correction({ assignment }) {
   return (
     <AnswersPage
       assignment={assignment}
-      kept={kept}
+      draft={draft}
       closedNotice={state !== 'submitted' && t('followUps.correct.closed')}
       label={t('followUps.correct.save')}
       onSave={save}
     >
       <Card>
         <TextField
-          form={kept.form}
+          form={draft.form}
           name="reason"
           label={t('followUps.reason')}
           hint={t('followUps.correct.hint')}
@@ -136,6 +136,6 @@ export function FillInScreen({ route }) {
 
 export function CorrectionScreen({ route }) {
   const { t } = useTranslation();
-  const query = untilFresh(useAssignment(route.params.assignmentId));
+  const query = withoutStaleData(useAssignment(route.params.assignmentId));
   return <AnswersScreen title={t('followUps.correct.title')} query={query} Form={Correction} />;
 }

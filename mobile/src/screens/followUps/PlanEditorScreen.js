@@ -17,9 +17,9 @@ import { FormActions, TextField } from '../../components/forms';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
-import { untilFresh } from '../../hooks/followUps/untilFresh';
 import { usePlan, useRetirePlan, useSavePlan, useStopPlan } from '../../hooks/followUps/usePlans';
 import { useTemplates } from '../../hooks/followUps/useTemplates';
+import { withoutStaleData } from '../../hooks/followUps/withoutStaleData';
 
 function PlanForm({ plan, templates }) {
   const { t } = useTranslation();
@@ -98,7 +98,7 @@ function PlanForm({ plan, templates }) {
 export function PlanEditorScreen({ route }) {
   const { t } = useTranslation();
   const planId = route.params?.planId;
-  const query = untilFresh(usePlan(planId));
+  const query = withoutStaleData(usePlan(planId));
   return (
     <Screen title={t(planId ? 'followUps.plans.edit' : 'followUps.plans.new')}>
       <QueryView query={useTemplates()}>

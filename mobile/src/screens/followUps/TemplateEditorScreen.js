@@ -20,12 +20,12 @@ import { QuestionCard } from '../../components/followUps/editor/QuestionCard';
 import { RestoredBanner } from '../../components/followUps/RestoredBanner';
 import { FormActions, TextField } from '../../components/forms';
 import { useClientId } from '../../hooks/common/useClientId';
+import { useFormWithDraft } from '../../hooks/common/useFormWithDraft';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { fromEditable, toEditable } from '../../hooks/followUps/editableQuestions';
-import { untilFresh } from '../../hooks/followUps/untilFresh';
-import { useKeptForm } from '../../hooks/common/useKeptForm';
 import { useQuestionList } from '../../hooks/followUps/useQuestionList';
 import { useSaveTemplate, useTemplate } from '../../hooks/followUps/useTemplates';
+import { withoutStaleData } from '../../hooks/followUps/withoutStaleData';
 import { optionsFrom } from '../../i18n/format';
 import { confirm } from '../../services/feedback';
 
@@ -88,15 +88,15 @@ function Preview({ values: { title, questions } }) {
 function TemplateForm({ template }) {
   const { t } = useTranslation();
   const id = useClientId();
-  const kept = useKeptForm(`template:${template?.id ?? 'new'}`, editorSchema, {
+  const draft = useFormWithDraft(`template:${template?.id ?? 'new'}`, editorSchema, {
     version: template?.version,
     title: template?.title ?? '',
     questions: template?.questions.map(toEditable) ?? [toEditable({ id: 'first' })],
   });
-  const { form } = kept;
+  const { form } = draft;
   const list = useQuestionList(form);
   const [view, setView] = useState('edit');
-  const leave = useLeaveGuard(form.formState.isDirty || kept.isRestored, kept.forget);
+  const leave = useLeaveGuard(form.formState.isDirty || draft.isRestored, draft.discardDraft);
   const { attempt } = useSaveTemplate(template?.id);
 
   async function saveAs(body) {
@@ -118,7 +118,7 @@ function TemplateForm({ template }) {
 
   const save = form.submitWith(async values => {
     await saveAs({ ...values, id, version: form.getValues('version') });
-    kept.forget();
+    draft.discardDraft();
     leave();
   });
 
@@ -137,7 +137,7 @@ function TemplateForm({ template }) {
         onChange={setView}
       />
       <ScrollPage key={view}>
-        <RestoredBanner kept={kept} />
+        <RestoredBanner draft={draft} />
         {view === 'edit' ? (
           <Questions form={form} list={list} />
         ) : (
@@ -155,7 +155,7 @@ function TemplateForm({ template }) {
 export function TemplateEditorScreen({ route }) {
   const { t } = useTranslation();
   const templateId = route.params?.templateId;
-  const query = untilFresh(useTemplate(templateId));
+  const query = withoutStaleData(useTemplate(templateId));
   return (
     <Screen
       title={t(templateId ? 'followUps.templates.edit' : 'followUps.templates.new')}

@@ -10,11 +10,11 @@ import {
   Screen,
   Text,
 } from '../../components/common';
-import { describeTemplate } from '../../i18n/followUps';
 import { PlanCard } from '../../components/followUps/plans/PlanCard';
 import { RuleCard } from '../../components/followUps/plans/RuleCard';
 import { useEnrolmentRules, usePlans } from '../../hooks/followUps/usePlans';
 import { useTemplates } from '../../hooks/followUps/useTemplates';
+import { describeTemplate } from '../../i18n/followUps';
 
 const SHELVES = {
   templates: {
@@ -46,7 +46,7 @@ const SHELVES = {
   },
 };
 
-function Shelf({ name, navigation }) {
+function ShelfList({ name, navigation }) {
   const { t } = useTranslation();
   const { useItems, icon, render } = SHELVES[name];
   return (
@@ -90,7 +90,7 @@ export function TemplatesScreen({ navigation, route }) {
         value={shelf}
         onChange={picked => navigation.setParams({ shelf: picked })}
       />
-      <Shelf key={shelf} name={shelf} navigation={navigation} />
+      <ShelfList key={shelf} name={shelf} navigation={navigation} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 // The studio's follow-ups that wait for someone, by what they wait for.
 import { usePreventRemove } from '@react-navigation/native';
+import map from 'lodash/map';
 import xor from 'lodash/xor';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { WorklistRow } from '../../components/followUps/worklist/WorklistRow';
 import { WorklistTabs } from '../../components/followUps/worklist/WorklistTabs';
 import { useWorklist } from '../../hooks/followUps/useWorklist';
 
-// Each review is cleared by someone who has read it, and each start date is one patient's.
+// No bulk actions on reviews or start dates: each has to be read or entered by itself.
 const SELECTABLE = ['overdue', 'dueSoon', 'unscheduled'];
 
 const LIST_ICONS = {
@@ -39,7 +40,7 @@ export function WorklistScreen({ navigation, route }) {
   const [ticked, setTicked] = useState(null);
   const [datedRow, setDatedRow] = useState(null);
   const isSelecting = ticked !== null;
-  const shownIds = (query.data ?? []).map(({ id }) => id);
+  const shownIds = map(query.data, 'id');
   // A row that a colleague has dealt with leaves the selection as it leaves the list.
   const selected = ticked && shownIds.filter(id => ticked.includes(id));
   const stopSelecting = () => setTicked(null);

@@ -6,9 +6,9 @@ import { ConsultationsSection } from '../../components/consultations/Consultatio
 import { MessagePatientButton } from '../../components/consultations/MessagePatientButton';
 import { SendFollowUpButton } from '../../components/followUps/FollowUpButtons';
 import { FollowUpsSection } from '../../components/followUps/FollowUpsSection';
-import { WholeFile } from '../../components/offline/WholeFile';
+import { PatientFilePrefetch } from '../../components/offline/PatientFilePrefetch';
 import { DeletePatientSheet } from '../../components/patients/DeletePatientSheet';
-import { PatientHeader } from '../../components/patients/PatientHeader';
+import { PatientIdentityCard } from '../../components/patients/PatientIdentityCard';
 import { SectionTabs } from '../../components/patients/SectionTabs';
 import { SummarySection } from '../../components/patients/SummarySection';
 import { ReadingsSection } from '../../components/readings/ReadingsSection';
@@ -52,11 +52,11 @@ export function PatientFileScreen({ navigation, route: { params } }) {
 
   const headerFor = patient => (
     <Inset>
-      <PatientHeader patient={patient}>
+      <PatientIdentityCard patient={patient}>
         <MessagePatientButton patient={patient} />
         <SendFollowUpButton patient={patient} />
         <SendNoticeButton patient={patient} />
-      </PatientHeader>
+      </PatientIdentityCard>
       <SectionTabs
         label={t('patients.sections.label')}
         options={optionsFrom(Object.keys(SECTIONS), 'patients.sections')}
@@ -79,7 +79,7 @@ export function PatientFileScreen({ navigation, route: { params } }) {
           />
         )}
       </QueryView>
-      {query.data && <WholeFile patientId={patientId} />}
+      {query.data && <PatientFilePrefetch patientId={patientId} />}
       {deleting && (
         <DeletePatientSheet
           patient={deleting}

@@ -22,7 +22,7 @@ export function PatientsScreen({ navigation }) {
   const [q, setQ] = useState(undefined);
   const [picked, setPicked] = useState({});
   const options = useFilterOptions();
-  // A filter ends with its chip, such as when its tag is deleted.
+  // A filter whose chip is gone, such as a deleted tag's, no longer applies.
   const filters = pickBy(picked, (value, filter) =>
     options[filter].some(option => option.value === value),
   );

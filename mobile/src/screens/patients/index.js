@@ -1,4 +1,4 @@
-import { usePatientsAhead } from '../../hooks/patients/usePatients';
+import { usePreloadPatients } from '../../hooks/patients/usePatients';
 import { PatientFileScreen } from './PatientFileScreen';
 import { AddPatientScreen, EditPatientScreen } from './PatientFormScreen';
 import { PatientsScreen } from './PatientsScreen';
@@ -16,6 +16,6 @@ export default {
     PatientFile: { path: 'patients/:patientId', component: PatientFileScreen },
     EditPatient: { path: 'patients/:patientId/edit', component: EditPatientScreen },
   },
-  useLiveUpdates: usePatientsAhead,
+  useLiveUpdates: usePreloadPatients,
   screenForAlert: ({ patientId }) => patientId && ['PatientFile', { patientId }],
 };

@@ -9,7 +9,7 @@ import { useClientId } from '../../hooks/common/useClientId';
 import { useRecord } from '../../hooks/records/useRecords';
 import { errorMessage } from '../../i18n/errors';
 import { queueEdit } from '../../services/edits/queue';
-import { studioToday } from '../../services/studioClock';
+import { studioToday } from '../../store/studioClock';
 
 export function AddRecordScreen({ route: { params } }) {
   const { t } = useTranslation();

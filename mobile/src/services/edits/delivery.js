@@ -1,12 +1,19 @@
 // Sends one edit, and puts the server's answer where the screens and the next start will find it.
-import { uploadImage } from '../../api/images';
+import { SUBJECTS } from 'rules/subjects.js';
 import { updatePatient } from '../../api/patients';
-import { mapPages, patchQuery, queryClient, reloadSubjects } from '../../api/queryClient';
+import {
+  mapPages,
+  patchQuery,
+  queriesOf,
+  queryClient,
+  reloadSubjects,
+} from '../../api/queryClient';
 import { createRecord, updateRecord } from '../../api/records';
 import { editChanged } from '../../store/edits';
 import { patchSavedQuery } from '../cache/savedQueries';
+import { uploadImage } from '../images';
+import { isLocalPicture, readPicture } from '../storage/localPictures';
 import { newestFirst } from './overlay';
-import { isKeptPicture, readPicture } from './pictures';
 import { changeQueue } from './queue';
 
 const asPatch = ({ editedAt }, changes) => ({
@@ -29,7 +36,7 @@ const SENDERS = {
 
 /** Uploads the edit's picture, once, and resolves with the changes as the server takes them. */
 export async function prepareChanges({ id, patientId, changes, uploadedUrl }) {
-  if (!isKeptPicture(changes.attachmentUrl)) return changes;
+  if (!isLocalPicture(changes.attachmentUrl)) return changes;
   const attachmentUrl =
     uploadedUrl ?? (await uploadImage(await readPicture(changes.attachmentUrl), { patientId }));
   await changeQueue(editChanged({ id, uploadedUrl: attachmentUrl }));
@@ -42,8 +49,8 @@ const replacing = item => items => items.map(known => (known.id === item.id ? it
 
 function putRecord(record) {
   const { id, patientId } = record;
-  patchQuery(['records', { patientId, recordId: id }], () => record);
-  return patchSavedQuery(['records', { patientId }], data =>
+  patchQuery([SUBJECTS.records, { patientId, recordId: id }], () => record);
+  return patchSavedQuery([SUBJECTS.records, { patientId }], data =>
     data.pages.some(({ items }) => items.some(known => known.id === id))
       ? mapPages(data, replacing(record))
       : mapPages(data, (items, index) => (index === 0 ? newestFirst([record, ...items]) : items)),
@@ -51,15 +58,15 @@ function putRecord(record) {
 }
 
 function putPatient(patient) {
-  for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: ['patients'] })) {
+  for (const [queryKey, data] of queryClient.getQueriesData(queriesOf(SUBJECTS.patients))) {
     if (data?.pages) patchQuery(queryKey, list => mapPages(list, replacing(patient)));
   }
-  return patchSavedQuery(['patients', { patientId: patient.id }], () => patient);
+  return patchSavedQuery([SUBJECTS.patients, { patientId: patient.id }], () => patient);
 }
 
 export async function cacheAnswer({ kind, patientId }, answer) {
   const isPatient = kind === 'editPatient';
   await (isPatient ? putPatient(answer) : putRecord(answer));
-  // A colleague's change may have overtaken the answer on its way here.
-  reloadSubjects([isPatient ? 'patients' : 'records'], patientId);
+  // A colleague may have changed it again since the server answered.
+  reloadSubjects([isPatient ? SUBJECTS.patients : SUBJECTS.records], patientId);
 }

@@ -1,20 +1,22 @@
 // Putting edits into the queue, and taking them out.
 import difference from 'lodash/difference';
+import map from 'lodash/map';
 import pick from 'lodash/pick';
 import { v4 as uuid } from 'uuid';
-import { flushStore, reportStorageFailure, store } from '../../store';
+import { reportStorageFailure, store } from '../../store';
 import { editChanged, editQueued, editsDiscarded, selectEdits } from '../../store/edits';
-import { serverNow, studioToday } from '../studioClock';
-import { removePicture, storedPicturesOf, storePicture } from './pictures';
+import { serverNow, studioToday } from '../../store/studioClock';
+import { removePicture, localPicturesOf, storePicture } from '../storage/localPictures';
+import { flushStore } from '../storage/persistence';
 
 export const currentEdits = () => selectEdits(store.getState());
 
-/** A record that the server does not have holds up the edits made to it since. */
+/** A new record that the server refused blocks the later edits to it. */
 export const isRefusedAdd = ({ kind, refusal }) => kind === 'addRecord' && Boolean(refusal);
 
 /** Resolves once the change would survive a restart, and pictures left without an edit are gone. */
 export async function changeQueue(action) {
-  const pictures = () => storedPicturesOf(store.getState().edits.queue);
+  const pictures = () => localPicturesOf(store.getState().edits.queue);
   const before = pictures();
   store.dispatch(action);
   await flushStore();
@@ -22,12 +24,12 @@ export async function changeQueue(action) {
 }
 
 /** The edits to a record or patient that wait for the user to fix or discard them. */
-function stuckEditsTo(targetId) {
+function blockedEditsTo(targetId) {
   const edits = currentEdits().filter(edit => edit.targetId === targetId);
   return edits.some(isRefusedAdd) ? edits : edits.filter(({ refusal }) => refusal);
 }
 
-/** The server would refuse it too, but perhaps hours after the form was closed. */
+/** The server refuses a future date too, but perhaps hours after the form was closed. */
 function refuseFutureDates(changes) {
   const field = ['date', 'birthDate'].find(name => changes[name] > studioToday());
   if (field) throw Object.assign(new Error(), { code: 'future_date', fields: { [field]: '' } });
@@ -38,13 +40,13 @@ function refuseFutureDates(changes) {
  * thing, so this one takes their place.
  */
 export async function queueEdit({ kind, patient, targetId, values, changedFields }) {
-  const stuck = stuckEditsTo(targetId);
-  const fields = [...changedFields, ...stuck.flatMap(({ changes }) => Object.keys(changes))];
+  const blocked = blockedEditsTo(targetId);
+  const fields = [...changedFields, ...blocked.flatMap(({ changes }) => Object.keys(changes))];
   if (fields.length === 0) return;
   const edit = {
     id: uuid(),
     owner: store.getState().session.dataOwner,
-    kind: stuck.some(isRefusedAdd) ? 'addRecord' : kind,
+    kind: blocked.some(isRefusedAdd) ? 'addRecord' : kind,
     patientId: patient.id,
     patientName: patient.name,
     targetId,
@@ -52,13 +54,13 @@ export async function queueEdit({ kind, patient, targetId, values, changedFields
     editedAt: serverNow(),
   };
   refuseFutureDates(edit.changes);
-  await Promise.all(storedPicturesOf([edit]).map(storePicture)).catch(reportStorageFailure);
-  await changeQueue(editQueued({ edit, replacedIds: stuck.map(({ id }) => id) }));
+  await Promise.all(localPicturesOf([edit]).map(storePicture)).catch(reportStorageFailure);
+  await changeQueue(editQueued({ edit, replacedIds: map(blocked, 'id') }));
 }
 
 export function discardEdit(edit) {
-  const discarded = isRefusedAdd(edit) ? stuckEditsTo(edit.targetId) : [edit];
-  return changeQueue(editsDiscarded(discarded.map(({ id }) => id)));
+  const discarded = isRefusedAdd(edit) ? blockedEditsTo(edit.targetId) : [edit];
+  return changeQueue(editsDiscarded(map(discarded, 'id')));
 }
 
 export const retryEdit = ({ id }) => store.dispatch(editChanged({ id, refusal: null }));

@@ -1,11 +1,12 @@
 // Sends the queue, one edit at a time and in order, whenever the server answers.
+import { afterSuccess } from '../../api/queryClient';
 import { getStudio } from '../../api/studios';
 import { store } from '../../store';
 import { selectIsOffline } from '../../store/connection';
 import { editChanged, editSynced, timesPinned } from '../../store/edits';
-import { backoffMs } from '../backoff';
-import { watchOwner } from '../session';
-import { learnClock, serverNow } from '../studioClock';
+import { syncClock, serverNow } from '../../store/studioClock';
+import { backoffMs } from '../connection/backoff';
+import { createSameOwnerCheck } from '../session';
 import { cacheAnswer, prepareChanges, sendEdit } from './delivery';
 import { changeQueue, currentEdits, isRefusedAdd, retryEdit } from './queue';
 
@@ -21,32 +22,34 @@ function nextEdit() {
 const refuse = ({ id }, { code, fields, max, minutes }, isTemporary = false) =>
   changeQueue(editChanged({ id, refusal: { code, fields, max, minutes, isTemporary } }));
 
-const isWorthRetrying = ({ isTemporary, status }) => isTemporary || [401, 429].includes(status);
+/** Only the server's refusal and a lost picture are final. An exception in the app is neither. */
+const isFinal = ({ code, status }) =>
+  code === 'picture_lost' || (status < 500 && ![401, 429].includes(status));
 
-/** One step for the edit at the head of the queue. Nothing goes out for a user who has since left. */
+/** Fixes the edit's time or, once that is done, sends it. Sends nothing after a change of user. */
 async function advance(edit, isCurrent) {
   if (!edit.isPinned) {
     // The phone's clock may have been changed since the server last told the time.
     const studio = await getStudio();
     if (!isCurrent()) return;
-    learnClock(studio);
+    syncClock(studio);
     return changeQueue(timesPinned({ owner: edit.owner, now: serverNow() }));
   }
   const changes = await prepareChanges(edit);
   const answer = isCurrent() && (await sendEdit(edit, changes));
   if (!isCurrent()) return;
-  await cacheAnswer(edit, answer);
+  await afterSuccess(() => cacheAnswer(edit, answer));
   await changeQueue(editSynced(edit));
 }
 
 /** Sends until nothing is left to send, or resolves with the {edit, error} that should be retried. */
 export async function sendWaitingEdits() {
-  const isCurrent = watchOwner();
+  const isCurrent = createSameOwnerCheck();
   for (let edit = nextEdit(); edit && isCurrent(); edit = nextEdit()) {
     try {
       await advance(edit, isCurrent);
     } catch (error) {
-      if (isWorthRetrying(error)) return { edit, error };
+      if (!isFinal(error)) return { edit, error };
       await refuse(edit, error);
     }
   }

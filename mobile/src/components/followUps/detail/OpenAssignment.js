@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChasing } from '../../../hooks/followUps/useChasing';
 import { formatDay, formatDayAndTime } from '../../../i18n/format';
-import { studioToday } from '../../../services/studioClock';
+import { studioToday } from '../../../store/studioClock';
 import { Banner, Card, ListItem, Text } from '../../common';
 import { ChaseButtons } from '../ChaseButtons';
 import { RescheduleSheet } from '../RescheduleSheet';

@@ -29,7 +29,7 @@ export function ContactButtons({ assignment: { id, patient } }) {
   );
 }
 
-/** At the top, so that nobody marks a form reviewed with the reason still out of sight. */
+/** At the top, so that nobody marks a form reviewed without seeing why it needs review. */
 export function ReviewReasons({ assignment: { questions, answers } }) {
   return <AnswerLines lines={concernsIn(noteLines(questions, answers))} showsReason={false} />;
 }

@@ -47,7 +47,7 @@ function Summary({ question, index, earlier, onOpen }) {
   );
 }
 
-function Tools({ list, index }) {
+function QuestionToolbar({ list, index }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'followUps.editor' });
   const count = list.fields.length;
   return (
@@ -87,7 +87,7 @@ function Fields({ form, list, question, index, earlier, onClose }) {
   const { type, vital, optionKeys } = question;
   const title = t('question', { number: index + 1 });
 
-  // The wording proposes a vital until someone has chosen, and never one that is taken.
+  // Until the user picks a vital, one that no other question has is guessed from the wording.
   function vitalFor({ id, text, type: newType, isVitalChosen, vital: chosen }) {
     if (isVitalChosen) return chosen;
     const proposed = newType === 'number' ? proposeVital(text) : null;
@@ -144,7 +144,7 @@ function Fields({ form, list, question, index, earlier, onClose }) {
       <AttentionFields form={form} at={at} question={question} />
       <ConditionField form={form} at={at} earlier={earlier} />
       <SwitchField form={form} name={at('required')} label={t('required')} />
-      <Tools list={list} index={index} />
+      <QuestionToolbar list={list} index={index} />
     </Card>
   );
 }
@@ -154,7 +154,7 @@ export function QuestionCard({ form, list, index }) {
   const name = `questions.${index}`;
   const question = useWatch({ control: form.control, name });
   const { errors } = useFormState({ control: form.control, name });
-  // Open for good from its first error, or it would close under the finger that mends it.
+  // Stays open after its first error, or it would close while the user is correcting it.
   const [hadError, setHadError] = useState(false);
   if (errors.questions?.[index] && !hadError) setHadError(true);
   const props = { question, index, earlier: form.getValues('questions').slice(0, index) };

@@ -8,7 +8,7 @@ import { confirm } from '../../../services/feedback';
 import { Button, Card, Pill, Row, Text } from '../../common';
 import { GroupPills } from '../../patients/GroupPills';
 
-function Followed({ audience: { type, ids } }) {
+function RuleAudience({ audience: { type, ids } }) {
   const { t } = useTranslation();
   const groups = { tag: useTags().data, diagnosis: useDiagnoses().data }[type];
   if (type === 'all') return <Pill icon="account-group-outline" label={t('audiences.types.all')} />;
@@ -39,7 +39,7 @@ export function RuleCard({ rule }) {
     <Card role="article" gap="xs">
       <Text variant="strong">{title}</Text>
       <Row wraps gap="xs">
-        <Followed audience={audience} />
+        <RuleAudience audience={audience} />
         {hasExceptions && (
           <Pill icon="account-minus-outline" label={t('followUps.rules.exceptions')} />
         )}

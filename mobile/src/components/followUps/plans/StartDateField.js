@@ -4,7 +4,7 @@ import { parseDate } from 'rules/calendar.js';
 import { planSchedule } from 'rules/followUps/dueDates.js';
 import { sizes } from '../../../config/theme';
 import { formatDate, joinDetails } from '../../../i18n/format';
-import { studioToday } from '../../../services/studioClock';
+import { studioToday } from '../../../store/studioClock';
 import { Fill, Icon, Row, Stack, Text } from '../../common';
 import { DateField } from '../../forms';
 

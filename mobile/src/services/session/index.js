@@ -1,0 +1,85 @@
+// Entering and leaving a session, and whose data this device holds.
+import map from 'lodash/map';
+import { authenticateRequests, serverEvents } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
+import { reportStorageFailure, store } from '../../store';
+import { editsDiscarded, lossReported, selectEdits } from '../../store/edits';
+import { dataOwnerChanged, selectUser, userChanged } from '../../store/session';
+import { selectServerAddress } from '../../store/settings';
+import { clearTemporaryFiles } from '../device/temporaryFiles';
+import { encryptedStorage } from '../storage/encryptedStorage';
+import { localPicturesOf } from '../storage/localPictures';
+import { flushStore } from '../storage/persistence';
+import { storedNameOf } from '../storage/sliceStorage';
+import { getTokens, saveTokens } from './tokens';
+
+const discard = edits => store.dispatch(editsDiscarded(map(edits, 'id')));
+
+/** Removes everything but the queued edits, which wait for their own user's next sign-in. */
+export function wipeDevice(owner) {
+  store.dispatch(dataOwnerChanged(owner));
+  queryClient.clear();
+  const { queue } = store.getState().edits;
+  const kept = queue.length > 0 ? [storedNameOf('edits'), ...localPicturesOf(queue)] : [];
+  return Promise.all([
+    encryptedStorage.wipe(owner, kept).catch(reportStorageFailure),
+    clearTemporaryFiles(),
+  ]);
+}
+
+/** What is stored belongs to one user, studio and server; any other starts with nothing. */
+export function acceptUser(user) {
+  const account = `${selectServerAddress(store.getState())} ${user.id} `;
+  const owner = account + user.studioId;
+  store.dispatch(userChanged(user));
+  const { session, edits } = store.getState();
+  if (session.dataOwner === owner) return;
+
+  const lost = edits.queue.filter(edit => edit.owner.startsWith(account) && edit.owner !== owner);
+  discard(lost);
+  store.dispatch(lossReported(lost.length));
+  wipeDevice(owner);
+}
+
+export async function beginSession({ user, ...tokens }) {
+  await saveTokens(tokens);
+  acceptUser(user);
+}
+
+export function leaveStudio() {
+  const user = selectUser(store.getState());
+  if (user?.studioId) acceptUser({ ...user, studioId: null, role: 'member' });
+}
+
+serverEvents.on('noStudio', leaveStudio);
+
+/** Back to Sign-in, keeping edits, drafts and unsent messages for the same user's return. */
+export async function suspendSession() {
+  store.dispatch(userChanged(null));
+  await saveTokens(null);
+}
+
+const refreshTokens = authenticateRequests({ getTokens, saveTokens, onRefused: suspendSession });
+
+/** Resolves with whether it worked. */
+export const renewTokens = async () =>
+  Boolean(getTokens()) &&
+  refreshTokens().then(
+    () => true,
+    () => false,
+  );
+
+export async function endSession() {
+  discard(selectEdits(store.getState()));
+  await Promise.all([suspendSession(), wipeDevice(null)]);
+  await flushStore();
+}
+
+/** Returns a function that tells whether the same user is still signed in to the same studio. */
+export function createSameOwnerCheck() {
+  const { dataOwner } = store.getState().session;
+  return () => {
+    const { session } = store.getState();
+    return Boolean(session.user) && session.dataOwner === dataOwner;
+  };
+}
