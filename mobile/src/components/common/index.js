@@ -8,6 +8,7 @@ export { Checkbox, checkboxIcon } from './Checkbox';
 export { Chip, ChipGroup } from './Chip';
 export { ChoiceChips } from './ChoiceChips';
 export { CountTabs } from './CountTabs';
+export { CoverPage } from './CoverPage';
 export { EmptyState } from './EmptyState';
 export { Fact } from './Fact';
 export { Icon } from './Icon';

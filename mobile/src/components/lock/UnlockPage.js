@@ -1,15 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, space } from '../../config/theme';
+import { BackHandler, Keyboard } from 'react-native';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useRequestCode } from '../../hooks/accounts/useSignIn';
 import { useIsAppActive } from '../../hooks/common/useIsInFront';
 import { useOwnerCheck } from '../../hooks/lock/useAppLock';
 import { errorMessage } from '../../i18n/errors';
 import { CodeStep } from '../accounts/CodeStep';
-import { Banner, Button, Card, Icon, ScrollPage, Stack, Text } from '../common';
+import { Banner, Button, Card, CoverPage, Text } from '../common';
 
 /** Keeps the keyboard and Android's back button from acting on the screen underneath. */
 function useBlockUnderlyingScreen() {
@@ -46,7 +44,6 @@ function useDevicePrompt(onPassed) {
 
 export function UnlockPage({ onPassed }) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
   const { email } = useMe();
   const { ask, isUnavailable } = useDevicePrompt(onPassed);
   const request = useRequestCode();
@@ -60,47 +57,33 @@ export function UnlockPage({ onPassed }) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
-      <ScrollPage contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}>
-        <Stack gap="sm" style={styles.heading}>
-          <Icon name="lock" size={sizes.iconHero} color="onPrimary" />
-          <Text variant="title" color="onPrimary" role="heading" isCentered>
-            {t('lock.locked')}
-          </Text>
-        </Stack>
-        {isCodeSent ? (
-          <CodeStep
-            email={email}
-            title={t('lock.unlock')}
-            onVerified={onPassed}
-            backLabel={t('common.back')}
-            onBack={() => setIsCodeSent(false)}
+    <CoverPage icon="lock" title={t('lock.locked')}>
+      {isCodeSent ? (
+        <CodeStep
+          email={email}
+          title={t('lock.unlock')}
+          onVerified={onPassed}
+          backLabel={t('common.back')}
+          onBack={() => setIsCodeSent(false)}
+        />
+      ) : (
+        <Card gap="smd">
+          {isUnavailable && <Text color="muted">{t('lock.unavailable')}</Text>}
+          <Button
+            mode={isUnavailable ? 'text' : 'filled'}
+            icon="fingerprint"
+            label={t(isUnavailable ? 'common.retry' : 'lock.unlock')}
+            onPress={ask}
           />
-        ) : (
-          <Card gap="smd">
-            {isUnavailable && <Text color="muted">{t('lock.unavailable')}</Text>}
-            <Button
-              mode={isUnavailable ? 'text' : 'filled'}
-              icon="fingerprint"
-              label={t(isUnavailable ? 'common.retry' : 'lock.unlock')}
-              onPress={ask}
-            />
-            {error && <Banner tone="danger" text={errorMessage(error)} />}
-            <Button
-              mode={isUnavailable ? 'filled' : 'text'}
-              label={t('lock.useCode')}
-              isBusy={request.isPending}
-              onPress={sendCode}
-            />
-          </Card>
-        )}
-      </ScrollPage>
-    </KeyboardAvoidingView>
+          {error && <Banner tone="danger" text={errorMessage(error)} />}
+          <Button
+            mode={isUnavailable ? 'filled' : 'text'}
+            label={t('lock.useCode')}
+            isBusy={request.isPending}
+            onPress={sendCode}
+          />
+        </Card>
+      )}
+    </CoverPage>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.md },
-  heading: { alignItems: 'center' },
-});
