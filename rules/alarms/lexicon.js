@@ -1,0 +1,61 @@
+// Finds the words of many lists in one pass over a text.
+import { SPACE } from './units.js';
+
+const newNode = () => ({ next: new Map(), lists: [], isHarmless: false });
+
+/** "stool*" also finds "stools", and "can't" also finds "cant". */
+function spellings(word, toUnits) {
+  const stem = word.replace(/\*$/, '');
+  return [stem, stem.replace(/['’]/g, '')].map(spelling => {
+    const { codes, letterCount } = toUnits(spelling);
+    const isOpen = stem !== word && codes[letterCount - 1] === SPACE;
+    return codes.slice(0, isOpen ? letterCount - 1 : letterCount);
+  });
+}
+
+/** A word inside a harmless one is not found: 心 in 担心, "stroke" in "heat stroke". */
+export function buildLexicon(toUnits, lists, harmless = []) {
+  const root = newNode();
+  const child = (node, code) => node.next.get(code) ?? node.next.set(code, newNode()).get(code);
+  const nodesOf = words =>
+    new Set(
+      words.flatMap(word => spellings(word, toUnits)).map(codes => codes.reduce(child, root)),
+    );
+  for (const list of new Set(lists)) for (const node of nodesOf(list)) node.lists.push(list);
+  for (const node of nodesOf(harmless)) node.isHarmless = true;
+  return root;
+}
+
+/** Maps each list that occurs to its places, in order, as units from `start` to before `end`. */
+export function findWords(root, units) {
+  const { codes, letterCount, unitOf, firstLetter } = units;
+  const places = new Map();
+  const [nodes, ends] = [[], []];
+  let harmlessUntil = 0;
+  for (let start = 0; start < units.length; start++) {
+    let count = 0;
+    let harmlessEnd = 0;
+    let node = root;
+    for (let at = firstLetter[start]; at < letterCount; at++) {
+      node = node.next.get(codes[at]);
+      if (!node) break;
+      const end = unitOf[at] + 1;
+      if (node.isHarmless && units.inOneClause(start, end - 1)) harmlessEnd = end;
+      if (node.lists.length > 0) {
+        nodes[count] = node;
+        ends[count++] = end;
+      }
+    }
+    // Longest first, since a list keeps no word that lies inside another of its own.
+    while (count-- > 0 && ends[count] > harmlessUntil && ends[count] >= harmlessEnd) {
+      const place = { start, end: ends[count] };
+      for (const list of nodes[count].lists) {
+        const earlier = places.get(list);
+        if (!earlier) places.set(list, [place]);
+        else if (earlier[earlier.length - 1].end < place.end) earlier.push(place);
+      }
+    }
+    harmlessUntil = Math.max(harmlessUntil, harmlessEnd);
+  }
+  return places;
+}
