@@ -28,10 +28,10 @@ const HEARTBEAT = list`心跳 心慌 心悸 心闷 早搏 房颤`;
 const NEXT_TO_CHEST = list`背 肩 臂 胳膊 腋 肋 胃 腹 脖 颈 喉 咽 嗓 头`;
 const AND = list`和 及 与 跟 、 连着`;
 const STUFFY = list`闷 慌 悸 气短 堵 憋 不适 不舒服 难受`;
-const PAIN = list`痛 疼 疼痛 庝 针扎 针刺 刀割 刀绞 撕裂`;
+const PAIN = list`痛 疼 疼痛 庝 针扎 针刺 刀割 刀绞 绞着 撕裂`;
 const PRESSURE = list`
   压迫 压榨 压着 压住 压得 压的 压了 被压 重压 石头 紧缩 发紧 很紧 好紧 紧绷 紧束 紧抽 抽紧 束缚
-  勒 揪 火烧 烧灼`;
+  勒 揪 攥 火烧 烧灼`;
 const HEART_ATTACK = list`心梗 心肌梗`;
 
 // Fainting or being unconscious
@@ -46,7 +46,9 @@ const FAINTING = [
 ];
 const CONSCIOUSNESS = list`意识 神志 神智`;
 const LOST = list`丧失 不清 模糊 全无 障碍 消失`;
-const FELL_DOWN = list`倒地 倒在 倒下 栽倒`;
+const FELL_DOWN = list`倒地 倒在 倒下 栽倒 什么都不知道 啥都不知道`;
+const DIZZY = list`晕 昏`;
+const ON_THE_FLOOR = list`醒来在地 摔在地 躺在地 什么都不知道`;
 const CALLED = list`叫 喊 推`;
 const NO_RESPONSE = list`没反应 没有反应 无反应 不答应 不醒`;
 
@@ -90,13 +92,14 @@ const BLIND = list`看不见 看不到 失明`;
 
 const BLACK_STOOL = list`黑便 黑大便 黑屎 黑粪 柏油便 柏油样 拉黑色 便黑 血便 便血 拉血`;
 const STOOL = list`大便 便便 粪便 屎 排便 拉的 拉出 大号 大变 大遍`;
-const BLACK = list`黑 柏油 沥青`;
+const BLACK = list`黑 柏油 沥青 酱油`;
 const OTHER_DARK_THINGS = list`脸 面色 眼 皮肤 嘴 舌 尿 小便 月经`;
 const BLOOD_BROUGHT_UP = list`吐血 呕血 咳血 咯血 喀血 血痰`;
 const BROUGHT_UP = list`吐 呕 咳 咯 痰`;
 const BLOOD = list`血`;
 const TRACES_OF_BLOOD = list`血丝 带血 血块 鲜血`;
 const COFFEE_GROUNDS = list`咖啡色 咖啡样 咖啡渣`;
+const RED = list`红色 粉红 鲜红`;
 const NOT_FROM_INSIDE = list`牙 鼻 眼 阴道 下面 月经 怀孕 尿 便 验 查 抽`;
 const WILL_NOT_STOP = [
   ...list`不止 不停 止不住 止不了 不住 停不下 停不了 没停 没有停 没止 没有止 未止 难止 一直流`,
@@ -121,7 +124,7 @@ const CANNOT_BREATHE = [
   ),
   ...combine(list`气 气都 气也 气有点`, list`上不来 喘不 透不 接不上 提不上 吸不 出不来`),
   ...combine(list`不能 无法 没法 没办法 不敢 难以 难`, list`呼吸 喘气 透气`),
-  ...list`喘不上来 喘不过来 上气不接下气 窒息 憋醒 端坐呼吸 呼吸衰竭 唞唔到气 透唔到气`,
+  ...list`喘不上来 喘不过来 上气不接下气 窒息 憋醒 憋得不能 憋得睡不 端坐呼吸 呼吸衰竭 唞唔到气 透唔到气`,
 ];
 const BREATHING = list`呼吸 呼气 吸气 喘气 出气 喘息 乎吸 呼及 唿吸`;
 const LABOURED = list`
@@ -141,12 +144,11 @@ const HEAD = list`头 头部 脑部 大脑 脑子 脑袋 脑壳 后脑 后脑勺
 const STRUCK = list`摔 撞 磕 砸 嗑 跌`;
 const STRUCK_ON = [
   ...combine(STRUCK, list`到 着 了 破 伤 在 倒了 的 得 击`),
-  ...list`碰到了 碰了 碰破 碰伤 伤到 伤了`,
+  ...list`碰到 碰了 碰破 碰伤 伤到 伤了`,
 ];
 const INJURED = list`着地 朝下 受伤 外伤 碰到 碰了 碰在 碰破`;
 const FELL = list`摔 跌倒 跌了 滑倒 绊倒`;
 const WOUND = list`包 流血 出血 破了 肿 痛 疼 缝`;
-const DIZZY = list`晕 昏`;
 const CONCUSSION = list`脑震荡 脑外伤 撞头 碰头了`;
 
 // A double dose or an overdose
@@ -181,6 +183,7 @@ const wordings = {
   chestPain: [
     wording(CHEST_PAIN),
     wording(CHEST, inSentence(14, OTHER_BODY_PARTS, TESTS), PAIN),
+    wording(CHEST, inClause(22, OTHER_BODY_PARTS, TESTS), PAIN),
     wording(HEART, inSentence(14, OTHER_BODY_PARTS, TESTS), PAIN),
     wording(HEART_IN_SHORT, inClause(6, OTHER_BODY_PARTS, TESTS), PAIN),
     wording(HEARTBEAT, inClause(8, OTHER_BODY_PARTS, TESTS), PAIN),
@@ -196,6 +199,7 @@ const wordings = {
     wording(FAINTING),
     wording(CONSCIOUSNESS, inClause(3), LOST),
     wording(SUDDENLY, inClause(3), FELL_DOWN),
+    wording(DIZZY, inSentence(6), ON_THE_FLOOR),
     wording(CALLED, inClause(4), NO_RESPONSE),
   ],
   stroke: [
@@ -227,6 +231,7 @@ const wordings = {
     wording(BROUGHT_UP, inClause(7, NOT_FROM_INSIDE), BLOOD),
     wording(BROUGHT_UP, inClause(7, NOT_FROM_INSIDE), COFFEE_GROUNDS),
     wording(BROUGHT_UP, inSentence(12, NOT_FROM_INSIDE), TRACES_OF_BLOOD),
+    wording(list`痰`, inClause(4), RED),
     wording(HEAVY_BLEEDING),
     wording(BLOOD, inClause(6), WILL_NOT_STOP),
     wording(BLEEDING, inSentence(14), WILL_NOT_STOP),
@@ -259,6 +264,8 @@ const wordings = {
     wording(list`不小心 误`, inClause(4, FOOD), HAS_TAKEN, SEVERAL, TABLETS),
     wording(list`吃成了 吃成`, SEVERAL, TABLETS),
     wording(BY_MISTAKE, inSentence(12, FOOD), TOOK_AGAIN, inClause(2), DOSE),
+    wording(list`两天 两顿 两次`, inClause(1), MEDICINE, inClause(2), list`一起 一块 一次`),
+    wording(list`本来 应该`, inSentence(10, FOOD), list`结果 却`, HAS_TAKEN, SEVERAL, TABLETS),
     wording(TOOK, inClause(1), A_BOTTLE, inClause(3, FOOD), MEDICINE),
   ],
 };

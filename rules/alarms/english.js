@@ -39,6 +39,7 @@ const FAINTING = [
   ...list`syncop*, presyncop*, collapse, collapsed, collapsing, colapsed, keeled over`,
   ...list`unconscious*, unconcious*, unconsious*, unconscous, unresponsive, not responsive`,
   ...list`blackout, blackouts, knocked out, out cold, everything went black, cardiac arrest`,
+  ...list`blanked out, i faint, is not responding, isn't responding, and not responding`,
   ...phrases(list`pass, passed, passes, passing, past, pased, black, blacked, blacks, blacking`, [
     'out',
   ]),
@@ -55,14 +56,14 @@ const ONE_SIDE = list`left, right, one, half, half of`;
 const LIMB = list`arm, leg, hand, side, sided, foot, face, body`;
 const WEAK = list`
   weak, weaker, weakness, weekness, numb, numbness, limp, dead, useless, floppy, paraly*, dragging
-  won't move, won't work, not moving, not working, no strength, no feeling, lost strength
+  won't move, won't work, not moving, not working, isn't working, no strength, no feeling, lost strength
   lost feeling, lost the use, lost all feeling, can't move, cannot move, can't lift`;
 const USE = list`move, lift, raise, feel, use`;
 const OWN_LIMB = list`arm, leg, hand, side, face`;
 const FACE = list`face, facial, mouth, smile, lip`;
-const DROOPING = list`droop*, drop, dropped, dropping, drooped, crooked, lopsided, sagging, twisted`;
+const DROOPING = list`droop*, drop, dropped, dropping, drooped, crooked, lopsided, uneven, sagging, twisted`;
 const SPEECH = list`speech, speach, words, speaking, talking`;
-const SLURRED = list`garbled, jumbled, muddled, unclear, not making sense, won't come out`;
+const SLURRED = list`garbled, jumbled, muddled, unclear, not making sense, won't come out, coming out wrong, funny`;
 const SLURRING = list`slurred speech*, slur, slurs, slurred, slured, slurring, sluring, aphasia`;
 const SPEAK = list`speak, speaking, talk, talking, get my words, get the words, get words, finding words`;
 const WITH_SOMEONE = list`to, with, now, right now, on the phone, english, chinese, today`;
@@ -77,7 +78,7 @@ const BLACK_STOOL = list`black stool*, melena, melaena, rectal bleeding`;
 const STOOL = list`
   stool, stools, stoll, stols, poo, poos, poop, poops, pooping, feces, faeces, motions
   bowel movement*, diarrh*`;
-const BLACK = list`black, blackish, blak, tarry, tar, very dark, bloody, maroon`;
+const BLACK = list`black, blackish, blak, tarry, tar, dark, bloody, maroon`;
 const BLOOD = list`blood, bloody, blod, bood, coffee ground*`;
 const BROUGHT_UP = list`
   vomit*, vommit*, cough*, coff*, caughing, spit, spitting, spat, puk*, threw up, throw up
@@ -102,7 +103,7 @@ const HEAVY_BLEEDING = [
 
 const BREATHE = [
   ...list`breathe, breath, breathing, breth, brethe, breeth, breate, brething`,
-  ...list`get air, get any air, get enough air`,
+  ...list`catch my breath, get air, get any air, get enough air`,
 ];
 const BREATHING = list`breathing, brething, breathe`;
 const LABOURED = list`difficult*, hard, laboured, labored, a struggle, trouble, problem*`;
@@ -159,6 +160,7 @@ const wordings = {
     wording(CHEST, inClause(6, OTHER_BODY_PARTS, BUT), PAIN),
     wording(CHEST, list`and`, inClause(2), OTHER_BODY_PARTS, inClause(2), PAIN),
     wording(CHEST, inClause(6, OTHER_BODY_PARTS, BUT), PRESSURE),
+    wording(CHEST, list`it`, inClause(2), PAIN),
     wording(HEART, inClause(3, OTHER_BODY_PARTS, BUT), PAIN),
     wording(PAIN, inClause(6, BUT), CHEST),
     wording(PRESSURE, inClause(6, BUT), CHEST),
@@ -173,9 +175,14 @@ const wordings = {
     wording(ONE_SIDE, inClause(2), LIMB, inClause(6, BUT), WEAK),
     wording(WEAK, inClause(4, BUT), ONE_SIDE, inClause(2), LIMB),
     wording(CANNOT, inClause(1), USE, inClause(3), OWN_LIMB),
-    wording(list`don't feel, no feeling in, no strength in`, inClause(2), OWN_LIMB),
+    wording(
+      list`don't feel, no feeling in, no strength in, lost the use of`,
+      inClause(2),
+      OWN_LIMB,
+    ),
     wording(OWN_LIMB, list`went, has gone, s gone, suddenly`, inClause(2), WEAK),
-    wording(FACE, inClause(5), DROOPING),
+    wording(OWN_LIMB, list`weakness`),
+    wording(FACE, inClause(4), DROOPING),
     wording(list`droop*, crooked, lopsided`, inClause(5), FACE),
     wording(SPEECH, inClause(4), SLURRED),
     wording(SLURRED, SPEECH),
@@ -197,7 +204,13 @@ const wordings = {
     wording(WILL_NOT_STOP, inClause(3), BLEEDING),
     wording(HEAVY_BLEEDING),
     wording(BLEEDING, inClause(1), HEAVILY),
-    wording(BLEEDING, inClause(3), list`for`, inClause(3), list`hour, hours`),
+    wording(
+      BLEEDING,
+      inClause(3),
+      list`for`,
+      inClause(3),
+      list`hour, hours, 20 min*, 30 min*, 40 min*, 45 min*`,
+    ),
   ],
   breathing: [
     wording(CANNOT, inClause(3, BUT), BREATHE),
@@ -219,7 +232,7 @@ const wordings = {
   overdose: [
     wording(OVERDOSE),
     wording(TOOK_TOO_MUCH),
-    wording(TOOK, inClause(2), TOO_MUCH, inClause(3), MEDICINE),
+    wording(TOOK, inClause(2), TOO_MUCH, inClause(3, list`with, and`), MEDICINE),
     wording(list`took, taken, gave, given`, inClause(4), MEDICINE, inClause(2), TWICE),
     wording(TOOK_IT, TWICE),
     wording(TOOK, inClause(3), MORE_THAN_ONE, inClause(5), BY_MISTAKE),
@@ -232,7 +245,7 @@ const harmless = [
   ...phrases(list`blood`, list`pressure, presure, test*, thinner*, sugar, work, result*, oxygen`),
   ...phrases(list`twice, two times`, list`a day, daily, per day, a week, every day, each day`),
   ...phrases(list`speak, speaking, talk, talking`, WITH_SOMEONE),
-  ...list`heart rate, heart burn, chest x ray, chest xray, chest strap, chest infection, sore throat, pain killer*`,
+  ...list`heart rate, heart burn, chest x ray, chest xray, chest strap, breathing exercise*, chest infection, sore throat, pain killer*`,
   ...list`right now, all right, right away, black tea, black coffee, a faint line`,
 ];
 

@@ -1,7 +1,13 @@
 // Finds the words of many lists in one pass over a text.
 import { SPACE } from './units.js';
 
-const newNode = () => ({ next: new Map(), lists: [], isHarmless: false });
+const newNode = () => ({ next: undefined, listNumbers: [], isHarmless: false });
+
+function child(node, code) {
+  node.next ??= new Map();
+  if (!node.next.has(code)) node.next.set(code, newNode());
+  return node.next.get(code);
+}
 
 /** "stool*" also finds "stools", and "can't" also finds "cant". */
 function spellings(word, toUnits) {
@@ -16,20 +22,21 @@ function spellings(word, toUnits) {
 /** A word inside a harmless one is not found: 心 in 担心, "stroke" in "heat stroke". */
 export function buildLexicon(toUnits, lists, harmless = []) {
   const root = newNode();
-  const child = (node, code) => node.next.get(code) ?? node.next.set(code, newNode()).get(code);
   const nodesOf = words =>
     new Set(
       words.flatMap(word => spellings(word, toUnits)).map(codes => codes.reduce(child, root)),
     );
-  for (const list of new Set(lists)) for (const node of nodesOf(list)) node.lists.push(list);
+  const distinct = [...new Set(lists)];
+  distinct.forEach((list, number) => nodesOf(list).forEach(node => node.listNumbers.push(number)));
   for (const node of nodesOf(harmless)) node.isHarmless = true;
-  return root;
+  return { root, lists: distinct };
 }
 
 /** Maps each list that occurs to its places, in order, as units from `start` to before `end`. */
-export function findWords(root, units) {
+export function findWords({ root, lists }, units) {
   const { codes, letterCount, unitOf, firstLetter } = units;
   const places = new Map();
+  const placesByNumber = Array(lists.length);
   const [nodes, ends] = [[], []];
   let harmlessUntil = 0;
   for (let start = 0; start < units.length; start++) {
@@ -37,11 +44,11 @@ export function findWords(root, units) {
     let harmlessEnd = 0;
     let node = root;
     for (let at = firstLetter[start]; at < letterCount; at++) {
-      node = node.next.get(codes[at]);
+      node = node.next?.get(codes[at]);
       if (!node) break;
       const end = unitOf[at] + 1;
       if (node.isHarmless && units.inOneClause(start, end - 1)) harmlessEnd = end;
-      if (node.lists.length > 0) {
+      if (node.listNumbers.length > 0) {
         nodes[count] = node;
         ends[count++] = end;
       }
@@ -49,13 +56,13 @@ export function findWords(root, units) {
     // Longest first, since a list keeps no word that lies inside another of its own.
     while (count-- > 0 && ends[count] > harmlessUntil && ends[count] >= harmlessEnd) {
       const place = { start, end: ends[count] };
-      for (const list of nodes[count].lists) {
-        const earlier = places.get(list);
-        if (!earlier) places.set(list, [place]);
+      for (const number of nodes[count].listNumbers) {
+        const earlier = placesByNumber[number];
+        if (!earlier) places.set(lists[number], (placesByNumber[number] = [place]));
         else if (earlier[earlier.length - 1].end < place.end) earlier.push(place);
       }
     }
-    harmlessUntil = Math.max(harmlessUntil, harmlessEnd);
+    if (harmlessEnd > harmlessUntil) harmlessUntil = harmlessEnd;
   }
   return places;
 }
