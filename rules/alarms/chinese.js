@@ -42,7 +42,7 @@ const FAINTING = [
   ...combine(list`失去 丧失 没 没有 没了 没有了 无`, list`意识`),
   ...list`昏迷 休克 不省人事 人事不省 不醒人事 人事不知 叫不醒 喊不醒 唤不醒 叫不应 喊不应`,
   ...list`失去知觉 失去了知觉 失去了意识 眼前一黑 两眼一黑 黑蒙 黑朦 黑矇 运倒 云倒 猝倒 晕低`,
-  ...list`心脏骤停 心跳骤停 倒地不起 倒在地 倒在了地 倒地上 昏睡不醒 人没知觉 人没有知觉 人就没知觉`,
+  ...list`心脏骤停 心跳骤停 倒地不起 要晕了 倒在地 倒在了地 倒地上 昏睡不醒 人没知觉 人没有知觉 人就没知觉`,
 ];
 const CONSCIOUSNESS = list`意识 神志 神智`;
 const LOST = list`丧失 不清 模糊 全无 障碍 消失`;
@@ -57,7 +57,7 @@ const NO_RESPONSE = list`没反应 没有反应 无反应 不答应 不醒`;
 const ONE_SIDE = list`左 右 一侧 一边 一只 一条 单侧 单边 半边 半侧 半个`;
 const HALF_OF_BODY = [
   ...combine(list`半边 半侧 一侧 一边 左侧 右侧 左边 右边`, list`身 肢体 手脚 脸 面部 的身 的脸`),
-  ...list`左半 右半 半身 半个身 半边 偏身`,
+  ...list`左半 右半 左肢 右肢 半身 半个身 半边 偏身`,
 ];
 const LIMB = list`手 臂 胳膊 胳臂 腿 脚 肢 身 脸`;
 const BOTH_SIDES = list`四肢 全身 浑身 双 两 周身`;
@@ -68,7 +68,7 @@ const WEAK = [
 const PARALYSED = [
   ...combine(CANNOT, list`动 活动 抬`),
   ...combine(list`抬 举 拿 握 抓`, list`不起 不动 不住 不了 不稳`),
-  ...list`动不了 动弹不得 不听使唤 不好使 不灵 没知觉 没有知觉 无知觉 失去知觉 瘫`,
+  ...list`动不了 动弹不得 不听使唤 不好使 不灵 没知觉 没有知觉 没直觉 没有直觉 无知觉 失去知觉 瘫`,
 ];
 const NUMB = list`麻 发木`;
 const ARM = list`手 胳膊 胳臂 手臂`;
@@ -91,7 +91,7 @@ const BLIND = list`看不见 看不到 失明`;
 // Bleeding
 
 const BLACK_STOOL = list`黑便 黑大便 黑屎 黑粪 柏油便 柏油样 拉黑色 便黑 血便 便血 拉血`;
-const STOOL = list`大便 便便 粪便 屎 排便 拉的 拉出 大号 大变 大遍`;
+const STOOL = list`大便 便便 稀便 软便 粪便 屎 排便 拉的 拉出 大号 大变 大遍`;
 const BLACK = list`黑 柏油 沥青 酱油`;
 const OTHER_DARK_THINGS = list`脸 面色 眼 皮肤 嘴 舌 尿 小便 月经`;
 const BLOOD_BROUGHT_UP = list`吐血 呕血 咳血 咯血 喀血 血痰`;
@@ -146,7 +146,7 @@ const STRUCK_ON = [
   ...combine(STRUCK, list`到 着 了 破 伤 在 倒了 的 得 击`),
   ...list`碰到 碰了 碰破 碰伤 伤到 伤了`,
 ];
-const INJURED = list`着地 朝下 受伤 外伤 碰到 碰了 碰在 碰破`;
+const INJURED = list`着地 朝下 受伤 重伤 外伤 碰到 碰了 碰在 碰破`;
 const FELL = list`摔 跌倒 跌了 滑倒 绊倒`;
 const WOUND = list`包 流血 出血 破了 肿 痛 疼 缝`;
 const CONCUSSION = list`脑震荡 脑外伤 撞头 碰头了`;
@@ -241,6 +241,7 @@ const wordings = {
   breathing: [
     wording(CANNOT_BREATHE),
     wording(BREATHING, inClause(6, SWALLOWING_OR_WALKING), LABOURED),
+    wording(list`气`, inClause(6), list`提不上来 上不来`),
     wording(CANNOT_LIE_FLAT),
     wording(LYING, inClause(4), SHORT_OF_AIR),
   ],
@@ -300,14 +301,14 @@ const negation = {
   ],
   assertions: list`
     很 好痛 好疼 特别 非常 有点 有些 一直 还在 还是 又犯 又来 越来越 加重 厉害 严重 得 的厉害
-    这么 那么 过这么 过那么 成这样 就是 吧`,
+    这么 那么 过这么 过那么 成这样 是疼 是痛 就是 吧`,
   returns: list`又犯了 又有了 又来了 又开始了 又疼 又痛 今天有了 现在有了 才会 才有`,
   lookAlikes: [
     wording(
       list`有没有 有没 有无 有木有 是不是 会不会 要不 要不是 痛不 疼不 不过 时有时无 若有若无`,
     ),
     wording(
-      list`以前 之前 从前 原来 本来 原本 起初 不是 并非 没有一天 没有哪天 没一天`,
+      list`以前 之前 从前 原来 本来 原本 起初 不是 并非 才能 怎样 如何 没有一天 没有哪天 没一天`,
       inClause(4),
       list`没 没有 无 未 不`,
     ),

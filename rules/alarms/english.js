@@ -56,21 +56,28 @@ const ONE_SIDE = list`left, right, one, half, half of`;
 const LIMB = list`arm, leg, hand, side, sided, foot, face, body`;
 const WEAK = list`
   weak, weaker, weakness, weekness, numb, numbness, limp, dead, useless, floppy, paraly*, dragging
-  won't move, won't work, not moving, not working, isn't working, no strength, no feeling, lost strength
+  won't move, won't work, not moving, not working, isn't working
+  no strength, no feeling, lost strength
   lost feeling, lost the use, lost all feeling, can't move, cannot move, can't lift`;
 const USE = list`move, lift, raise, feel, use`;
 const OWN_LIMB = list`arm, leg, hand, side, face`;
 const FACE = list`face, facial, mouth, smile, lip`;
-const DROOPING = list`droop*, drop, dropped, dropping, drooped, crooked, lopsided, uneven, sagging, twisted`;
+const DROOPING = list`
+  droop*, drop, dropped, dropping, drooped, crooked, lopsided, uneven, sagging, twisted`;
 const SPEECH = list`speech, speach, words, speaking, talking`;
-const SLURRED = list`garbled, jumbled, muddled, unclear, not making sense, won't come out, coming out wrong, funny`;
+const SLURRED = list`
+  garbled, jumbled, muddled, unclear, not making sense, won't come out, coming out wrong, funny`;
 const SLURRING = list`slurred speech*, slur, slurs, slurred, slured, slurring, sluring, aphasia`;
-const SPEAK = list`speak, speaking, talk, talking, get my words, get the words, get words, finding words`;
+const SPEAK = list`
+  speak, speaking, talk, talking, get my words, get the words, get words, finding words`;
 const WITH_SOMEONE = list`to, with, now, right now, on the phone, english, chinese, today`;
 const STROKE = list`a stroke, another stroke, a mini stroke, a tia, a strok, a stoke`;
-const STROKE_SIGNS = list`stroke symptoms, stroke signs, signs of a stroke, signs of stroke, paralysed, paralyzed`;
+const STROKE_SIGNS = list`
+  stroke symptoms, stroke signs, signs of a stroke, signs of stroke, paralysed, paralyzed`;
 const SUDDENLY = list`sudden, suddenly`;
-const BLIND = list`blind, can't see, cannot see, lost vision, lost my vision, lost my sight, loss of vision, vision loss`;
+const BLIND = list`
+  blind, can't see, cannot see, lost vision, lost my vision, lost my sight, loss of vision
+  vision loss`;
 
 // Bleeding
 
@@ -151,7 +158,8 @@ const TOOK_TOO_MUCH = phrases(
   list`took, taken`,
   list`too many, too much, double, twice as, two doses, 2 doses, both doses`,
 );
-const BY_MISTAKE = list`by mistake, by accident, accidentally, accidently, mistakenly, instead of one, instead of 1`;
+const BY_MISTAKE = list`
+  by mistake, by accident, accidentally, accidently, mistakenly, instead of one, instead of 1`;
 const MORE_THAN_ONE = list`two, three, four, 2, 3, 4, another, again, second, both`;
 
 const wordings = {
@@ -245,7 +253,8 @@ const harmless = [
   ...phrases(list`blood`, list`pressure, presure, test*, thinner*, sugar, work, result*, oxygen`),
   ...phrases(list`twice, two times`, list`a day, daily, per day, a week, every day, each day`),
   ...phrases(list`speak, speaking, talk, talking`, WITH_SOMEONE),
-  ...list`heart rate, heart burn, chest x ray, chest xray, chest strap, breathing exercise*, chest infection, sore throat, pain killer*`,
+  ...list`heart rate, heart burn, chest x ray, chest xray, chest strap, chest infection`,
+  ...list`breathing exercise*, sore throat, pain killer*`,
   ...list`right now, all right, right away, black tea, black coffee, a faint line`,
 ];
 
@@ -264,14 +273,14 @@ const negation = {
     ...list`
       fever, cough, dizziness, dizzy, palpitations, nausea, vomiting, headache*, swelling, sweating
       tiredness, fatigue, bruising, weakness, numbness, symptoms, side effects, falls, speech
-      trouble breathing, difficulty breathing`,
+      sore throat, trouble breathing, difficulty breathing`,
     ...[CHEST_PAIN, CHEST, PAIN, PRESSURE, FAINTING, SLURRING].flat(),
     ...[BLACK_STOOL, BLACK, BLEEDING, BREATHLESS].flat(),
   ],
   assertions: list`
     like this, like that, like it, this bad, that bad, so bad, as bad, this much, so much, this long
     this strong, this severe, quite like, before, until, till, unless, except, at first, than, often
-    is back, came back, is worse, is getting, is still, has started, started`,
+    is back, came back, is worse, is getting, is still, has started, started, can't, cannot, took`,
   returns: list`
     it's back, it is back, came back, come back, now i do, now i have it, now it does, today i do
     only when, only on, only if, except when`,

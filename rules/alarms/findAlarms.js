@@ -47,7 +47,7 @@ function read(text, { toUnits, lexicon, wordings, negation }, ownLexicon) {
   return {
     wordsOf(kind) {
       for (const steps of wordings[kind]) {
-        const match = findWording(steps, reading, candidate => !isDenied(candidate));
+        const match = findWording(steps, reading, isDenied);
         if (match) return text.slice(units.from[match[0].start], units.to[match.at(-1).end - 1]);
       }
       return undefined;

@@ -56,7 +56,9 @@ export function findWords({ root, lists }, units) {
     // Longest first, since a list keeps no word that lies inside another of its own.
     while (count-- > 0 && ends[count] > harmlessUntil && ends[count] >= harmlessEnd) {
       const place = { start, end: ends[count] };
-      for (const number of nodes[count].listNumbers) {
+      const { listNumbers } = nodes[count];
+      for (let index = 0; index < listNumbers.length; index++) {
+        const number = listNumbers[index];
         const earlier = placesByNumber[number];
         if (!earlier) places.set(lists[number], (placesByNumber[number] = [place]));
         else if (earlier[earlier.length - 1].end < place.end) earlier.push(place);

@@ -37,6 +37,7 @@ function coverage(negation, reading) {
     findWording(lookAlike, reading, match => {
       const { start, end } = match.at(-1);
       for (let unit = start; unit < end; unit++) isLookAlike[unit] = 1;
+      return true;
     });
   }
   for (let unit = units.length - 1; unit >= 0; unit--) {
@@ -82,7 +83,9 @@ export function denialIn(text, negation, reading) {
   // "Never had chest pain like this"; "no chest pain for years, and now it's back".
   function isAsserted(from, end) {
     const assertion = nextOf(assertions, from);
-    if (assertion?.start <= end && units.inOneClause(end - 1, assertion.end - 1)) return true;
+    if (assertion && assertion.start <= end && units.inOneClause(end - 1, assertion.end - 1)) {
+      return true;
+    }
     const itReturns = nextOf(returns, end);
     return itReturns !== undefined && units.inOneSentence(end - 1, itReturns.start);
   }
@@ -91,8 +94,10 @@ export function denialIn(text, negation, reading) {
   function isNegated(match, start, end) {
     covered ??= coverage(negation, reading);
     if (covered[start] && units.inOneClause(start, end - 1) && !isAsserted(start, end)) return true;
-    const within = (place, index) => index > 0 && covered[place.start] > match[index - 1].end;
-    return match.some(within) && !isAsserted(end, end);
+    for (let index = 1; index < match.length; index++) {
+      if (covered[match[index].start] > match[index - 1].end) return !isAsserted(end, end);
+    }
+    return false;
   }
 
   return match => {

@@ -54,28 +54,22 @@ function eachLetter(text, visit) {
   }
 }
 
-function countLetters(text) {
-  let count = 0;
-  eachLetter(text, () => count++);
-  return count;
-}
-
-// Arrays of a fixed size, because growing them took most of the time on a long message.
+// The arrays start at the text's size, since growing them is slow on a long message.
 class Units {
   length = 0;
   letterCount = 0;
   nextBreak = NO_BREAK;
 
-  constructor(mostUnits, mostLetters) {
+  constructor(size) {
     // The folded letters as code points, and the unit that each belongs to.
-    this.codes = Array(mostLetters);
-    this.unitOf = Array(mostLetters);
+    this.codes = Array(size);
+    this.unitOf = Array(size);
     // For each unit: its first letter, its place in the text, and its clause and sentence.
-    this.firstLetter = Array(mostUnits);
-    this.from = Array(mostUnits);
-    this.to = Array(mostUnits);
-    this.clause = Array(mostUnits);
-    this.sentence = Array(mostUnits);
+    this.firstLetter = Array(size);
+    this.from = Array(size);
+    this.to = Array(size);
+    this.clause = Array(size);
+    this.sentence = Array(size);
   }
 
   noteBreak(strength) {
@@ -109,8 +103,7 @@ class Units {
 
 /** Every character but a space is a unit. People use a space as a comma, so it ends a clause. */
 export function toCharacters(text) {
-  const count = countLetters(text);
-  const units = new Units(count, count);
+  const units = new Units(text.length);
   eachLetter(text, (letter, from, to) => {
     // 、 joins the items of a list, which one negation can cover.
     if (letter.code !== LIST_COMMA) units.noteBreak(letter.breaks);
@@ -123,8 +116,7 @@ export function toCharacters(text) {
 
 /** Every word is a unit, spelt with a closing space. An emoji is a word of its own. */
 export function toWords(text) {
-  const count = countLetters(text);
-  const units = new Units(count, 2 * count);
+  const units = new Units(text.length);
   let previous;
   eachLetter(text, (letter, from, to) => {
     if (letter.partsWords) {

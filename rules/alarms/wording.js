@@ -33,42 +33,46 @@ export function firstFrom(places, unit) {
   return low;
 }
 
-/** The last unit at which the next word may start. */
-function reachOf(gap, from, places) {
-  let reach = from + gap.most;
-  for (const barrier of gap.barriers) {
-    const found = places.get(barrier);
-    const next = found?.[firstFrom(found, from)];
+/** Cuts `reach`, the last unit at which the next word may start, at the first barrier. */
+function beforeBarriers(from, reach, barriers) {
+  for (const places of barriers) {
+    const next = places[firstFrom(places, from)];
     if (next && next.end <= reach) reach = next.end - 1;
   }
   return reach;
 }
 
-/** The places of the first match that `accept` takes, one for each list. */
-export function findWording(steps, { units, places }, accept) {
+/** The places of the first match that `skips` lets through, one for each list. */
+export function findWording(steps, { units, places }, skips) {
   if (!steps.every(({ words }) => places.has(words))) return undefined;
-  const match = [];
+  const placesOf = steps.map(({ words }) => places.get(words));
+  const barriersOf = steps.map(({ gap }) => gap.barriers.map(list => places.get(list) ?? []));
+  const sectionsOf = steps.map(({ gap }) => units[gap.within]);
+  const match = Array(steps.length);
 
-  function continues(index) {
-    if (index === steps.length) return accept(match);
-    const { words, gap } = steps[index];
-    const candidates = places.get(words);
+  function continues(index, limit = units.length) {
+    if (index === steps.length) return !skips(match);
+    const candidates = placesOf[index];
     const from = match[index - 1].end;
+    let reach = Math.min(from + steps[index].gap.most, limit);
     let at = firstFrom(candidates, from);
-    if (at === candidates.length || candidates[at].start > from + gap.most) return false;
-    const reach = reachOf(gap, from, places);
+    if (at === candidates.length || candidates[at].start > reach) return false;
+    reach = beforeBarriers(from, reach, barriersOf[index]);
     for (; at < candidates.length && candidates[at].start <= reach; at++) {
       const { start } = candidates[at];
-      if (start > from && units[gap.within][start] !== units[gap.within][from - 1]) break;
+      if (start > from && sectionsOf[index][start] !== sectionsOf[index][from - 1]) break;
       match[index] = candidates[at];
       if (continues(index + 1)) return true;
     }
     return false;
   }
 
-  for (const first of places.get(steps[0].words)) {
-    match[0] = first;
-    if (continues(1)) return match;
+  // A second word belongs to the nearest first word: in 胸闷，没有胸口疼, to 胸口.
+  const firsts = placesOf[0];
+  for (let at = 0; at < firsts.length; at++) {
+    match[0] = firsts[at];
+    const hasRival = at + 1 < firsts.length && firsts[at + 1].start >= firsts[at].end;
+    if (continues(1, hasRival ? firsts[at + 1].end - 1 : units.length)) return match;
   }
   return undefined;
 }

@@ -25,7 +25,7 @@ export const ALARMING = {
     I think she's having a stroke · trouble speaking since breakfast · my arm went numb`,
   bleeding: lines`
     大便发黑 · 这两天拉的都是黑色的 · 大便像柏油一样 · 早上吐了一口血 · 痰里带血丝 · 咳血
-    鼻血止不住 · 流鼻血半小时了，怎么都止不住 · 牙龈不停地出血 · 伤口血流不止 · 解了黑色的大便 · 嘔血
+    鼻血止不住 · 流鼻血半小时了，怎么都止不住 · 牙龈不停地出血 · 伤口血流不止 · 解了黑色的大便 · 排了两回黑色稀便 · 嘔血
     My stools are black · black, tarry poo this morning · I coughed up some blood · vomitting blood
     the nosebleed won’t stop · cut my finger and it wont stop bleeding · there is blood in my vomit
     My nose is bleeding, it just will not stop · I can't stop the bleeding · he is bleeding heavily`,
@@ -68,7 +68,8 @@ export const DENIED = lines`
   palpitations without chest pain · No chest pain or pressure · I fell but didn't hit my head
   Chest pain: no · no more chest pain · No trouble breathing · my stools are not black
   neither chest pain nor slurred speech · I'm not coughing up blood · No dizziness, no chest pain
-  No shortness of breath at rest · no black or bloody stools · Fainting: none`;
+  No shortness of breath at rest · no black or bloody stools · Fainting: none
+  有点胸闷，没有胸口疼`;
 
 export const NOT_REALLY_DENIED = lines`
   有没有可能是胸痛 · 有没有胸痛的药 · 不停地胸痛 · 没有，胸痛又来了 · 胸痛没有缓解 · 没有力气、胸痛
@@ -80,6 +81,7 @@ export const NOT_REALLY_DENIED = lines`
   I can't walk without chest pain · not sure if it's chest pain · no relief from the chest pain
   No fever, chest pain when I walk or climb · my chest has never hurt this much
   no chest pain but I fainted · no chest pain until today · Chest pain: no better
-  The chest pain is not going away · not a day without chest pain · No my chest hurts
+  The chest pain is not going away · not a day without chest pain · No my chest hurts · no cant breathe
   I haven't had chest pain in years and now it's back · No chest pain at rest, only on the stairs
-  没有头晕，不过晕倒了一次 · 时有时无胸痛 · 不是胸痛就是头晕 · 好久没有胸痛，今天又犯了`;
+  没有头晕，不过晕倒了一次 · 时有时无胸痛 · 不是胸痛就是头晕 · 好久没有胸痛，今天又犯了
+  怎样才能不再晕倒 · 胸口不是胸闷是疼`;
