@@ -24,3 +24,19 @@ export const CROSSES_THRESHOLD = {
 
 export const isFlagged = reading =>
   VITALS_OF[reading.kind].some(vital => CROSSES_THRESHOLD[vital](reading[vital]));
+
+/** Starting values, which the owner can edit. A `High` one counts itself; a `Low` one does not. */
+export const DEFAULT_URGENT_LIMITS = {
+  systolicHigh: 180,
+  systolicLow: 90,
+  diastolicHigh: 120,
+  pulseHigh: 150,
+  pulseLow: 40,
+  spo2Low: 90,
+};
+
+export const isUrgentValue = (vital, value, limits) =>
+  typeof value === 'number' && (value >= limits[`${vital}High`] || value < limits[`${vital}Low`]);
+
+export const urgentVitalsIn = (values, limits) =>
+  VITALS.filter(vital => isUrgentValue(vital, values[vital], limits));

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { alarmsIn, STARTER_ALARM_PHRASES } from '../alarmPhrases.js';
+import { findAlarms } from '../alarms/findAlarms.js';
+import { ALARM_KINDS } from '../alarms/kinds.js';
 import { excerptAround } from '../excerpt.js';
 import { completeMention, mentionCandidates, mentionedIn } from '../mentions.js';
 import { withPatientName } from '../quickReplies.js';
@@ -13,7 +14,9 @@ test.each([
   ['The Manchest painter came.', []],
   ['', []],
 ])('alarm phrases in %j', (text, found) => {
-  expect(alarmsIn(text, STARTER_ALARM_PHRASES)).toEqual(found);
+  const phrases = ['胸痛', '晕倒', 'chest pain', 'black stool'];
+  const alarms = findAlarms(text, { kindsOff: ALARM_KINDS, phrases });
+  expect(alarms.map(({ words }) => words)).toEqual(found);
 });
 
 test('a mention names the longest member that fits, and never part of a word', () => {

@@ -1,4 +1,9 @@
 export default {
+  starter_edited: {
+    status: 409,
+    en: 'This form has been edited since it was copied, so it is not replaced.',
+    zh: '该表单复制后已被修改，因此不会被替换。',
+  },
   due_date_past: {
     status: 400,
     en: 'The due date cannot be in the past.',

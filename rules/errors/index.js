@@ -3,6 +3,7 @@ import { fillIn } from '../text.js';
 import accounts from './accounts.js';
 import broadcasts from './broadcasts.js';
 import common from './common.js';
+import concerns from './concerns.js';
 import consultations from './consultations.js';
 import followUps from './followUps.js';
 import images from './images.js';
@@ -16,6 +17,7 @@ export const ERRORS = {
   ...patients,
   ...images,
   ...consultations,
+  ...concerns,
   ...broadcasts,
   ...teamChat,
   ...imports,

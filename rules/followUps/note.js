@@ -1,7 +1,10 @@
 // The timeline note that a submitted form becomes.
-import { hasChinese } from '../text.js';
+import sortBy from 'lodash/sortBy.js';
+import { highestLevel, priorityOf } from '../concerns.js';
+import { cutText, hasChinese } from '../text.js';
+import { DEFAULT_URGENT_LIMITS, isUrgentValue } from '../vitals.js';
 import { shownQuestions } from './answers.js';
-import { meetsAttentionRule } from './attention.js';
+import { attentionLevel } from './attention.js';
 import { unitOf } from './questions.js';
 import { vitalConcerns } from './vitalAnswers.js';
 
@@ -15,33 +18,63 @@ const STAMPS = {
   zh: { corrected: '已更正', voided: '已作废' },
 };
 
+const LINES_IN_A_CONCERN = 6;
+const ANSWER_IN_A_CONCERN = 200;
+
 /**
- * One line per question that was asked. A skipped one has the answer null. `concern` says why
- * the answer needs review: `attention`, `flagged`, `unusable`, or null.
+ * One line per question that was asked. A skipped one has the answer null. `concern` says why the
+ * answer needs a person: `attention`, `flagged`, `unusable`, `alarm` or null; `level`, how soon.
+ * The options are the studio's: its `urgentLimits`, and `alarmsIn(text)`, which finds alarm wording.
  */
-export function noteLines(questions, answers) {
+export function noteLines(
+  questions,
+  answers,
+  { urgentLimits = DEFAULT_URGENT_LIMITS, alarmsIn } = {},
+) {
   const concerns = vitalConcerns(questions, answers);
   return shownQuestions(questions, answers).map(question => {
-    const answer = answers[question.id] ?? null;
-    const ruleConcern = meetsAttentionRule(question, answer) ? 'attention' : null;
-    return {
-      questionId: question.id,
-      question: question.text,
-      answer,
-      unit: unitOf(question),
-      concern: concerns[question.vital] ?? ruleConcern,
-    };
+    const { id: questionId, text, type, vital } = question;
+    const answer = answers[questionId] ?? null;
+    const ruleLevel = attentionLevel(question, answer);
+    const isUrgentVital = isUrgentValue(vital, answer, urgentLimits);
+    const isAlarming = type === 'text' && answer !== null && alarmsIn?.(answer).length > 0;
+    const concern =
+      concerns[vital] ||
+      (ruleLevel && 'attention') ||
+      (isUrgentVital && 'flagged') ||
+      (isAlarming && 'alarm') ||
+      null;
+    const level = isUrgentVital || isAlarming ? 'urgent' : (ruleLevel ?? (concern && 'review'));
+    return { questionId, question: text, answer, unit: unitOf(question), concern, level };
   });
 }
 
 export const concernsIn = lines => lines.filter(({ concern }) => concern);
+
+/** The `{level, detail}` of the concern that these lines raise, or null. */
+export function concernOfForm(title, lines) {
+  const worrying = sortBy(concernsIn(lines), ({ level }) => priorityOf(level));
+  if (worrying.length === 0) return null;
+  const shortened = line =>
+    line.concern === 'alarm'
+      ? { ...line, answer: cutText(line.answer, ANSWER_IN_A_CONCERN) }
+      : line;
+  return {
+    level: highestLevel(worrying.map(({ level }) => level)),
+    detail: {
+      title,
+      lines: worrying.slice(0, LINES_IN_A_CONCERN).map(shortened),
+      lineCount: worrying.length,
+    },
+  };
+}
 
 /** The lines whose answer differs, each with the earlier one as `before`. */
 export function changedLines(earlierLines, lines) {
   const lineOf = (list, { questionId }) => list.find(line => line.questionId === questionId);
   const noLongerAsked = earlierLines
     .filter(line => !lineOf(lines, line))
-    .map(line => ({ ...line, answer: null, concern: null }));
+    .map(line => ({ ...line, answer: null, concern: null, level: null }));
   return [...lines, ...noLongerAsked]
     .map(line => ({ ...line, before: lineOf(earlierLines, line)?.answer ?? null }))
     .filter(({ answer, before }) => JSON.stringify(answer) !== JSON.stringify(before));

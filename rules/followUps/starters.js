@@ -4,9 +4,13 @@
 const SPEAKERS = { en: english => english, zh: (_english, chinese) => chinese };
 
 const yesNo = (id, text) => ({ id, text, type: 'yesno', required: true });
-const warning = (id, text, answer = true) => ({
+const watched = (id, text, answer = true) => ({
   ...yesNo(id, text),
   attention: { answers: [answer] },
+});
+const warning = (id, text) => ({
+  ...yesNo(id, text),
+  attention: { answers: [true], level: 'urgent' },
 });
 const choice = (id, text, options) => ({ id, text, type: 'single', options, required: true });
 const ifYes = questionId => ({ showIf: { questionId, equals: true } });
@@ -62,6 +66,18 @@ function dailyLife(say) {
   return { ...choice('dailyLife', text, steps), attention: { answers: steps.slice(-1) } };
 }
 
+function latestEcg(say) {
+  const results = say(
+    ['Normal (sinus) rhythm', 'Not done yet', 'AF or flutter', 'Not sure'],
+    ['窦性心律', '还没有做', '房颤或房扑', '不清楚'],
+  );
+  const text = say(
+    'What did your latest ECG or Holter show?',
+    '最近一次心电图或动态心电图的结果是？',
+  );
+  return { ...choice('ecg', text, results), attention: { answers: [results[2]] } };
+}
+
 const FORMS = {
   routine: say => ({
     title: say('Routine AF check', '房颤常规随访'),
@@ -94,7 +110,7 @@ const FORMS = {
           ['华法林', '利伐沙班', '达比加群', '阿哌沙班', '艾多沙班', '其他或不清楚'],
         ),
       ),
-      warning('stopped', say('Have you stopped taking it?', '您停药了吗？')),
+      watched('stopped', say('Have you stopped taking it?', '您停药了吗？')),
       {
         id: 'missed',
         text: say('Doses missed in the last two weeks', '近两周漏服了几次？'),
@@ -132,7 +148,7 @@ const FORMS = {
         type: 'number',
         decimals: 2,
         required: true,
-        attention: { below: 2, above: 3 },
+        attention: { below: 2, above: 3, urgentFrom: 4 },
       },
       {
         id: 'dose',
@@ -149,20 +165,17 @@ const FORMS = {
     title: say('After ablation', '消融术后随访'),
     questions: [
       palpitations(say),
-      choice(
-        'ecg',
-        say('What did your latest ECG or Holter show?', '最近一次心电图或动态心电图的结果是？'),
-        say(
-          ['Normal (sinus) rhythm', 'Not done yet', 'AF or flutter', 'Not sure'],
-          ['窦性心律', '还没有做', '房颤或房扑', '不清楚'],
-        ),
+      latestEcg(say),
+      watched(
+        'anticoagulant',
+        say('Are you still taking a blood thinner?', '还在服用抗凝药吗？'),
+        false,
       ),
-      yesNo('anticoagulant', say('Are you still taking a blood thinner?', '还在服用抗凝药吗？')),
-      yesNo('swelling', say('Is your groin swollen?', '大腿根穿刺处有肿胀吗？')),
+      watched('swelling', say('Is your groin swollen?', '大腿根穿刺处有肿胀吗？')),
       warning('fever', say('Have you had a fever?', '最近有发热吗？')),
       warning('swallowing', say('Does it hurt to swallow?', '吞咽时疼痛吗？')),
       strokeSigns(say),
-      warning('breathless', say('Is your breathing getting worse?', '气短在加重吗？')),
+      watched('breathless', say('Is your breathing getting worse?', '气短在加重吗？')),
     ],
   }),
   home: say => ({

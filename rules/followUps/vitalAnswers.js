@@ -1,6 +1,6 @@
 // Number questions that stand for a vital sign.
 import { readingSchema } from '../schemas/readings.js';
-import { CROSSES_THRESHOLD, VITALS_OF } from '../vitals.js';
+import { CROSSES_THRESHOLD, VITAL_LIMITS, VITALS_OF } from '../vitals.js';
 
 const WORDINGS = {
   systolic: /systolic|\bsbp\b|(upper|top) number|收缩压|高压/i,
@@ -17,13 +17,23 @@ export function proposeVital(wording) {
   return named.length === 1 ? named[0] : null;
 }
 
-/** Each kind that was answered at all, with its `reading` if the answers make a valid one. */
-function attemptedReadings(questions, answers) {
-  const { systolic, diastolic, pulse, spo2 } = Object.fromEntries(
+const vitalsIn = (questions, answers) =>
+  Object.fromEntries(
     questions.filter(({ vital }) => vital).map(({ id, vital }) => [vital, answers[id]]),
   );
+
+const isPossiblePulse = pulse =>
+  Number.isInteger(pulse) && pulse >= VITAL_LIMITS.pulse.min && pulse <= VITAL_LIMITS.pulse.max;
+
+/** Each kind that was answered at all, with its `reading` if the answers make a valid one. */
+function attemptedReadings({ systolic, diastolic, pulse, spo2 }) {
   return [
-    (systolic ?? diastolic) !== undefined && { kind: 'bp', systolic, diastolic, pulse },
+    (systolic ?? diastolic) !== undefined && {
+      kind: 'bp',
+      systolic,
+      diastolic,
+      ...(isPossiblePulse(pulse) && { pulse }),
+    },
     spo2 !== undefined && { kind: 'spo2', spo2 },
   ]
     .filter(Boolean)
@@ -31,14 +41,18 @@ function attemptedReadings(questions, answers) {
 }
 
 export const readingsIn = (questions, answers) =>
-  attemptedReadings(questions, answers).flatMap(({ reading }) => reading ?? []);
+  attemptedReadings(vitalsIn(questions, answers)).flatMap(({ reading }) => reading ?? []);
 
-/** By vital: `flagged` where it gets its reading flagged, and `unusable` where it makes none. */
-export const vitalConcerns = (questions, answers) =>
-  Object.fromEntries(
-    attemptedReadings(questions, answers).flatMap(({ kind, reading }) =>
+/** By vital: `flagged` where it gets its reading flagged, and `unusable` where no reading can hold it. */
+export function vitalConcerns(questions, answers) {
+  const vitals = vitalsIn(questions, answers);
+  const concerns = Object.fromEntries(
+    attemptedReadings(vitals).flatMap(({ kind, reading }) =>
       VITALS_OF[kind]
         .filter(vital => !reading || CROSSES_THRESHOLD[vital](reading[vital]))
         .map(vital => [vital, reading ? 'flagged' : 'unusable']),
     ),
   );
+  if (vitals.pulse !== undefined && !isPossiblePulse(vitals.pulse)) concerns.pulse = 'unusable';
+  return concerns;
+}

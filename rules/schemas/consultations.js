@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { INBOX_FILTERS, THREAD_STATES } from '../threadState.js';
+import { concernIds } from './concerns.js';
 import {
   clientId,
   id,
@@ -34,7 +35,10 @@ const message = extraFields =>
     })
     .refine(body => body.text || body.imageUrl, withProblem('empty_message', ['text']));
 
-export const replySchema = message(lastSeen);
+// The patient's concerns that this reply or close resolves.
+const resolving = { resolves: concernIds.optional() };
+
+export const replySchema = message({ ...lastSeen, ...resolving });
 
 export const patientMessageSchema = message({ broadcastId: optional(id) });
 
@@ -48,7 +52,9 @@ export const handoverSchema = claimSchema.extend({
   note: text(MESSAGE_LIMIT).default(''),
 });
 
-export const threadFlagsSchema = z.object({ isUrgent: z.boolean(), needsDoctor: z.boolean() }).partial();
+export const threadFlagsSchema = z
+  .object({ isUrgent: z.boolean(), needsDoctor: z.boolean() })
+  .partial();
 
 export const filingSchema = z
   .object({
@@ -62,7 +68,7 @@ export const filingSchema = z
     withProblem('nothing_to_file', ['summary']),
   );
 
-export const closeSchema = z.object({ ...lastSeen, record: filingSchema.nullish() });
+export const closeSchema = z.object({ ...lastSeen, ...resolving, record: filingSchema.nullish() });
 
 export const readSchema = z.object({ seq });
 

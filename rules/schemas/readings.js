@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { VITAL_LIMITS, VITALS_OF } from '../vitals.js';
+import { VITAL_LIMITS, VITALS, VITALS_OF } from '../vitals.js';
 import {
   clientId,
   date,
+  decimal,
   instant,
   optional,
   pageQuery,
@@ -43,6 +44,14 @@ export const readingSchema = z
   ])
   .refine(reading => reading.date || !reading.time, withProblem('required', ['date']))
   .refine(reading => reading.time || !reading.date, withProblem('required', ['time']));
+
+const asGiven = decimal(z.number().min(0)).optional().catch(undefined);
+
+/** Whatever can be made out of an upload that was refused. */
+export const refusedReadingSchema = z.object({
+  id: clientId.catch(undefined),
+  ...Object.fromEntries(VITALS.map(name => [name, asGiven])),
+});
 
 export const readingQuery = pageQuery.extend({ kind: optional(kind) });
 

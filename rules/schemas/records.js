@@ -18,8 +18,8 @@ const recordFields = z.object({
   attachmentUrl: optional(imageUrl),
 });
 
-/** A note filed from a follow-up changes only with its answers. */
-export const isEditableRecord = ({ origin }) => origin?.kind !== 'followUp';
+/** A note filed from a follow-up changes only with its answers, and a concern's note never. */
+export const isEditableRecord = ({ origin }) => !['followUp', 'concern'].includes(origin?.kind);
 
 /** In the form, a picture may still be on the device alone. */
 export const recordFormSchema = recordFields.extend({ attachmentUrl: optional(z.string()) });

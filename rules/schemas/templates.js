@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CONCERN_LEVELS } from '../concerns.js';
 import { canAnswer, hasOptions, QUESTION_TYPES } from '../followUps/questions.js';
 import { STARTER_NAMES } from '../followUps/starters.js';
 import { VITALS } from '../vitals.js';
@@ -15,6 +16,9 @@ const questionId = z
   .max(40)
   .refine(value => !(value in {}), withProblem('bad_format'));
 
+const hasBounds = rule =>
+  (rule.below ?? rule.above ?? rule.urgentBelow ?? rule.urgentFrom) !== null;
+
 // A rule that names nothing is no rule.
 const attentionSchema = z
   .object({
@@ -24,22 +28,25 @@ const attentionSchema = z
       .default([]),
     below: optional(decimal()).default(null),
     above: optional(decimal()).default(null),
+    level: z.enum(CONCERN_LEVELS).default('review'),
+    urgentBelow: optional(decimal()).default(null),
+    urgentFrom: optional(decimal()).default(null),
   })
-  .transform(rule =>
-    rule.answers.length > 0 || (rule.below ?? rule.above) !== null ? rule : null,
-  );
+  .transform(rule => (rule.answers.length > 0 || hasBounds(rule) ? rule : null));
 
 function checkAttention(question, report) {
-  const { answers, below, above } = question.attention;
+  const { answers, below, above, urgentBelow, urgentFrom } = question.attention;
   const fits =
     question.type === 'number'
       ? answers.length === 0
       : question.type !== 'text' &&
-        (below ?? above) === null &&
+        !hasBounds(question.attention) &&
         answers.every(answer => canAnswer(question, answer));
   if (!fits) report('attention_misfit', 'attention');
   else if (below !== null && above !== null && above < below) {
     report('attention_always', 'attention', 'above');
+  } else if (urgentBelow !== null && urgentFrom !== null && urgentFrom <= urgentBelow) {
+    report('attention_always', 'attention', 'urgentFrom');
   }
 }
 

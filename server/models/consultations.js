@@ -25,9 +25,10 @@ export default {
     waitingSince: nullable(instant()),
     // The out-of-hours notice goes out once in a waiting period.
     wasGivenNotice: flag(),
+    // These three follow the patient's open concerns: see services/concerns/threadView.js.
     isUrgent: flag(),
-    // The alarm phrases that made it urgent.
     alarms: nullable(json()),
+    concerns: nullable(json()),
     needsDoctor: flag(),
     lastMessageAt: instant(),
     // The inbox's preview line, kept here so that a page is one query.

@@ -73,8 +73,7 @@ export default {
     // The member who filled it in; null when the patient did.
     submittedByName: nullable(string(50)),
     archivedRecordId: nullable(id()),
-    needsReview: flag(),
-    // What its worklist row says: the answers of concern, or the last attempt at contact.
+    // What its worklist row says: the last attempt at contact.
     headline: nullable(json()),
     // Why it was cancelled: skipped, stopped, archived or voided.
     endedAs: nullable(string(8)),

@@ -27,7 +27,8 @@ import {
 import { announcePresence } from '../services/consultations/presence.js';
 import { getConsultation, startThread } from '../services/consultations/threads.js';
 import { markRead, markReadByPatient } from '../services/consultations/unread.js';
-import { addNote, reply, withdrawReply } from '../services/consultations/writing.js';
+import { withdrawReply } from '../services/consultations/withdrawal.js';
+import { addNote, reply } from '../services/consultations/writing.js';
 import { getRecord } from '../services/records.js';
 import { changes, opens, ownersOf, PATIENT_IN_PATH, PATIENT_IN_RESULT } from './core/audit.js';
 import { get, patch, post } from './core/route.js';
@@ -52,7 +53,7 @@ export default [
     handle: (scope, { id, query }) => listMessages(scope, id, query),
   }),
   post('/consultations/:id/replies', {
-    summary: 'Reply to the patient',
+    summary: 'Reply to the patient; `resolves` names concerns that the reply settles',
     body: replySchema,
     creates: getMessage,
     audit: changes('consultation', PATIENT_IN_RESULT),
@@ -66,7 +67,7 @@ export default [
     handle: (scope, { id, body }) => addNote(scope, id, body),
   }),
   post('/messages/:id/withdraw', {
-    summary: 'Withdraw one’s own reply, and mark its thread "needs a doctor"',
+    summary: 'Withdraw one’s own reply, undo what it did, and mark its thread "needs a doctor"',
     audit: changes('consultation', PATIENT_IN_RESULT),
     handle: (scope, { id }) => withdrawReply(scope, id),
   }),

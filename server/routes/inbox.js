@@ -1,15 +1,25 @@
 import { inboxQuery } from '../../rules/schemas/consultations.js';
-import { alarmPhraseSchema, inboxSettingsSchema } from '../../rules/schemas/inboxSettings.js';
+import {
+  alarmKindSchema,
+  alarmPhraseSchema,
+  inboxSettingsSchema,
+  phraseRemovalSchema,
+  urgentLimitsPatchSchema,
+} from '../../rules/schemas/inboxSettings.js';
+import {
+  addAlarmPhrases,
+  removeAlarmPhrase,
+  switchAlarmKind,
+} from '../services/consultations/alarms.js';
 import { countConsultations, listConsultations } from '../services/consultations/inbox.js';
 import { getReplyTimes } from '../services/consultations/replyTimes.js';
 import {
-  addAlarmPhrase,
   getInboxSettings,
-  removeAlarmPhrase,
   updateInboxSettings,
+  updateUrgentLimits,
 } from '../services/consultations/settings.js';
 import { NO_ENTRY, opens, PATIENT_IN_QUERY } from './core/audit.js';
-import { get, post, remove } from './core/route.js';
+import { get, patch, post, remove } from './core/route.js';
 
 export default [
   get('/consultations', {
@@ -29,7 +39,7 @@ export default [
     handle: getReplyTimes,
   }),
   get('/inbox-settings', {
-    summary: 'Target time, alarm phrases, working hours and the out-of-hours notice',
+    summary: 'Target time, alarm wording, urgent limits, working hours and the out-of-hours notice',
     audit: NO_ENTRY,
     handle: getInboxSettings,
   }),
@@ -41,15 +51,29 @@ export default [
     handle: (scope, { body }) => updateInboxSettings(scope, body),
   }),
   post('/inbox-settings/alarm-phrases', {
-    summary: 'Add an alarm phrase',
+    summary: 'Add one or several alarm phrases, and apply them to the messages that are waiting',
     body: alarmPhraseSchema,
     audit: NO_ENTRY,
-    handle: (scope, { body }) => addAlarmPhrase(scope, body),
+    handle: (scope, { body }) => addAlarmPhrases(scope, body),
   }),
   remove('/inbox-settings/alarm-phrases', {
     summary: 'Remove an alarm phrase',
-    body: alarmPhraseSchema,
+    body: phraseRemovalSchema,
     audit: NO_ENTRY,
     handle: (scope, { body }) => removeAlarmPhrase(scope, body),
+  }),
+  patch('/inbox-settings/alarm-kinds', {
+    summary: 'Turn a kind of built-in alarm wording on or off',
+    access: 'owner',
+    body: alarmKindSchema,
+    audit: NO_ENTRY,
+    handle: (scope, { body }) => switchAlarmKind(scope, body),
+  }),
+  patch('/inbox-settings/urgent-limits', {
+    summary: 'Change the blood pressure, pulse and oxygen values that are urgent',
+    access: 'owner',
+    body: urgentLimitsPatchSchema,
+    audit: NO_ENTRY,
+    handle: (scope, { body }) => updateUrgentLimits(scope, body),
   }),
 ];

@@ -1,5 +1,11 @@
 import { readingQuery, readingSchema, trendQuery } from '../../rules/schemas/readings.js';
-import { createReading, getReading, getTrend, listReadings } from '../services/readings.js';
+import {
+  createReading,
+  getReading,
+  getTrend,
+  listReadings,
+  raiseForRefusedReading,
+} from '../services/readings.js';
 import { changes, opens, ownersOf, PATIENT_IN_PATH } from './core/audit.js';
 import { get, post } from './core/route.js';
 
@@ -29,8 +35,9 @@ export default [
     handle: (scope, { id, body }) => createReading(scope, id, body),
   }),
   post('/companion/readings', {
-    summary: 'Upload a reading',
+    summary: 'Upload a reading; one with an urgent value reaches the team even if it is refused',
     access: 'patient',
+    ifInvalid: raiseForRefusedReading,
     body: readingSchema,
     creates: getReading,
     handle: (scope, { body }) => createReading(scope, scope.patient.id, body),

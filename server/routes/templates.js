@@ -8,7 +8,7 @@ import {
 import { exportAnswers } from '../services/followUps/exporting.js';
 import { stopTemplate } from '../services/followUps/managing.js';
 import { getReport } from '../services/followUps/reports.js';
-import { copyStarterForm } from '../services/followUps/starters.js';
+import { applyStarterUpdate, copyStarterForm } from '../services/followUps/starters.js';
 import {
   createTemplate,
   getTemplate,
@@ -42,6 +42,11 @@ export default eachAfter(markOverdue, [
     creates: getTemplate,
     audit: NO_ENTRY,
     handle: (scope, { body }) => copyStarterForm(scope, body),
+  }),
+  post('/templates/:id/starter-update', {
+    summary: 'Bring an unedited copy of a starter form up to date; see hasStarterUpdate',
+    audit: NO_ENTRY,
+    handle: (scope, { id }) => applyStarterUpdate(scope, id),
   }),
   get('/templates/:id/report', {
     summary: 'Completion and on-time rates, and the spread of answers',

@@ -1,8 +1,9 @@
 // What every write brings up to date before it commits, in this order. No service calls these:
 // a table notes the rows that change (models/core/ChangeLog.js). See docs/architecture.md.
 import { broadcastCounts } from './broadcasts/counts.js';
+import { concernEvents, concernsOnThreads } from './concerns/threadView.js';
 import { followUpsOfPatients } from './followUps/patientChanges.js';
-import { worklistEntries } from './followUps/worklistEntries.js';
+import { worklistEntries, worklistEvents } from './followUps/worklistEntries.js';
 import { copyVersions } from './patientCopy.js';
 import { groupOrder } from './patients/groups.js';
 import { searchKeys } from './patients/search.js';
@@ -10,6 +11,9 @@ import { searchKeys } from './patients/search.js';
 export const DERIVATIONS = [
   followUpsOfPatients,
   worklistEntries,
+  worklistEvents,
+  concernsOnThreads,
+  concernEvents,
   searchKeys,
   groupOrder,
   copyVersions,

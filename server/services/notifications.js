@@ -16,16 +16,20 @@ export const createLocalPushGateway = realtime => ({
 });
 
 /**
- * After the commit, alerts the members who have `topic` on, except the one who caused it.
+ * After the commit, alerts the members who have a topic of `topics` on, except the one who caused it.
  * `ids` are opaque and tell the app which screen a tap opens. `userIds` narrows who is told.
  */
-export function alertMembers(scope, topic, ids, userIds) {
+export function alertMembers(scope, topics, ids, userIds) {
   scope.afterCommit(async () => {
     const members = await scope.runtime
       .openScope({ studio: scope.studio })
       .members.findAll(userIds ? { id: userIds } : {}, PER_DEVICE);
     const devices = members
-      .filter(member => member.id !== scope.callerId && wantsNotification(member, topic))
+      .filter(
+        member =>
+          member.id !== scope.callerId &&
+          [topics].flat().some(topic => wantsNotification(member, topic)),
+      )
       .map(({ id, pushToken }) => ({ userId: id, pushToken }));
     if (devices.length > 0) {
       // A device that signed in twice has two sessions. DISTINCT would cost MySQL a table on disk.

@@ -1,7 +1,13 @@
 // Blood pressure and blood oxygen readings.
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import { DateTime } from 'luxon';
 import { Refusal } from '../../rules/errors/index.js';
-import { isFlagged, VITALS_OF } from '../../rules/vitals.js';
+import { refusedReadingSchema } from '../../rules/schemas/readings.js';
+import { isFlagged, urgentVitalsIn, VITALS, VITALS_OF } from '../../rules/vitals.js';
+import { raiseConcern } from './concerns/raising.js';
+import { findConcerns } from './concerns/reading.js';
+import { getInboxSettings } from './consultations/settings.js';
 import { alertMembers } from './notifications.js';
 
 // A phone whose clock is slightly fast should not have its reading refused.
@@ -75,7 +81,7 @@ export async function removeReading(scope, { id, patientId }) {
   scope.changed(['readings'], patientId);
 }
 
-/** For a patient of the studio. */
+/** For a patient of the studio. It alerts nobody: a form raises one concern for all of its answers. */
 export async function insertReading(scope, patientId, input) {
   const reading = await scope.readings.create({
     ...input,
@@ -85,14 +91,50 @@ export async function insertReading(scope, patientId, input) {
     flagged: isFlagged(input),
   });
   scope.changed(['readings'], patientId);
-  if (reading.flagged) {
-    scope.emitToStudio('reading:flagged', reading);
-    alertMembers(scope, 'readings', { patientId, readingId: reading.id });
+  if (reading.flagged) scope.emitToStudio('reading:flagged', reading);
+  return reading;
+}
+
+const urgentVitalsOf = async (scope, values) =>
+  urgentVitalsIn(values, (await getInboxSettings(scope)).urgentLimits);
+
+export async function createReading(scope, patientId, input) {
+  await scope.patients.requireAll([patientId]);
+  const reading = await insertReading(scope, patientId, input);
+  const urgentVitals = await urgentVitalsOf(scope, reading);
+  const ids = { patientId, readingId: reading.id };
+  // A member has seen what they entered, so it needs another person only if it is urgent.
+  if (urgentVitals.length > 0 || (reading.flagged && scope.patient)) {
+    const detail = {
+      ...pick(reading, 'kind', ...VITALS, 'measuredAt'),
+      urgentVitals,
+      enteredByName: scope.user?.displayName ?? null,
+    };
+    const level = urgentVitals.length > 0 ? 'urgent' : 'review';
+    await raiseConcern(
+      scope,
+      { patientId, level, source: 'reading', sourceId: reading.id, detail },
+      { topics: 'readings', ids },
+    );
+  } else if (reading.flagged) {
+    alertMembers(scope, 'readings', ids);
   }
   return reading;
 }
 
-export async function createReading(scope, patientId, input) {
-  await scope.patients.requireAll([patientId]);
-  return insertReading(scope, patientId, input);
+/** A value beyond the limits is either a slip or an emergency, and only a person can tell which. */
+export async function raiseForRefusedReading(scope, body) {
+  const { id: sourceId, ...values } = refusedReadingSchema.safeParse(body).data ?? {};
+  const urgentVitals = await urgentVitalsOf(scope, values);
+  if (urgentVitals.length === 0) return;
+  const kind = values.spo2 === undefined ? 'bp' : 'spo2';
+  const given = Object.fromEntries(VITALS.map(vital => [vital, values[vital] ?? null]));
+  const detail = { kind, ...given, urgentVitals, isRefused: true };
+  const earlier = sourceId ? await findConcerns(scope, { sourceId }) : [];
+  if (earlier.some(one => isEqual(one.detail, detail))) return;
+  await raiseConcern(
+    scope,
+    { patientId: scope.patient.id, level: 'urgent', source: 'reading', sourceId, detail },
+    { topics: 'readings' },
+  );
 }

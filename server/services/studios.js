@@ -2,6 +2,7 @@ import isMatch from 'lodash/isMatch.js';
 import { Refusal } from '../../rules/errors/index.js';
 import { roleOf } from './accounts/profile.js';
 import { randomCode } from './accounts/secrets.js';
+import { releaseConcerns } from './concerns/taking.js';
 import { releaseClaimsOf } from './consultations/claims.js';
 import { leaveConversations } from './teamChat/conversations.js';
 
@@ -98,6 +99,7 @@ export async function removeMember(scope, userId) {
   scope.afterCommit(() => scope.runtime.realtime.disconnect({ userIds: [userId] }));
   await scope.unreads.destroy({ userId });
   await releaseClaimsOf(scope, userId);
+  await releaseConcerns(scope, { takenBy: userId });
   await leaveConversations(scope, member);
   scope.changed(['studio', 'conversations']);
 }

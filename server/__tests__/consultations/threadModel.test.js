@@ -21,6 +21,8 @@ test('state, unread and waiting time follow the specification', async () => {
   const model = { state: 'open', waitingSince: first.sentAt, claimedBy: null };
   const unread = [1, 1];
   const lastReplies = [];
+  // The messages since the last close that have not been withdrawn.
+  let episode = [first];
   const live = await server.listen(owner);
 
   async function perform({ action, who }) {
@@ -28,13 +30,15 @@ test('state, unread and waiting time follow the specification', async () => {
     const takeOverFrom = model.claimedBy;
     const actions = {
       async write() {
-        const { sentAt } = await write('Hello');
+        episode.push(await write('Hello'));
+        const { sentAt } = episode.at(-1);
         Object.assign(model, { state: 'open', waitingSince: model.waitingSince ?? sentAt });
         members.forEach((_, index) => (unread[index] += 1));
       },
       patientReads: () => patient.app.post('/companion/messages/read', { seq: 1e6 }),
       async reply() {
         lastReplies[who] = await post('replies', { text: 'Hello' });
+        episode.push(lastReplies[who]);
         Object.assign(model, { state: 'answered', waitingSince: null });
         unread[who] = 0;
       },
@@ -53,10 +57,17 @@ test('state, unread and waiting time follow the specification', async () => {
         unread[1 - who] += 1;
       },
       mark: () => members[who].patch(thread, { isUrgent: who === 0, needsDoctor: who === 1 }),
-      withdraw: () =>
-        lastReplies[who] && members[who].post(`/messages/${lastReplies[who].id}/withdraw`),
+      async withdraw() {
+        if (!lastReplies[who]) return;
+        await members[who].post(`/messages/${lastReplies[who].id}/withdraw`);
+        episode = episode.filter(message => message !== lastReplies[who]);
+        const unanswered = episode[episode.findLastIndex(one => one.senderKind === 'staff') + 1];
+        model.waitingSince = unanswered?.sentAt ?? null;
+        model.state = unanswered ? 'open' : episode.length > 0 ? 'answered' : 'closed';
+      },
       async close() {
         await post('close');
+        episode = [];
         Object.assign(model, { state: 'closed', waitingSince: null, claimedBy: null });
       },
     };

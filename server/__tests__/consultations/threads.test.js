@@ -155,7 +155,7 @@ test('a withdrawn reply is blank for the patient, kept for the team, and needs a
     withdrawnAt,
   });
   expect(await nurse.get(thread)).toMatchObject({
-    state: 'answered',
+    state: 'open',
     needsDoctor: true,
     lastMessage: { isWithdrawn: true },
   });

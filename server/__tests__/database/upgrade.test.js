@@ -14,6 +14,7 @@ import { followedBy } from './support/followedBy.js';
 // What 0.1.0 stored and later migrations removed or renamed on purpose, as 'table' or
 // 'table.column'. Whatever moved needs a test that it arrived.
 const REMOVED = [
+  'assignments.needsReview',
   'consultations.lastPatientSeq',
   'consultations.patientMessageCount',
   'consultations.unreadMarks',

@@ -32,6 +32,7 @@ const planOf = async world => ({
 const ANSWERS = { pulse: 72, bled: true, where: ['Gums'], kg: 95 };
 
 export const makers = {
+  starterCopy: ({ owner }) => owner.post('/templates/starter', { name: 'inr', language: 'en' }),
   template: ({ owner }) => owner.post('/templates', FORM),
   async assignment(world) {
     await world.owner.post('/assignments', await sending(world, await onlyThePatient(world)));
@@ -125,6 +126,7 @@ export default {
   'GET /worklist': () => ({}),
   'GET /worklist/counts': () => ({}),
   'GET /patients/{id}/trends': about('patient'),
+  'POST /templates/{id}/starter-update': async world => ({ params: await world.starterCopy() }),
   'POST /assignments/{id}/review': about('submitted', { note: 'Rang her.', revision: 0 }),
   'POST /assignments/{id}/correct': about('submitted', {
     answers: { bled: false },

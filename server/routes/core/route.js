@@ -9,6 +9,7 @@
 //   audit         from audit.js. Every route for a studio's members has to give it
 //   creates       answers 201 and honours a client's `id`: true, or a function that reads the result back
 //   handle        (scope, {…path params, query, body, file}) => the result, or nothing for 204
+//   ifInvalid     (scope, body) => what to keep, in a write of its own, of a body that gets a 400
 //   isLocalised   the result holds sentences, so `handle` also gets the caller's `language`
 //   produces      the content type, where the result is not JSON
 import { NO_ENTRY } from './audit.js';

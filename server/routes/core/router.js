@@ -39,6 +39,13 @@ const respond = route => async (request, response) => {
   return response.status(route.status ?? (route.creates ? 201 : 200)).json(result);
 };
 
+const keepInvalid =
+  ({ ifInvalid }) =>
+  async (error, { scope, body }, _response, next) => {
+    if (scope && body && error.status === 400) await scope.write(() => ifInvalid(scope, body));
+    next(error);
+  };
+
 function routerOf(runtime, routes) {
   const router = Router();
   for (const route of routes) {
@@ -49,6 +56,7 @@ function routerOf(runtime, routes) {
       checkInput(route),
       ...route.limits.map(limit => limit(runtime)),
       respond(route),
+      route.ifInvalid && keepInvalid(route),
     ];
     router[route.method](route.path, steps.filter(Boolean));
   }

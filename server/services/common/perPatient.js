@@ -19,3 +19,9 @@ export const perPatient = (sources, refresh) => ({
     return inSlices(patientIds, slice => refresh(scope, slice));
   },
 });
+
+/** A derivation that only tells open screens to reload these subjects. */
+export const announcing = (sources, subjects) =>
+  perPatient(sources, (scope, patientIds) =>
+    scope.changed(subjects, patientIds.length === 1 ? patientIds[0] : undefined),
+  );

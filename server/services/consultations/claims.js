@@ -1,6 +1,8 @@
 // A claim tells colleagues who is dealing with a thread. It stops nobody from replying.
+import { priorityOf } from '../../../rules/concerns.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { UNCLAIMED } from '../../../rules/threadState.js';
+import { releaseConcerns, takeConcerns } from '../concerns/taking.js';
 import { appendToThread, eventEntry, loadThread, presentThread, recordEvent } from './threads.js';
 import { mentionColleagues } from './writing.js';
 
@@ -13,23 +15,25 @@ function refuseIfColleagues(scope, { claimedBy, claimedByName }, takeOverFrom) {
   }
 }
 
+const urgentConcernsOf = ({ patientId }) => ({ patientId, priority: priorityOf('urgent') });
+
+/** It takes the patient's urgent concerns too, which stand at the top of the thread. */
 export async function claimThread(scope, threadId, { takeOverFrom }) {
   const thread = await loadThread(scope, threadId);
-  if (thread.claimedBy === scope.user.id) return presentThread(thread);
   refuseIfColleagues(scope, thread, takeOverFrom);
+  await takeConcerns(scope, urgentConcernsOf(thread));
+  if (thread.claimedBy === scope.user.id) return presentThread(thread);
   const event = thread.claimedBy
     ? { type: 'tookOver', name: thread.claimedByName }
     : { type: 'claimed' };
   return recordEvent(scope, thread, event, { changes: heldBy(scope.user) });
 }
 
-const release = (scope, thread) =>
-  recordEvent(
-    scope,
-    thread,
-    { type: 'released', name: thread.claimedByName },
-    { changes: UNCLAIMED },
-  );
+async function release(scope, thread) {
+  await releaseConcerns(scope, { ...urgentConcernsOf(thread), takenBy: thread.claimedBy });
+  const event = { type: 'released', name: thread.claimedByName };
+  return recordEvent(scope, thread, event, { changes: UNCLAIMED });
+}
 
 export async function releaseThread(scope, threadId) {
   const thread = await loadThread(scope, threadId);
@@ -42,6 +46,8 @@ export async function handOver(scope, threadId, { toUserId, note: text, takeOver
   const colleague = await scope.members.findOne({ id: toUserId });
   if (!colleague) throw new Refusal('not_found', { field: 'toUserId' });
   refuseIfColleagues(scope, thread, takeOverFrom);
+  // The colleague has not seen them yet, so they escalate until someone takes them.
+  await releaseConcerns(scope, urgentConcernsOf(thread));
   const { note, unreads } = await mentionColleagues(scope, thread, text, [toUserId]);
   const entries = [eventEntry({ type: 'handedOver', name: colleague.displayName }), text && note];
   const changes = { ...heldBy(colleague), unreads };

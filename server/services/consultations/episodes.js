@@ -1,8 +1,9 @@
 // Closing divides a thread into episodes.
-import { getRecord } from '../records.js';
 import { createOnce } from '../common/idempotency.js';
+import { resolveInThread } from '../concerns/resolving.js';
+import { getRecord } from '../records.js';
 import { fileToRecord } from './filing.js';
-import { loadThread, presentThread, recordEvent, shortened } from './threads.js';
+import { getConsultation, loadThread, recordEvent, shortened } from './threads.js';
 import { refuseIfOvertaken } from './writing.js';
 
 async function endEpisode(scope, thread, summary = '') {
@@ -35,15 +36,18 @@ function fileOnce(scope, threadId, record) {
 }
 
 /** A summary is filed even if a colleague closed the thread first. */
-export async function closeThread(scope, threadId, { record, ...seen }) {
+export async function closeThread(scope, threadId, { record, resolves, ...seen }) {
   const thread = await loadThread(scope, threadId);
   const isClosed = thread.state === 'closed';
   if (!isClosed) await refuseIfOvertaken(scope, thread, seen);
   if (record) await fileOnce(scope, threadId, record);
-  if (isClosed && !thread.claimedBy && !thread.isUrgent) return presentThread(thread);
+  await resolveInThread(scope, thread, resolves);
   if (!isClosed) await endEpisode(scope, thread, record?.summary);
-  const changes = { closedSeq: thread.lastSeq + 1 };
-  return recordEvent(scope, thread, { type: 'closed' }, { action: 'close', changes });
+  if (!isClosed || thread.claimedBy) {
+    const changes = { closedSeq: thread.lastSeq + 1 };
+    await recordEvent(scope, thread, { type: 'closed' }, { action: 'close', changes });
+  }
+  return getConsultation(scope, threadId);
 }
 
 export async function listEpisodes(scope, patientId, page) {

@@ -1,10 +1,9 @@
-// What a patient's message sets off: unread counts, alarm phrases, the out-of-hours notice, an alert.
-import union from 'lodash/union.js';
-import { alarmsIn } from '../../../rules/alarmPhrases.js';
+// What a patient's message sets off: unread counts, a concern, the out-of-hours notice, an alert.
 import { isWorkingTime } from '../../../rules/workingHours.js';
 import { acceptAnswerTo } from '../broadcasts/receipts.js';
 import { attachImage } from '../images/access.js';
 import { alertMembers } from '../notifications.js';
+import { alarmsIn, raiseForMessage, wordsOf } from './alarms.js';
 import { forPatient } from './messages.js';
 import { withDefaults } from './settings.js';
 import { appendToThread, threadOfPatient } from './threads.js';
@@ -35,9 +34,12 @@ export async function writeAsPatient(scope, { broadcastId, ...input }) {
   const found = await threadOfPatient(scope, scope.patient.id, ABOUT_STUDIO);
   const { memberIds, settings: stored, ...thread } = found;
   const settings = withDefaults(JSON.parse(stored));
-  const alarms = alarmsIn(input.text, settings.alarmPhrases);
+  const alarms = alarmsIn(input.text, settings);
   const isAlarming = alarms.length > 0;
-  const extras = { ...(broadcastId && { broadcastId }), ...(isAlarming && { alarms }) };
+  const extras = {
+    ...(broadcastId && { broadcastId }),
+    ...(isAlarming && { alarms: wordsOf(alarms) }),
+  };
   const notice = noticeFor(scope, thread, settings);
 
   const { row } = await appendToThread(
@@ -48,11 +50,11 @@ export async function writeAsPatient(scope, { broadcastId, ...input }) {
       action: 'patientMessage',
       changes: {
         unreads: await addUnread(scope, thread, memberIds.split(',')),
-        ...(isAlarming && { isUrgent: true, alarms: union(thread.alarms, alarms) }),
         ...(notice && { wasGivenNotice: true }),
       },
     },
   );
-  alertMembers(scope, 'consultations', { consultationId: thread.id });
+  const isAlerted = isAlarming && (await raiseForMessage(scope, row, alarms));
+  if (!isAlerted) alertMembers(scope, 'consultations', { consultationId: thread.id });
   return forPatient(row);
 }

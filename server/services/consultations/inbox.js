@@ -16,7 +16,7 @@ const FILTERS = {
 };
 
 const COLUMNS = `consultations.id, patientId, state, claimedBy, claimedByName,
-  waitingSince, isUrgent, alarms, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
+  waitingSince, isUrgent, alarms, concerns, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
   own.fromSeq, own.messageCount, own.mentionSeq, ${PATIENT_CARD_COLUMNS}`;
 const UNREAD_FOR = `(SELECT GROUP_CONCAT(userId) FROM unreads WHERE threadId = consultations.id)`;
 const JOINS = `${WITH_PATIENT}

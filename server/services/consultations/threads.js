@@ -16,13 +16,14 @@ const COLUMNS = `consultations.*, ${PATIENT_CARD_COLUMNS},
     FROM unreads WHERE threadId = consultations.id) AS unreads`;
 
 /** With all that a change needs, so that nothing is read again to announce it. */
-export async function findThread(scope, match, moreColumns = []) {
+export async function findThreads(scope, match, moreColumns = []) {
   const columns = [COLUMNS, ...moreColumns].join();
-  const row = await scope.consultations.findOne(match, { columns, join: WITH_PATIENT });
-  if (!row) return null;
-  row.unreads = JSON.parse(`[${row.unreads ?? ''}]`);
-  return withPatientCard(row);
+  const rows = await scope.consultations.findAll(match, { columns, join: WITH_PATIENT });
+  for (const row of rows) row.unreads = JSON.parse(`[${row.unreads ?? ''}]`);
+  return rows.map(withPatientCard);
 }
+
+export const findThread = async (...query) => (await findThreads(...query))[0] ?? null;
 
 export async function loadThread(scope, id) {
   const thread = await findThread(scope, { id });
@@ -54,6 +55,7 @@ export const threadFields = thread => ({
   waitingSince: thread.waitingSince,
   isUrgent: thread.isUrgent,
   alarms: thread.alarms,
+  concerns: thread.concerns,
   needsDoctor: thread.needsDoctor,
   lastMessageAt: thread.lastMessageAt,
   lastMessage: thread.lastMessage,
@@ -75,7 +77,11 @@ export function presentThread(thread) {
   });
 }
 
-export const getConsultation = async (scope, id) => presentThread(await loadThread(scope, id));
+/** In a write, the thread shows the concerns as that write has left them. */
+export async function getConsultation(scope, id) {
+  if (scope.isWriting) await scope.updateDerivedData();
+  return presentThread(await loadThread(scope, id));
+}
 
 /** The patient's thread, for staff who want to write first. */
 export async function startThread(scope, patientId) {
@@ -84,7 +90,7 @@ export async function startThread(scope, patientId) {
     ? threadOfPatient(scope, patientId)
     : findThread(scope, { patientId }));
   if (!thread) throw new Refusal('thread_needs_link');
-  return presentThread(thread);
+  return getConsultation(scope, thread.id);
 }
 
 /** Saves changes to a thread and shows them on every member's screen. */

@@ -1,11 +1,12 @@
-// What staff write in a thread, and take back.
+// What staff write in a thread.
 import { Refusal } from '../../../rules/errors/index.js';
 import { mentionedIn } from '../../../rules/mentions.js';
+import { resolveInThread } from '../concerns/resolving.js';
 import { attachImage } from '../images/access.js';
 import { alertMembers } from '../notifications.js';
 import { forStaff } from './messages.js';
 import { recordReplyTime } from './replyTimes.js';
-import { announceMessage, appendToThread, loadThread, recordEvent } from './threads.js';
+import { appendToThread, loadThread } from './threads.js';
 import { clearOwnUnread, addUnread } from './unread.js';
 
 async function seqOf(scope, thread, id) {
@@ -25,7 +26,7 @@ export async function refuseIfOvertaken(scope, thread, { lastSeenMessageId, last
   if (unseen) throw new Refusal('thread_changed');
 }
 
-export async function reply(scope, threadId, { id, text, imageUrl, ...seen }) {
+export async function reply(scope, threadId, { id, text, imageUrl, resolves, ...seen }) {
   const thread = await loadThread(scope, threadId);
   await refuseIfOvertaken(scope, thread, seen);
   await attachImage(scope, imageUrl, thread.patientId);
@@ -33,6 +34,7 @@ export async function reply(scope, threadId, { id, text, imageUrl, ...seen }) {
     action: 'reply',
     changes: { unreads: await clearOwnUnread(scope, thread) },
   });
+  await resolveInThread(scope, thread, resolves, row.id);
   if (thread.waitingSince) await recordReplyTime(scope, thread.waitingSince, row);
   return forStaff(row);
 }
@@ -56,24 +58,4 @@ export async function addNote(scope, threadId, { id, text }) {
   const { note, unreads } = await mentionColleagues(scope, thread, text);
   const { row } = await appendToThread(scope, thread, [{ ...note, id }], { changes: { unreads } });
   return forStaff(row);
-}
-
-/** The patient may already have acted on the reply, so a doctor has to look at the thread. */
-export async function withdrawReply(scope, messageId) {
-  const message = await scope.messages.get(messageId);
-  if (message.kind !== 'message' || message.senderId !== scope.user.id) {
-    throw new Refusal('not_own_reply');
-  }
-  if (message.withdrawnAt) return forStaff(message);
-  const withdrawn = await scope.messages.save(message, { withdrawnAt: scope.now() });
-  announceMessage(scope, withdrawn, 'message:update');
-
-  const thread = await loadThread(scope, message.threadId);
-  const isPreviewed = thread.lastMessage.seq === message.seq;
-  const changes = {
-    needsDoctor: true,
-    ...(isPreviewed && { lastMessage: { ...thread.lastMessage, isWithdrawn: true } }),
-  };
-  await recordEvent(scope, thread, { type: 'withdrawn' }, { changes });
-  return forStaff(withdrawn);
 }

@@ -4,6 +4,7 @@ import pick from 'lodash/pick.js';
 import { changedLines, noteLines } from '../../../rules/followUps/note.js';
 import { OPEN_STATES } from '../../../rules/followUps/rescheduling.js';
 import { ASSIGNMENT_STATES } from '../../../rules/schemas/assignments.js';
+import { findConcerns } from '../concerns/reading.js';
 import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 import { eventsOf } from './events.js';
 import { formsOf, WITH_VERSION } from './templates.js';
@@ -27,7 +28,10 @@ const SHARED_FIELDS = [
 ];
 const columnsOf = fields => fields.map(field => `assignments.${field}`).join();
 export const PATIENTS_COLUMNS = columnsOf([...SHARED_FIELDS, 'templateVersion']);
-const LIST_COLUMNS = `${columnsOf(SHARED_FIELDS)}, opensOn, planId, needsReview, endedAs, title`;
+const NEEDS_REVIEW = `EXISTS (SELECT 1 FROM concerns
+  WHERE sourceId = assignments.id AND isOpen = 1) AS needsReview`;
+const withReviewFlag = row => Object.assign(row, { needsReview: Boolean(row.needsReview) });
+const LIST_COLUMNS = `${columnsOf(SHARED_FIELDS)}, opensOn, planId, ${NEEDS_REVIEW}, endedAs, title`;
 
 export const forPatient = assignment => pick(assignment, [...SHARED_FIELDS, 'title', 'questions']);
 
@@ -36,10 +40,10 @@ export const forStaff = assignment => omit(assignment, ['noticeStage', 'headline
 /** The whole row, with the title and questions that it was sent with. */
 export async function loadAssignment(scope, id) {
   const row = await scope.assignments.get(id, {
-    columns: `assignments.*, title, questions, ${PATIENT_CARD_COLUMNS}`,
+    columns: `assignments.*, title, questions, ${NEEDS_REVIEW}, ${PATIENT_CARD_COLUMNS}`,
     join: `${WITH_PATIENT} ${WITH_VERSION}`,
   });
-  return { ...withPatientCard(row), questions: JSON.parse(row.questions) };
+  return { ...withReviewFlag(withPatientCard(row)), questions: JSON.parse(row.questions) };
 }
 
 /** The answers that differ between two submissions, of the questions that both could ask. */
@@ -73,9 +77,13 @@ async function changesOf(scope, assignment) {
 /** One assignment with its log and, once submitted, what changed since the answers before. */
 export async function getAssignment(scope, id) {
   const assignment = await loadAssignment(scope, id);
+  const { archivedRecordId } = assignment;
   return {
     ...forStaff(assignment),
     events: await eventsOf(scope, assignment),
+    concerns: await findConcerns(scope, { sourceId: id }),
+    // As they were judged at filing, by the studio's limits and wording.
+    lines: archivedRecordId && (await scope.records.get(archivedRecordId)).origin.lines,
     changes: assignment.state === 'submitted' ? await changesOf(scope, assignment) : null,
   };
 }
@@ -91,6 +99,7 @@ export function listAssignments(scope, { patientId, state, past, ...page }) {
       orderBy: BY_DUE_DATE,
       // What is still to do reads soonest first; a history reads latest first.
       descending: !OPEN_STATES.includes(state),
+      present: withReviewFlag,
     },
     page,
   );

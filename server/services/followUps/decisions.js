@@ -4,13 +4,16 @@ import isMatch from 'lodash/isMatch.js';
 import { addDays } from '../../../rules/calendar.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { DAYS_TO_ANSWER } from '../../../rules/followUps/dueDates.js';
-import { changedLines, concernsIn, noteLines } from '../../../rules/followUps/note.js';
+import { changedLines, noteLines } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
+import { findConcerns } from '../concerns/reading.js';
+import { closeConcerns, resolveConcerns } from '../concerns/resolving.js';
 import { insertReading, readingsOfForm, removeReading } from '../readings.js';
 import { getRecord, refileRecord } from '../records.js';
 import { getAssignment, loadAssignment } from './assignments.js';
+import { lineMakerFor, reconsiderForm } from './concerns.js';
 import { logEvents } from './events.js';
-import { alertOf, headlineOf, noteOf, parseAnswers } from './filing.js';
+import { noteOf, parseAnswers } from './filing.js';
 import { startSeries } from './scheduling.js';
 import { cancelledAs } from './series.js';
 
@@ -25,7 +28,7 @@ const decision = work => async (scope, id, input) => {
   return getAssignment(scope, id);
 };
 
-/** Readings whose values stand are left alone, so that they do not alert twice. */
+/** Readings whose values stand are left alone, and keep their ids. */
 async function replaceReadings(scope, assignment, readings) {
   const { id: assignmentId, patientId, submittedAt } = assignment;
   const filed = await readingsOfForm(scope, assignment);
@@ -52,14 +55,15 @@ async function amend(scope, assignment, { kind, reason, lines, changes, readings
 
 export const markReviewed = decision(async (scope, assignment, { note }) => {
   await logEvents(scope, [assignment], 'reviewed', () => ({ note }));
-  return { needsReview: false };
+  await resolveConcerns(scope, await findConcerns(scope, { sourceId: assignment.id }), note);
+  return {};
 });
 
 export const correctSubmission = decision(async (scope, assignment, input) => {
   const { questions, revision } = assignment;
   const answers = parseAnswers(questions, input);
   if (isEqual(answers, assignment.answers)) throw new Refusal('nothing_corrected');
-  const [earlier, lines] = [assignment.answers, answers].map(given => noteLines(questions, given));
+  const [earlier, lines] = [assignment.answers, answers].map(await lineMakerFor(scope, assignment));
   await amend(scope, assignment, {
     kind: 'corrected',
     reason: input.reason,
@@ -67,24 +71,23 @@ export const correctSubmission = decision(async (scope, assignment, input) => {
     changes: changedLines(earlier, lines),
     readings: readingsIn(questions, answers),
   });
-  const hasNewConcern = concernsIn(lines).some(line => !earlier.some(old => isEqual(old, line)));
-  if (hasNewConcern) alertOf(scope, assignment);
-  return {
-    answers,
-    revision: revision + 1,
-    needsReview: assignment.needsReview || hasNewConcern,
-    headline: headlineOf(lines),
-  };
+  await reconsiderForm(scope, assignment, earlier, lines);
+  return { answers, revision: revision + 1 };
 });
 
 /** The form stays closed, so that a late retry cannot file the wrong answers again. */
 export const voidSubmission = decision(async (scope, assignment, { reason, asksAgain }) => {
   const { questions, answers, patientId, templateId, patient } = assignment;
-  const lines = noteLines(questions, answers).map(line => ({ ...line, concern: null }));
+  const lines = noteLines(questions, answers).map(line => ({
+    ...line,
+    concern: null,
+    level: null,
+  }));
   await amend(scope, assignment, { kind: 'voided', reason, lines, changes: [], readings: [] });
+  await closeConcerns(scope, { sourceId: assignment.id }, 'retracted', { note: reason });
   if (asksAgain && patient.status === 'active') {
     const dueDate = addDays(scope.today(), DAYS_TO_ANSWER);
     await startSeries(scope, [patientId], { templateId, dueDate });
   }
-  return { ...cancelledAs('voided'), needsReview: false };
+  return cancelledAs('voided');
 });

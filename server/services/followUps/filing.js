@@ -1,20 +1,18 @@
-// Files a submitted form: answers, timeline note, readings and successor, all or nothing.
+// Files a submitted form: answers, timeline note, readings, concern and successor, all or nothing.
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import { z } from 'zod';
 import { Refusal } from '../../../rules/errors/index.js';
 import { answersSchema } from '../../../rules/followUps/answers.js';
-import { concernsIn, noteBody, noteLines } from '../../../rules/followUps/note.js';
+import { noteBody } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
 import { parseInput } from '../../../rules/problems/index.js';
-import { alertMembers } from '../notifications.js';
 import { insertReading } from '../readings.js';
 import { insertRecord } from '../records.js';
 import { forPatient, forStaff, loadAssignment } from './assignments.js';
+import { lineMakerFor, raiseForForm } from './concerns.js';
 import { eventsOf } from './events.js';
 import { createSuccessors, stopChasing } from './series.js';
-
-const CONCERNS_IN_A_ROW = 4;
 
 // One for each version of a form, of which a clinic has few.
 const schemaFor = memoize(
@@ -23,14 +21,6 @@ const schemaFor = memoize(
 );
 
 export const parseAnswers = (questions, input) => parseInput(schemaFor(questions), input).answers;
-
-export function headlineOf(lines) {
-  const concerns = concernsIn(lines);
-  return { concerns: concerns.slice(0, CONCERNS_IN_A_ROW), concernCount: concerns.length };
-}
-
-export const alertOf = (scope, { id, patientId }) =>
-  alertMembers(scope, 'followUps', { patientId, assignmentId: id });
 
 /** What a timeline note holds. `amendments` are its corrections and voiding, oldest first. */
 export const noteOf = ({ id, title }, { lines, readings, amendments = [] }) => ({
@@ -46,7 +36,7 @@ export const noteOf = ({ id, title }, { lines, readings, amendments = [] }) => (
 
 async function file(scope, assignment, answers) {
   const { id: assignmentId, patientId, title, questions } = assignment;
-  const lines = noteLines(questions, answers);
+  const lines = (await lineMakerFor(scope, assignment))(answers);
   const readings = readingsIn(questions, answers);
   const note = await insertRecord(scope, patientId, {
     date: scope.today(),
@@ -59,18 +49,15 @@ async function file(scope, assignment, answers) {
   }
   await createSuccessors(scope, [assignment]);
   await stopChasing(scope, assignment);
-  const needsReview = concernsIn(lines).length > 0;
   const filed = await scope.assignments.save(assignment, {
     state: 'submitted',
     answers,
     submittedAt: scope.now(),
     submittedByName: scope.user?.displayName,
     archivedRecordId: note.id,
-    needsReview,
-    headline: needsReview ? headlineOf(lines) : null,
+    headline: null,
   });
-  if (needsReview) alertOf(scope, assignment);
-  return filed;
+  return { ...filed, needsReview: await raiseForForm(scope, assignment, lines) };
 }
 
 // A retry that arrives after staff have corrected the answers is still only a retry.

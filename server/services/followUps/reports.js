@@ -1,6 +1,6 @@
 // How one template has been answered across the studio.
 import { addDays } from '../../../rules/calendar.js';
-import { meetsAttentionRule } from '../../../rules/followUps/attention.js';
+import { attentionLevel } from '../../../rules/followUps/attention.js';
 import { meaningOf, unitOf } from '../../../rules/followUps/questions.js';
 import { spreadOf } from '../../../rules/followUps/spread.js';
 import { inPages } from '../common/slices.js';
@@ -64,7 +64,7 @@ export async function getReport(scope, templateId, { days }) {
       if (answer === undefined) continue;
       const tally = tallies[place];
       tally.answeredCount += 1;
-      if (meetsAttentionRule(question, answer)) tally.attentionCount += 1;
+      if (attentionLevel(question, answer)) tally.attentionCount += 1;
       if (question.type === 'text') continue;
       for (const part of question.type === 'multi' ? answer : [answer]) {
         tally.counts.set(part, (tally.counts.get(part) ?? 0) + 1);

@@ -1,7 +1,10 @@
-// Follow-up templates. An edit adds a version; nothing that was sent ever changes.
+// Follow-up templates. An edit adds a version; a form that has opened to its patient never changes.
 import isEqual from 'lodash/isEqual.js';
+import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
 import { Refusal } from '../../../rules/errors/index.js';
+import { starterForm } from '../../../rules/followUps/starters.js';
+import { templateSchema } from '../../../rules/schemas/templates.js';
 
 const NEWEST_VERSION = {
   columns: 'templates.*, template_versions.title, template_versions.questions',
@@ -12,7 +15,21 @@ const NEWEST_VERSION = {
 export const WITH_VERSION = `LEFT JOIN template_versions ON template_versions.templateId = assignments.templateId
   AND template_versions.version = assignments.templateVersion`;
 
-const present = row => ({ ...row, questions: JSON.parse(row.questions) });
+/** The starter form as it now ships, for a template whose `starter` is such as "ablation zh". */
+export const currentStarter = memoize(starter =>
+  templateSchema.parse(starterForm(...starter.split(' '))),
+);
+
+function present(row) {
+  const { starter, version, title } = row;
+  const questions = JSON.parse(row.questions);
+  // Parsing fills in the defaults that an earlier release did not store.
+  const hasStarterUpdate =
+    Boolean(starter) &&
+    version === 1 &&
+    !isEqual(templateSchema.parse({ title, questions }), currentStarter(starter));
+  return { ...row, questions, hasStarterUpdate };
+}
 
 export const listTemplates = (scope, page) =>
   scope.templates.page(
@@ -70,6 +87,11 @@ export async function updateTemplate(scope, id, { version: editedVersion, ...cha
     throw new Refusal('template_changed', { version: template.version });
   }
   const { version } = await scope.templates.save(template, { version: template.version + 1 });
+  await scope.assignments.update(
+    { templateId: id, state: 'pending' },
+    { templateVersion: version },
+    { where: ['opensOn > :today'], params: { today: scope.today() } },
+  );
   return addVersion(scope, id, version, edited);
 }
 

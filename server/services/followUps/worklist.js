@@ -1,5 +1,6 @@
 // The studio's worklist as members read it.
 import mapValues from 'lodash/mapValues.js';
+import { listPatientsToReview, patientsToReview } from '../concerns/reading.js';
 import { studioDates } from './studioDates.js';
 import { WITH_VERSION } from './templates.js';
 
@@ -15,13 +16,6 @@ const storedList = (list, query) => ({
 
 // Longest waiting first, except that new patients lead those with nothing scheduled.
 const listsOf = scope => ({
-  review: {
-    table: 'assignments',
-    rows: { match: { needsReview: true } },
-    columns: 'title, headline AS headlineJson',
-    join: WITH_VERSION,
-    sortedBy: 'submittedAt',
-  },
   overdue: storedList('overdue'),
   dueSoon: storedList('dueSoon', { where: ['since <= :horizon'], params: studioDates(scope) }),
   unscheduled: { ...storedList('unscheduled'), descending: true },
@@ -50,9 +44,13 @@ const present = (row, since) => ({
 });
 
 export const countWorklist = scope =>
-  scope.countEach(mapValues(listsOf(scope), ({ table, rows }) => [scope[table], rows]));
+  scope.countEach({
+    review: patientsToReview(scope),
+    ...mapValues(listsOf(scope), ({ table, rows }) => [scope[table], rows]),
+  });
 
 export function listWorklist(scope, { list, ...page }) {
+  if (list === 'review') return listPatientsToReview(scope, page);
   const { table, rows, columns, join, sortedBy, descending } = listsOf(scope)[list];
   const { tableName } = scope[table];
   const orderBy = [`${tableName}.${sortedBy}`, `${tableName}.id`];

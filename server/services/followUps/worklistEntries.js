@@ -1,6 +1,6 @@
 // The worklists that no index can answer: each depends on all of a patient's open forms.
 import groupBy from 'lodash/groupBy.js';
-import { perPatient } from '../common/perPatient.js';
+import { announcing, perPatient } from '../common/perPatient.js';
 
 /** A series has at most two entries: its latest missed form, and its next one. */
 function entriesOfSeries(forms) {
@@ -44,11 +44,14 @@ async function refresh(scope, patientIds) {
       entriesOfPatient(own).map(entry => ({ ...entry, patientId })),
     ),
   );
-  scope.changed(['assignments'], patientIds.length === 1 ? patientIds[0] : undefined);
 }
 
-// Awaited dates make no entry, but screens have to hear that their list has changed.
 export const worklistEntries = perPatient(
-  { assignments: 'any', awaitedDates: 'any', patients: ['status'] },
+  { assignments: ['state', 'dueDate', 'isChased', 'seriesId', 'ordinal'], patients: ['status'] },
   refresh,
+);
+
+export const worklistEvents = announcing(
+  { assignments: 'any', awaitedDates: 'any', patients: ['status'] },
+  ['assignments'],
 );
