@@ -41,9 +41,14 @@ test('a record takes every field and a picture, and an edit changes only what wa
   const [{ id, attachmentUrl }] = await records();
   expect(attachmentUrl).toMatch(/^\/images\//);
 
-  const timeline = /\/records(\?|$)/;
-  const reads = [];
-  phone.page.on('request', request => timeline.test(request.url()) && reads.push(request));
+  let isTimelineFailing = false;
+  await phone.page.route(/\/records(\?|$)/, async route => {
+    const response = !isTimelineFailing && (await route.fetch());
+    // Checked again, since a read that was already on its way could bring a later change.
+    await route.fulfill(
+      isTimelineFailing ? { status: 500, json: { code: 'server_error' } } : { response },
+    );
+  });
   await phone.tap('Edit record');
   await phone.fill('Symptoms', 'Less tired');
   await phone.tap('Remove picture');
@@ -58,11 +63,7 @@ test('a record takes every field and a picture, and an edit changes only what wa
     ]),
   );
 
-  await phone.page.route(timeline, route =>
-    route.fulfill({ status: 500, json: { code: 'server_error' } }),
-  );
-  // A read that is already on its way could still bring the next change.
-  await Promise.all(reads.map(request => request.response()));
+  isTimelineFailing = true;
   await owner.patch(`/records/${id}`, { medications: 'Warfarin' });
   await phone.sees('Couldn’t refresh', /^Last updated Today/, 'Edoxaban');
 });
