@@ -11,6 +11,7 @@ const EXAMPLES = {
   recordId: { list: '/patients/:patientId/records', suits: ({ origin }) => !origin },
   broadcastId: { list: '/broadcasts' },
   assignmentId: { list: '/assignments' },
+  concernId: { list: '/concerns' },
   planId: { list: '/plans' },
   conversationId: { list: '/conversations' },
 };

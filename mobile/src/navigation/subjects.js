@@ -7,7 +7,9 @@
 //   screenForAlert  a notification's ids => [screen, params]; the first subject to answer wins
 import audit from '../screens/audit';
 import broadcasts from '../screens/broadcasts';
+import concerns from '../screens/concerns';
 import consultations from '../screens/consultations';
+import duty from '../screens/duty';
 import followUps from '../screens/followUps';
 import imports from '../screens/imports';
 import offline from '../screens/offline';
@@ -19,7 +21,9 @@ import tags from '../screens/tags';
 import teamChat from '../screens/teamChat';
 
 export const SUBJECT_MODULES = [
+  concerns,
   consultations,
+  duty,
   followUps,
   broadcasts,
   records,

@@ -1,10 +1,13 @@
 import accounts from './accounts';
+import alarms from './alarms';
 import audiences from './audiences';
 import audit from './audit';
 import broadcasts from './broadcasts';
 import chat from './chat';
 import common from './common';
+import concerns from './concerns';
 import consultations from './consultations';
+import duty from './duty';
 import followUps from './followUps';
 import images from './images';
 import imports from './imports';
@@ -26,7 +29,10 @@ export const TEXTS = {
   broadcasts,
   chat,
   common,
+  concerns,
   consultations,
+  alarms,
+  duty,
   inbox,
   quickReplies,
   followUps,
