@@ -49,7 +49,9 @@ export function threadViewOf(concerns) {
   const [first] = foldConcerns(concerns);
   if (!first) return { isUrgent: false, alarms: null, concerns: null };
   const { level, source, detail, since, count } = first;
-  const alarms = [...new Set(sortBy(concerns, 'raisedAt').flatMap(one => one.detail.alarms ?? []))];
+  const alarms = [
+    ...new Set(sortBy(concerns, 'raisedAt', 'id').flatMap(one => one.detail.alarms ?? [])),
+  ];
   return {
     isUrgent: level === 'urgent',
     alarms: alarms.length > 0 ? alarms : null,

@@ -81,7 +81,9 @@ async function actionsOf({ owner, template, addLinkedPatient, send, today }) {
     },
     told: any => owner.post(toldPath(any)),
     notTold: any => owner.delete(toldPath(any)),
-    write: any => appOf(any('patients')).post('/companion/messages', { text: 'Hello' }),
+    write: (any, n) =>
+      appOf(any('patients')).post('/companion/messages', { text: n % 2 ? 'Hello' : 'I fainted' }),
+    resolve: any => owner.post(`/concerns/${any('concerns', { isOpen: true }).id}/resolve`),
     reply: any =>
       owner.post(`/consultations/${any('consultations').id}/replies`, { text: 'Hello' }),
     close: any => owner.post(`/consultations/${any('consultations').id}/close`),
@@ -103,7 +105,10 @@ test('no run of actions leaves derived data that differs from a recomputation', 
   const done = new Set();
   let rows = await expectDerivedDataRight(tables);
 
-  for (const { name, n } of fc.sample(turn, { seed: 48, numRuns: 400, unbiased: true })) {
+  const turns = fc.sample(turn, { seed: 48, numRuns: 2000, unbiased: true });
+  for (const [index, { name, n }] of turns.entries()) {
+    // It goes on until every action has succeeded at least once.
+    if (index >= 400 && done.size === Object.keys(actions).length) break;
     const any = (table, match = {}) => {
       // Ids are random, so their order would make each run different.
       const matching = sortBy(filter(rows[table], match), [

@@ -53,7 +53,12 @@ test('its patients answer replies, notices and forms', async () => {
   const audience = { type: 'list', ids: [patientId] };
   await owner.post(`/consultations/${id}/replies`, { text: 'We will call you.' });
   const broadcast = await owner.post('/broadcasts', { audience, text: 'Closed on Friday.' });
-  await owner.post('/assignments', { templateId: template.id, audience, dueDate: '2199-01-01' });
+  await owner.post('/assignments', {
+    templateId: template.id,
+    audience,
+    dueDate: '2199-01-01',
+    includeRunning: true,
+  });
   await eventually(async () => {
     expect((await owner.get(`/consultations/${id}`)).state).toBe('open');
     expect((await owner.get(`/broadcasts/${broadcast.id}`)).readCount).toBe(1);

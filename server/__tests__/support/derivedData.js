@@ -7,6 +7,7 @@ import minBy from 'lodash/minBy.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import { COUNTS, tally } from '../../../rules/broadcasts/receipts.js';
+import { CONCERN_LEVELS, threadViewOf } from '../../../rules/concerns.js';
 import { inboxKey } from '../../../rules/threadState.js';
 import { searchKeysOf, sortNameOf } from '../../services/patients/search.js';
 
@@ -68,6 +69,16 @@ const COMPARISONS = {
     return [
       consultations.map(one => [one.id, one.lastSeq, one.lastMessage?.seq, one.inboxKey]),
       consultations.map(one => [one.id, lengths[one.id] ?? 0, lastOf(one.id)?.seq, inboxKey(one)]),
+    ];
+  },
+  concernsOnThreads({ consultations, concerns }) {
+    const openOf = patientId =>
+      concerns
+        .filter(one => one.isOpen && one.patientId === patientId)
+        .map(one => ({ ...one, level: CONCERN_LEVELS[one.priority] }));
+    return [
+      consultations.map(thread => pick(thread, 'id', 'isUrgent', 'alarms', 'concerns')),
+      consultations.map(({ id, patientId }) => ({ id, ...threadViewOf(openOf(patientId)) })),
     ];
   },
   formsOfArchived({ assignments, patients }) {
