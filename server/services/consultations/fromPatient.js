@@ -5,14 +5,14 @@ import { attachImage } from '../images/access.js';
 import { alertMembers } from '../notifications.js';
 import { alarmsIn, raiseForMessage, wordsOf } from './alarms.js';
 import { forPatient } from './messages.js';
-import { withDefaults } from './settings.js';
+import { SETTINGS_COLUMN, settingsIn } from './settings.js';
 import { appendToThread, threadOfPatient } from './threads.js';
 import { addUnread } from './unread.js';
 
 // Read with the thread, which saves two statements on the busiest write.
 const ABOUT_STUDIO = [
   '(SELECT GROUP_CONCAT(id) FROM users WHERE studioId = :studioId) AS memberIds',
-  '(SELECT settings FROM inbox_settings WHERE studioId = :studioId) AS settings',
+  SETTINGS_COLUMN,
 ];
 
 function noticeFor(scope, thread, { sendsNotice, workingHours, noticeText, emergencyLine }) {
@@ -33,7 +33,7 @@ export async function writeAsPatient(scope, { broadcastId, ...input }) {
   await attachImage(scope, input.imageUrl, scope.patient.id);
   const found = await threadOfPatient(scope, scope.patient.id, ABOUT_STUDIO);
   const { memberIds, settings: stored, ...thread } = found;
-  const settings = withDefaults(JSON.parse(stored));
+  const settings = settingsIn(stored);
   const alarms = alarmsIn(input.text, settings);
   const isAlarming = alarms.length > 0;
   const extras = {

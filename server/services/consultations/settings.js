@@ -1,7 +1,13 @@
 // A studio's target time, alarm wording, urgent limits, working hours and out-of-hours notice.
 import { DEFAULT_INBOX_SETTINGS } from '../../../rules/schemas/inboxSettings.js';
 
-export const withDefaults = stored => ({ ...DEFAULT_INBOX_SETTINGS, ...stored });
+const withDefaults = stored => ({ ...DEFAULT_INBOX_SETTINGS, ...stored });
+
+/** A column that `settingsIn` reads, which saves the busiest writes a statement. */
+export const SETTINGS_COLUMN =
+  '(SELECT settings FROM inbox_settings WHERE studioId = :studioId) AS settings';
+
+export const settingsIn = column => withDefaults(JSON.parse(column));
 
 export const getInboxSettings = async scope =>
   withDefaults((await scope.inboxSettings.findOne({}))?.settings);

@@ -38,9 +38,14 @@ export const forPatient = assignment => pick(assignment, [...SHARED_FIELDS, 'tit
 export const forStaff = assignment => omit(assignment, ['noticeStage', 'headline', 'isChased']);
 
 /** The whole row, with the title and questions that it was sent with. */
-export async function loadAssignment(scope, id) {
+export async function loadAssignment(scope, id, moreColumns = []) {
   const row = await scope.assignments.get(id, {
-    columns: `assignments.*, title, questions, ${NEEDS_REVIEW}, ${PATIENT_CARD_COLUMNS}`,
+    columns: [
+      'assignments.*, title, questions',
+      NEEDS_REVIEW,
+      PATIENT_CARD_COLUMNS,
+      ...moreColumns,
+    ].join(),
     join: `${WITH_PATIENT} ${WITH_VERSION}`,
   });
   return { ...withReviewFlag(withPatientCard(row)), questions: JSON.parse(row.questions) };

@@ -5,17 +5,13 @@ import { concernOfForm, concernsIn, noteLines } from '../../../rules/followUps/n
 import { raiseConcern } from '../concerns/raising.js';
 import { closeConcerns } from '../concerns/resolving.js';
 import { alarmsIn } from '../consultations/alarms.js';
-import { getInboxSettings } from '../consultations/settings.js';
 
-/** Gives the function from answers to their note's lines, judged by the studio's limits and wording. */
-export async function lineMakerFor(scope, { questions }) {
-  const settings = await getInboxSettings(scope);
-  const options = {
+/** The note's lines for these answers, judged by the studio's urgent limits and alarm wording. */
+export const judgedLines = (questions, answers, settings) =>
+  noteLines(questions, answers, {
     urgentLimits: settings.urgentLimits,
     alarmsIn: text => alarmsIn(text, settings),
-  };
-  return answers => noteLines(questions, answers, options);
-}
+  });
 
 /** Resolves with whether the lines raised one. */
 export async function raiseForForm(scope, { id, patientId, title }, lines) {

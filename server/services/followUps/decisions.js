@@ -8,10 +8,11 @@ import { changedLines, noteLines } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
 import { findConcerns } from '../concerns/reading.js';
 import { closeConcerns, resolveConcerns } from '../concerns/resolving.js';
+import { getInboxSettings } from '../consultations/settings.js';
 import { insertReading, readingsOfForm, removeReading } from '../readings.js';
 import { getRecord, refileRecord } from '../records.js';
 import { getAssignment, loadAssignment } from './assignments.js';
-import { lineMakerFor, reconsiderForm } from './concerns.js';
+import { judgedLines, reconsiderForm } from './concerns.js';
 import { logEvents } from './events.js';
 import { noteOf, parseAnswers } from './filing.js';
 import { startSeries } from './scheduling.js';
@@ -63,7 +64,10 @@ export const correctSubmission = decision(async (scope, assignment, input) => {
   const { questions, revision } = assignment;
   const answers = parseAnswers(questions, input);
   if (isEqual(answers, assignment.answers)) throw new Refusal('nothing_corrected');
-  const [earlier, lines] = [assignment.answers, answers].map(await lineMakerFor(scope, assignment));
+  const settings = await getInboxSettings(scope);
+  const [earlier, lines] = [assignment.answers, answers].map(given =>
+    judgedLines(questions, given, settings),
+  );
   await amend(scope, assignment, {
     kind: 'corrected',
     reason: input.reason,

@@ -7,12 +7,13 @@ import { answersSchema } from '../../../rules/followUps/answers.js';
 import { noteBody } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
 import { parseInput } from '../../../rules/problems/index.js';
+import { SETTINGS_COLUMN, settingsIn } from '../consultations/settings.js';
 import { insertReading } from '../readings.js';
 import { insertRecord } from '../records.js';
 import { forPatient, forStaff, loadAssignment } from './assignments.js';
-import { lineMakerFor, raiseForForm } from './concerns.js';
+import { judgedLines, raiseForForm } from './concerns.js';
 import { eventsOf } from './events.js';
-import { createSuccessors, stopChasing } from './series.js';
+import { createSuccessors, HAS_CHASED, stopChasing } from './series.js';
 
 // One for each version of a form, of which a clinic has few.
 const schemaFor = memoize(
@@ -34,9 +35,9 @@ export const noteOf = ({ id, title }, { lines, readings, amendments = [] }) => (
   },
 });
 
-async function file(scope, assignment, answers) {
+async function file(scope, assignment, { answers, settings, hasChased }) {
   const { id: assignmentId, patientId, title, questions } = assignment;
-  const lines = (await lineMakerFor(scope, assignment))(answers);
+  const lines = judgedLines(questions, answers, settingsIn(settings));
   const readings = readingsIn(questions, answers);
   const note = await insertRecord(scope, patientId, {
     date: scope.today(),
@@ -48,7 +49,7 @@ async function file(scope, assignment, answers) {
     await insertReading(scope, patientId, { ...reading, assignmentId });
   }
   await createSuccessors(scope, [assignment]);
-  await stopChasing(scope, assignment);
+  if (hasChased) await stopChasing(scope, assignment);
   const filed = await scope.assignments.save(assignment, {
     state: 'submitted',
     answers,
@@ -66,14 +67,18 @@ const wasFiled = async (scope, assignment, answers) =>
   (await eventsOf(scope, assignment)).some(({ detail }) => isEqual(answers, detail?.answers));
 
 async function submit(scope, id, input) {
-  const assignment = await loadAssignment(scope, id);
+  // On MySQL each further statement would hold up the studio's other writes by a round trip.
+  const { settings, hasChased, ...assignment } = await loadAssignment(scope, id, [
+    SETTINGS_COLUMN,
+    HAS_CHASED,
+  ]);
   const { state, opensOn, questions } = assignment;
   if (state === 'cancelled') throw new Refusal('assignment_cancelled');
   if (scope.patient && state === 'pending' && opensOn > scope.today()) {
     throw new Refusal('assignment_not_open', { opensOn });
   }
   const answers = parseAnswers(questions, input);
-  if (state !== 'submitted') return file(scope, assignment, answers);
+  if (state !== 'submitted') return file(scope, assignment, { answers, settings, hasChased });
   if (!(await wasFiled(scope, assignment, answers))) throw new Refusal('already_submitted');
   return assignment;
 }

@@ -34,6 +34,10 @@ export async function createSuccessors(scope, assignments) {
   );
 }
 
+/** A column: the assignment's series has a missed form on the worklist. */
+export const HAS_CHASED = `EXISTS (SELECT 1 FROM assignments missed WHERE missed.seriesId = assignments.seriesId
+  AND missed.state = 'overdue' AND missed.isChased = 1) AS hasChased`;
+
 /** Dealing with one form settles those missed before it: they stay overdue, but off the worklist. */
 export const stopChasing = (scope, { patientId, seriesId, ordinal }) =>
   scope.assignments.update(
