@@ -1,7 +1,7 @@
 // A studio's own alarm phrases, as they are typed in.
 import { hasChinese, matchKey } from '../text.js';
 
-/** What parts two words of a language that is written with spaces. */
+/** What separates two words of a language that is written with spaces. */
 export const BETWEEN_WORDS = /[\s!-/:-@[-`{-~\u2000-\u206f\u3000-\u9fff]/;
 
 const BETWEEN_PHRASES = /[,，、､;；。|｜\n\r\t\u2028\u2029]/;

@@ -96,7 +96,7 @@ export async function backUp(settings, file, signal) {
         );
         return report;
       } catch (error) {
-        // The rows already written name an image that has gone, so a later moment is needed.
+        // An image was deleted during the backup, so it starts again from a new snapshot.
         if (!(error instanceof ImageDeleted)) throw error;
       }
     }

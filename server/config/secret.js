@@ -2,7 +2,7 @@ import { createHmac, createSecretKey, randomBytes, randomUUID } from 'node:crypt
 import fs from 'node:fs';
 import { secretFile } from './dataFolder.js';
 
-/** Tells keys apart without giving them away. */
+/** A short hash that identifies a key without revealing it. */
 export const fingerprintOf = secret =>
   createHmac('sha256', secret).update('fingerprint').digest('hex').slice(0, 16);
 
@@ -10,7 +10,7 @@ export const fingerprintOf = secret =>
 export function loadSecret(dataDir) {
   const file = secretFile(dataDir);
   if (!fs.existsSync(file)) {
-    // A link appears whole or not at all, and servers that start together agree on one.
+    // A hard link is atomic, so servers that start together end up with the same key.
     const draft = `${file}.${randomUUID()}`;
     fs.writeFileSync(draft, randomBytes(32), { mode: 0o600, flush: true });
     try {

@@ -63,7 +63,7 @@ export const limitWrongGuesses =
   ({ by, max, minutes }) =>
   runtime => {
     const wrongGuesses = createStore(runtime, 'wrong', minutes);
-    // Its short window frees the places of a server that died.
+    // The window is short, so that guesses on a server that died soon stop counting.
     const underWay = createStore(runtime, 'guessing', 1);
 
     async function takePlace(key) {

@@ -1,4 +1,4 @@
-// Failures of what the server stands on, which pass without any change to the request.
+// Failures of the disk or the database. The same request can succeed later.
 
 const OUTAGES = {
   storage_full:

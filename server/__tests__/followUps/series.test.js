@@ -196,3 +196,18 @@ test('calls and reminders by hand are logged, and a patient without the app is n
     { kind: 'reminded', byName: 'Dr Lin' },
   ]);
 });
+
+test('midnight brings a form into Due soon, and open screens hear of it', async () => {
+  server.setTime('2030-03-01T15:30:00Z');
+  const { owner, addPatient, send, worklist } = await clinicWithForm(server);
+  await send(only(await addPatient()), { dueDate: '2030-03-09' });
+  expect((await worklist()).dueSoon).toEqual([]);
+  const live = await server.listen(owner);
+
+  server.passTime({ minutes: 31 });
+  await server.runJobs();
+  await eventually(() =>
+    expect(live.heard('data:changed')).toContainEqual({ subjects: ['assignments'] }),
+  );
+  expect((await worklist()).dueSoon).toHaveLength(1);
+});

@@ -42,7 +42,7 @@ export async function undeliveredNotices(scope) {
   return (await scope.receipts.findAll({ status: 'sent' }, query)).reverse().map(asNotice);
 }
 
-/** Whether the calling patient was sent this picture in a notice that still stands. */
+/** Whether the calling patient was sent this picture in a notice that has not been withdrawn. */
 export const hasNoticeWithImage = (scope, imageUrl) =>
   scope.receipts.findOne(
     { status: RECEIPT_STATUSES },

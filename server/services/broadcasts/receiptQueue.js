@@ -1,5 +1,5 @@
 // A broadcast sets off thousands of receipts at once. They are saved in batches and answered one
-// by one, with a rest after each that leaves the server to the people who are waiting on it.
+// by one, with a short pause after each so that other requests are not held up.
 // None is answered before it is saved.
 import { setTimeout as pause } from 'node:timers/promises';
 import groupBy from 'lodash/groupBy.js';

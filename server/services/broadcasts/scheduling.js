@@ -8,7 +8,7 @@ import { audienceSelection, recipientsOf } from './selection.js';
 import { placeBroadcast } from './sending.js';
 import { refuseUnlessScheduled } from './states.js';
 
-/** Whoever edits it becomes its sender, so that nobody's name stands under another's words. */
+/** Whoever edits it becomes its sender, so that it goes out under its author's name. */
 export async function editScheduled(scope, id, changes) {
   const broadcast = await scope.broadcasts.get(id);
   refuseUnlessScheduled(broadcast);

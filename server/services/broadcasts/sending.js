@@ -47,7 +47,7 @@ export const sendBroadcast = (scope, { id = randomUUID(), ...input }) =>
   placeBroadcast(scope, { ...input, id }, async columns => {
     await scope.broadcasts.create(columns);
     if (!input.correctsId) return;
-    // Two versions of a notice must not stand side by side.
+    // The original is withdrawn, so that patients never see two versions.
     await withdrawBroadcast(scope, input.correctsId);
     await scope.broadcasts.update({ id: input.correctsId }, { correctionId: id });
   });

@@ -1,4 +1,4 @@
-// Ids for many rows at once. They count up from a random stem, which fills an index in order and so
+// Ids for many rows at once. They count up from a random prefix, which fills an index in order and so
 // spares most of its page writes.
 import { randomUUID } from 'node:crypto';
 
@@ -6,7 +6,7 @@ const FIRST = 100000000000;
 
 /** Returns the function that gives the next id. */
 export function idCounter() {
-  const stem = randomUUID().slice(0, -String(FIRST).length);
+  const prefix = randomUUID().slice(0, -String(FIRST).length);
   let next = FIRST;
-  return () => `${stem}${next++}`;
+  return () => `${prefix}${next++}`;
 }

@@ -1,5 +1,5 @@
 /**
- * The part of an edit that no later edit has overtaken, with the row's new `fieldTimes`.
+ * The fields of an edit that have no later edit, with the row's new `fieldTimes`.
  * The time is capped at the server's, so that a fast phone clock cannot win for ever.
  */
 export function winningChanges(scope, row, { editedAt, ...changes }) {

@@ -29,7 +29,7 @@ const decision = work => async (scope, id, input) => {
   return getAssignment(scope, id);
 };
 
-/** Readings whose values stand are left alone, and keep their ids. */
+/** Readings whose values are unchanged are left alone, and keep their ids. */
 async function replaceReadings(scope, assignment, readings) {
   const { id: assignmentId, patientId, submittedAt } = assignment;
   const filed = await readingsOfForm(scope, assignment);

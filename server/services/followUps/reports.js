@@ -29,7 +29,7 @@ export async function questionColumns(scope, templateId) {
     });
     asked.set(version, placed);
   }
-  // A version saved while the rows are being read has no answers worth waiting for.
+  // Answers to a version that was saved during this report are left out.
   return { columns, askedIn: version => asked.get(version) ?? [] };
 }
 

@@ -66,7 +66,7 @@ export function splitPhones(text) {
     .split(/[,、;|\n或]|(?<=[\d\s-]{8})\//);
   return parts
     .flatMap(part => {
-      // A space parts two numbers only after a whole one: 138 0000 1234 is a single number.
+      // A space separates two numbers only after a complete one: 138 0000 1234 is a single number.
       const words = part.trim().split(/\s+/);
       const end = words.findIndex(word => digitsOf(word).length >= SHORTEST_PHONE) + 1;
       const rest = words.slice(end).join(' ');
@@ -79,7 +79,7 @@ export function splitPhones(text) {
 }
 
 const ITEM_NUMBER = /(?:^|(?<=[\s,，;；。]))\d\d?[.．、)）](?!\d(?!型))/g;
-// A comma inside brackets, as in 高血压（3级，很高危）, parts nothing.
+// A comma inside brackets, as in 高血压（3级，很高危）, is not a separator.
 const LABEL = /(?:[(（][^()（）]*[)）]|[^,，、;；|\r\n])+/g;
 
 /** The diagnoses or tags in a cell, which may be a numbered list. */

@@ -71,7 +71,7 @@ async function idsOfLabels(scope, rows, field) {
 
 async function create(scope, rows, auditEntry) {
   if (rows.length === 0) return;
-  // A new stem for each slice spreads the patients over the parts of the phones' list.
+  // A new id prefix for each slice spreads the patients over the parts of the offline list.
   const nextId = idCounter();
   const tagIdsOf = await idsOfLabels(scope, rows, 'tags');
   const diagnosisIdsOf = await idsOfLabels(scope, rows, 'diagnoses');

@@ -1,4 +1,4 @@
-// The process of childProcess.js. It ends when the server has its answer, or is gone.
+// The child process that parses a list. It exits once the server has the result, or has gone.
 import chunk from 'lodash/chunk.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { readPatientList } from './patientList.js';

@@ -1,4 +1,4 @@
-// Reads a whole patient list. It needs no database, so it can run in a worker thread.
+// Reads a whole patient list. It needs no database, so it can run in a child process.
 import mapValues from 'lodash/mapValues.js';
 import min from 'lodash/min.js';
 import { Refusal } from '../../../rules/errors/index.js';
@@ -14,7 +14,7 @@ const MAX_DIFFERENT = { tags: 200, diagnoses: 2000 };
 
 const isFilled = cell => cell.trim() !== '';
 
-// A form's numbered but empty lines, and a closing total, are about nobody.
+// Skips rows that hold only a serial number, and a closing total.
 const isAboutSomeone = cells =>
   Object.values(cells).some(Boolean) && !/^(合计|总计|total):?$/.test(matchKey(cells.name));
 

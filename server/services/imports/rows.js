@@ -73,7 +73,7 @@ function readIdNumber(text, { distrustsZeros }) {
   return { ...outcome, birthDate, sex: outcome.value[16] % 2 ? 'M' : 'F' };
 }
 
-// Where the ID is at fault, what it would have given is not missing as well.
+// If the ID number is invalid, sex and birth date are not also reported as missing.
 const missing = (id, problem) => (id.issue ? {} : refused(problem));
 
 function readSexCell(text, id) {

@@ -9,7 +9,7 @@ import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '../../../rules/schemas/im
 import { findHeader, HEADER_ROWS } from './columns.js';
 
 const MAX_UNPACKED_BYTES = 8 * MAX_IMPORT_MEGABYTES * 2 ** 20;
-// As many as a spreadsheet has, which it may all save, empty as they are.
+// A spreadsheet may save this many even when they are empty.
 const MAX_CSV_LINES = 2 ** 20;
 const ENDLESS_LINE = /^.{100000}/m;
 const SEPARATORS = [',', ';', '\t', '|', '，'];

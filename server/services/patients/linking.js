@@ -6,7 +6,7 @@ import { randomCode } from '../accounts/secrets.js';
 import { endSessions, startSession } from '../accounts/sessions.js';
 import { getPatient } from './reading.js';
 
-// The one look across studios: a code is all that says which studio a patient belongs to.
+// The only query across studios, since a linking patient is known only by their code.
 const studioWithPatientCode = (scope, codes) =>
   scope.unscoped.studios.findOne(
     {},
