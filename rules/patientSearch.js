@@ -10,7 +10,7 @@ export const plain = text =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 
-// The digits are reversed, so that an ending can be found as a prefix. The sign keeps names out.
+// The digits are reversed, so that an ending can be found as a prefix. The tab keeps names out.
 export const phoneKey = digits => `\t${[...digits].reverse().join('')}`;
 
 export function searchPrefixes(query) {
