@@ -5,10 +5,11 @@ import { openDatabase } from './models/core/database.js';
 import { pairWithKey } from './models/core/keyPairing.js';
 import { scopeOpener } from './models/core/Scope.js';
 import { createRealtime } from './realtime.js';
-import { createCodeDelivery } from './services/accounts/mail.js';
+import { createCodeDelivery, createMailer } from './services/accounts/mail.js';
 import { DeferredTasks } from './services/common/DeferredTasks.js';
 import { DERIVATIONS } from './services/derivedData.js';
 import { createLocalPushGateway } from './services/notifications.js';
+import { Attempts } from './services/outbox/Attempts.js';
 
 /**
  * `parts` replaces `clock`, `deliverCode` or `pushGateway`, or sets `isDemo`. With
@@ -17,6 +18,7 @@ import { createLocalPushGateway } from './services/notifications.js';
 export async function createRuntime(settings, { isBesideServer, ...parts } = {}) {
   prepareDataFolder(settings.dataDir);
   const secret = loadSecret(settings.dataDir);
+  const sendMail = createMailer(settings);
   const runtime = {
     settings,
     isDemo: false,
@@ -24,7 +26,9 @@ export async function createRuntime(settings, { isBesideServer, ...parts } = {})
     secret,
     // Keeps clinics apart that share one Redis.
     clinicKey: `afib:${fingerprintOf(secret)}`,
-    deliverCode: createCodeDelivery(settings),
+    sendMail,
+    deliverCode: createCodeDelivery(sendMail),
+    attempts: new Attempts(),
     // Tells long tasks whether anyone else is using the server.
     callCount: 0,
     deferred: new DeferredTasks(),
@@ -32,6 +36,7 @@ export async function createRuntime(settings, { isBesideServer, ...parts } = {})
 
     async close() {
       await runtime.deferred.finish();
+      await runtime.attempts.stop();
       await runtime.database.close();
       runtime.redis?.close();
     },

@@ -5,6 +5,7 @@ import broadcasts from './broadcasts.js';
 import common from './common.js';
 import concerns from './concerns.js';
 import consultations from './consultations.js';
+import duty from './duty.js';
 import followUps from './followUps.js';
 import images from './images.js';
 import imports from './imports.js';
@@ -18,6 +19,7 @@ export const ERRORS = {
   ...images,
   ...consultations,
   ...concerns,
+  ...duty,
   ...broadcasts,
   ...teamChat,
   ...imports,

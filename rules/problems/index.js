@@ -4,6 +4,7 @@ import { fillIn } from '../text.js';
 import broadcasts from './broadcasts.js';
 import common from './common.js';
 import consultations from './consultations.js';
+import duty from './duty.js';
 import followUps from './followUps.js';
 import imports from './imports.js';
 import patients from './patients.js';
@@ -12,6 +13,7 @@ export const PROBLEMS = {
   ...common,
   ...patients,
   ...consultations,
+  ...duty,
   ...broadcasts,
   ...imports,
   ...followUps,

@@ -31,6 +31,12 @@ const proxy = z
   .union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
   .refine(subnet => !subnet.endsWith('/0'));
 
+const webUrl = serverUrl(/^https?$/);
+// Links are made by adding a path to it.
+const publicUrl = webUrl
+  .refine(url => !/[?#@]|\/app\/?$/.test(url))
+  .transform(url => new URL(url).href.replace(/\/+$/, ''));
+
 const ENCODED = 'with any @ : / # ? or % in the password percent-encoded';
 
 const SETTINGS = {
@@ -41,6 +47,8 @@ const SETTINGS = {
   REDIS_URL: [serverUrl(/^rediss?$/), `like redis://:password@host:6379, ${ENCODED}`],
   SMTP_URL: [serverUrl(/^smtps?$/), `like smtp://user:password@host:587, ${ENCODED}`],
   MAIL_FROM: [z.string().trim().pipe(z.email()), 'an e-mail address'],
+  PUBLIC_URL: [publicUrl, 'the server’s address without /app, such as https://af.hospital.example'],
+  PUSH_URL: [webUrl, `like https://gateway.hospital.example/alerts, ${ENCODED}`],
   EMAIL_DOMAINS: [listOf(domain), 'a list of domains, such as hospital.example,school.example'],
   TRUST_PROXY: [listOf(proxy), 'a list of your proxies’ addresses, such as 127.0.0.1,10.0.0.0/24'],
 };
@@ -65,6 +73,8 @@ export function readSettings(environment) {
     redisUrl: read('REDIS_URL'),
     smtpUrl: read('SMTP_URL'),
     mailFrom: read('MAIL_FROM'),
+    publicUrl: read('PUBLIC_URL'),
+    pushUrl: read('PUSH_URL'),
     emailDomains: read('EMAIL_DOMAINS'),
     trustedProxies: read('TRUST_PROXY'),
   };

@@ -34,6 +34,8 @@ export default {
     escalatingSince: nullable(instant()),
     // How many steps of escalation have been made since then.
     escalationStage: withDefault(integer(), 0),
+    // When the last of them was made.
+    escalatedAt: nullable(instant()),
     // How it ended: resolved, corrected or retracted.
     outcome: nullable(string(9)),
     resolvedAt: nullable(instant()),

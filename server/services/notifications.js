@@ -1,13 +1,9 @@
-// Push notifications to members. They never say more than "New consultation".
-import uniqBy from 'lodash/uniqBy.js';
+// Push notifications to members, over their sockets and to the clinic's gateway. They never say
+// more than "New consultation".
+import map from 'lodash/map.js';
 import { wantsNotification } from './accounts/profile.js';
-
-const NOTIFICATION_TEXT = { en: 'New consultation', zh: '新咨询' };
-
-const PER_DEVICE = {
-  columns: 'users.id, pushToken, notifications',
-  join: 'JOIN sessions ON sessions.userId = users.id AND pushToken IS NOT NULL',
-};
+import { findRecipients, NOTIFICATION_TEXT } from './outbox/recipients.js';
+import { enqueue } from './outbox/sending.js';
 
 /** The gateway that needs no vendor: it reaches apps that are running, over their own socket. */
 export const createLocalPushGateway = realtime => ({
@@ -15,26 +11,49 @@ export const createLocalPushGateway = realtime => ({
     realtime.emit({ userIds: devices.map(({ userId }) => userId) }, 'push', notification),
 });
 
+export const wantsAnyOf = (member, topics) =>
+  [topics].flat().some(topic => wantsNotification(member, topic));
+
+function pushToSockets({ runtime }, members, ids) {
+  const devices = members.flatMap(({ id: userId, pushTokens }) =>
+    pushTokens.map(pushToken => ({ userId, pushToken })),
+  );
+  return (
+    devices.length > 0 && runtime.pushGateway.send(devices, { text: NOTIFICATION_TEXT, data: ids })
+  );
+}
+
+const goesToGateway = ({ runtime }, members) => runtime.settings.pushUrl && members.length > 0;
+
+const forGateway = (members, ids, step) => ({
+  channel: 'gateway',
+  patientId: ids.patientId,
+  content: { userIds: map(members, 'id'), ids },
+  ...step,
+});
+
+/** Pushes a step of escalation, {stepId, patientId}, whose POST is stored with the current write. */
+export async function pushStep(scope, step, members, ids) {
+  scope.afterCommit(() => pushToSockets(scope, members, ids));
+  if (goesToGateway(scope, members)) await enqueue(scope, [forGateway(members, ids, step)]);
+}
+
 /**
  * After the commit, alerts the members who have a topic of `topics` on, except the one who caused it.
- * `ids` are opaque and tell the app which screen a tap opens. `userIds` narrows who is told.
+ * `ids` are opaque and tell the app which screen a tap opens. `userIds` narrows who is told; without
+ * it, those who are away are left out.
  */
 export function alertMembers(scope, topics, ids, userIds) {
   scope.afterCommit(async () => {
-    const members = await scope.runtime
-      .openScope({ studio: scope.studio })
-      .members.findAll(userIds ? { id: userIds } : {}, PER_DEVICE);
-    const devices = members
-      .filter(
-        member =>
-          member.id !== scope.callerId &&
-          [topics].flat().some(topic => wantsNotification(member, topic)),
-      )
-      .map(({ id, pushToken }) => ({ userId: id, pushToken }));
-    if (devices.length > 0) {
-      // A device that signed in twice has two sessions. DISTINCT would cost MySQL a table on disk.
-      const distinct = uniqBy(devices, ({ userId, pushToken }) => userId + pushToken);
-      await scope.runtime.pushGateway.send(distinct, { text: NOTIFICATION_TEXT, data: ids });
-    }
+    const later = scope.runtime.openScope({ studio: scope.studio });
+    const members = (await findRecipients(later, userIds)).filter(
+      member =>
+        member.id !== scope.callerId && (userIds || !member.away) && wantsAnyOf(member, topics),
+    );
+    await Promise.all([
+      pushToSockets(later, members, ids),
+      goesToGateway(later, members) &&
+        later.write(() => enqueue(later, [forGateway(members, ids)])),
+    ]);
   });
 }

@@ -4,32 +4,28 @@ import { roleOf } from './accounts/profile.js';
 import { randomCode } from './accounts/secrets.js';
 import { releaseConcerns } from './concerns/taking.js';
 import { releaseClaimsOf } from './consultations/claims.js';
+import { takeOffDuty } from './duty/away.js';
+import { TEAM, withAbsence } from './duty/team.js';
 import { leaveConversations } from './teamChat/conversations.js';
 
 const newInviteCode = () => randomCode(8);
 
-const listMembers = (scope, studioId = scope.studioId) =>
-  scope.unscoped.users.findAll({ studioId }, { orderBy: ['createdAt', 'id'] });
-
 export async function getStudio(scope, studioId = scope.studioId) {
   const studio = await scope.unscoped.studios.get(studioId);
-  const members = await listMembers(scope, studioId);
-  const localTime = scope.runtime.openScope({ studio }).localTime();
+  const inStudio = scope.runtime.openScope({ studio });
+  const members = await scope.unscoped.users.findAll({ studioId }, TEAM);
   return {
     ...studio,
     // Inviting is the owner's job.
     inviteCode: studio.ownerId === scope.user.id ? studio.inviteCode : null,
     memberIds: members.map(({ id }) => id),
-    members: members.map(({ id, displayName, title, email }) => ({
-      id,
-      displayName,
-      title,
-      email,
-      role: roleOf(id, studio.ownerId),
+    members: members.map(member => ({
+      ...withAbsence(inStudio, member),
+      role: roleOf(member.id, studio.ownerId),
     })),
     // With these the phone shows studio time without trusting its own clock or zone rules.
     serverTime: scope.now(),
-    utcOffsetMinutes: localTime.offset,
+    utcOffsetMinutes: inStudio.localTime().offset,
   };
 }
 
@@ -44,7 +40,7 @@ async function enterStudio(scope, isSameRequest, findOrCreate) {
   }
   const studio = await findOrCreate();
   await scope.unscoped.users.save(user, { studioId: studio.id });
-  scope.changed(['studio'], undefined, { studioId: studio.id });
+  scope.changed(['studio', 'duty'], undefined, { studioId: studio.id });
   return getStudio(scope, studio.id);
 }
 
@@ -73,7 +69,7 @@ export const joinStudio = (scope, { inviteCode }) =>
 
 export async function changeTimeZone(scope, { timeZone }) {
   await scope.unscoped.studios.update({ id: scope.studioId }, { timeZone });
-  scope.changed(['studio', 'readings', 'assignments']);
+  scope.changed(['studio', 'duty', 'readings', 'assignments']);
   return getStudio(scope);
 }
 
@@ -87,7 +83,7 @@ async function memberForOwner(scope, userId) {
 export async function handOverStudio(scope, { userId }) {
   await memberForOwner(scope, userId);
   await scope.unscoped.studios.update({ id: scope.studioId }, { ownerId: userId });
-  scope.changed(['studio']);
+  scope.changed(['studio', 'duty']);
   return getStudio(scope);
 }
 
@@ -100,6 +96,7 @@ export async function removeMember(scope, userId) {
   await scope.unreads.destroy({ userId });
   await releaseClaimsOf(scope, userId);
   await releaseConcerns(scope, { takenBy: userId });
+  await takeOffDuty(scope, userId);
   await leaveConversations(scope, member);
   scope.changed(['studio', 'conversations']);
 }

@@ -44,6 +44,7 @@ test.each(creates)('%s happens once per client id', async route => {
   const inUse = { status: 409, body: { code: 'id_in_use' } };
   const peer =
     sample.access === 'patient' ? (await world.addLinkedPatient()).app : await world.member();
+  if (sample.access === 'owner') await world.owner.post('/studio/owner', { userId: peer.user.id });
   expect(await sample.send({ body, caller: peer })).toMatchObject(inUse);
   const elsewhere = await sampleOf(route, await createWorld(server));
   expect(await elsewhere.send({ body: { ...elsewhere.body, id } })).toMatchObject(inUse);

@@ -23,6 +23,8 @@ export const environmentFor = ({ dataDir, databaseUrl, redisUrl, port = 0 }) => 
   DATABASE_URL: databaseUrl ?? '',
   REDIS_URL: redisUrl ?? '',
   SMTP_URL: '',
+  PUBLIC_URL: '',
+  PUSH_URL: '',
 });
 
 /**

@@ -1,5 +1,6 @@
 // Raises a concern, and alerts the team unless it repeats one that they have been told of.
 import { priorityOf, repeatKeyOf } from '../../../rules/concerns.js';
+import { alertToUrgent, recordRepeat } from '../escalation/escalating.js';
 import { alertMembers } from '../notifications.js';
 import { findConcerns } from './reading.js';
 
@@ -25,6 +26,7 @@ async function isRepeat(scope, concern) {
 export const escalatingFromNow = (scope, level) => ({
   escalatingSince: level === 'urgent' ? scope.now() : null,
   escalationStage: 0,
+  escalatedAt: null,
 });
 
 /**
@@ -33,12 +35,15 @@ export const escalatingFromNow = (scope, level) => ({
  */
 export async function raiseConcern(scope, concern, { topics, ids }) {
   const isNews = !(await isRepeat(scope, concern));
-  const { id } = await scope.concerns.create({
+  const raised = await scope.concerns.create({
     ...concern,
     priority: priorityOf(concern.level),
     raisedAt: scope.now(),
     ...escalatingFromNow(scope, concern.level),
   });
-  if (isNews) alertMembers(scope, topics, ids ?? { patientId: concern.patientId, concernId: id });
+  const alertIds = ids ?? { patientId: raised.patientId, concernId: raised.id };
+  if (concern.level === 'urgent') {
+    await (isNews ? alertToUrgent(scope, raised, topics, alertIds) : recordRepeat(scope, raised));
+  } else if (isNews) alertMembers(scope, topics, alertIds);
   return isNews;
 }

@@ -2,6 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import map from 'lodash/map.js';
 import { CONCERN_LEVELS, foldConcerns, priorityOf } from '../../../rules/concerns.js';
+import { escalationOf } from '../escalation/steps.js';
 import { PATIENT_CARD_COLUMNS, withPatientCard } from '../patients/reading.js';
 
 const LISTED = `concerns.id, patientId, priority, source, sourceId, detail, raisedAt,
@@ -31,13 +32,13 @@ export const listConcerns = (scope, { patientId, level, ...page }) =>
     page,
   );
 
-export const getConcern = async (scope, id) =>
-  present(
-    await scope.concerns.get(id, {
-      columns: `${WITH_OUTCOME}, ${PATIENT_CARD_COLUMNS}`,
-      join: WITH_PATIENT,
-    }),
-  );
+export async function getConcern(scope, id) {
+  const concern = await scope.concerns.get(id, {
+    columns: `${WITH_OUTCOME}, escalatedAt, ${PATIENT_CARD_COLUMNS}`,
+    join: WITH_PATIENT,
+  });
+  return { ...present(concern), ...(await escalationOf(scope, concern)) };
+}
 
 /** Oldest first. `match` is as for a table. */
 export const findConcerns = async (scope, match) =>

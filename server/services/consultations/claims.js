@@ -3,7 +3,17 @@ import { priorityOf } from '../../../rules/concerns.js';
 import { Refusal } from '../../../rules/errors/index.js';
 import { UNCLAIMED } from '../../../rules/threadState.js';
 import { releaseConcerns, takeConcerns } from '../concerns/taking.js';
-import { appendToThread, eventEntry, loadThread, presentThread, recordEvent } from './threads.js';
+import { getPresentMember } from '../duty/team.js';
+import { alertMembers } from '../notifications.js';
+import {
+  appendToThread,
+  eventEntry,
+  findThreads,
+  loadThread,
+  presentThread,
+  recordEvent,
+} from './threads.js';
+import { addUnread } from './unread.js';
 import { mentionColleagues } from './writing.js';
 
 const heldBy = ({ id, displayName }) => ({ claimedBy: id, claimedByName: displayName });
@@ -41,17 +51,32 @@ export async function releaseThread(scope, threadId) {
   return thread.claimedBy ? release(scope, thread) : presentThread(thread);
 }
 
+async function passClaim(scope, thread, colleague, { unreads, note }) {
+  const entries = [eventEntry({ type: 'handedOver', name: colleague.displayName }), note];
+  const changes = { ...heldBy(colleague), unreads };
+  return (await appendToThread(scope, thread, entries, { changes })).consultation;
+}
+
 export async function handOver(scope, threadId, { toUserId, note: text, takeOverFrom }) {
   const thread = await loadThread(scope, threadId);
-  const colleague = await scope.members.findOne({ id: toUserId });
-  if (!colleague) throw new Refusal('not_found', { field: 'toUserId' });
+  const colleague = await getPresentMember(scope, toUserId, 'toUserId');
   refuseIfColleagues(scope, thread, takeOverFrom);
   // The colleague has not seen them yet, so they escalate until someone takes them.
   await releaseConcerns(scope, urgentConcernsOf(thread));
   const { note, unreads } = await mentionColleagues(scope, thread, text, [toUserId]);
-  const entries = [eventEntry({ type: 'handedOver', name: colleague.displayName }), text && note];
-  const changes = { ...heldBy(colleague), unreads };
-  return (await appendToThread(scope, thread, entries, { changes })).consultation;
+  return passClaim(scope, thread, colleague, { unreads, note: text && note });
+}
+
+/** For a member who goes away. The colleague gets one alert, and finds each thread unread. */
+export async function handOverOwnClaims(scope, colleague) {
+  const threads = await findThreads(scope, { claimedBy: scope.user.id });
+  for (const thread of threads) {
+    const unreads = await addUnread(scope, thread, [colleague.id], { isMention: true });
+    await passClaim(scope, thread, colleague, { unreads });
+  }
+  if (threads.length > 0) {
+    alertMembers(scope, 'consultations', { consultationId: threads[0].id }, [colleague.id]);
+  }
 }
 
 /** For a member who is being removed. */
