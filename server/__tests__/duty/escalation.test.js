@@ -248,7 +248,7 @@ describe('a mail that is refused', () => {
     mail.treat(ward.nurse, 'refuse');
     await after(10);
     await erase(ward.owner, ward.patient);
-    const { outgoingAlerts, escalationSteps } = server.tablesFor(ward);
+    const { outgoingAlerts, escalationSteps } = server.tablesFor({ studio: ward.studio });
     expect([await outgoingAlerts.count({}), await escalationSteps.count({})]).toEqual([0, 0]);
   });
 });
@@ -317,7 +317,7 @@ describe('a server with fewer settings', () => {
     escalateOn({ smtpUrl: mail.url }, async (ward, _concern, lesser) => {
       await ward.patient.app.post('/companion/messages', { text: 'Thank you.' });
       expect(map(mail.acceptedFor(ward.nurse), 'text')).toEqual(['New consultation / 新咨询']);
-      expect(await lesser.tablesFor(ward).outgoingAlerts.distinct('channel', {})).toEqual(['mail']);
+      expect(await lesser.tablesFor({ studio: ward.studio }).outgoingAlerts.distinct('channel', {})).toEqual(['mail']);
     }));
 
   test('without SMTP_URL says that the mail could not be sent', () =>

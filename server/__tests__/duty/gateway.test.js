@@ -44,7 +44,7 @@ test('an alert is posted beside the socket, with ids only, for those who want it
   });
   await eventually(() => expect(phone.heard('push')).toHaveLength(1));
   await settle(server);
-  expect(await server.tablesFor(ward).outgoingAlerts.count({})).toBe(0);
+  expect(await server.tablesFor({ studio: ward.studio }).outgoingAlerts.count({})).toBe(0);
 });
 
 test('a member who is away gets only what is addressed to them', async () => {
@@ -92,7 +92,7 @@ test('retries end, and leave nothing stored', async () => {
   await write(ward);
   for (const minutes of [0, ...RETRY_MINUTES, 60]) await after(minutes);
   expect(gateway.attemptsFor(ward.nurse)).toHaveLength(RETRY_MINUTES.length + 1);
-  expect(await server.tablesFor(ward).outgoingAlerts.count({})).toBe(0);
+  expect(await server.tablesFor({ studio: ward.studio }).outgoingAlerts.count({})).toBe(0);
 });
 
 test('a gateway that hangs holds up no request or mail, and then gets every alert', async () => {
