@@ -7,9 +7,9 @@ import { useDraft } from '../../hooks/common/useDraft';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useHandOver } from '../../hooks/consultations/useThread';
 import { useStudio } from '../../hooks/studios/useStudio';
-import { joinDetails } from '../../i18n/format';
 import { Banner, QueryView, Sheet } from '../common';
-import { ChoiceField, FormActions, TextField } from '../forms';
+import { ColleagueField } from '../duty/ColleagueField';
+import { FormActions, TextField } from '../forms';
 
 export function HandoverSheet({
   consultation: { id: threadId, claimedBy, claimedByName },
@@ -47,17 +47,11 @@ export function HandoverSheet({
       )}
       <QueryView query={useStudio()} rows={1}>
         {({ members }) => (
-          <ChoiceField
+          <ColleagueField
             form={form}
             name="toUserId"
             label={t('consultations.colleague')}
-            hint={members.length === 1 ? t('consultations.noColleagues') : undefined}
-            options={members
-              .filter(({ id }) => id !== me.id)
-              .map(({ id, displayName, title }) => ({
-                value: id,
-                label: joinDetails(displayName, title),
-              }))}
+            members={members}
           />
         )}
       </QueryView>

@@ -20,8 +20,8 @@ export default {
     label: ['Remove from studio', '移出工作室'],
     title: ['Remove {{name}}?', '将{{name}}移出工作室？'],
     hint: [
-      'They lose access at once, and their claims are released. What they wrote stays. The studio gets a new invite code.',
-      '对方将立即失去访问权限，其认领的咨询会被释放，已写的内容保留。工作室邀请码将同时更换。',
+      'They lose access at once, their claims are released and they leave the duty roster. What they wrote stays. The studio gets a new invite code.',
+      '对方将立即失去访问权限，其认领的咨询会被释放，排班会被删除，已写的内容保留。工作室邀请码将同时更换。',
     ],
     confirm: ['Remove', '移出'],
   },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { LanguageChoice } from '../../components/accounts/LanguageChoice';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { Card, Icon, ListItem, Screen, ScrollPage } from '../../components/common';
+import { DutyLinks } from '../../components/duty/DutyLinks';
 import { FieldFrame } from '../../components/forms';
 import { AppLockSwitch } from '../../components/lock/AppLockSwitch';
 import { NotificationSwitches } from '../../components/notifications/NotificationSwitches';
@@ -33,6 +34,7 @@ export function MeScreen({ navigation }) {
             onPress={() => navigation.navigate('EditProfile')}
           />
         </Card>
+        <DutyLinks />
         <Card title={t('settings.studio')} gap="xs">
           {STUDIO_LINKS.filter(link => isOwner || !link.isForOwner).map(link => (
             <ListItem

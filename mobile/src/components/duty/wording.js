@@ -1,0 +1,28 @@
+import { t } from 'i18next';
+import { WEEKDAYS } from 'rules/workingHours.js';
+import { formatDate, formatDay, joinDetails, joinNames } from '../../i18n/format';
+import { studioToday } from '../../store/studioClock';
+
+export const nameOf = (members, userId) => members.find(({ id }) => id === userId)?.displayName;
+
+/** Checks the date too, since a stored list of members can be days old. */
+export const isAway = ({ away }) => Boolean(away) && away.until >= studioToday();
+
+export const describeAbsence = member =>
+  isAway(member) ? t('duty.away.until', { date: formatDate(member.away.until) }) : undefined;
+
+function describePeriod({ days, from, to }) {
+  const dayNames = days.map(day => t(`inbox.weekdays.${day}`));
+  return joinDetails(
+    days.length === WEEKDAYS.length ? t('duty.everyDay') : joinNames(dayNames),
+    t(from < to ? 'duty.span' : 'duty.overnight', { from, to }),
+  );
+}
+
+const describeChange = ({ fromDate, from, toDate, to }) =>
+  t('duty.span', {
+    from: `${formatDay(fromDate)} ${from}`,
+    to: fromDate === toDate ? to : `${formatDay(toDate)} ${to}`,
+  });
+
+export const describeShift = shift => (shift.days ? describePeriod(shift) : describeChange(shift));
