@@ -2,10 +2,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { startRealServer } from '../../jest/realServer';
 import { EscalationSteps } from '../components/duty/EscalationSteps';
-import '../i18n';
+import { startTranslations } from '../i18n';
 
 let server;
 beforeAll(async () => {
+  await startTranslations('en', () => {});
   server = await startRealServer();
 });
 afterAll(() => server.stop());
