@@ -5,7 +5,7 @@ export default {
   reasons: {
     period: ['By the weekly roster', '按每周排班'],
     change: ['By a one-off change', '临时调班'],
-    owner: ['The owner, as nobody else is set', '此时段未排班，由负责人值班'],
+    owner: ['The owner, as nobody else is set', '未排班，由负责人值班'],
     cover: ['Covering for {{name}}, who is away', '{{name}}休假中，代为值班'],
   },
   ownerOnly: ['The studio’s owner sets these.', '由工作室负责人设置。'],
@@ -36,7 +36,7 @@ export default {
   },
   fields: {
     userId: ['On duty', '值班人'],
-    days: ['Starts on', '开始于星期'],
+    days: ['Starts on', '星期（按开始当天）'],
     fromDate: ['Start date', '开始日期'],
     from: ['Start time', '开始时间'],
     toDate: ['End date', '结束日期'],
