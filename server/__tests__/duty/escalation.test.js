@@ -317,7 +317,9 @@ describe('a server with fewer settings', () => {
     escalateOn({ smtpUrl: mail.url }, async (ward, _concern, lesser) => {
       await ward.patient.app.post('/companion/messages', { text: 'Thank you.' });
       expect(map(mail.acceptedFor(ward.nurse), 'text')).toEqual(['New consultation / 新咨询']);
-      expect(await lesser.tablesFor({ studio: ward.studio }).outgoingAlerts.distinct('channel', {})).toEqual(['mail']);
+      expect(
+        await lesser.tablesFor({ studio: ward.studio }).outgoingAlerts.distinct('channel', {}),
+      ).toEqual(['mail']);
     }));
 
   test('without SMTP_URL says that the mail could not be sent', () =>

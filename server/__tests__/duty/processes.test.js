@@ -64,7 +64,9 @@ onSharedDatabase('two servers on one database send everything once', async () =>
     await Promise.all([...both, ...both].map(settle));
     await eventually(async () => {
       const pending = { where: ['dueAt IS NOT NULL'] };
-      expect(await both[0].tablesFor({ studio: ward.studio }).outgoingAlerts.count({}, pending)).toBe(0);
+      expect(
+        await both[0].tablesFor({ studio: ward.studio }).outgoingAlerts.count({}, pending),
+      ).toBe(0);
     });
   }
   expect(ward.team.map(member => mail.attemptsFor(member).length)).toEqual([12, 24, 12]);
