@@ -71,20 +71,27 @@ test('a failure at any statement of filing leaves nothing half done', async () =
 
   function fileFailingAt(step) {
     let count = 0;
+    let filing;
+    let hasBegun = false;
     const spies = ['read', 'change'].map(method => {
       const send = UnitOfWork.prototype[method];
       return jest
         .spyOn(UnitOfWork.prototype, method)
         .mockImplementation(async function (statement) {
           const result = await send.call(this, statement);
-          if (!this.isWriting || count++ !== step) return result;
+          // Other writes, such as a batch of audit entries, are left alone.
+          if (hasBegun && this.isWriting) filing ??= this;
+          if (this !== filing || !this.isWriting || count++ !== step) return result;
           failed.push(statement.sql.replace(/[`"]/g, ''));
           throw new Error('Forced');
         });
     });
     const answers = { sys: 150, dia: 95, spo2: 91, bled: true, where: 'Gums' };
     return server
-      .write({ studio, patient }, scope => submitOwnAssignment(scope, form.id, { answers }))
+      .write({ studio, patient }, scope => {
+        hasBegun = true;
+        return submitOwnAssignment(scope, form.id, { answers });
+      })
       .catch(error => error)
       .finally(() => spies.forEach(spy => spy.mockRestore()));
   }
