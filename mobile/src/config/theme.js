@@ -28,6 +28,7 @@ export const colors = {
 export const tones = {
   primary: { color: colors.primary, backgroundColor: colors.selected },
   danger: { color: colors.danger, backgroundColor: colors.dangerWash },
+  urgent: { color: colors.onPrimary, backgroundColor: colors.danger },
   caution: { color: colors.caution, backgroundColor: colors.cautionWash },
   muted: { color: colors.muted, backgroundColor: colors.divider },
 };
@@ -38,6 +39,7 @@ export const radius = { field: 8, card: 12, bubble: 16, sheet: 20, round: 999 };
 
 export const sizes = {
   line: 1,
+  stripe: 4,
   iconSmall: 16,
   badge: 22,
   icon: 24,

@@ -1,5 +1,7 @@
 // Home stays mounted under every screen of a studio, so it also holds the live connection.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import add from 'lodash/add';
+import mergeWith from 'lodash/mergeWith';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,7 +24,7 @@ export function HomeTabs({ navigation }) {
   const { bottom } = useSafeAreaInsets();
   useStudio();
   callHooks('useLiveUpdates');
-  const badges = Object.assign({}, ...callHooks('useBadges'));
+  const badges = mergeWith({}, ...callHooks('useBadges'), add);
   const isPushRefused = usePushAlerts(
     useCallback(
       ids => {

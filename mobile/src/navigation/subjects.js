@@ -3,7 +3,7 @@
 //   tab             one of Home's tabs
 //   screens         {Name: {path, component}} for the stack; the path is its URL in a browser
 //   useLiveUpdates  a hook that applies live events to the cache
-//   useBadges       a hook that returns {TabName: count}
+//   useBadges       a hook that returns {TabName: count}; the counts for one tab add up
 //   screenForAlert  a notification's ids => [screen, params]; the first subject to answer wins
 import audit from '../screens/audit';
 import broadcasts from '../screens/broadcasts';

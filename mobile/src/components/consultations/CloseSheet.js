@@ -3,10 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_FILED_MESSAGES } from 'rules/schemas/consultations.js';
 import { useMe } from '../../hooks/accounts/useAccount';
+import { useConcernChoice } from '../../hooks/concerns/useConcernChoice';
 import { isFileable, useFilingForm } from '../../hooks/consultations/useFilingForm';
 import { useClose } from '../../hooks/consultations/useThread';
 import { toast, toastError } from '../../services/feedback';
-import { Banner, Sheet, Text } from '../common';
+import { Banner, Sheet, Skeleton, Text } from '../common';
+import { ConcernChoices } from '../concerns/ConcernChoices';
+import { ConcernsFailure, useHasFailed } from '../concerns/ConcernsFailure';
 import { FormActions, SwitchRow } from '../forms';
 import { FilingFields } from './FilingFields';
 import { QuotedMessage } from './QuotedMessage';
@@ -15,6 +18,20 @@ const episodeOf = (messages, closedSeq = 0) =>
   messages
     .filter(message => isFileable(message) && message.seq > closedSeq)
     .slice(-MAX_FILED_MESSAGES);
+
+function OpenConcerns({ choice }) {
+  const { t } = useTranslation();
+  const { query, groups } = choice;
+  const hasFailed = useHasFailed(query);
+  return (
+    <>
+      {hasFailed && <ConcernsFailure query={query} />}
+      {!hasFailed && !query.data && <Skeleton rows={1} />}
+      {groups.length > 0 && <Text variant="label">{t('concerns.closing.question')}</Text>}
+      <ConcernChoices choice={choice} />
+    </>
+  );
+}
 
 export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose }) {
   const { t } = useTranslation();
@@ -26,13 +43,20 @@ export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose
   const [isFiling, setIsFiling] = useState(Boolean(filing.form.getValues('summary')));
   const [isHeld, setIsHeld] = useState(false);
   const closing = useClose(id);
+  const choice = useConcernChoice(consultation.patientId);
+  const { resolves } = choice;
+  const closeLabel = resolves ? 'concerns.closing.label' : 'consultations.closeNow';
   const unseen = episode.filter(
     ({ seq, senderId }) => seq > openedAt.seenSeq && senderId !== me.id,
   );
 
   async function close(record) {
     try {
-      await closing.attempt({ lastSeenSeq: isHeld ? newestSeq : openedAt.seenSeq, record });
+      await closing.attempt({
+        lastSeenSeq: isHeld ? newestSeq : openedAt.seenSeq,
+        record,
+        resolves,
+      });
     } catch (error) {
       if (error.code !== 'thread_changed') throw error;
       return setIsHeld(true);
@@ -61,13 +85,14 @@ export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose
               ))}
           <FormActions
             form={filing.form}
-            label={t(isHeld ? 'consultations.closeAnyway' : 'consultations.closeNow')}
+            label={t(isHeld ? 'consultations.closeAnyway' : closeLabel)}
             isBusy={closing.isPending}
             onPress={isFiling ? filing.form.submitWith(close) : () => close().catch(toastError)}
           />
         </>
       }
     >
+      {consultation.concerns !== null && <OpenConcerns choice={choice} />}
       {messages.some(({ isUnsent }) => isUnsent) && (
         <Banner tone="danger" icon="alert-circle-outline" text={t('consultations.stillUnsent')} />
       )}

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { describePatient } from '../../i18n/format';
 import { ConversationRow } from '../chat/ConversationRow';
 import { Pill } from '../common';
+import { ConcernFrame } from '../concerns/ConcernFrame';
 import { ThreadPills } from './ThreadPills';
 
 function previewOf(t, lastMessage) {
@@ -22,20 +23,28 @@ export const ConsultationRow = memo(function Row({ consultation }) {
     outbox.some(({ roomId, failure }) => roomId === id && failure),
   );
   const hasDraft = useSelector(({ drafts }) => `thread:${id}` in drafts || `note:${id}` in drafts);
-  return (
+  const open = () => navigation.navigate('Thread', { threadId: id });
+  const row = (
     <ConversationRow
       name={patient.name}
       detail={describePatient(patient)}
       at={lastMessageAt}
       unreadCount={unreadCount}
       preview={previewOf(t, lastMessage)}
-      onPress={() => navigation.navigate('Thread', { threadId: id })}
+      onPress={open}
     >
       <ThreadPills consultation={consultation} />
       {mentionSeq > 0 && <Pill tone="primary" icon="at" label={t('consultations.mentionsYou')} />}
       {hasUnsent && <Pill tone="danger" icon="alert-circle-outline" label={t('chat.unsent')} />}
       {hasDraft && <Pill icon="pencil-outline" label={t('chat.draft')} />}
     </ConversationRow>
+  );
+  return consultation.concerns ? (
+    <ConcernFrame consultation={consultation} onPress={open}>
+      {row}
+    </ConcernFrame>
+  ) : (
+    row
   );
 });
 

@@ -6,6 +6,7 @@ import { useInbox, useMessageSearch } from '../../hooks/consultations/useInbox';
 import { useThreadSearch } from '../../hooks/consultations/useThread';
 import { describePatient } from '../../i18n/format';
 import { Button, Card, EmptyState, Inset, PagedList, Sheet, Text } from '../common';
+import { UrgentRows } from '../concerns/UrgentSection';
 import { ConsultationRow } from './ConsultationRow';
 import { QuotedMessage } from './QuotedMessage';
 
@@ -71,21 +72,24 @@ export function InboxSearch({ query }) {
         query={byText}
         renderItem={renderThread}
         header={
-          <Inset gap="sm">
-            {hasPatients && <Heading>{t('inbox.patientHits')}</Heading>}
-            {byPatient.data?.map(thread => (
-              <ConsultationRow key={thread.id} consultation={thread} />
-            ))}
-            {byPatient.hasNextPage && (
-              <Button
-                mode="text"
-                label={t('inbox.morePatients')}
-                isBusy={byPatient.isFetchingNextPage}
-                onPress={byPatient.fetchNextPage}
-              />
-            )}
-            {hasHits && <Heading>{t('inbox.messageHits')}</Heading>}
-          </Inset>
+          <>
+            <UrgentRows listed={byPatient.data} />
+            <Inset gap="sm">
+              {hasPatients && <Heading>{t('inbox.patientHits')}</Heading>}
+              {byPatient.data?.map(thread => (
+                <ConsultationRow key={thread.id} consultation={thread} />
+              ))}
+              {byPatient.hasNextPage && (
+                <Button
+                  mode="text"
+                  label={t('inbox.morePatients')}
+                  isBusy={byPatient.isFetchingNextPage}
+                  onPress={byPatient.fetchNextPage}
+                />
+              )}
+              {hasHits && <Heading>{t('inbox.messageHits')}</Heading>}
+            </Inset>
+          </>
         }
         empty={
           hasPatients ? null : (

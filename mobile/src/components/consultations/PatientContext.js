@@ -1,5 +1,6 @@
 // The patient at a glance, above the thread. Sex, age and phone are in the screen's header.
 import { useTranslation } from 'react-i18next';
+import { useUrgentVitals } from '../../hooks/concerns/useUrgentVitals';
 import { useThreadContext } from '../../hooks/consultations/useThread';
 import { useDiagnoses } from '../../hooks/diagnoses/useDiagnoses';
 import { dateOf, formatDay, joinDetails } from '../../i18n/format';
@@ -9,13 +10,20 @@ import { readingValue } from '../readings/ReadingCard';
 
 function ReadingPill({ reading }) {
   const { t } = useTranslation();
-  const { kind, flagged, measuredAt } = reading;
+  const { kind, flagged, pulse, measuredAt } = reading;
+  const urgentVitals = useUrgentVitals(reading);
+  const isUrgent = urgentVitals.length > 0;
   const value = `${t(`consultations.context.${kind}`)} ${readingValue(reading)}`;
   return (
     <Pill
-      tone={flagged ? 'danger' : 'muted'}
-      icon={flagged ? 'flag' : undefined}
-      label={joinDetails(value, flagged && t('readings.flagged'), formatDay(dateOf(measuredAt)))}
+      tone={isUrgent || flagged ? 'danger' : 'muted'}
+      icon={isUrgent ? 'alert' : flagged ? 'flag' : undefined}
+      label={joinDetails(
+        value,
+        urgentVitals.includes('pulse') && t('readings.pulse', { pulse }),
+        isUrgent ? t('concerns.urgentValue') : flagged && t('readings.flagged'),
+        formatDay(dateOf(measuredAt)),
+      )}
     />
   );
 }

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { completeMention } from 'rules/mentions.js';
 import { maxScales } from '../../config/theme';
 import { useDraft } from '../../hooks/common/useDraft';
+import { useConcernChoice } from '../../hooks/concerns/useConcernChoice';
 import { useAnnounceTyping } from '../../hooks/consultations/usePresence';
 import { usePickedImages } from '../../hooks/images/usePickedImages';
 import { Composer } from '../chat/Composer';
 import { Chip, Fill, IconButton, Row, Text } from '../common';
+import { ResolveWithReply } from '../concerns/ResolveWithReply';
 import { ImageSourceButtons } from '../images/ImageSourceButtons';
 import { PickedImages } from '../images/PickedImages';
 import { QuickReplyPicker } from '../quickReplies/QuickReplyPicker';
@@ -30,6 +32,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
   );
   const { images, ...pictures } = usePickedImages();
   const [isPicking, setIsPicking] = useState(false);
+  const choice = useConcernChoice(patient.id);
   const announceTyping = useAnnounceTyping(id);
   // A message that arrives during typing does not count as seen: the user may have missed it.
   const seenAtStart = useRef(null);
@@ -43,7 +46,9 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
     if (isNote) return onSend([{ kind: 'note', text }]);
     const lastSeenSeq = seenAtStart.current ?? seenSeq;
     const photos = pictures.takeAll().map(picked => ({ text: '', picked }));
-    const parts = [...(text ? [{ text }] : []), ...photos];
+    const [first, ...others] = [...(text ? [{ text }] : []), ...photos];
+    const parts = [{ ...first, resolves: choice.resolves }, ...others];
+    choice.setTickedIds([]);
     onSend(parts.map(part => ({ ...part, kind: 'message', lastSeenSeq })));
   }
 
@@ -53,6 +58,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
       if (isNote) replyDraft.saveDraft(restore(replyDraft.readDraft() ?? ''));
       else composer.current.edit(restore);
       setIsNote(false);
+      choice.setTickedIds(messages.flatMap(({ resolves }) => resolves ?? []));
       pictures.add(messages.flatMap(({ picked }) => picked ?? []));
     },
   }));
@@ -108,7 +114,10 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
                 onPick={member => composer.current.edit(typed => completeMention(typed, member))}
               />
             ) : (
-              <ReplyWarning consultation={consultation} />
+              <>
+                <ReplyWarning consultation={consultation} />
+                <ResolveWithReply choice={choice} isWriting={Boolean(text) || images.length > 0} />
+              </>
             )}
             {!isNote && images.length > 0 && (
               <PickedImages images={images} onRemove={pictures.remove} />

@@ -45,7 +45,8 @@ export function ThreadPills({ consultation }) {
   const isMine = claimedBy === useMe().id;
   return (
     <>
-      {isUrgent && <UrgentPill alarms={alarms} />}
+      {/* A thread that was saved on the device without its concerns has only this to say. */}
+      {isUrgent && !consultation.concerns && <UrgentPill alarms={alarms} />}
       {consultation.lastSeq > 0 && (
         <Pill label={t(`consultations.states.${state}`)} {...STATE_LOOKS[state]} />
       )}

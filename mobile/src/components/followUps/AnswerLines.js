@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { answerText } from 'rules/followUps/note.js';
 import { hasChinese } from 'rules/text.js';
 import { colors, radius, sizes, space } from '../../config/theme';
+import { joinDetails } from '../../i18n/format';
 import { Fill, Icon, Row, Stack, Text } from '../common';
 
 const FITS_BESIDE_QUESTION = 16;
 
 function AnswerLine({ line, isVoided, showsReason }) {
   const { t, i18n } = useTranslation();
-  const { question, answer, before, lastTime, concern } = line;
+  const { question, answer, before, lastTime, concern, level } = line;
+  const isUrgent = level === 'urgent';
   const now = answerText(line, i18n.language);
   const text =
     before === undefined ? now : `${answerText({ answer: before }, i18n.language)} → ${now}`;
@@ -26,7 +28,7 @@ function AnswerLine({ line, isVoided, showsReason }) {
       {text}
     </Text>
   );
-  const flag = <Icon name="flag" size={sizes.iconSmall} color="danger" />;
+  const flag = <Icon name={isUrgent ? 'alert' : 'flag'} size={sizes.iconSmall} color="danger" />;
   return (
     <View style={[styles.line, concern && styles.concern]}>
       <Row>
@@ -51,7 +53,10 @@ function AnswerLine({ line, isVoided, showsReason }) {
           {flag}
           <Fill>
             <Text variant="tag" color="danger">
-              {t(`followUps.concerns.${concern}`)}
+              {joinDetails(
+                isUrgent && t('concerns.levels.urgent'),
+                t(`followUps.concerns.${concern}`),
+              )}
             </Text>
           </Fill>
         </Row>

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { describeSchedule } from '../../i18n/followUps';
 import { joinDetails } from '../../i18n/format';
 import { Card, Pill, Row, Text } from '../common';
+import { LevelPill } from '../concerns/LevelPill';
 
 const STATE_LOOKS = {
   pending: { tone: 'caution', icon: 'clock-outline' },
@@ -13,7 +14,8 @@ const STATE_LOOKS = {
 
 /** An assignment's title, state and dates. */
 export function AssignmentSummary({ assignment }) {
-  const { title, state, endedAs, planId, needsReview } = assignment;
+  const { title, state, endedAs, planId, needsReview, concerns } = assignment;
+  const isUrgent = concerns?.some(({ isOpen, level }) => isOpen && level === 'urgent');
   return (
     <>
       <Text variant="strong">{title}</Text>
@@ -25,7 +27,10 @@ export function AssignmentSummary({ assignment }) {
           label={t(endedAs ? `followUps.endings.${endedAs}` : `followUps.states.${state}`)}
           {...STATE_LOOKS[state]}
         />
-        {needsReview && <Pill tone="danger" icon="flag" label={t('followUps.needsReview')} />}
+        {isUrgent && <LevelPill level="urgent" />}
+        {needsReview && !isUrgent && (
+          <Pill tone="danger" icon="flag" label={t('followUps.needsReview')} />
+        )}
       </Row>
     </>
   );

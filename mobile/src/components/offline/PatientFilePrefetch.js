@@ -1,3 +1,4 @@
+import { usePatientConcerns } from '../../hooks/concerns/useConcerns';
 import { useInbox } from '../../hooks/consultations/useInbox';
 import { useEpisodes } from '../../hooks/consultations/useThread';
 import { useAssignments, useTrends } from '../../hooks/followUps/useAssignments';
@@ -6,6 +7,7 @@ import { useReadings, useTrend } from '../../hooks/readings/useReadings';
 import { useTimeline } from '../../hooks/records/useRecords';
 
 function Sections({ patientId }) {
+  usePatientConcerns(patientId);
   useTimeline(patientId);
   useAssignments({ patientId, state: 'pending' });
   useAssignments({ patientId, past: true });

@@ -5,6 +5,7 @@ import { maskIdNumber } from 'rules/idNumber.js';
 import { formatDate } from '../../i18n/format';
 import { PatientNotices } from '../broadcasts/PatientNotices';
 import { Button, Card, Fact, Icon, ListItem, Row, Stack } from '../common';
+import { PatientConcerns } from '../concerns/PatientConcerns';
 import { ArchiveButton } from './ArchiveButton';
 import { GroupPills } from './GroupPills';
 import { InviteCard } from './InviteCard';
@@ -40,6 +41,7 @@ export function SummarySection({ patient, header, onDelete }) {
     <ScrollView>
       {header}
       <Stack isPadded>
+        <PatientConcerns patient={patient} />
         {!patient.linkedPatientUserId && <InviteCard patient={patient} />}
         <Card gap="smd">
           {groups(t('tags.diagnoses'), diagnosisIds, <GroupPills diagnosisIds={diagnosisIds} />)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isEditableRecord } from 'rules/schemas/records.js';
 import { formatDate, joinDetails } from '../../i18n/format';
 import { Card, Fact, Fill, Icon, IconButton, Pill, Row, Text } from '../common';
+import { FiledConcerns } from '../concerns/FiledConcerns';
 import { FiledMessages } from '../consultations/FiledMessages';
 import { FiledAnswers } from '../followUps/FiledAnswers';
 import { Thumbnail } from '../images/Thumbnail';
@@ -19,7 +20,7 @@ const TYPE_ICONS = {
 };
 
 // How a record that was filed from elsewhere shows its content, by `origin.kind`.
-const ORIGINS = { followUp: FiledAnswers, consultation: FiledMessages };
+const ORIGINS = { followUp: FiledAnswers, consultation: FiledMessages, concern: FiledConcerns };
 
 export const RecordCard = memo(function Entry({ record }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { settingsChanged } from '../../store/settings';
 
 // On a shorter screen the summary would crowd the messages out, so it starts folded.
-const ROOMY_HEIGHT = 700;
+export const ROOMY_HEIGHT = 700;
 
 /** Whether the patient's summary is folded. The device remembers the choice. */
 export function useContextFold() {

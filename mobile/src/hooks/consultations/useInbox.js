@@ -7,8 +7,8 @@ import { usePagedQuery } from '../common/usePagedQuery';
 
 const NO_FILTERS = { state: null, only: [] };
 
-export const useInbox = filters =>
-  usePagedQuery(SUBJECTS.consultations, filters, api.listConsultations);
+export const useInbox = (filters, options) =>
+  usePagedQuery(SUBJECTS.consultations, filters, api.listConsultations, options);
 
 /** Threads with matching messages. Too costly to repeat on every live event, so it has its own key. */
 export const useMessageSearch = q =>

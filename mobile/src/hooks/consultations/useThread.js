@@ -47,13 +47,16 @@ const useThreadAction = (threadId, action, reloads) =>
     onError: ({ code }) => code === 'thread_changed' && reloadMessages(threadId),
   });
 
-export const useClaim = threadId => useThreadAction(threadId, api.claim);
-export const useRelease = threadId => useThreadAction(threadId, api.release);
-export const useHandOver = threadId => useThreadAction(threadId, api.handOver);
-export const useSetFlags = threadId => useThreadAction(threadId, api.setFlags);
+// These take, release or resolve the patient's concerns too.
+const CONCERNS = [SUBJECTS.concerns];
+
+export const useClaim = threadId => useThreadAction(threadId, api.claim, CONCERNS);
+export const useRelease = threadId => useThreadAction(threadId, api.release, CONCERNS);
+export const useHandOver = threadId => useThreadAction(threadId, api.handOver, CONCERNS);
+export const useSetFlags = threadId => useThreadAction(threadId, api.setFlags, CONCERNS);
 export const useMarkRead = threadId => useThreadAction(threadId, api.markRead);
 export const useClose = threadId =>
-  useThreadAction(threadId, api.close, [SUBJECTS.records, SUBJECTS.episodes]);
+  useThreadAction(threadId, api.close, [...CONCERNS, SUBJECTS.records, SUBJECTS.episodes]);
 
 export const useFileToRecord = threadId =>
   useAction(body => api.fileToRecord(threadId, body), { reloads: [SUBJECTS.records] });

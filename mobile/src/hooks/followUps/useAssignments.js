@@ -22,5 +22,5 @@ export const useTrends = patientId =>
 /** `action` is submit, review, correct or void. */
 export const useAssignmentAction = (assignmentId, action) =>
   useAction(body => api.actOnAssignment(assignmentId, action, body), {
-    reloads: [SUBJECTS.assignments, SUBJECTS.records, SUBJECTS.readings],
+    reloads: [SUBJECTS.assignments, SUBJECTS.concerns, SUBJECTS.records, SUBJECTS.readings],
   });

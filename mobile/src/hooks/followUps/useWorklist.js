@@ -3,9 +3,29 @@ import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
 import { reloadWhere } from '../../api/queryClient';
 import { useLiveEvent } from '../common/useLiveEvent';
-import { usePagedQuery } from '../common/usePagedQuery';
+import { itemsOf, usePagedQuery } from '../common/usePagedQuery';
 
-export const useWorklist = list => usePagedQuery(SUBJECTS.assignments, { list }, api.listWorklist);
+// A row that 0.1.0 saved on the device is one form, and names no concern that could be resolved.
+const savedFormOf = ({ id: sourceId, title, since, headline }) => ({
+  level: 'review',
+  source: 'answer',
+  sourceId,
+  detail: { title, lines: headline.concerns, lineCount: headline.concernCount },
+  since,
+  count: 1,
+  ids: [],
+});
+
+/** A row to review has its patient's id, which stays the same as their concerns change. */
+const reviewRowsOf = data =>
+  itemsOf(data).map(row =>
+    row.concerns ? { ...row, id: row.patient.id } : { ...row, concerns: [savedFormOf(row)] },
+  );
+
+export const useWorklist = list =>
+  usePagedQuery(SUBJECTS.assignments, { list }, api.listWorklist, {
+    select: list === 'review' ? reviewRowsOf : itemsOf,
+  });
 
 export const useWorklistCounts = () =>
   useQuery({ queryKey: [SUBJECTS.assignments, { view: 'counts' }], queryFn: api.countWorklist });

@@ -13,6 +13,7 @@ export default {
   // In place of `summary`: a reply or a reminder alters nothing that was there.
   changed: {
     consultation: ['Handled the consultation', '处理咨询'],
+    concerns: ['Handled concerns', '处理关注事项'],
     followUps: ['Handled follow-ups', '处理随访'],
     notices: ['Followed up a notice', '跟进群发通知'],
   },

@@ -1,1 +1,110 @@
-export default {};
+export default {
+  title: ['Concern', '关注事项'],
+  open: ['Open concerns', '待处理事项'],
+  alsoOpen: ['Also open for this patient', '该患者的其他待处理事项'],
+  none: ['No open concerns', '没有待处理事项'],
+  noneHint: [
+    'Resolved ones with a note are in the Condition Timeline.',
+    '写有处理说明的事项可在病情记录中查看。',
+  ],
+  notLoaded: ['Concerns not loaded. There may be some.', '待处理事项加载失败，可能有遗漏。'],
+  levels: { urgent: ['Urgent', '紧急'], review: ['For review', '待审核'] },
+  more: ['{{count}} more', '另有 {{count}} 项'],
+  showAll: ['Show all {{count}}', '查看全部 {{count}} 条'],
+
+  urgent: {
+    title: ['Urgent concerns', '紧急事项'],
+    patients_one: ['{{count}} urgent patient', '{{count}} 位患者紧急'],
+    patients_other: ['{{count}} urgent patients', '{{count}} 位患者紧急'],
+    untaken: ['{{count}} not taken', '{{count}} 位无人处理'],
+    allTaken: ['all taken', '均在处理中'],
+    morePatients: ['{{count}} more urgent', '另有 {{count}} 位紧急患者'],
+    none: ['Nothing is urgent', '没有紧急事项'],
+    noneHint: ['Every message still has to be read.', '每条消息仍需逐一查看。'],
+    notLoaded: ['Urgent concerns not loaded. There may be some.', '紧急事项加载失败，可能有遗漏。'],
+  },
+
+  quote: ['“{{text}}”', '“{{text}}”'],
+  markedBy: ['Marked urgent by {{name}}', '{{name}}标记为紧急'],
+  marked: ['The consultation was marked urgent', '咨询被标记为紧急'],
+  answer: ['{{question}}: {{answer}}', '{{question}}：{{answer}}'],
+  moreAnswers: ['and {{count}} more', '另有 {{count}} 个答案'],
+  refused: ['{{values}} (out of range, not filed)', '{{values}}（超出范围，未存档）'],
+  urgentValue: ['Urgent value', '危急值'],
+  repeats: {
+    message: ['{{count}} messages since {{since}}', '自{{since}}起 {{count}} 条消息'],
+    answer: ['{{count}} forms since {{since}}', '自{{since}}起 {{count}} 份随访'],
+    reading: ['{{count}} flagged readings since {{since}}', '自{{since}}起 {{count}} 次测量异常'],
+  },
+  yesterday: ['yesterday', '昨天'],
+  weekdays: {
+    0: ['Sunday', '周日'],
+    1: ['Monday', '周一'],
+    2: ['Tuesday', '周二'],
+    3: ['Wednesday', '周三'],
+    4: ['Thursday', '周四'],
+    5: ['Friday', '周五'],
+    6: ['Saturday', '周六'],
+  },
+  from: {
+    message: ['In the consultation', '来自咨询'],
+    reading: ['From the patient', '患者上传'],
+    staff: ['Entered by {{name}}', '{{name}}录入'],
+  },
+  openSource: {
+    message: ['Open the message', '查看消息'],
+    answer: ['Open the form', '查看随访'],
+    reading: ['Open the readings', '查看测量数据'],
+  },
+
+  take: ['I’m on it', '我来处理'],
+  untaken: ['Nobody is on it', '无人处理'],
+  takenBy: ['{{name}} is on it', '{{name}}正在处理'],
+  takenByYou: ['You are on it', '我正在处理'],
+  takeOver: ['Take over', '接手'],
+  takeOverHint: ['They may be with the patient right now.', '对方可能正在联系患者。'],
+  release: ['Give back', '交还团队'],
+  releaseTitle: ['Give this back to the team?', '交还给团队？'],
+  releaseHint: [
+    'An urgent concern escalates again until someone takes it.',
+    '紧急事项会重新逐级通知，直到有人处理。',
+  ],
+
+  resolve: ['Resolve', '标为已处理'],
+  resolveTitle_one: ['Resolve this concern', '将 {{count}} 项标为已处理'],
+  resolveTitle_other: ['Resolve {{count}} concerns', '将 {{count}} 项标为已处理'],
+  note: ['What was done', '处理说明'],
+  noteHint: ['It goes into the Condition Timeline.', '说明会存入病情记录。'],
+  notesHint: ['It goes into each patient’s timeline.', '说明会存入每位患者的病情记录。'],
+  resolved: ['Resolved', '已处理'],
+  alreadyResolved: ['This had already been resolved.', '该事项此前已处理。'],
+  alreadyResolvedNoted: [
+    'This had already been resolved. Your note is filed.',
+    '该事项此前已处理，您的说明已存入病情记录。',
+  ],
+  outcomes: {
+    resolved: ['Resolved by {{name}}', '{{name}}已处理'],
+    corrected: ['Ended by {{name}}’s correction', '{{name}}更正后已结束'],
+    retracted: ['Retracted by {{name}}', '{{name}}已作废'],
+  },
+  wasUrgent: ['Was urgent', '原为紧急'],
+  filed: ['Concern resolved', '关注事项已处理'],
+  oneByOne: ['Urgent concerns are resolved one patient at a time.', '紧急事项须逐位患者处理。'],
+
+  reply: {
+    offer: ['Resolve with this reply', '回复并标为已处理'],
+    some: [
+      'This reply resolves {{count}} of {{total}}',
+      '回复后 {{total}} 项中 {{count}} 项标为已处理',
+    ],
+    waiting: ['Resolves once your reply is sent', '回复发出后即标为已处理'],
+  },
+  closing: {
+    question: [
+      'Tick the concerns that have been dealt with. The others stay open after closing.',
+      '请勾选已处理的事项；未勾选的在咨询结束后仍为待处理。',
+    ],
+    label: ['Resolve and close', '标为已处理并结束'],
+  },
+  unmarkTitle: ['Resolve the urgent messages?', '将紧急消息标为已处理？'],
+};

@@ -29,7 +29,11 @@ export default {
   },
   urgent: ['Urgent', '紧急'],
   urgentBecause: ['Urgent: {{phrases}}', '紧急：{{phrases}}'],
-  urgentHint: ['First in the queue while it is open', '待回复时排在最前'],
+  urgentHint: [
+    'Alerts the team, and stays first until it is resolved',
+    '提醒全体成员，处理前一直排在最前',
+  ],
+  urgentElsewhere: ['A reading or an answer is urgent already', '已有紧急的测量数据或随访答案'],
   needsDoctor: ['Needs a doctor', '需医生处理'],
   needsDoctorHint: ['Stays in view until this is cleared', '取消标记前一直显示在前列'],
 

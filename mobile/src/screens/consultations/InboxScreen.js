@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Inset, PagedList, Screen, SearchBar } from '../../components/common';
+import { UrgentBar, UrgentRows } from '../../components/concerns/UrgentSection';
 import { renderConsultation } from '../../components/consultations/ConsultationRow';
 import { countText, FilterSheet, InboxFilters } from '../../components/consultations/InboxFilters';
 import { InboxSearch } from '../../components/consultations/InboxSearch';
@@ -17,7 +18,12 @@ function Threads({ filters }) {
       <PagedList
         key={JSON.stringify(filters.params)}
         query={query}
-        header={(isFiltered || query.data?.length > 0) && <TeamCard />}
+        header={
+          <>
+            {(isFiltered || query.data?.length > 0) && <TeamCard />}
+            <UrgentRows listed={query.data} />
+          </>
+        }
         renderItem={renderConsultation}
         empty={
           isFiltered ? (
@@ -61,6 +67,7 @@ export function InboxScreen({ navigation }) {
         },
       ]}
     >
+      <UrgentBar />
       <Inset>
         <SearchBar label={t('inbox.search')} onSearch={setQuery} />
       </Inset>

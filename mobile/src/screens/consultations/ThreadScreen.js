@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
+import { ThreadConcerns } from '../../components/concerns/ThreadConcerns';
 import { Thread } from '../../components/consultations/Thread';
 import { useConsultation } from '../../hooks/consultations/useThread';
 import { describePatient } from '../../i18n/format';
@@ -28,13 +29,16 @@ export function ThreadScreen({ navigation, route: { params } }) {
     >
       <QueryView query={query}>
         {consultation => (
-          <Thread
-            key={`${threadId} ${seq}`}
-            consultation={consultation}
-            focusSeq={Number.parseInt(seq, 10) || undefined}
-            sheet={sheet}
-            onSheet={setSheet}
-          />
+          <>
+            <ThreadConcerns consultation={consultation} />
+            <Thread
+              key={`${threadId} ${seq}`}
+              consultation={consultation}
+              focusSeq={Number.parseInt(seq, 10) || undefined}
+              sheet={sheet}
+              onSheet={setSheet}
+            />
+          </>
         )}
       </QueryView>
     </Screen>

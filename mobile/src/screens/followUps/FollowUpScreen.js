@@ -8,6 +8,7 @@ import { ReviewBar } from '../../components/followUps/detail/ReviewBar';
 import {
   AmendActions,
   ContactButtons,
+  FormConcerns,
   ReviewReasons,
   SubmittedAnswers,
 } from '../../components/followUps/detail/Submission';
@@ -35,6 +36,7 @@ function Details({ assignment, navigation }) {
           <AssignmentSummary assignment={assignment} />
           {isOpen(assignment) && <OpenStatus assignment={assignment} />}
           {assignment.needsReview && <ReviewReasons assignment={assignment} />}
+          <FormConcerns assignment={assignment} />
           {isSubmitted && <ContactButtons assignment={assignment} />}
         </Card>
         {answers && <SubmittedAnswers assignment={assignment} />}

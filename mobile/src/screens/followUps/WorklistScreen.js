@@ -5,15 +5,19 @@ import xor from 'lodash/xor';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SELECTION_LIMIT, WORKLISTS } from 'rules/schemas/assignments.js';
-import { EmptyState, LinkButton, PagedList, Row, Screen } from '../../components/common';
+import { Button, EmptyState, LinkButton, PagedList, Row, Screen } from '../../components/common';
+import { ConcernRow } from '../../components/concerns/ConcernRow';
+import { ResolveSheet } from '../../components/concerns/ResolveSheet';
 import { SelectionBar } from '../../components/followUps/worklist/SelectionBar';
 import { StartDateSheet } from '../../components/followUps/worklist/StartDateSheet';
 import { WorklistRow } from '../../components/followUps/worklist/WorklistRow';
 import { WorklistTabs } from '../../components/followUps/worklist/WorklistTabs';
 import { useWorklist } from '../../hooks/followUps/useWorklist';
+import { toast } from '../../services/feedback';
 
-// No bulk actions on reviews or start dates: each has to be read or entered by itself.
-const SELECTABLE = ['overdue', 'dueSoon', 'unscheduled'];
+// No bulk actions on what is urgent, or on start dates: each has to be read or entered by itself.
+const isSelectable = (list, row) =>
+  list === 'review' ? row.level === 'review' : list !== 'needsDate';
 
 const LIST_ICONS = {
   review: 'flag-outline',
@@ -40,8 +44,11 @@ export function WorklistScreen({ navigation, route }) {
   const [ticked, setTicked] = useState(null);
   const [datedRow, setDatedRow] = useState(null);
   const isSelecting = ticked !== null;
-  const shownIds = map(query.data, 'id');
-  // A row that a colleague has dealt with leaves the selection as it leaves the list.
+  const [resolving, setResolving] = useState(null);
+  const isReview = list === 'review';
+  const selectable = query.data?.filter(row => isSelectable(list, row)) ?? [];
+  const shownIds = map(selectable, 'id');
+  // A row that a colleague has dealt with, or that has become urgent, leaves the selection.
   const selected = ticked && shownIds.filter(id => ticked.includes(id));
   const stopSelecting = () => setTicked(null);
   usePreventRemove(isSelecting, stopSelecting);
@@ -57,6 +64,42 @@ export function WorklistScreen({ navigation, route }) {
     [isSelecting, list, navigation],
   );
 
+  function tickForReview(row) {
+    if (isSelectable(list, row)) setTicked(ids => xor(ids, [row.id]));
+    else toast(t('concerns.oneByOne'));
+  }
+
+  const renderRow = row =>
+    isReview ? (
+      <ConcernRow
+        patient={row.patient}
+        groups={row.concerns}
+        isSelected={selected?.includes(row.id)}
+        onSelect={isSelecting ? () => tickForReview(row) : undefined}
+      />
+    ) : (
+      <WorklistRow list={list} row={row} isSelected={ticked?.includes(row.id)} onPress={pressRow} />
+    );
+
+  const resolveSelected = () =>
+    setResolving(
+      selectable
+        .filter(({ id }) => ticked.includes(id))
+        .map(({ patient, concerns }) => ({ patient, groups: concerns })),
+    );
+
+  function footer() {
+    if (!selected) return <MainButtons />;
+    if (!isReview) return <SelectionBar list={list} ids={selected} onDone={stopSelecting} />;
+    return (
+      <Button
+        label={t('concerns.resolve')}
+        disabled={selected.length === 0}
+        onPress={resolveSelected}
+      />
+    );
+  }
+
   function showList(picked) {
     stopSelecting();
     navigation.setParams({ list: picked });
@@ -70,12 +113,11 @@ export function WorklistScreen({ navigation, route }) {
     },
     { label: t('common.cancel'), icon: 'close', onPress: stopSelecting },
   ];
-  const select = SELECTABLE.includes(list) &&
-    shownIds.length > 0 && {
-      label: t('followUps.worklist.select'),
-      icon: 'format-list-checks',
-      onPress: () => setTicked([]),
-    };
+  const select = shownIds.length > 0 && {
+    label: t('followUps.worklist.select'),
+    icon: 'format-list-checks',
+    onPress: () => setTicked([]),
+  };
 
   return (
     <Screen
@@ -85,25 +127,13 @@ export function WorklistScreen({ navigation, route }) {
           : t('followUps.title')
       }
       actions={selected ? selectingActions : [select]}
-      footer={
-        selected ? (
-          <SelectionBar list={list} ids={selected} onDone={stopSelecting} />
-        ) : (
-          <MainButtons />
-        )
-      }
+      footer={footer()}
     >
       <PagedList
         query={query}
         header={<WorklistTabs value={list} onChange={showList} />}
-        renderItem={row => (
-          <WorklistRow
-            list={list}
-            row={row}
-            isSelected={ticked?.includes(row.id)}
-            onPress={pressRow}
-          />
-        )}
+        isFlush={isReview}
+        renderItem={renderRow}
         empty={
           <EmptyState
             icon={LIST_ICONS[list]}
@@ -112,6 +142,13 @@ export function WorklistScreen({ navigation, route }) {
           />
         }
       />
+      {resolving && (
+        <ResolveSheet
+          rows={resolving}
+          onResolved={stopSelecting}
+          onClose={() => setResolving(null)}
+        />
+      )}
       {datedRow && <StartDateSheet row={datedRow} onClose={() => setDatedRow(null)} />}
     </Screen>
   );

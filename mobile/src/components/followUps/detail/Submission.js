@@ -6,6 +6,8 @@ import { concernsIn, noteLines } from 'rules/followUps/note.js';
 import { readingsIn } from 'rules/followUps/vitalAnswers.js';
 import { formatDayAndTime, joinDetails } from '../../../i18n/format';
 import { Card, ChipGroup, LinkButton, ListItem, Row, Text } from '../../common';
+import { ConcernState } from '../../concerns/ConcernState';
+import { TakeButton } from '../../concerns/TakeButton';
 import { MessagePatientButton } from '../../consultations/MessagePatientButton';
 import { AnswerLines } from '../AnswerLines';
 import { CallButton } from '../ChaseButtons';
@@ -29,16 +31,38 @@ export function ContactButtons({ assignment: { id, patient } }) {
   );
 }
 
+// A copy that was saved on the device may lack the lines as the server judged them.
+const linesOf = ({ lines, questions, answers }) => lines ?? noteLines(questions, answers);
+
 /** At the top, so that nobody marks a form reviewed without seeing why it needs review. */
-export function ReviewReasons({ assignment: { questions, answers } }) {
-  return <AnswerLines lines={concernsIn(noteLines(questions, answers))} showsReason={false} />;
+export function ReviewReasons({ assignment }) {
+  return <AnswerLines lines={concernsIn(linesOf(assignment))} showsReason={false} />;
+}
+
+/** Who is dealing with what the form raised, or who resolved it. */
+export function FormConcerns({ assignment: { concerns = [], events } }) {
+  const navigation = useNavigation();
+  const open = concerns.filter(({ isOpen }) => isOpen);
+  return (
+    <>
+      {concerns.map(concern => (
+        <ConcernState
+          key={concern.id}
+          concern={concern}
+          showsNote={!events.some(({ note }) => note === concern.note)}
+          onPress={() => navigation.navigate('Concern', { concernId: concern.id })}
+        />
+      ))}
+      {open.length > 0 && <TakeButton concerns={open} />}
+    </>
+  );
 }
 
 export function SubmittedAnswers({ assignment }) {
   const { t } = useTranslation();
   const { questions, answers, submittedAt, submittedByName: name, endedAs, changes } = assignment;
   const isVoided = endedAs === 'voided';
-  const lines = noteLines(questions, answers).map(line => ({
+  const lines = linesOf(assignment).map(line => ({
     ...line,
     concern: isVoided ? null : line.concern,
     lastTime:

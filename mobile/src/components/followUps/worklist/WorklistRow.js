@@ -3,27 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { TouchableRipple } from 'react-native-paper';
 import { formatDay, formatDayAndTime, joinDetails } from '../../../i18n/format';
 import { Card, Checkbox, Icon, Pill, Row, Stack, Text } from '../../common';
-import { AnswerLines } from '../AnswerLines';
 import { ChaseButtons } from '../ChaseButtons';
 import { PatientLine } from '../PatientLine';
-
-function Concerns({ row: { since, headline } }) {
-  const { t } = useTranslation();
-  const { concerns, concernCount } = headline;
-  return (
-    <>
-      <AnswerLines lines={concerns} showsReason={false} />
-      <Text variant="detail" color="muted">
-        {joinDetails(
-          formatDayAndTime(since),
-          concernCount > concerns.length &&
-            t('followUps.worklist.moreConcerns', { count: concernCount - concerns.length }),
-          concernCount === 0 && t('followUps.worklist.corrected'),
-        )}
-      </Text>
-    </>
-  );
-}
 
 function Waiting({ row: { since, missedCount, headline, patient } }) {
   const { t } = useTranslation();
@@ -60,7 +41,7 @@ function Waiting({ row: { since, missedCount, headline, patient } }) {
   );
 }
 
-const BODIES = { review: Concerns, overdue: Waiting, dueSoon: Waiting };
+const BODIES = { overdue: Waiting, dueSoon: Waiting };
 
 /** `isSelected` is true or false while rows are being selected, and undefined otherwise. */
 export const WorklistRow = memo(function Entry({ list, row, isSelected, onPress }) {

@@ -30,6 +30,7 @@ export default {
   concerns: {
     attention: ['Needs attention', '需要关注'],
     flagged: ['Flagged reading', '体征异常'],
+    alarm: ['Alarm wording', '含警示词'],
     unusable: ['Makes no valid reading', '无法生成有效的体征记录'],
   },
   answers: {

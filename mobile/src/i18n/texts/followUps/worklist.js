@@ -3,10 +3,10 @@ export default {
     lists: ['Worklist', '随访工作台'],
     review: {
       title: ['Needs review', '待审核'],
-      empty: ['Nothing to review', '没有待审核的随访'],
+      empty: ['Nothing to review', '没有待审核的事项'],
       hint: [
-        'Worrying answers wait here until someone has looked at them.',
-        '需要关注的答案会留在这里，直到有人审核。',
+        'Worrying messages, answers and readings wait here until someone resolves them.',
+        '需要关注的消息、答案和测量数据会留在这里，直到有人处理。',
       ],
     },
     overdue: {
@@ -38,8 +38,6 @@ export default {
     missedOnce: ['1 missed, due {{day}}', '漏填 1 次，{{day}}截止'],
     missed: ['{{count}} missed since {{day}}', '自{{day}}起漏填 {{count}} 次'],
     byPhone: ['By telephone', '电话随访'],
-    moreConcerns: ['and {{count}} more', '另有 {{count}} 项'],
-    corrected: ['Since corrected', '答案已更正'],
     select: ['Select several', '批量操作'],
     selectAll: ['Select all shown', '全选已加载的'],
     selected: ['{{count}} selected', '已选 {{count}} 项'],
