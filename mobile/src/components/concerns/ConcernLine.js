@@ -12,9 +12,17 @@ export function describeRest(total, shown) {
   return count > 0 && t('concerns.more', { count });
 }
 
-/** A group in short: what it is about, over its level, `taker`, time and `rest`. */
+const EARLIER_SHOWN = 5;
+
+/**
+ * A group in short: what it is about, over its level, `taker`, time and `rest`. Without
+ * `numberOfLines` it also gives the earlier repeats, which may be worse than the latest.
+ */
 export function ConcernLine({ group, taker, rest, numberOfLines }) {
   const maxScale = numberOfLines && maxScales.tab;
+  const earlier = numberOfLines
+    ? []
+    : (group.concerns ?? []).slice(-1 - EARLIER_SHOWN, -1).reverse();
   return (
     <Stack gap="xxs">
       <Text
@@ -25,6 +33,11 @@ export function ConcernLine({ group, taker, rest, numberOfLines }) {
       >
         {describeConcern(group)}
       </Text>
+      {earlier.map(concern => (
+        <Text key={concern.id} variant="detail" color="muted">
+          {describeConcern(concern)}
+        </Text>
+      ))}
       <Row>
         <LevelPill level={group.level} />
         <Fill>

@@ -64,6 +64,7 @@ export const ConcernRow = memo(function Entry({ patient, groups, isSelected, onS
           </Text>
         </Fill>
         {isCheckbox && <Checkbox isChecked={isSelected} />}
+        {onSelect && isUrgent && <Icon name="checkbox-blank-off-outline" />}
         {!onSelect && <Icon name="chevron-right" />}
       </Row>
     </TouchableRipple>

@@ -17,7 +17,10 @@ import { ConcernsFailure, useHasFailed } from './ConcernsFailure';
 import { levelStyles } from './LevelPill';
 import { TakeButton } from './TakeButton';
 
-function Group({ patientId, group, rest, offersTaking }) {
+const untakenIn = ({ level, concerns = [] }) =>
+  level === 'urgent' ? concerns.filter(({ takenBy }) => !takenBy) : [];
+
+function Group({ patientId, group, rest, untaken }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();
@@ -25,7 +28,7 @@ function Group({ patientId, group, rest, offersTaking }) {
   const isInUnsentReply = useSelector(({ outbox }) =>
     outbox.some(({ resolves }) => resolves?.includes(ids.at(-1))),
   );
-  const canTake = offersTaking && level === 'urgent' && concerns.some(({ takenBy }) => !takenBy);
+  const canTake = untaken.length > 0;
   return (
     <Row gap="xxs" style={[styles.group, levelStyles[level]]}>
       <Fill>
@@ -49,7 +52,7 @@ function Group({ patientId, group, rest, offersTaking }) {
           </Row>
         </TouchableRipple>
       </Fill>
-      {canTake && <TakeButton concerns={concerns} maxScale={maxScales.header} />}
+      {canTake && <TakeButton concerns={untaken} maxScale={maxScales.header} />}
     </Row>
   );
 }
@@ -68,6 +71,8 @@ export function ThreadConcerns({ consultation: { patientId, concerns: summary } 
   const groups = isListed ? query.data : summary ? [summary.first] : [];
   const total = isListed ? sumBy(groups, 'count') : summary?.total;
   const shown = groups.slice(0, isRoomy ? 2 : 1);
+  // One button takes all that is urgent, as claiming does, so that none goes on escalating.
+  const withButton = shown.find(group => untakenIn(group).length > 0) ?? shown[0];
   if (shown.length === 0 && !hasFailed) return null;
   return (
     <View role="group" aria-label={t('concerns.open')}>
@@ -77,7 +82,7 @@ export function ThreadConcerns({ consultation: { patientId, concerns: summary } 
           patientId={patientId}
           group={group}
           rest={group === shown.at(-1) && describeRest(total, shown)}
-          offersTaking={isRoomy}
+          untaken={isRoomy && group === withButton ? groups.flatMap(untakenIn) : []}
         />
       ))}
       {hasFailed && <ConcernsFailure query={query} />}

@@ -1,17 +1,15 @@
 // The Consultations tab's view of every urgent concern, which no filter or search narrows.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, maxScales, radius, sizes, space } from '../../config/theme';
 import { useUrgentPatients } from '../../hooks/concerns/useConcerns';
+import { ROOMY_HEIGHT } from '../../hooks/consultations/useContextFold';
 import { joinDetails } from '../../i18n/format';
 import { Fill, Icon, Inset, LinkButton, Row, Text } from '../common';
 import { ConcernRow } from './ConcernRow';
 import { ConcernsFailure, useHasFailed } from './ConcernsFailure';
-
-// More would push the inbox off the screen.
-const ROWS_SHOWN = 2;
 
 export function describeUrgent(t, rows) {
   const count = rows.filter(({ isTaken }) => !isTaken).length;
@@ -55,22 +53,29 @@ export function UrgentBar() {
 }
 
 /** The urgent patients whose thread is not among those `listed` under it, so that none shows twice. */
-export function UrgentRows({ listed = [] }) {
+export function UrgentRows({ listed = [], isSearching }) {
   const { t } = useTranslation();
   const rows = (useUrgentPatients().data ?? []).filter(
     ({ id }) => !listed.some(({ patientId }) => patientId === id),
   );
-  if (rows.length === 0) return null;
+  // More would push the inbox, or what a search found, off the screen.
+  const limit = (useWindowDimensions().height >= ROOMY_HEIGHT ? 2 : 1) - (isSearching ? 1 : 0);
+  if (rows.length === 0 || limit === 0) return null;
   return (
     <View role="group" aria-label={t('concerns.urgent.title')} style={styles.rows}>
-      {rows.slice(0, ROWS_SHOWN).map(({ id, patient, groups }) => (
+      {isSearching && (
+        <Text variant="tag" color="muted" style={styles.caption}>
+          {t('concerns.urgent.notHits')}
+        </Text>
+      )}
+      {rows.slice(0, limit).map(({ id, patient, groups }) => (
         <ConcernRow key={id} patient={patient} groups={groups} />
       ))}
-      {rows.length > ROWS_SHOWN && (
+      {rows.length > limit && (
         <LinkButton
           mode="text"
           isDangerous
-          label={t('concerns.urgent.morePatients', { count: rows.length - ROWS_SHOWN })}
+          label={t('concerns.urgent.morePatients', { count: rows.length - limit })}
           to="UrgentConcerns"
         />
       )}
@@ -87,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.danger,
   },
+  caption: { paddingHorizontal: space.md, paddingVertical: space.xs },
   rows: {
     marginHorizontal: space.md,
     marginTop: space.sm,

@@ -73,7 +73,7 @@ export function InboxSearch({ query }) {
         renderItem={renderThread}
         header={
           <>
-            <UrgentRows listed={byPatient.data} />
+            <UrgentRows isSearching listed={byPatient.data} />
             <Inset gap="sm">
               {hasPatients && <Heading>{t('inbox.patientHits')}</Heading>}
               {byPatient.data?.map(thread => (

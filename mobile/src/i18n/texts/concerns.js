@@ -18,6 +18,7 @@ export default {
     patients_other: ['{{count}} urgent patients', '{{count}} 位患者紧急'],
     untaken: ['{{count}} not taken', '{{count}} 位无人处理'],
     allTaken: ['all taken', '均在处理中'],
+    notHits: ['Urgent, whatever you search for', '紧急事项（与搜索无关）'],
     morePatients: ['{{count}} more urgent', '另有 {{count}} 位紧急患者'],
     none: ['Nothing is urgent', '没有紧急事项'],
     noneHint: ['Every message still has to be read.', '每条消息仍需逐一查看。'],
