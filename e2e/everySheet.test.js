@@ -21,7 +21,9 @@ const SHEETS = [
   ['broadcasts/:broadcastId/copy', ['Send']],
   ['follow-ups?list=needsDate', [/\sy · /]],
   ['follow-ups/:assignmentId', ['Reschedule']],
-  ['follow-ups', [/\sy · /, /^Void/]],
+  ['follow-ups', ['Select several', 'Select all shown', 'Resolve']],
+  ['concerns/:concernId', ['Resolve']],
+  ['concerns/:concernId', ['Open the form', /^Void/]],
   ['templates/starters', ['Preview']],
 ];
 

@@ -31,7 +31,7 @@ test('the queue: waiting times, alarm phrases, live counts, remembered filters, 
   await phone.sees('咯血');
   await phone.tap('Back');
   await addThread('王芳', '今天早上咯血了');
-  await phone.sees('Urgent: 咯血', 'Open 3', '3 patients waiting');
+  await phone.sees('Urgent', '“今天早上咯血了”', 'Open 3', '3 patients waiting');
   await showsRows(phone, ['王芳', 'Zhang Wei', 'Li Na']);
   await phone.text('3', phone.page.getByRole('tablist')).waitFor();
 

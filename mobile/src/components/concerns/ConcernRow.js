@@ -24,7 +24,7 @@ function targetOf(patient, [{ source, sourceId, count }, ...others]) {
 export const ConcernRow = memo(function Entry({ patient, groups, isSelected, onSelect }) {
   const navigation = useNavigation();
   const taker = describeTaker(useUrgentConcernsOf(patient.id), useMe().id);
-  const shown = groups.slice(0, 2);
+  const shown = groups.filter(({ level }) => level === groups[0].level).slice(0, 2);
   const isUrgent = groups[0].level === 'urgent';
   const isCheckbox = Boolean(onSelect) && !isUrgent;
   return (
@@ -48,8 +48,8 @@ export const ConcernRow = memo(function Entry({ patient, groups, isSelected, onS
           {shown.map((group, index) => (
             <Text
               key={index}
-              variant={group.level === 'urgent' ? 'label' : 'detail'}
-              color={group.level === 'urgent' ? 'danger' : 'text'}
+              variant={isUrgent ? 'label' : 'detail'}
+              color={isUrgent ? 'danger' : 'text'}
               numberOfLines={2 / shown.length}
             >
               {describeConcern(group)}

@@ -14,8 +14,8 @@ export default {
 
   urgent: {
     title: ['Urgent concerns', '紧急事项'],
-    patients_one: ['{{count}} urgent patient', '{{count}} 位患者紧急'],
-    patients_other: ['{{count}} urgent patients', '{{count}} 位患者紧急'],
+    patients_one: ['{{count}} urgent patient', '{{count}} 位紧急'],
+    patients_other: ['{{count}} urgent patients', '{{count}} 位紧急'],
     untaken: ['{{count}} not taken', '{{count}} 位无人处理'],
     allTaken: ['all taken', '均在处理中'],
     notHits: ['Urgent, whatever you search for', '紧急事项（与搜索无关）'],

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { foldConcerns } from 'rules/concerns.js';
 import { Button, Card, QueryView, Row, Screen, ScrollPage } from '../../components/common';
-import { hasUsableData } from '../../components/common/QueryView';
 import { ConcernFacts } from '../../components/concerns/ConcernCard';
 import { ConcernPatient } from '../../components/concerns/ConcernPatient';
 import { ConcernState } from '../../components/concerns/ConcernState';
@@ -18,6 +17,7 @@ import { identifyBriefly } from '../../i18n/format';
 function Details({ concern }) {
   const { t } = useTranslation();
   const { id, isOpen, level, patient } = concern;
+  const [resolving, setResolving] = useState(null);
   return (
     <ScrollPage>
       <Card role="article" gap="xs" style={isOpen && levelStyles[level]}>
@@ -31,9 +31,21 @@ function Details({ concern }) {
         <Row>
           <SourceButton concern={concern} />
         </Row>
+        {isOpen && (
+          <Row wraps>
+            <TakeButton grows concerns={[concern]} />
+            <Button
+              grows
+              mode="outlined"
+              label={t('concerns.resolve')}
+              onPress={() => setResolving([{ patient, groups: foldConcerns([concern]) }])}
+            />
+          </Row>
+        )}
       </Card>
       <ConcernPatient patient={patient} />
       <PatientConcerns patient={patient} exceptId={id} title={t('concerns.alsoOpen')} />
+      {resolving && <ResolveSheet rows={resolving} onClose={() => setResolving(null)} />}
     </ScrollPage>
   );
 }
@@ -41,24 +53,14 @@ function Details({ concern }) {
 export function ConcernScreen({ route }) {
   const { t } = useTranslation();
   const query = useConcern(route.params.concernId);
-  const [resolving, setResolving] = useState(null);
-  const shown = hasUsableData(query) ? query.data : undefined;
-  const resolve = () => setResolving([{ patient: shown.patient, groups: foldConcerns([shown]) }]);
   return (
     <Screen
       title={t('concerns.title')}
-      subtitle={shown && identifyBriefly(shown.patient)}
-      footer={
-        shown?.isOpen && (
-          <Row wraps>
-            <TakeButton grows concerns={[shown]} />
-            <Button grows mode="outlined" label={t('concerns.resolve')} onPress={resolve} />
-          </Row>
-        )
-      }
+      subtitle={query.data && identifyBriefly(query.data.patient)}
     >
-      <QueryView query={query}>{concern => <Details concern={concern} />}</QueryView>
-      {resolving && <ResolveSheet rows={resolving} onClose={() => setResolving(null)} />}
+      <QueryView query={query}>
+        {concern => <Details key={concern.id} concern={concern} />}
+      </QueryView>
     </Screen>
   );
 }
