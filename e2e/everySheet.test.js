@@ -21,6 +21,7 @@ const SHEETS = [
   ['broadcasts/:broadcastId/copy', ['Send']],
   ['follow-ups?list=needsDate', [/\sy · /]],
   ['follow-ups/:assignmentId', ['Reschedule']],
+  [THREAD, [/Urgent/, 'Resolve']],
   ['follow-ups', ['Select several', 'Select all shown', 'Resolve']],
   ['concerns/:concernId', ['Resolve']],
   ['concerns/:concernId', ['Open the form', /^Void/]],
@@ -55,9 +56,9 @@ test.each(SHEETS)('%s, after %p, is accessible and fits', async (pattern, taps) 
 });
 
 test('a long name and many marks leave a thread’s messages a quarter of the screen', async () => {
+  await demo.owner.post(pathOf('/consultations/:threadId/claim'));
   await openEnlarged(THREAD);
-  await phone.tap('Claim');
-  await phone.sees('Claimed by you');
+  await phone.sees('Urgent', 'Claimed by you');
   const marks = await phone.text('Claimed by you').boundingBox();
   const tools = await phone.control('Staff note').boundingBox();
   expect(tools.y - marks.y - marks.height).toBeGreaterThan(SMALL_PHONE.viewport.height / 4);

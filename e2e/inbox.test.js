@@ -18,6 +18,7 @@ test('the queue: waiting times, alarm phrases, live counts, remembered filters, 
   server.passTime({ minutes: 100 });
   const second = await addThread('Li Na', 'Can I swim?');
   server.passTime({ minutes: 30 });
+  await owner.post('/inbox-settings/alarm-phrases', { phrase: 'fainted' });
   const phone = await phones.of(nurse);
   await phone.sees('Past target · 2 h 10 min', 'Waiting 30 min', 'Open 2');
 

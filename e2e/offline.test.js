@@ -5,7 +5,7 @@ import { PICTURE } from '../server/__tests__/support/pictures.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { phonesForThisFile } from './support/browser.js';
 import { Phone } from './support/Phone.js';
-import { readStorage } from './support/storedBytes.js';
+import { hasStored, readStorage, storedNames } from './support/storedBytes.js';
 
 const server = serverForThisFile();
 const phones = phonesForThisFile(server);
@@ -13,12 +13,6 @@ const phones = phonesForThisFile(server);
 const OFFLINE = "Can't reach the server";
 const ECG = [{ name: 'ecg.png', mimeType: 'image/png', buffer: PICTURE }];
 
-const storedNames = async phone => (await readStorage(phone.page)).names.join('\n');
-const hasStored = (phone, ...parts) =>
-  eventually(async () => {
-    const names = await storedNames(phone);
-    parts.forEach(part => expect(names).toContain(part));
-  });
 const recordsOf = async (member, { id }) => (await member.get(`/patients/${id}/records`)).items;
 
 /** A phone that has the app itself stored too, so that it can start without the server. */

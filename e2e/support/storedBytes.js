@@ -1,4 +1,5 @@
 // What a page has stored on the device, for tests that look for patient data in it.
+import { eventually } from '../../server/__tests__/support/expectations.js';
 
 /** Every key and value of localStorage and IndexedDB, with base64 also decoded, and any CryptoKey. */
 export const readStorage = page =>
@@ -26,4 +27,13 @@ export const readStorage = page =>
         .filter(([, value]) => value instanceof CryptoKey)
         .map(([, { extractable }]) => ({ extractable })),
     };
+  });
+
+export const storedNames = async phone => (await readStorage(phone.page)).names.join('\n');
+
+/** Waits until each part is in the name of something stored. */
+export const hasStored = (phone, ...parts) =>
+  eventually(async () => {
+    const names = await storedNames(phone);
+    parts.forEach(part => expect(names).toContain(part));
   });

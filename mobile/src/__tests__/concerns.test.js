@@ -1,5 +1,6 @@
 // Concerns where the phone differs from the browser: alerts, the dialler and the keyboard.
 import { act, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 import { appForThisFile, tap } from '../../jest/wholeApp';
@@ -8,7 +9,12 @@ const app = appForThisFile();
 const [[onNotificationEvent]] = notifee.onForegroundEvent.mock.calls;
 
 const tapAlert = data =>
-  act(() => onNotificationEvent({ type: EventType.PRESS, detail: { notification: { data } } }));
+  act(() =>
+    onNotificationEvent({
+      type: EventType.PRESS,
+      detail: { notification: { id: randomUUID(), data } },
+    }),
+  );
 
 test('an alert opens its concern, which is taken and its patient called', async () => {
   const { owner, patient, file } = await app.signIn();

@@ -23,7 +23,7 @@ test('an alert opens the worrying form, from which the patient is called and it 
 
   const notification = { data: { patientId: file.id, assignmentId: id } };
   await act(() => onNotificationEvent({ type: EventType.PRESS, detail: { notification } }));
-  await screen.findByText('Needs attention');
+  await screen.findByText('Urgent · Needs attention');
   await tap('Call');
   expect(Linking.openURL).toHaveBeenCalledWith('tel:13800001234');
   await screen.findByText('Called by Dr Lin');
