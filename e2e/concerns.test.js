@@ -396,7 +396,7 @@ describe('without the server', () => {
     await phone.open('consultations');
     await phone.sees('BP 220/130');
     await phone.seesNo("Can't reach the server");
-    await owner.delete(`/patients/${patient.id}`);
+    await owner.delete(`/patients/${patient.id}`, { confirmName: patient.name });
     await phone.seesNo('BP 220/130');
     await eventually(async () => expect(await storedNames(phone)).not.toContain(patient.id));
     for (const path of ['concerns', `patients/${patient.id}/concerns`]) {

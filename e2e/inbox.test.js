@@ -49,17 +49,22 @@ test('the queue: waiting times, alarm phrases, live counts, remembered filters, 
   for (const [filter, names] of [
     ['Unclaimed', ['王芳', 'Li Na']],
     ['Urgent', ['王芳']],
-    ['Needs a doctor', ['Li Na']],
-    ['Mine', ['Zhang Wei']],
+    ['Needs a doctor', ['王芳', 'Li Na']],
+    ['Mine', ['王芳', 'Zhang Wei']],
   ]) {
     await phone.tap('More filters');
     await phone.tap(new RegExp(`^${filter}`));
     await phone.tap('Done');
     await showsRows(phone, names);
+    // Where the filter leaves out her thread, she stands above the list as urgent.
+    const isApart = ['Needs a doctor', 'Mine'].includes(filter);
+    await phone.page
+      .getByRole('group', { name: 'Urgent concerns' })
+      .waitFor({ state: isApart ? 'visible' : 'hidden' });
     if (filter !== 'Mine') await phone.tap(`Remove ${filter}`);
   }
   await phone.restart();
-  await showsRows(phone, ['Zhang Wei']);
+  await showsRows(phone, ['王芳', 'Zhang Wei']);
   await phone.tap('More filters');
   await phone.tap(/^Unread/);
   await phone.tap('Done');
