@@ -70,6 +70,9 @@ test('the queue: waiting times, alarm phrases, live counts, remembered filters, 
   await phone.tap('Done');
   await phone.tap(/^Zhang Wei/);
   await phone.sees('New messages');
+  await eventually(async () =>
+    expect((await nurse.get(thread)).unreadFor).not.toContain(nurse.user.id),
+  );
   await phone.tap('Back');
   await phone.sees('Nothing under this filter');
   await phone.tap('Show all');

@@ -31,7 +31,7 @@ export default {
   answer: ['{{question}}: {{answer}}', '{{question}}：{{answer}}'],
   moreAnswers: ['and {{count}} more', '另有 {{count}} 个答案'],
   refused: ['{{values}} (out of range, not filed)', '{{values}}（超出范围，未存档）'],
-  urgentValue: ['Urgent value', '危急值'],
+  urgentValue: ['Urgent value', '紧急数值'],
   repeats: {
     message: ['{{count}} messages since {{since}}', '自{{since}}起 {{count}} 条消息'],
     answer: ['{{count}} forms since {{since}}', '自{{since}}起 {{count}} 份随访'],
