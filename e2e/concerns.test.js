@@ -215,7 +215,7 @@ describe('a reply', () => {
   });
 
   test('is told which of several to resolve, and keeps that when it is held and edited', async () => {
-    const { phone, patient } = await urgentThread();
+    const { phone, patient, owner } = await urgentThread();
     await patient.upload(bp(220, 130));
     await phone.sees('BP 220/130');
     await phone.fill(REPLY, 'Measure again.');
@@ -224,6 +224,8 @@ describe('a reply', () => {
     await phone.tap('Done');
     await patient.write('Hello?');
     await phone.sees('Hello?');
+    // Until it counts as seen, the edited reply would be held again.
+    await eventually(async () => expect((await owner.get('/consultations/counts')).unread).toBe(0));
     await phone.tap('Send');
     await phone.tap('Edit');
     await phone.sees('This reply resolves 1 of 2');
