@@ -18,6 +18,7 @@ test('the queue: waiting times, alarm phrases, live counts, remembered filters, 
   server.passTime({ minutes: 100 });
   const second = await addThread('Li Na', 'Can I swim?');
   server.passTime({ minutes: 30 });
+  await owner.post('/inbox-settings/alarm-phrases', { phrase: 'fainted' });
   const phone = await phones.of(nurse);
   await phone.sees('Past target · 2 h 10 min', 'Waiting 30 min', 'Open 2');
 
@@ -31,7 +32,7 @@ test('the queue: waiting times, alarm phrases, live counts, remembered filters, 
   await phone.sees('咯血');
   await phone.tap('Back');
   await addThread('王芳', '今天早上咯血了');
-  await phone.sees('Urgent: 咯血', 'Open 3', '3 patients waiting');
+  await phone.sees('Urgent', '“今天早上咯血了”', 'Open 3', '3 patients waiting');
   await showsRows(phone, ['王芳', 'Zhang Wei', 'Li Na']);
   await phone.text('3', phone.page.getByRole('tablist')).waitFor();
 
@@ -48,22 +49,30 @@ test('the queue: waiting times, alarm phrases, live counts, remembered filters, 
   for (const [filter, names] of [
     ['Unclaimed', ['王芳', 'Li Na']],
     ['Urgent', ['王芳']],
-    ['Needs a doctor', ['Li Na']],
-    ['Mine', ['Zhang Wei']],
+    ['Needs a doctor', ['王芳', 'Li Na']],
+    ['Mine', ['王芳', 'Zhang Wei']],
   ]) {
     await phone.tap('More filters');
     await phone.tap(new RegExp(`^${filter}`));
     await phone.tap('Done');
     await showsRows(phone, names);
+    // Where the filter leaves out her thread, she stands above the list as urgent.
+    const isApart = ['Needs a doctor', 'Mine'].includes(filter);
+    await phone.page
+      .getByRole('group', { name: 'Urgent concerns' })
+      .waitFor({ state: isApart ? 'visible' : 'hidden' });
     if (filter !== 'Mine') await phone.tap(`Remove ${filter}`);
   }
   await phone.restart();
-  await showsRows(phone, ['Zhang Wei']);
+  await showsRows(phone, ['王芳', 'Zhang Wei']);
   await phone.tap('More filters');
   await phone.tap(/^Unread/);
   await phone.tap('Done');
   await phone.tap(/^Zhang Wei/);
   await phone.sees('New messages');
+  await eventually(async () =>
+    expect((await nurse.get(thread)).unreadFor).not.toContain(nurse.user.id),
+  );
   await phone.tap('Back');
   await phone.sees('Nothing under this filter');
   await phone.tap('Show all');
