@@ -2,6 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import map from 'lodash/map.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 
 /** The more pressing first. */
 export const CONCERN_LEVELS = ['urgent', 'review'];
@@ -14,7 +15,9 @@ export const priorityOf = level => CONCERN_LEVELS.indexOf(level);
 export const highestLevel = levels => CONCERN_LEVELS.find(level => levels.includes(level)) ?? null;
 
 const TOPICS = {
-  reading: () => null,
+  // An urgent pulse must not hide behind a later urgent pressure.
+  reading: ({ urgentVitals = [] }) =>
+    uniq(urgentVitals.map(vital => vital.replace('diastolic', 'systolic'))),
   message: ({ kinds }) => kinds,
   answer: ({ title, lines }) => [title, map(lines, 'questionId')],
 };
@@ -49,9 +52,7 @@ export function threadViewOf(concerns) {
   const [first] = foldConcerns(concerns);
   if (!first) return { isUrgent: false, alarms: null, concerns: null };
   const { level, source, detail, since, count } = first;
-  const alarms = [
-    ...new Set(sortBy(concerns, 'raisedAt', 'id').flatMap(one => one.detail.alarms ?? [])),
-  ];
+  const alarms = uniq(sortBy(concerns, 'raisedAt', 'id').flatMap(one => one.detail.alarms ?? []));
   return {
     isUrgent: level === 'urgent',
     alarms: alarms.length > 0 ? alarms : null,

@@ -90,6 +90,19 @@ describe('readings', () => {
     ]);
   });
 
+  test('urgent values of different kinds do not fold into each other', async () => {
+    const { patient, review } = await clinicWithPatient(server);
+    for (const reading of [
+      { kind: 'spo2', spo2: 80 },
+      bp(220, 130),
+      bp(185, 100),
+      bp(118, 76, 190),
+    ]) {
+      await patient.upload(reading);
+    }
+    expect(map((await review())[0].concerns, 'count')).toEqual([1, 2, 1]);
+  });
+
   test('repeats fold into one row and one alert, and something worse alerts again', async () => {
     const { owner, patient, review } = await clinicWithPatient(server);
     await owner.patch('/me', { pushToken: 'token' });

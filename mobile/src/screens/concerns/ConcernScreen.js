@@ -11,6 +11,7 @@ import { PatientConcerns } from '../../components/concerns/PatientConcerns';
 import { ResolveSheet } from '../../components/concerns/ResolveSheet';
 import { SourceButton } from '../../components/concerns/SourceButton';
 import { TakeButton } from '../../components/concerns/TakeButton';
+import { EscalationSteps } from '../../components/duty/EscalationSteps';
 import { useConcern } from '../../hooks/concerns/useConcerns';
 import { identifyBriefly } from '../../i18n/format';
 
@@ -43,6 +44,7 @@ function Details({ concern }) {
           </Row>
         )}
       </Card>
+      <EscalationSteps concern={concern} />
       <ConcernPatient patient={patient} />
       <PatientConcerns patient={patient} exceptId={id} title={t('concerns.alsoOpen')} />
       {resolving && <ResolveSheet rows={resolving} onClose={() => setResolving(null)} />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Screen } from '../../components/common';
 import { ConcernRow } from '../../components/concerns/ConcernRow';
 import { describeUrgent } from '../../components/concerns/UrgentSection';
+import { NobodyCanBeWoken } from '../../components/duty/NobodyCanBeWoken';
 import { useUrgentPatients } from '../../hooks/concerns/useConcerns';
 
 const renderRow = ({ patient, groups }) => <ConcernRow patient={patient} groups={groups} />;
@@ -17,6 +18,7 @@ export function UrgentScreen() {
       <PagedList
         isFlush
         query={query}
+        header={<NobodyCanBeWoken />}
         renderItem={renderRow}
         empty={
           <EmptyState
