@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MESSAGE_LIMIT } from './consultations.js';
+import { MESSAGE_LIMIT, messageQuery, readSchema } from './consultations.js';
 import { clientId, id, ids, line, optional, text, withProblem } from './fields.js';
 
 export const conversationSchema = z.object({
@@ -9,5 +9,13 @@ export const conversationSchema = z.object({
 });
 
 export const chatMessageSchema = z
-  .object({ id: clientId, text: text(MESSAGE_LIMIT).default(''), patientId: optional(id) })
+  .object({
+    id: clientId,
+    text: text(MESSAGE_LIMIT).default(''),
+    patientId: optional(id),
+    // Later messages stay unread for the sender. Without it, sending reads them all.
+    lastSeenSeq: optional(readSchema.shape.seq),
+  })
   .refine(body => body.text || body.patientId, withProblem('required', ['text']));
+
+export const chatMessageQuery = messageQuery.omit({ events: true, q: true });

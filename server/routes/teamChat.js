@@ -1,6 +1,10 @@
 import { readSchema } from '../../rules/schemas/consultations.js';
 import { pageQuery } from '../../rules/schemas/fields.js';
-import { chatMessageSchema, conversationSchema } from '../../rules/schemas/teamChat.js';
+import {
+  chatMessageQuery,
+  chatMessageSchema,
+  conversationSchema,
+} from '../../rules/schemas/teamChat.js';
 import {
   getConversation,
   listConversations,
@@ -37,7 +41,7 @@ export default [
   }),
   get('/conversations/:id/messages', {
     summary: 'A conversation’s messages, newest first',
-    query: pageQuery,
+    query: chatMessageQuery,
     audit: NO_ENTRY,
     handle: (scope, { id, query }) => listChatMessages(scope, id, query),
   }),

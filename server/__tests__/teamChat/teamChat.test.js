@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createClinic } from '../support/clinic.js';
 import { codeOf, eventually, tallyOf } from '../support/expectations.js';
 import { serverForThisFile } from '../support/testServer.js';
@@ -93,4 +94,40 @@ test('a removed member keeps their name in a chat, and rejoining reopens no grou
   expect(await codeOf(he.get(`/conversations/${group.id}/messages`))).toBe('not_found');
   await wu.post('/conversations', { memberIds: [he.user.id] });
   expect((await he.get(room)).memberIds).toHaveLength(2);
+});
+
+test('whatever is sent and read, the unread are the others’ messages after the last one seen', async () => {
+  const step = fc.record({
+    action: fc.constantFrom('send', 'sendHavingSeen', 'sendHavingSeen', 'read'),
+    who: fc.constantFrom(0, 1),
+    back: fc.nat(5),
+  });
+  const { wu, he, room } = await createTeam();
+  const members = [wu, he];
+  const senders = [];
+  const seen = [0, 0];
+  const property = fc.asyncProperty(step, async ({ action, who, back }) => {
+    const seq = action === 'send' ? senders.length : Math.max(senders.length - back, 0);
+    seen[who] = Math.max(seen[who], seq);
+    if (action === 'read') await members[who].post(`${room}/read`, { seq });
+    else {
+      const lastSeenSeq = action === 'send' ? undefined : seq;
+      await members[who].post(`${room}/messages`, { text: 'Hello', lastSeenSeq });
+      senders.push(who);
+    }
+    for (const [index, member] of members.entries()) {
+      const unread = senders.flatMap((by, at) => (by !== index && at >= seen[index] ? at + 1 : []));
+      const expected = { unreadCount: unread.length, unreadFromSeq: unread[0] ?? null };
+      expect(await member.get(room)).toMatchObject(expected);
+      expect((await member.get('/conversations')).items).toMatchObject([expected]);
+    }
+  });
+  await fc.assert(property, { seed: 7, numRuns: 40, endOnFailure: true });
+});
+
+test('a range of messages can be asked for by seq', async () => {
+  const { wu, room } = await createTeam();
+  await tallyOf(5, index => wu.post(`${room}/messages`, { text: `Line ${index}` }));
+  const { items } = await wu.get(`${room}/messages?fromSeq=2&toSeq=4`);
+  expect(items.map(({ seq }) => seq)).toEqual([4, 3, 2]);
 });

@@ -23,37 +23,42 @@ export async function addUnread(scope, thread, userIds, { isMention } = {}) {
   return [...others, ...raised.map(raise), ...added];
 }
 
-const splitOwn = (scope, { unreads }) => {
-  const [[own], others] = partition(unreads, { userId: scope.user.id });
-  return { own, others };
-};
-
-export async function clearOwnUnread(scope, thread) {
-  const { own, others } = splitOwn(scope, thread);
-  if (own) await scope.unreads.destroy({ threadId: thread.id, userId: own.userId });
-  return others;
+/** What came after `seq` has not been seen, and stays unread. Without a `seq`, nothing does. */
+export async function readUpTo(scope, { id: threadId, lastSeq, unreads }, seq) {
+  const userId = scope.user.id;
+  const [[own], others] = partition(unreads, { userId });
+  seq ??= lastSeq;
+  if (!own || seq < own.fromSeq) return unreads;
+  const mentionSeq = own.mentionSeq > seq ? own.mentionSeq : 0;
+  const rest =
+    seq < lastSeq &&
+    (await scope.messages.findOne(
+      { threadId },
+      {
+        columns: 'MIN(seq) AS fromSeq, COUNT(*) AS messageCount',
+        where: [
+          'seq > :seq',
+          `senderKind = 'patient' OR seq = :mentionSeq
+            OR (kind = 'note' AND seq < :mentionSeq AND INSTR(extras, :userId) > 0)`,
+        ],
+        params: { seq, mentionSeq, userId },
+      },
+    ));
+  if (!rest?.messageCount) {
+    await scope.unreads.destroy({ threadId, userId });
+    return others;
+  }
+  const changes = { fromSeq: rest.fromSeq, messageCount: rest.messageCount, mentionSeq };
+  await scope.unreads.update({ threadId, userId }, changes);
+  return [...others, { ...own, ...changes }];
 }
 
-/** What came after `seq` has not been seen, and stays unread. */
 export async function markRead(scope, threadId, { seq }) {
   const thread = await loadThread(scope, threadId);
-  const { own, others } = splitOwn(scope, thread);
-  if (!own || seq < own.fromSeq) return presentThread(thread);
-  const mentionSeq = own.mentionSeq > seq ? own.mentionSeq : 0;
-  const { fromSeq, messageCount } = await scope.messages.findOne(
-    { threadId },
-    {
-      columns: 'MIN(seq) AS fromSeq, COUNT(*) AS messageCount',
-      where: ['seq > :seq', "senderKind = 'patient' OR seq = :mentionSeq"],
-      params: { seq, mentionSeq },
-    },
-  );
-  if (messageCount === 0) {
-    return changeThread(scope, thread, { unreads: await clearOwnUnread(scope, thread) });
-  }
-  const rest = { fromSeq, messageCount, mentionSeq };
-  await scope.unreads.update({ threadId, userId: own.userId }, rest);
-  return changeThread(scope, thread, { unreads: [...others, { ...own, ...rest }] });
+  const unreads = await readUpTo(scope, thread, seq);
+  return unreads === thread.unreads
+    ? presentThread(thread)
+    : changeThread(scope, thread, { unreads });
 }
 
 export async function markReadByPatient(scope, { seq }) {

@@ -7,7 +7,7 @@ import { alertMembers } from '../notifications.js';
 import { forStaff } from './messages.js';
 import { recordReplyTime } from './replyTimes.js';
 import { appendToThread, loadThread } from './threads.js';
-import { clearOwnUnread, addUnread } from './unread.js';
+import { addUnread, readUpTo } from './unread.js';
 
 async function seqOf(scope, thread, id) {
   const message = await scope.messages.findOne({ id, threadId: thread.id }, { columns: 'seq' });
@@ -26,13 +26,17 @@ export async function refuseIfOvertaken(scope, thread, { lastSeenMessageId, last
   if (unseen) throw new Refusal('thread_changed');
 }
 
+/**
+ * What came after `lastSeenSeq` stays unread. To send anyway without having read everything, a
+ * caller also names the newest message as `lastSeenMessageId`.
+ */
 export async function reply(scope, threadId, { id, text, imageUrl, resolves, ...seen }) {
   const thread = await loadThread(scope, threadId);
   await refuseIfOvertaken(scope, thread, seen);
   await attachImage(scope, imageUrl, thread.patientId);
   const { row } = await appendToThread(scope, thread, [{ id, text, imageUrl, kind: 'message' }], {
     action: 'reply',
-    changes: { unreads: await clearOwnUnread(scope, thread) },
+    changes: { unreads: await readUpTo(scope, thread, seen.lastSeenSeq) },
   });
   await resolveInThread(scope, thread, resolves, row.id);
   if (thread.waitingSince) await recordReplyTime(scope, thread.waitingSince, row);

@@ -14,6 +14,12 @@ const ownConversations = scope => ({
   params: { userId: scope.user.id },
 });
 
+const withUnreadCount = ({ columns, ...query }) => ({
+  ...query,
+  columns: `${columns}, (SELECT COUNT(*) FROM chat_messages
+    WHERE threadId = conversations.id AND seq > own.readSeq AND senderId <> own.userId) AS unreadCount`,
+});
+
 export const getOwnConversation = (scope, id) =>
   scope.conversations.get(id, ownConversations(scope));
 
@@ -55,7 +61,7 @@ async function presentAll(scope, rows) {
       isGroup: !pairKey,
       members,
       memberIds: members.filter(({ hasLeft }) => !hasLeft).map(({ id }) => id),
-      unreadCount: conversation.lastSeq - readSeq,
+      unreadFromSeq: conversation.unreadCount > 0 ? readSeq + 1 : null,
       lastMessage: last
         ? {
             senderId: last.senderId,
@@ -68,12 +74,18 @@ async function presentAll(scope, rows) {
   });
 }
 
-export const getConversation = async (scope, id) =>
-  (await presentAll(scope, [await getOwnConversation(scope, id)]))[0];
+export async function getConversation(scope, id) {
+  const row = await scope.conversations.get(id, withUnreadCount(ownConversations(scope)));
+  return (await presentAll(scope, [row]))[0];
+}
 
 export async function listConversations(scope, page) {
   const { items, nextCursor } = await scope.conversations.page(
-    { ...ownConversations(scope), orderBy: ['lastMessageAt', 'id'], descending: true },
+    {
+      ...withUnreadCount(ownConversations(scope)),
+      orderBy: ['lastMessageAt', 'id'],
+      descending: true,
+    },
     page,
   );
   return { items: await presentAll(scope, items), nextCursor };

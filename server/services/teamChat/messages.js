@@ -17,18 +17,42 @@ function present(row) {
 export const getChatMessage = async (scope, id) =>
   present(await scope.chatMessages.get(id, WITH_CARD));
 
-export async function listChatMessages(scope, threadId, page) {
+export async function listChatMessages(scope, threadId, { fromSeq, toSeq, ...page }) {
   await getOwnConversation(scope, threadId);
   return scope.chatMessages.page(
-    { ...WITH_CARD, match: { threadId }, orderBy: ['seq'], descending: true, present },
+    {
+      ...WITH_CARD,
+      match: { threadId },
+      where: [fromSeq && 'seq >= :fromSeq', toSeq != null && 'seq <= :toSeq'],
+      params: { fromSeq, toSeq },
+      orderBy: ['seq'],
+      descending: true,
+      present,
+    },
     page,
   );
 }
 
-const readUpTo = (scope, conversationId, readSeq) =>
-  scope.conversationMembers.update({ conversationId, userId: scope.user.id }, { readSeq });
+/** Moves on past the member's own messages too, so the one after `readSeq` is always unread. */
+async function readUpTo(scope, { id: threadId, readSeq, lastSeq }, seq) {
+  const userId = scope.user.id;
+  const firstUnread =
+    seq < lastSeq &&
+    (await scope.chatMessages.findOne(
+      { threadId },
+      {
+        columns: 'MIN(seq) AS seq',
+        where: ['seq > :seq', 'senderId <> :userId'],
+        params: { seq: Math.max(seq, readSeq), userId },
+      },
+    ));
+  await scope.conversationMembers.update(
+    { conversationId: threadId, userId },
+    { readSeq: firstUnread?.seq ? firstUnread.seq - 1 : lastSeq },
+  );
+}
 
-export async function sendChatMessage(scope, threadId, input) {
+export async function sendChatMessage(scope, threadId, { lastSeenSeq, ...input }) {
   const conversation = await getOwnConversation(scope, threadId);
   const members = await scope.conversationMembers.findAll({
     conversationId: threadId,
@@ -48,7 +72,7 @@ export async function sendChatMessage(scope, threadId, input) {
     sentAt: scope.now(),
   });
   await scope.conversations.save(conversation, { lastSeq: seq, lastMessageAt: sentAt });
-  await readUpTo(scope, threadId, seq);
+  await readUpTo(scope, { ...conversation, lastSeq: seq }, lastSeenSeq ?? seq);
 
   const message = await getChatMessage(scope, id);
   const userIds = members.map(({ userId }) => userId);
@@ -58,8 +82,8 @@ export async function sendChatMessage(scope, threadId, input) {
 }
 
 export async function markChatRead(scope, threadId, { seq }) {
-  const { readSeq, lastSeq } = await getOwnConversation(scope, threadId);
-  if (seq <= readSeq) return;
-  await readUpTo(scope, threadId, Math.min(seq, lastSeq));
+  const conversation = await getOwnConversation(scope, threadId);
+  if (seq <= conversation.readSeq) return;
+  await readUpTo(scope, conversation, seq);
   reloadChatsOf(scope, [scope.user.id]);
 }

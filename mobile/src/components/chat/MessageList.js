@@ -1,21 +1,18 @@
-// A conversation, oldest at the top, opening at its end and loading older pages upwards.
+// A conversation, oldest at the top, loading more pages at either end.
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
-import { Fill, IconButton, QueryPlaceholder } from '../common';
+import { useFollowEnd } from '../../hooks/chat/useFollowEnd';
+import { useOnScreen } from '../../hooks/chat/useOnScreen';
+import { Fill, QueryPlaceholder } from '../common';
+import { ToLatest, UNREAD_ABOVE_HEIGHT, UnreadAbove } from './JumpButtons';
 import { MessageRow } from './MessageRow';
 
-const END_SHARE = 0.2;
-const STAY_IN_PLACE = { startRenderingFromBottom: true };
-const FOLLOW_THE_END = {
-  ...STAY_IN_PLACE,
-  autoscrollToBottomThreshold: END_SHARE,
-  animateAutoScrollToBottom: false,
-};
+const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
 const keyOf = ({ message }) => message.id;
 const typeOf = ({ message }) => `${message.kind} ${message.senderKind}`;
+const indexOf = (rows, seq) => (seq ? rows.findIndex(({ message }) => message.seq === seq) : -1);
 
 // While there is an older page, the oldest message is not drawn: it only decides whether the next
 // one gets a day separator. So no row changes its height when that page arrives.
@@ -24,27 +21,18 @@ const rowsOf = (messages, hasOlder) =>
     .map((message, index) => ({ message, previousAt: messages[index - 1]?.sentAt }))
     .slice(hasOlder ? 1 : 0);
 
-/**
- * It opens at `startSeq` if given, and draws a line above `firstNewId`. `onAtEndChange` hears
- * whether the end is in view; while `isAtEnd` is false, a button leads there. A list of old
- * messages gives `onLatest`, which that button then calls.
- */
-export function MessageList({
-  query,
-  messages,
-  renderMessage,
-  empty,
-  startSeq,
-  firstNewId,
-  isAtEnd = true,
-  onAtEndChange,
-  onLatest,
-}) {
-  const { t } = useTranslation();
+function Rows({ query, rows, renderMessage, place, reading, firstNewId }) {
   const list = useRef(null);
-  const showsEnd = useRef(!startSeq);
   const { hasNextPage: hasOlder, hasPreviousPage: hasNewer } = query;
-  const rows = useMemo(() => rowsOf(messages, hasOlder), [messages, hasOlder]);
+  const { firstUnseenSeq, unseenCount } = reading;
+  const last = rows.at(-1)?.message;
+  const { unreadSide, noteView } = useOnScreen(list, reading, UNREAD_ABOVE_HEIGHT);
+  const end = useFollowEnd(list, {
+    startSeq: place.seq,
+    firstUnseenSeq,
+    newestId: last?.id,
+    hasNewer,
+  });
   const renderRow = useCallback(
     ({ item }) => (
       <MessageRow
@@ -56,29 +44,15 @@ export function MessageList({
     [renderMessage, firstNewId],
   );
 
-  const last = messages.at(-1);
   const justSentId = last?.isUnsent && !last.failure && last.id;
+  const showSent = useEffectEvent(end.goToEnd);
   useEffect(() => {
-    if (justSentId) list.current?.scrollToEnd({ animated: false });
+    if (justSentId) showSent();
   }, [justSentId]);
 
-  function noteEnd(isInView) {
-    showsEnd.current = isInView;
-    onAtEndChange?.(isInView);
-  }
-  // The keyboard or a longer draft takes room from the list, which must not hide its end.
-  const keepEnd = () => showsEnd.current && list.current?.scrollToEnd({ animated: false });
-  function noteScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    noteEnd(!hasNewer && below <= layoutMeasurement.height * END_SHARE);
-  }
-  const reachEnd = () =>
-    hasNewer ? query.fetchPreviousPage({ cancelRefetch: false }) : noteEnd(true);
-
-  if (messages.length === 0) return query.data ? empty : <QueryPlaceholder query={query} />;
-  const startIndex = rows.findIndex(({ message }) => message.seq >= startSeq);
+  const startIndex = indexOf(rows, place.seq);
   return (
-    <Fill onLayout={keepEnd}>
+    <Fill onLayout={end.follow}>
       <FlashList
         ref={list}
         data={rows}
@@ -86,33 +60,56 @@ export function MessageList({
         keyExtractor={keyOf}
         getItemType={typeOf}
         initialScrollIndex={startIndex < 0 ? undefined : startIndex}
-        maintainVisibleContentPosition={onLatest ? STAY_IN_PLACE : FOLLOW_THE_END}
+        maintainVisibleContentPosition={FROM_THE_BOTTOM}
         onStartReached={() => hasOlder && query.fetchNextPage({ cancelRefetch: false })}
         onStartReachedThreshold={1}
-        onEndReached={reachEnd}
-        onEndReachedThreshold={hasNewer ? 1 : END_SHARE}
-        onScroll={noteScroll}
+        onEndReached={() => hasNewer && query.fetchPreviousPage({ cancelRefetch: false })}
+        onEndReachedThreshold={1}
+        onScroll={event => {
+          end.onScroll(event);
+          noteView();
+        }}
+        onContentSizeChange={end.follow}
+        onCommitLayoutEffect={noteView}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         tabIndex={0}
       />
-      {!isAtEnd && (
-        <View style={styles.toEnd}>
-          <IconButton
-            label={t('chat.toLatest')}
-            icon="chevron-double-down"
-            color="muted"
-            isFilled
-            onPress={onLatest ?? (() => list.current.scrollToEnd({ animated: false }))}
-          />
-        </View>
+      {unreadSide === 'above' && (
+        <UnreadAbove
+          count={unseenCount}
+          onPress={() => place.showMessage(firstUnseenSeq, indexOf(rows, firstUnseenSeq) >= 0)}
+        />
+      )}
+      {(!end.isAtEnd || unreadSide === 'below') && (
+        <ToLatest
+          unreadCount={unreadSide === 'below' ? unseenCount : 0}
+          onPress={hasNewer ? place.showLatest : end.goToEnd}
+        />
       )}
     </Fill>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingVertical: space.sm },
-  toEnd: { position: 'absolute', right: space.sm, bottom: space.sm },
-});
+/** `place` is from usePlace and `reading` from useReadPosition. A line goes above `firstNewId`. */
+export function MessageList({ messages, empty, ...props }) {
+  const { query, place } = props;
+  const rows = useMemo(() => rowsOf(messages, query.hasNextPage), [messages, query.hasNextPage]);
+  // The cache may hold a page from before the message to open at. When that comes, open again.
+  const [foundVisit, setFoundVisit] = useState(null);
+  if (foundVisit !== place.visit && indexOf(rows, place.seq) >= 0) setFoundVisit(place.visit);
+
+  if (messages.length > 0) {
+    return <Rows key={`${place.visit} ${foundVisit}`} rows={rows} {...props} />;
+  }
+  if (query.data) return empty;
+  return (
+    <Fill>
+      <QueryPlaceholder query={query} />
+      {place.block !== undefined && <ToLatest onPress={place.showLatest} />}
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingVertical: space.sm } });

@@ -4,10 +4,12 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/accounts/useAccount';
+import { usePlace } from '../../hooks/chat/usePlace';
+import { useReadPosition } from '../../hooks/chat/useReadPosition';
 import { isFileable } from '../../hooks/consultations/useFilingForm';
 import { useHeldReplies } from '../../hooks/consultations/useHeldReplies';
-import { useReadPosition } from '../../hooks/consultations/useReadPosition';
-import { blockAround, useThreadMessages } from '../../hooks/consultations/useThreadMessages';
+import { useConsultation, useMarkRead } from '../../hooks/consultations/useThread';
+import { useThreadMessages } from '../../hooks/consultations/useThreadMessages';
 import { MessageList } from '../chat/MessageList';
 import { EmptyState, Fill } from '../common';
 import { CloseSheet } from './CloseSheet';
@@ -18,31 +20,31 @@ import { ThreadComposer } from './ThreadComposer';
 import { ThreadEntry } from './ThreadEntry';
 import { ThreadMenu } from './ThreadMenu';
 
-/** It opens at the message `focusSeq`, if given. `sheet` is menu, close or null. */
+/** It opens at the message `focusSeq`, or else at the first unread one. `sheet` is menu, close or null. */
 export function Thread({ consultation, focusSeq, sheet, onSheet }) {
   const { t } = useTranslation();
   const me = useMe();
   const { id, patientId, patientReadSeq, lastSeq } = consultation;
   const composer = useRef(null);
   const [selectedIds, setSelectedIds] = useState(null);
-  const [block, setBlock] = useState(() => blockAround(focusSeq, lastSeq));
-  const [hasLeftStart, setHasLeftStart] = useState(false);
-  const thread = useThreadMessages(consultation, block);
+  const unread = consultation.unread[me.id];
+  const place = usePlace({ focusSeq, unread, lastSeq }, useConsultation(id).isFetching);
+  const thread = useThreadMessages(consultation, place.block);
   const { query, messages, newestSeq, send, retry, discard } = thread;
-  const reading = useReadPosition(consultation, newestSeq, focusSeq);
+  const reading = useReadPosition({
+    unread,
+    lastSeq,
+    messages,
+    isForMe: ({ senderKind, mentionIds }) =>
+      senderKind === 'patient' || mentionIds?.includes(me.id),
+    markRead: useMarkRead(id).attempt,
+  });
   const { held, lastHeldId, sendHeld, editHeld } = useHeldReplies(thread, composer);
-
-  function showLatest() {
-    if (block === undefined) return;
-    setBlock(undefined);
-    setHasLeftStart(true);
-    reading.setIsAtEnd(true);
-  }
 
   function sendAll(parts) {
     parts.forEach(part => send({ ...part, patientId }));
-    reading.setFirstNewSeq(null);
-    showLatest();
+    reading.forgetFirstNew();
+    place.showLatest();
   }
 
   // Rows get actions that never change, so that an incoming message redraws only its own.
@@ -81,21 +83,18 @@ export function Thread({ consultation, focusSeq, sheet, onSheet }) {
       <ThreadBar
         consultation={consultation}
         onClose={() => {
-          showLatest();
+          place.showLatest();
           onSheet('close');
         }}
       />
       <Fill>
         <MessageList
-          key={block}
           query={query}
           messages={messages}
           renderMessage={renderMessage}
-          startSeq={hasLeftStart ? undefined : reading.startSeq}
+          place={place}
+          reading={reading}
           firstNewId={messages.find(isNew)?.id}
-          isAtEnd={reading.isAtEnd}
-          onAtEndChange={reading.setIsAtEnd}
-          onLatest={block === undefined ? undefined : showLatest}
           empty={
             <EmptyState
               icon="message-text-outline"

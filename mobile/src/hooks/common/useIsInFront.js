@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { getFeedback, onFeedback } from '../../services/feedback';
 import { useLockState } from '../lock/useLockState';
 
 function watchAppState(onChange) {
@@ -17,3 +18,10 @@ export function useIsInFront() {
   const isUnlocked = useLockState() === 'open';
   return useIsFocused() && isActive && isUnlocked;
 }
+
+/** Whether a sheet, the picture viewer or a confirmation lies over the screen in front. */
+export const useIsCovered = () =>
+  useSyncExternalStore(onFeedback, () => {
+    const { hosts, question } = getFeedback();
+    return hosts.length > 1 || Boolean(question);
+  });

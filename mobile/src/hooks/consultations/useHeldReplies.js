@@ -11,7 +11,7 @@ export function useHeldReplies({ messages, newestSeq, retry, removeForEditing },
   const lastHeldId = held.at(-1)?.id;
   const latest = useRef(null);
   useLayoutEffect(() => {
-    latest.current = { held, newestSeq };
+    latest.current = { held, newestId: messages.find(({ seq }) => seq === newestSeq)?.id };
   });
 
   useEffect(() => {
@@ -20,7 +20,9 @@ export function useHeldReplies({ messages, newestSeq, retry, removeForEditing },
   }, [lastHeldId]);
 
   const sendHeld = useCallback(() => {
-    latest.current.held.forEach(entry => retry(entry, { lastSeenSeq: latest.current.newestSeq }));
+    // Its `lastSeenSeq` stays, so that sending anyway marks nothing as read.
+    const changes = { lastSeenMessageId: latest.current.newestId };
+    latest.current.held.forEach(entry => retry(entry, changes));
   }, [retry]);
 
   const editHeld = useCallback(() => {

@@ -2,34 +2,26 @@
 import { useMemo } from 'react';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/consultations';
+import { useMessagePages } from '../chat/useMessagePages';
 import { useOutbox } from '../chat/useOutbox';
-import { usePagedQuery } from '../common/usePagedQuery';
 import { putThreadMessage, reloadMessages } from './threadCache';
-
-const PAGE_SIZE = 50;
-
-// A thread's seqs have no gaps, so a page can be named by its first one.
-const pagesFrom = (threadId, block) => ({
-  initialPageParam: block,
-  queryFn: ({ pageParam: first }) =>
-    api.listMessages(threadId, { fromSeq: Math.max(first, 0), toSeq: first + PAGE_SIZE - 1 }),
-  getNextPageParam: (_page, _pages, first) => (first > 1 ? first - PAGE_SIZE : null),
-  getPreviousPageParam: ({ items }, _pages, first) =>
-    items[0]?.seq === first + PAGE_SIZE - 1 ? first + PAGE_SIZE : null,
-  gcTime: 0,
-});
-
-/** The first seq of a page around an old message, or undefined if the newest page has it. */
-export const blockAround = (seq, lastSeq) =>
-  seq <= lastSeq - PAGE_SIZE / 2 ? seq - PAGE_SIZE / 2 : undefined;
 
 export const isHeld = ({ failure }) => failure?.code === 'thread_changed';
 
-async function deliver({ roomId, id, kind, text, imageUrl, lastSeenSeq }) {
+async function deliver({
+  roomId,
+  id,
+  kind,
+  text,
+  imageUrl,
+  lastSeenSeq,
+  lastSeenMessageId,
+  resolves,
+}) {
   try {
     return await (kind === 'note'
       ? api.addNote(roomId, { id, text })
-      : api.sendReply(roomId, { id, text, imageUrl, lastSeenSeq }));
+      : api.sendReply(roomId, { id, text, imageUrl, lastSeenSeq, lastSeenMessageId, resolves }));
   } catch (failure) {
     // The user has to see the newer message before choosing "send anyway".
     if (isHeld({ failure })) await reloadMessages(roomId);
@@ -45,12 +37,8 @@ function newestSeqOf(newestFirst = []) {
 
 /** With a `block`, the list starts at that part of the thread rather than at its end. */
 export function useThreadMessages({ id: threadId, patientId }, block) {
-  const isOld = block !== undefined;
-  const query = usePagedQuery(
-    SUBJECTS.messages,
-    { threadId, patientId, ...(isOld && { block }) },
-    ({ cursor }) => api.listMessages(threadId, { cursor }),
-    isOld && pagesFrom(threadId, block),
+  const query = useMessagePages(SUBJECTS.messages, { threadId, patientId }, block, page =>
+    api.listMessages(threadId, page),
   );
   const newestSeq = useMemo(() => newestSeqOf(query.data), [query.data]);
   const outbox = useOutbox(threadId, query.data, {

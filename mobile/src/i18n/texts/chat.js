@@ -7,6 +7,8 @@ export default {
   draft: ['Draft', '草稿'],
   addNote: ['Add note', '添加备注'],
   newMessages: ['New messages', '以下是新消息'],
+  unreadAbove: ['Unread above: {{count}}', '上方有 {{count}} 条未读'],
+  unreadBelow: ['Unread below: {{count}}', '下方有 {{count}} 条未读'],
   toLatest: ['Go to the latest message', '回到最新消息'],
   notSent: ['Not sent – tap to retry', '未发送，点按重试'],
   discard: ['Discard unsent message', '删除未发送的消息'],

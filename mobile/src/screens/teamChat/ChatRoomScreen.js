@@ -20,7 +20,8 @@ import { useConversation, useConversationName } from '../../hooks/teamChat/useCo
 function Room({ conversation }) {
   const { t } = useTranslation();
   const { id, isGroup, memberIds } = conversation;
-  const { query, messages, send, retry, discard } = useChatMessages(conversation);
+  const { query, messages, place, reading, firstNewId, send, retry, discard } =
+    useChatMessages(conversation);
   const [isPicking, setIsPicking] = useState(false);
   const renderMessage = useCallback(
     message => (
@@ -46,6 +47,9 @@ function Room({ conversation }) {
           query={query}
           messages={messages}
           renderMessage={renderMessage}
+          place={place}
+          reading={reading}
+          firstNewId={firstNewId}
           empty={
             <EmptyState
               icon="forum-outline"
