@@ -25,14 +25,9 @@ function Rows({ query, rows, renderMessage, place, reading, firstNewId }) {
   const list = useRef(null);
   const { hasNextPage: hasOlder, hasPreviousPage: hasNewer } = query;
   const { firstUnseenSeq, unseenCount } = reading;
-  const last = rows.at(-1)?.message;
+  const last = rows.at(-1).message;
   const { unreadSide, noteView } = useOnScreen(list, reading, UNREAD_ABOVE_HEIGHT);
-  const end = useFollowEnd(list, {
-    startSeq: place.seq,
-    firstUnseenSeq,
-    newestId: last?.id,
-    hasNewer,
-  });
+  const end = useFollowEnd(list, { startSeq: place.seq, firstUnseenSeq, newest: last, hasNewer });
   const renderRow = useCallback(
     ({ item }) => (
       <MessageRow
@@ -44,7 +39,7 @@ function Rows({ query, rows, renderMessage, place, reading, firstNewId }) {
     [renderMessage, firstNewId],
   );
 
-  const justSentId = last?.isUnsent && !last.failure && last.id;
+  const justSentId = last.isUnsent && !last.failure && last.id;
   const showSent = useEffectEvent(end.goToEnd);
   useEffect(() => {
     if (justSentId) showSent();
@@ -52,7 +47,7 @@ function Rows({ query, rows, renderMessage, place, reading, firstNewId }) {
 
   const startIndex = indexOf(rows, place.seq);
   return (
-    <Fill onLayout={end.follow}>
+    <Fill onLayout={end.onResize}>
       <FlashList
         ref={list}
         data={rows}
@@ -69,7 +64,8 @@ function Rows({ query, rows, renderMessage, place, reading, firstNewId }) {
           end.onScroll(event);
           noteView();
         }}
-        onContentSizeChange={end.follow}
+        onLoad={end.onLoad}
+        onContentSizeChange={end.onResize}
         onCommitLayoutEffect={noteView}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
@@ -100,7 +96,7 @@ export function MessageList({ messages, empty, ...props }) {
   const [foundVisit, setFoundVisit] = useState(null);
   if (foundVisit !== place.visit && indexOf(rows, place.seq) >= 0) setFoundVisit(place.visit);
 
-  if (messages.length > 0) {
+  if (rows.length > 0) {
     return <Rows key={`${place.visit} ${foundVisit}`} rows={rows} {...props} />;
   }
   if (query.data) return empty;

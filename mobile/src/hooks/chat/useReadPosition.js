@@ -36,7 +36,6 @@ export function useReadPosition({ unread, lastSeq, messages, isForMe, markRead }
   const nextSeq = endOfReadRun() + 1;
   const readNow = Math.min(nextSeq - 1, view.furthestSeq);
   if (readNow > readSeq) setReadSeq(readNow);
-  if (unread && !firstNewSeq) setFirstNewSeq(unread.fromSeq);
 
   const seqToReport = unread && readSeq >= fromSeq && readSeq;
   useEffect(() => {
@@ -53,11 +52,13 @@ export function useReadPosition({ unread, lastSeq, messages, isForMe, markRead }
     (unread?.count ?? 0) - [...seenSeqs].filter(seq => seq >= fromSeq).length,
     messages.filter(isUnread).length,
   );
+  const firstUnseenSeq = unseenCount > 0 ? nextSeq : undefined;
+  if (firstUnseenSeq && !firstNewSeq) setFirstNewSeq(firstUnseenSeq);
 
   return {
     isUnread,
     unseenCount,
-    firstUnseenSeq: unseenCount > 0 ? nextSeq : undefined,
+    firstUnseenSeq,
     /** For a reply: what is on screen as its sender writes counts, however briefly it has been. */
     seenSeq: Math.min(endOfReadRun(view.wholeSeqs), view.furthestSeq),
     /** Where the line above the new messages goes. It stays while they are read. */
