@@ -1,4 +1,4 @@
-import { get, post, remove } from './client';
+import { get, patch, post, remove } from './client';
 
 export const listConsultations = params => get('/consultations', { ...params, brief: true });
 export const countConsultations = () => get('/consultations/counts');
@@ -8,3 +8,5 @@ export const getInboxSettings = () => get('/inbox-settings');
 export const saveInboxSettings = body => post('/inbox-settings', body);
 export const addAlarmPhrase = body => post('/inbox-settings/alarm-phrases', body);
 export const removeAlarmPhrase = body => remove('/inbox-settings/alarm-phrases', body);
+export const switchAlarmKind = body => patch('/inbox-settings/alarm-kinds', body);
+export const changeUrgentLimits = changes => patch('/inbox-settings/urgent-limits', changes);

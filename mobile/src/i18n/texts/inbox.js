@@ -68,16 +68,5 @@ export default {
       'Ends the notice. For example: “In an emergency, call 120 now.”',
       '附在提示末尾，例如“如有紧急情况，请立即拨打 120”。',
     ],
-    alarmPhrases: ['Alarm phrases', '警示词'],
-    alarmPhrasesHint: [
-      'A patient’s message with one of these is marked urgent and moves to the top. This only orders the queue: every message still has to be read.',
-      '患者消息含有这些词时会标为紧急并排在最前。这只影响排序，每条消息仍需逐一查看。',
-    ],
-    newPhrase: ['New phrase', '添加警示词'],
-    removePhraseTitle: ['Delete “{{phrase}}”?', '删除“{{phrase}}”？'],
-    removePhraseHint: [
-      'It will no longer mark messages as urgent.',
-      '此后含有该词的消息不再标为紧急。',
-    ],
   },
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   Button,
   Card,
   Fact,
@@ -10,8 +11,10 @@ import {
   ScrollPage,
   Text,
 } from '../../components/common';
+import { AlarmKindsCard } from '../../components/consultations/AlarmKindsCard';
 import { AlarmPhrasesCard } from '../../components/consultations/AlarmPhrasesCard';
 import { formatDuration } from '../../components/consultations/duration';
+import { UrgentLimitsCard } from '../../components/consultations/UrgentLimitsCard';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useInboxSettings } from '../../hooks/consultations/useInboxSettings';
 import { joinNames } from '../../i18n/format';
@@ -64,7 +67,13 @@ export function InboxSettingsScreen({ navigation }) {
               />
             </Card>
             <HoursCard settings={settings} onEdit={() => navigation.navigate('WorkingHours')} />
+            <Banner icon="alert-outline" text={t('alarms.noTriage')} />
+            <AlarmKindsCard kindsOff={settings.alarmKindsOff} phrases={settings.alarmPhrases} />
             <AlarmPhrasesCard phrases={settings.alarmPhrases} />
+            <UrgentLimitsCard
+              limits={settings.urgentLimits}
+              onEdit={() => navigation.navigate('UrgentLimits')}
+            />
           </ScrollPage>
         )}
       </QueryView>

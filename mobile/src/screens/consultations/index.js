@@ -4,6 +4,7 @@ import { InboxScreen } from './InboxScreen';
 import { InboxSettingsScreen } from './InboxSettingsScreen';
 import { QuickRepliesScreen } from './QuickRepliesScreen';
 import { ThreadScreen } from './ThreadScreen';
+import { UrgentLimitsScreen } from './UrgentLimitsScreen';
 import { WorkingHoursScreen } from './WorkingHoursScreen';
 
 export default {
@@ -18,6 +19,7 @@ export default {
     Thread: { path: 'consultations/:threadId', component: ThreadScreen },
     InboxSettings: { path: 'inbox-settings', component: InboxSettingsScreen },
     WorkingHours: { path: 'inbox-settings/hours', component: WorkingHoursScreen },
+    UrgentLimits: { path: 'inbox-settings/urgent-values', component: UrgentLimitsScreen },
     QuickReplies: { path: 'quick-replies', component: QuickRepliesScreen },
   },
   useLiveUpdates: useLiveConsultations,
