@@ -9,6 +9,7 @@ export const updateTemplate = (id, changes) => patch(`/templates/${id}`, changes
 export const retireTemplate = id => remove(`/templates/${id}`);
 export const stopTemplate = id => post(`/templates/${id}/stop`);
 export const copyStarterForm = body => post('/templates/starter', body);
+export const applyStarterUpdate = id => post(`/templates/${id}/starter-update`);
 export const getReport = (id, params) => get(`/templates/${id}/report`, params);
 export const exportAnswers = (id, params) =>
   request({

@@ -1,11 +1,13 @@
 // Questions as the editor holds them. Conditions and attention rules name an option by its entry
 // in `optionKeys`, so that they stay with it while its wording is retyped.
+import pick from 'lodash/pick';
 import { v4 as uuid } from 'uuid';
 import { hasOptions } from 'rules/followUps/questions.js';
 
 export const newKey = () => uuid().slice(0, 8);
 
-const NO_ATTENTION = { answers: [], below: null, above: null };
+const NO_LEVELS = { level: 'review', urgentBelow: null, urgentFrom: null };
+const NO_ATTENTION = { answers: [], below: null, above: null, ...NO_LEVELS };
 const NOT_A_NUMBER = { min: null, max: null, unit: null, decimals: null, vital: null };
 const BLANK = {
   ...NOT_A_NUMBER,
@@ -26,20 +28,32 @@ export const toEditable = (question = {}) => ({
   attention: { ...NO_ATTENTION, ...question.attention },
 });
 
+/** A stored draft's rule may have no levels. It then takes those of the `saved` question. */
+export function attentionWithLevels({ id, type, attention }, saved = []) {
+  const same = saved.find(question => question.id === id && question.type === type);
+  return { ...NO_LEVELS, ...pick(same?.attention, Object.keys(NO_LEVELS)), ...attention };
+}
+
 /** The question with keys in place of its options' wording, as `linkBrokenBy` expects. */
 export const byKeys = question => ({ ...question, options: question.optionKeys });
 
 export const wordingOf = (question, key) =>
   question?.options[question.optionKeys.indexOf(key)] ?? key;
 
+/** The question's rule, with its options named by their wording. */
+export const attentionOf = question => ({
+  ...question.attention,
+  answers: question.attention.answers.map(key => wordingOf(question, key)),
+});
+
 export const fromEditable = questions =>
   questions.map(question => {
-    const { optionKeys, isVitalChosen, showIf, attention, ...rest } = question;
+    const { optionKeys, isVitalChosen, showIf, ...rest } = question;
     const parent = showIf && questions.find(({ id }) => id === showIf.questionId);
     return {
       ...rest,
       showIf: showIf && { ...showIf, equals: wordingOf(parent, showIf.equals) },
-      attention: { ...attention, answers: attention.answers.map(key => wordingOf(question, key)) },
+      attention: attentionOf(question),
     };
   });
 

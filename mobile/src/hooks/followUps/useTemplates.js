@@ -32,6 +32,8 @@ export const useStopTemplate = () =>
 export const useCopyStarter = () =>
   useAction(body => (body.name ? api.copyStarterForm(body) : api.copyStarterPlan(body)), RELOADS);
 
+export const useStarterUpdate = () => useAction(api.applyStarterUpdate, RELOADS);
+
 // Read afresh on each visit, but not on each answer that arrives: it walks every submission.
 export const useReport = (templateId, days) =>
   useQuery({

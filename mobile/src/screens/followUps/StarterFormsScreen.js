@@ -21,6 +21,7 @@ import {
   Text,
 } from '../../components/common';
 import { FormPreview } from '../../components/followUps/AnswerFields';
+import { AttentionRules } from '../../components/followUps/AttentionRules';
 import { describeTemplate } from '../../i18n/followUps';
 import { PlanSteps } from '../../components/followUps/plans/PlanCard';
 import { usePlans } from '../../hooks/followUps/usePlans';
@@ -104,6 +105,7 @@ export function StarterFormsScreen() {
       {previewed && (
         <Sheet title={previewed.title} onClose={() => setPreviewed(null)}>
           <FormPreview questions={previewed.questions} />
+          <AttentionRules questions={previewed.questions} />
         </Sheet>
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { READY_MADE_NAMES } from 'rules/followUps/starters.js';
@@ -14,6 +14,7 @@ import {
   Screen,
   ScreenFooter,
   ScrollPage,
+  Text,
 } from '../../components/common';
 import { FormPreview } from '../../components/followUps/AnswerFields';
 import { QuestionCard } from '../../components/followUps/editor/QuestionCard';
@@ -22,7 +23,11 @@ import { FormActions, TextField } from '../../components/forms';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useFormWithDraft } from '../../hooks/common/useFormWithDraft';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { fromEditable, toEditable } from '../../hooks/followUps/editableQuestions';
+import {
+  attentionWithLevels,
+  fromEditable,
+  toEditable,
+} from '../../hooks/followUps/editableQuestions';
 import { useQuestionList } from '../../hooks/followUps/useQuestionList';
 import { useSaveTemplate, useTemplate } from '../../hooks/followUps/useTemplates';
 import { withoutStaleData } from '../../hooks/followUps/withoutStaleData';
@@ -34,13 +39,18 @@ const editorSchema = z.preprocess(
   templateSchema,
 );
 
-function Questions({ form, list }) {
+function Questions({ form, list, isSaved }) {
   const { t } = useTranslation();
   const isFull = list.fields.length >= QUESTION_LIMIT;
   return (
     <>
       <Card>
         <TextField form={form} name="title" label={t('followUps.templates.name')} />
+        {isSaved && (
+          <Text variant="detail" color="muted">
+            {t('followUps.editor.versionHint')}
+          </Text>
+        )}
       </Card>
       {list.fields.map(({ key }, index) => (
         <QuestionCard key={key} form={form} list={list} index={index} />
@@ -99,6 +109,14 @@ function TemplateForm({ template }) {
   const leave = useLeaveGuard(form.formState.isDirty || draft.isRestored, draft.discardDraft);
   const { attempt } = useSaveTemplate(template?.id);
 
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    getValues('questions').forEach((question, index) => {
+      if (question.attention.level) return;
+      setValue(`questions.${index}.attention`, attentionWithLevels(question, template?.questions));
+    });
+  }, [getValues, setValue, template]);
+
   async function saveAs(body) {
     try {
       await attempt(body);
@@ -139,7 +157,7 @@ function TemplateForm({ template }) {
       <ScrollPage key={view}>
         <RestoredBanner draft={draft} />
         {view === 'edit' ? (
-          <Questions form={form} list={list} />
+          <Questions form={form} list={list} isSaved={Boolean(template)} />
         ) : (
           <Preview values={form.getValues()} />
         )}
@@ -157,10 +175,7 @@ export function TemplateEditorScreen({ route }) {
   const templateId = route.params?.templateId;
   const query = withoutStaleData(useTemplate(templateId));
   return (
-    <Screen
-      title={t(templateId ? 'followUps.templates.edit' : 'followUps.templates.new')}
-      subtitle={templateId && t('followUps.editor.versionHint')}
-    >
+    <Screen title={t(templateId ? 'followUps.templates.edit' : 'followUps.templates.new')}>
       {templateId ? (
         <QueryView query={query}>{template => <TemplateForm template={template} />}</QueryView>
       ) : (

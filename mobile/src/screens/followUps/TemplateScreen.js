@@ -12,8 +12,10 @@ import {
   ScrollPage,
 } from '../../components/common';
 import { describeTemplate } from '../../i18n/followUps';
+import { AttentionRules } from '../../components/followUps/AttentionRules';
 import { EndingActions } from '../../components/followUps/EndingActions';
 import { Report } from '../../components/followUps/Report';
+import { StarterUpdateOffer } from '../../components/followUps/StarterUpdate';
 import {
   useExportAnswers,
   useReport,
@@ -46,9 +48,11 @@ function Overview({ template, navigation }) {
         onChange={setDays}
       />
       <ScrollPage>
+        {template.hasStarterUpdate && <StarterUpdateOffer template={template} />}
         <QueryView query={useReport(templateId, days)}>
           {report => <Report report={report} />}
         </QueryView>
+        <AttentionRules questions={template.questions} />
         <EndingActions
           kind="templates"
           id={templateId}

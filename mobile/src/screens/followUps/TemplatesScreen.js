@@ -12,6 +12,7 @@ import {
 } from '../../components/common';
 import { PlanCard } from '../../components/followUps/plans/PlanCard';
 import { RuleCard } from '../../components/followUps/plans/RuleCard';
+import { StarterUpdatePill } from '../../components/followUps/StarterUpdate';
 import { useEnrolmentRules, usePlans } from '../../hooks/followUps/usePlans';
 import { useTemplates } from '../../hooks/followUps/useTemplates';
 import { describeTemplate } from '../../i18n/followUps';
@@ -27,6 +28,7 @@ const SHELVES = {
         <Text variant="detail" color="muted">
           {describeTemplate(template)}
         </Text>
+        {template.hasStarterUpdate && <StarterUpdatePill />}
       </Card>
     ),
   },

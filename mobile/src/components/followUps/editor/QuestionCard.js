@@ -6,28 +6,21 @@ import { StyleSheet } from 'react-native';
 import { hasOptions, QUESTION_TYPES } from 'rules/followUps/questions.js';
 import { proposeVital } from 'rules/followUps/vitalAnswers.js';
 import { QUESTION_LIMIT } from 'rules/schemas/templates.js';
-import { withType } from '../../../hooks/followUps/editableQuestions';
+import { attentionOf, withType } from '../../../hooks/followUps/editableQuestions';
 import { joinDetails, optionsFrom } from '../../../i18n/format';
 import { Card, ChoiceChips, IconButton, Pill, Row, Text } from '../../common';
 import { FieldFrame, SwitchField, TextField } from '../../forms';
+import { RulePills } from '../AttentionRules';
 import { NumberFields } from './NumberFields';
 import { OptionFields } from './OptionFields';
 import { AttentionFields, ConditionField, describeCondition } from './RuleFields';
 
-const hasAttentionRule = ({ answers, below, above }) =>
-  answers.length > 0 || [below, above].some(bound => bound != null && bound !== '');
-
 function Summary({ question, index, earlier, onOpen }) {
   const { t } = useTranslation();
-  const { text, type, required, vital, showIf, attention } = question;
+  const { text, type, required, vital, showIf } = question;
   const pills = [
     showIf && { icon: 'source-branch', label: describeCondition(showIf, earlier) },
     vital && { icon: 'heart-pulse', tone: 'primary', label: t(`readings.vitals.${vital}`) },
-    hasAttentionRule(attention) && {
-      icon: 'flag',
-      tone: 'danger',
-      label: t('followUps.editor.hasRule'),
-    },
   ].filter(Boolean);
   return (
     <Card gap="xs" onPress={onOpen}>
@@ -42,6 +35,7 @@ function Summary({ question, index, earlier, onOpen }) {
         {pills.map(pill => (
           <Pill key={pill.icon} {...pill} />
         ))}
+        <RulePills attention={attentionOf(question)} />
       </Row>
     </Card>
   );

@@ -3,11 +3,14 @@ import i18next from 'i18next';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CONCERN_LEVELS } from 'rules/concerns.js';
 import { answerText } from 'rules/followUps/note.js';
 import { choicesOf } from 'rules/followUps/questions.js';
 import { byKeys, wordingOf } from '../../../hooks/followUps/editableQuestions';
-import { Button, Chip, ChipGroup, ChoiceChips, Sheet } from '../../common';
+import { optionsFrom } from '../../../i18n/format';
+import { Banner, Button, Chip, ChipGroup, ChoiceChips, Sheet } from '../../common';
 import { ChoiceField, FieldFrame } from '../../forms';
+import { isGiven } from '../AttentionRules';
 import { NumberPair } from './NumberFields';
 
 const labelOf = (question, key) =>
@@ -77,23 +80,50 @@ export function ConditionField({ form, at, earlier }) {
   );
 }
 
+function LevelField({ form, at, attention: { answers, below, above, level } }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'followUps.editor' });
+  if (answers.length === 0 && !isGiven(below) && !isGiven(above)) return null;
+  return (
+    <ChoiceField
+      form={form}
+      name={at('attention.level')}
+      label={t('level')}
+      hint={level && t(`levelHints.${level}`)}
+      options={optionsFrom(CONCERN_LEVELS, 'followUps.rule.levels')}
+    />
+  );
+}
+
 export function AttentionFields({ form, at, question }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'followUps.editor' });
   const options = answerOptions(question);
+  const level = <LevelField form={form} at={at} attention={question.attention} />;
+  if (question.type === 'text') {
+    return <Banner tone="primary" icon="text-search" text={t('textHint')} />;
+  }
   if (question.type === 'number') {
-    const fields = ['attention.below', 'attention.above'];
-    return <NumberPair form={form} at={at} fields={fields} hint={t('attentionHint')} />;
+    const pair = (...names) => ({ form, at, fields: names.map(name => `attention.${name}`) });
+    return (
+      <>
+        <NumberPair {...pair('below', 'above')} hint={t('attentionHint')} />
+        {level}
+        <NumberPair {...pair('urgentBelow', 'urgentFrom')} hint={t('urgentBoundsHint')} />
+      </>
+    );
   }
   return (
     options.length > 0 && (
-      <ChoiceField
-        form={form}
-        name={at('attention.answers')}
-        picks="many"
-        label={t('attention')}
-        hint={t('attentionHint')}
-        options={options.map(option => ({ ...option, icon: 'flag-outline' }))}
-      />
+      <>
+        <ChoiceField
+          form={form}
+          name={at('attention.answers')}
+          picks="many"
+          label={t('attention')}
+          hint={t('attentionHint')}
+          options={options.map(option => ({ ...option, icon: 'flag-outline' }))}
+        />
+        {level}
+      </>
     )
   );
 }
