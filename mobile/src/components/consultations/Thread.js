@@ -43,7 +43,7 @@ export function Thread({ consultation, focusSeq, sheet, onSheet }) {
 
   function sendAll(parts) {
     parts.forEach(part => send({ ...part, patientId }));
-    reading.forgetFirstNew();
+    reading.noteSent();
     place.showLatest();
   }
 

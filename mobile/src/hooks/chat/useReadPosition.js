@@ -55,6 +55,8 @@ export function useReadPosition({ unread, lastSeq, messages, isForMe, markRead }
   const firstUnseenSeq = unseenCount > 0 ? nextSeq : undefined;
   if (firstUnseenSeq && !firstNewSeq) setFirstNewSeq(firstUnseenSeq);
 
+  const noteSeen = seqs => seqs.length > 0 && setSeenSeqs(known => new Set([...known, ...seqs]));
+
   return {
     isUnread,
     unseenCount,
@@ -63,8 +65,12 @@ export function useReadPosition({ unread, lastSeq, messages, isForMe, markRead }
     seenSeq: Math.min(endOfReadRun(view.wholeSeqs), view.furthestSeq),
     /** Where the line above the new messages goes. It stays while they are read. */
     firstNewSeq,
-    forgetFirstNew: () => setFirstNewSeq(null),
-    noteSeen: seqs => seqs.length > 0 && setSeenSeqs(known => new Set([...known, ...seqs])),
+    /** Sending scrolls on, and must not turn what its sender had in view into unread above. */
+    noteSent() {
+      noteSeen(view.wholeSeqs);
+      setFirstNewSeq(null);
+    },
+    noteSeen,
     noteView({ lastSeq: bottomSeq, wholeSeqs }) {
       const next = { furthestSeq: Math.max(view.furthestSeq, bottomSeq), wholeSeqs };
       if (!isEqual(next, view)) setView(next);

@@ -45,7 +45,7 @@ export function useChatMessages({
     firstNewId: messages.find(message => message.seq >= firstNewSeq && isForMe(message))?.id,
     send(content) {
       outbox.send({ ...content, lastSeenSeq: reading.seenSeq });
-      reading.forgetFirstNew();
+      reading.noteSent();
       place.showLatest();
     },
   };
