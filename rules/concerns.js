@@ -1,6 +1,7 @@
 // Anything from or about a patient that needs a person. Concerns order the work; they are no triage.
 import groupBy from 'lodash/groupBy.js';
 import map from 'lodash/map.js';
+import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
@@ -47,6 +48,9 @@ export function foldConcerns(concerns) {
   });
 }
 
+// Every inbox row would carry these, and none needs them.
+const NOT_ON_THREAD = ['threadId', 'seq', 'kinds', 'alarms'];
+
 /** What a thread shows of its patient's open concerns. */
 export function threadViewOf(concerns) {
   const [first] = foldConcerns(concerns);
@@ -56,6 +60,9 @@ export function threadViewOf(concerns) {
   return {
     isUrgent: level === 'urgent',
     alarms: alarms.length > 0 ? alarms : null,
-    concerns: { total: concerns.length, first: { level, source, detail, since, count } },
+    concerns: {
+      total: concerns.length,
+      first: { level, source, detail: omit(detail, NOT_ON_THREAD), since, count },
+    },
   };
 }

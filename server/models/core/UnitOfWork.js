@@ -33,14 +33,19 @@ export class UnitOfWork {
   async write(studioId, work) {
     if (this.#write) throw new Error('This scope is already in a write.');
     const callbacks = [];
-    const result = await this.writes.run(studioId, async transaction => {
-      this.#write = { transaction, callbacks, changeLog: new ChangeLog() };
+    const run = async transaction => {
+      const write = { transaction, callbacks, changeLog: new ChangeLog() };
+      this.#write = write;
       try {
-        return await work();
+        const result = await work();
+        // Even if the caller caught it: on MySQL it may have been an earlier change that failed.
+        if (write.failure) throw write.failure;
+        return result;
       } finally {
         this.#write = null;
       }
-    });
+    };
+    const result = await this.writes.run(studioId, run).catch(refuseDuplicate);
     callbacks.forEach(callback => callback());
     return result;
   }
@@ -53,11 +58,21 @@ export class UnitOfWork {
     else callback();
   }
 
-  read({ sql, values }) {
-    return (this.#write?.transaction ?? this.driver).execute(sql, values);
+  #send(method, { sql, values }) {
+    const write = this.#currentWrite;
+    return write.transaction[method](sql, values).catch(error => {
+      write.failure ??= error;
+      throw error;
+    });
   }
 
-  change({ sql, values }) {
-    return this.#currentWrite.transaction.execute(sql, values).catch(refuseDuplicate);
+  read(statement) {
+    return this.#write
+      ? this.#send('execute', statement)
+      : this.driver.execute(statement.sql, statement.values);
+  }
+
+  change(statement) {
+    return this.#send('change', statement);
   }
 }

@@ -62,12 +62,15 @@ export class WriteQueue {
     const isShared = batch.length > 1;
     const settlers = [];
     for (const { work, resolve, reject } of batch) {
-      if (isShared) await transaction.execute('SAVEPOINT job');
+      if (isShared) await transaction.change('SAVEPOINT job');
       try {
         const result = await work(transaction);
+        await transaction.flush();
         settlers.push(() => resolve(result));
       } catch (error) {
         if (!isShared) throw error;
+        // The job's savepoint may not have been sent yet, and an earlier job's must not be used.
+        await transaction.flush().catch(() => {});
         // After a deadlock or a full disk the savepoint is gone, and so is the whole batch.
         await transaction.execute('ROLLBACK TO SAVEPOINT job').catch(() => Promise.reject(error));
         settlers.push(() => reject(error));

@@ -4,7 +4,8 @@
 // A driver has
 //   execute(sql, values)   resolves with the rows of a read
 //   bindList(values)       gives the {sql, values} that stand for a list inside IN (…)
-//   transaction(work)      gives work {execute, insertRows, suspendForeignKeys}
+//   transaction(work)      gives work {execute, change, flush, insertRows, suspendForeignKeys}. A
+//                          `change` may be sent, and fail, as late as the next `execute` or `flush`
 //   snapshot(work)         gives work a function from SQL to rows as arrays, all as of one moment
 //   close()
 import { importFolder } from '../../config/importFolder.js';

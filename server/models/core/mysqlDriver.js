@@ -1,10 +1,11 @@
 // The driver (see database.js) for MySQL and MariaDB.
 import { promisify } from 'node:util';
+import map from 'lodash/map.js';
 import mysql from 'mysql2';
+import { bufferChanges } from './changeBuffer.js';
 import { expandList } from './statements.js';
 
 const STATEMENT_TIMEOUT_MS = 30000;
-const MOST_PREPARED_VALUES = 100;
 
 const SESSION = [
   'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
@@ -20,30 +21,30 @@ const POOL = {
   trace: false,
   connectTimeout: 5000,
   connectionLimit: 10,
-  // The server allows 16,382 for all of its clients together.
-  maxPreparedStatements: 150,
   // Idle connections are closed from this side, before the wait_timeout does it.
   maxIdle: 9,
   idleTimeout: 30000,
 };
 
 /**
- * A statement with a long list seldom comes again, and may have more values than a prepared one
- * can take, so mysql2 fills those in.
+ * Resolves with the last statement's rows. mysql2 fills in the values: prepared statements could not
+ * travel together, and were no faster.
  */
-const send = (connection, sql, values = []) =>
+const sendAll = (connection, statements) =>
   new Promise((resolve, reject) => {
-    const isPrepared = values.length > 0 && values.length <= MOST_PREPARED_VALUES;
-    const statement = { sql, values, timeout: STATEMENT_TIMEOUT_MS };
-    connection[isPrepared ? 'execute' : 'query'](statement, (error, result) => {
-      if (!error) return resolve(Array.isArray(result) ? result : result.affectedRows);
+    const sql = map(statements, 'sql').join(';');
+    const values = statements.flatMap(statement => statement.values);
+    connection.query({ sql, values, timeout: STATEMENT_TIMEOUT_MS }, (error, result) => {
+      if (!error) return resolve(statements.length > 1 ? result.at(-1) : result);
       if (error.code === 'PROTOCOL_SEQUENCE_TIMEOUT') connection.destroy();
       return reject(error);
     });
   });
 
-function createPool(uri, session) {
-  const pool = mysql.createPool({ ...POOL, uri });
+const send = (connection, sql, values = []) => sendAll(connection, [{ sql, values }]);
+
+function createPool(uri, session, options) {
+  const pool = mysql.createPool({ ...POOL, ...options, uri });
   pool.on('connection', connection =>
     session.forEach(sql => connection.query(sql, error => error && connection.destroy())),
   );
@@ -62,11 +63,12 @@ function createPool(uri, session) {
 }
 
 async function transact(connection, work) {
-  const execute = (sql, values) => send(connection, sql, values);
+  const transaction = bufferChanges(statements => sendAll(connection, statements));
+  const { execute } = transaction;
   let areKeysSuspended = false;
   try {
     const result = await work({
-      execute,
+      ...transaction,
       insertRows: (...values) => execute(mysql.format('INSERT INTO ?? (??) VALUES ?', values)),
       suspendForeignKeys() {
         areKeysSuspended = true;
@@ -76,7 +78,7 @@ async function transact(connection, work) {
     await execute('COMMIT');
     return result;
   } catch (error) {
-    await execute('ROLLBACK').catch(() => connection.destroy());
+    await send(connection, 'ROLLBACK').catch(() => connection.destroy());
     throw error;
   } finally {
     if (areKeysSuspended) connection.destroy();
@@ -104,7 +106,9 @@ async function readSnapshot(connection, work) {
 export function openMysql(url) {
   // Two pools, so that writes that wait for a lock never keep a read waiting.
   const readers = createPool(url, SESSION);
-  const writers = createPool(url, [...SESSION, 'SET SESSION autocommit = 0']);
+  const writers = createPool(url, [...SESSION, 'SET SESSION autocommit = 0'], {
+    multipleStatements: true,
+  });
 
   return {
     bindList: expandList,

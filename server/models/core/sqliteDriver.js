@@ -47,6 +47,8 @@ function transactionOn(writer, run) {
   }
   return {
     execute,
+    change: execute,
+    flush: async () => {},
     insertRows(tableName, columns, rows) {
       const insert = writer.prepare(
         `INSERT INTO "${tableName}" ("${columns.join('","')}") VALUES (${columns.map(() => '?')})`,

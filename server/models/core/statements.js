@@ -1,5 +1,6 @@
 // Turns our own SQL, with its `:name` parameters, into a statement for a driver: {sql, values}.
 // No value is ever written into the SQL.
+import isObject from 'lodash/isObject.js';
 
 const PARAMETER = /:([a-zA-Z]\w*)/g;
 
@@ -12,6 +13,8 @@ export function bind(text, params, { bindList }) {
     const value = params[name];
     if (value === undefined) throw new Error(`No value for :${name}.`);
     if (!Array.isArray(value)) {
+      // mysql2 would write an object's keys into the SQL as columns.
+      if (isObject(value)) throw new Error(`:${name} is not a plain value.`);
       parts.push(value);
       return '?';
     }

@@ -1,9 +1,10 @@
 import { Router } from 'express';
 import groupBy from 'lodash/groupBy.js';
+import { Refusal } from '../../../rules/errors/index.js';
 import { importFolder } from '../../config/importFolder.js';
 import { requireAccess } from '../../middlewares/access.js';
 import { checkInput, readJson, readUpload } from '../../middlewares/input.js';
-import { createOnce } from '../../services/common/idempotency.js';
+import { createUnderKey, replayOr } from '../../services/common/idempotency.js';
 
 const hasParams = ({ path }) => Number(path.includes(':'));
 
@@ -16,23 +17,29 @@ export async function loadRoutes() {
 }
 
 /** A repeated create changes nothing, and so leaves no audit entry. */
-function perform({ handle, audit, creates }, { scope, input, path }) {
+function perform({ handle, transaction, audit, creates }, { scope, input, path }) {
   const work = () => handle(scope, input);
-  const create = () => (audit.around ? audit.around(scope, input, work) : work());
-  if (!creates || !input.body?.id) return create();
-  return createOnce(scope, {
+  const audited = () => (audit.around ? audit.around(scope, input, work) : work());
+  if (!creates || !input.body?.id) return transaction.run(scope, audited);
+  const key = {
     id: input.body.id,
     request: [path, input.body],
-    create,
     replay: creates !== true && creates,
-  });
+  };
+  // Most ids are new, so the key is looked up only after a refusal.
+  return transaction
+    .run(scope, () => createUnderKey(scope, key, audited))
+    .catch(error => {
+      if (!(error instanceof Refusal)) throw error;
+      return replayOr(scope, key, () => Promise.reject(error));
+    });
 }
 
 const respond = route => async (request, response) => {
   const { scope, input } = request;
   if (route.isLocalised) input.language = request.acceptsLanguages('en', 'zh') || 'en';
   await route.before?.(scope);
-  const result = await route.transaction.run(scope, () => perform(route, request));
+  const result = await perform(route, request);
   await route.audit.afterwards?.(scope, input, request.url);
   if (result === undefined) return response.status(204).end();
   if (route.produces) return response.type(route.produces).send(result);

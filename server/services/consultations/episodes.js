@@ -1,5 +1,5 @@
 // Closing divides a thread into episodes.
-import { createOnce } from '../common/idempotency.js';
+import { createUnderKey, replayOr } from '../common/idempotency.js';
 import { resolveInThread } from '../concerns/resolving.js';
 import { getRecord } from '../records.js';
 import { fileToRecord } from './filing.js';
@@ -27,12 +27,8 @@ async function endEpisode(scope, thread, summary = '') {
 function fileOnce(scope, threadId, record) {
   const create = () => fileToRecord(scope, threadId, record);
   if (!record.id) return create();
-  return createOnce(scope, {
-    id: record.id,
-    request: [threadId, record],
-    create,
-    replay: getRecord,
-  });
+  const key = { id: record.id, request: [threadId, record], replay: getRecord };
+  return replayOr(scope, key, () => createUnderKey(scope, key, create));
 }
 
 /** A summary is filed even if a colleague closed the thread first. */
