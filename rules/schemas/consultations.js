@@ -80,7 +80,7 @@ export const inboxQuery = pageQuery.extend({
   state: optional(z.enum(THREAD_STATES)),
   ...Object.fromEntries(INBOX_FILTERS.map(filter => [filter, queryFlag])),
   withNeedsDoctor: queryFlag,
-  // Leaves out studioId and unreadFor, which are a third of a row.
+  // Leaves out studioId, alarms and unreadFor, which are a third of a row.
   brief: queryFlag,
   q: searchText,
   searchIn: optional(z.enum(['patients', 'messages'])),

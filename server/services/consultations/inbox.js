@@ -16,7 +16,7 @@ const FILTERS = {
 };
 
 const COLUMNS = `consultations.id, patientId, state, claimedBy, claimedByName,
-  waitingSince, isUrgent, alarms, concerns, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
+  waitingSince, isUrgent, concerns, needsDoctor, lastMessageAt, lastMessage, lastSeq, inboxKey,
   own.fromSeq, own.messageCount, own.mentionSeq, ${PATIENT_CARD_COLUMNS}`;
 const UNREAD_FOR = `(SELECT GROUP_CONCAT(userId) FROM unreads WHERE threadId = consultations.id)`;
 const JOINS = `${WITH_PATIENT}
@@ -67,7 +67,7 @@ export async function listConsultations(scope, query) {
   const { q, searchIn, brief, cursor, limit, ...filters } = query;
   const threads = await filteredBy(scope, filters);
   const present = row => presentRow(scope, row, brief);
-  const columns = brief ? COLUMNS : `${COLUMNS}, ${UNREAD_FOR} AS unreadFor`;
+  const columns = brief ? COLUMNS : `${COLUMNS}, alarms, ${UNREAD_FOR} AS unreadFor`;
   const pageOf = (narrowing, paging) =>
     scope.consultations.page({ columns, join: JOINS, present, ...threads, ...narrowing }, paging);
   const needle = q && matchKey(q);
