@@ -125,12 +125,10 @@ module.exports = {
       rules: {
         'no-restricted-properties': [
           'error',
-          ...['send', 'sendChange'].map(property => ({
-            object: 'scope',
+          ...['driver', 'writes'].map(property => ({
             property,
             message: onlyThroughScope.message,
           })),
-          { property: 'sequelize', message: onlyThroughScope.message },
         ],
       },
     },

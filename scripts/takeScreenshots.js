@@ -20,6 +20,7 @@ const SCENES = {
     worklist: phone => phone.open('follow-ups'),
     async review(phone) {
       await phone.tap(/Arthur Bennett/);
+      await phone.tap('Open the form');
       await phone.control('Mark reviewed').waitFor();
     },
     filed: phone => openMargaret(phone, 'Condition Timeline'),

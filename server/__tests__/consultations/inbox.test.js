@@ -97,7 +97,7 @@ test('a search finds patients and any part of a message, and treats the query as
   expect(await owner.getAll(`${thread}/messages?q=heart`)).toMatchObject([{ seq }, { seq: 1 }]);
 });
 
-test('a thread’s sieve, fresh or behind, hides no part of any message', async () => {
+test('a thread’s Bloom filter, fresh or behind, hides no part of any message', async () => {
   const { owner, write } = await openThread(server);
   const text = fc.string({ unit: fc.constantFrom(...'abc1心跳快😀é'), minLength: 1 });
   const written = [];
