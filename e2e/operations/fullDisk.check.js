@@ -64,7 +64,7 @@ const mariaDb = {
   fill: () => limitMariaDb(MARIADB_FILE_BYTES),
   makeRoom: () => limitMariaDb('unlimited'),
   async check() {
-    const results = await onMySql('CHECK TABLE messages, consultations, requests');
+    const results = await onMySql('CHECK TABLE messages, consultations, idempotency_keys');
     expect(results.map(result => result.Msg_text)).toEqual(['OK', 'OK', 'OK']);
   },
 };
