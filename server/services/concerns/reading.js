@@ -11,8 +11,12 @@ const WITH_OUTCOME = `${LISTED}, isOpen, outcome, resolvedAt, resolvedByName, no
 const WITH_PATIENT = 'CROSS JOIN patients ON patients.id = concerns.patientId';
 const MOST_PRESSING_FIRST = ['priority', 'raisedAt', 'concerns.id'];
 
-const withLevel = ({ priority, ...concern }) =>
-  Object.assign(concern, { level: CONCERN_LEVELS[priority] });
+function withLevel(row) {
+  row.level = CONCERN_LEVELS[row.priority];
+  // Set rather than deleted, which would make the row slower to serialise.
+  row.priority = undefined;
+  return row;
+}
 
 const present = row => withPatientCard(withLevel(row));
 
