@@ -418,7 +418,11 @@ describe('without the server', () => {
       items ? { ...rest, items: items.map(asReleased) } : rest;
     await phone.page.route(
       /\d\/(consultations|worklist|assignments)(\/[\da-f-]{36})?(\?|$)/,
-      async route => route.fulfill({ json: asReleased(await (await route.fetch()).json()) }),
+      async route => {
+        // The brief rows of 0.1.0 had the alarm words.
+        const url = route.request().url().replace('brief=true', 'brief=false');
+        await route.fulfill({ json: asReleased(await (await route.fetch({ url })).json()) });
+      },
     );
     await phone.page.route(LISTS, failWith500);
     await phone.signIn(owner.user.email);
