@@ -8,8 +8,6 @@ import uniq from 'lodash/uniq.js';
 /** The more pressing first. */
 export const CONCERN_LEVELS = ['urgent', 'review'];
 
-export const CONCERN_SOURCES = ['message', 'answer', 'reading'];
-
 export const priorityOf = level => CONCERN_LEVELS.indexOf(level);
 
 /** The more pressing of these levels, or null if there is none. */

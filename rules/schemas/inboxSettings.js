@@ -8,7 +8,7 @@ import { line, requiredText, text, wholeNumber, withProblem } from './fields.js'
 import { timeOfDay } from './timeOfDay.js';
 
 export const MAX_ALARM_PHRASES = 200;
-export const ALARM_PHRASE_LIMIT = 40;
+const ALARM_PHRASE_LIMIT = 40;
 export const MAX_PERIODS = 14;
 export const NOTICE_LIMIT = 500;
 

@@ -15,11 +15,10 @@ async function isRepeat(scope, concern) {
     source,
     priority: priorityOf(level),
   });
+  const key = repeatKeyOf(concern);
   const isFresh = ({ escalatingSince }) =>
     scope.runtime.clock() - Date.parse(escalatingSince) < URGENT_REPEAT_MS;
-  return earlier.some(
-    one => repeatKeyOf(one) === repeatKeyOf(concern) && (level !== 'urgent' || isFresh(one)),
-  );
+  return earlier.some(one => repeatKeyOf(one) === key && (level !== 'urgent' || isFresh(one)));
 }
 
 /** An urgent concern waits, from now, for someone to take it. */

@@ -39,7 +39,8 @@ export async function resolveConcerns(scope, concerns, note) {
 }
 
 export async function resolveConcern(scope, id, { note }) {
-  await resolveConcerns(scope, [await getConcern(scope, id)], note);
+  // An unknown id resolves nothing, and is refused below.
+  await resolveConcerns(scope, await findConcerns(scope, { id }), note);
   return getConcern(scope, id);
 }
 
