@@ -18,58 +18,13 @@ Object.defineProperty(require('react-native'), 'InteractionManager', { value: un
 
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({})) }));
-jest.mock('react-native-image-picker', () => ({
-  launchCamera: jest.fn(),
-  launchImageLibrary: jest.fn(),
-}));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 
   types: { allFiles: '*/*' },
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
 }));
-jest.mock('@dr.pogodin/react-native-fs', () => {
-  const { readdirSync, rmSync } = require('node:fs');
-  const folder = `${require('node:os').tmpdir()}/afib-phone-${process.pid}`;
-  return {
-    TemporaryDirectoryPath: `${folder}/`,
-    readDir: async path => readdirSync(path).map(name => ({ name, path: `${path}/${name}` })),
-    unlink: jest.fn(async path => rmSync(path, { recursive: true })),
-  };
-});
-jest.mock('react-native-biometrics', () => {
-  const sensor = {
-    isSensorAvailable: jest.fn(async () => ({ available: true })),
-    simplePrompt: jest.fn(async () => ({ success: true })),
-  };
-  return jest.fn(() => sensor);
-});
 jest.mock('react-native-skeleton-placeholder', () => require('react-native').View);
-
-jest.mock('react-native-encrypted-storage', () => {
-  const items = new Map();
-  return {
-    getItem: async key => items.get(key),
-    setItem: async (key, value) => items.set(key, value),
-    removeItem: async key => items.delete(key),
-  };
-});
-
-jest.mock('react-native-notify-kit', () => ({
-  __esModule: true,
-  AndroidImportance: { HIGH: 4 },
-  AuthorizationStatus: { DENIED: 0, AUTHORIZED: 1 },
-  EventType: { PRESS: 1 },
-  default: {
-    requestPermission: jest.fn(async () => ({ authorizationStatus: 1 })),
-    getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
-    createChannel: jest.fn(async ({ id }) => id),
-    displayNotification: jest.fn(async () => {}),
-    getInitialNotification: jest.fn(async () => null),
-    onForegroundEvent: jest.fn(),
-    onBackgroundEvent: jest.fn(),
-  },
-}));
 
 // Nothing is laid out here, so lists are told that they have a phone's room.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -80,3 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 jest.mock('../src/services/connection/realtime', () => require('./inProcessRealtime'));
+
+require('./mocks/biometrics');
+require('./mocks/files');
+require('./mocks/imagePicker');
+require('./mocks/notifications');
+require('./mocks/secureStorage');

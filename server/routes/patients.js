@@ -7,7 +7,8 @@ import {
 } from '../../rules/schemas/patients.js';
 import { countPatients } from '../services/patients/counts.js';
 import { findDuplicates } from '../services/patients/duplicates.js';
-import { createPatient, deletePatient, updatePatient } from '../services/patients/editing.js';
+import { deletePatient } from '../services/patients/deletion.js';
+import { createPatient, updatePatient } from '../services/patients/editing.js';
 import { renewInviteCode } from '../services/patients/linking.js';
 import { getPatient, listPatients } from '../services/patients/reading.js';
 import { changes, foundAfter, NO_ENTRY, opens, PATIENT_IN_PATH } from './core/audit.js';

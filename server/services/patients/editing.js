@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '../../../rules/errors/index.js';
-import { matchKey } from '../../../rules/text.js';
-import { endSessions } from '../accounts/sessions.js';
-import { deleteImagesOf } from '../images/storage.js';
 import { winningChanges } from '../common/lastWriteWins.js';
 import { refuseFutureDate } from '../common/refuseFutureDate.js';
-import { eraseFromAudiences } from './erasure.js';
 import { addToGroups, replaceGroups } from './groups.js';
 import { unusedInviteCodes } from './linking.js';
 import { getPatient } from './reading.js';
 import { sortNameOf } from './search.js';
-import { leaveTombstone, refuseIfDeleted } from './tombstones.js';
+import { refuseIfDeleted } from './tombstones.js';
 
 /** Adds valid patients in a fixed number of statements. */
 export async function insertPatients(scope, inputs) {
@@ -48,19 +43,4 @@ export async function updatePatient(scope, id, edit) {
   await replaceGroups(scope, patient, changes);
   scope.changed(['patients', 'consultations'], id);
   return getPatient(scope, id);
-}
-
-/** The database removes the patient's other rows with them. */
-export async function deletePatient(scope, id, { confirmName }) {
-  const { name } = await scope.patients.get(id);
-  if (matchKey(confirmName) !== matchKey(name)) {
-    throw new Refusal('name_mismatch', { field: 'confirmName' });
-  }
-  await endSessions(scope, { patientId: id });
-  await deleteImagesOf(scope, id);
-  await eraseFromAudiences(scope, id);
-  await scope.patients.destroy({ id });
-  await leaveTombstone(scope, id);
-  scope.emitToStudio('patient:deleted', { patientId: id });
-  scope.changed(['patients', 'consultations', 'chatMessages', 'broadcasts', 'recipients'], id);
 }
