@@ -31,6 +31,11 @@ export default {
     en: 'Something else has already been saved under this id. Check whether an earlier try went through.',
     zh: '该编号下已保存过其他内容，请先确认之前的操作是否已经成功。',
   },
+  edit_conflict: {
+    status: 409,
+    en: 'A colleague has changed this since you last saw it.',
+    zh: '在您上次查看之后，同事已修改了此内容。',
+  },
   too_large: {
     status: 413,
     en: 'The request is larger than {{max}}.',

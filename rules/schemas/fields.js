@@ -95,3 +95,11 @@ export const pageQuery = z.object({
   limit: wholeNumber({ min: 1, max: 200 }).default(50),
   cursor: z.string().max(1000).optional(),
 });
+
+export const seen = z
+  .record(z.string(), z.unknown())
+  .optional()
+  .meta({
+    description:
+      'Fields as you last read them. If one has changed since, the answer is 409 edit_conflict, with the present state as `theirs`',
+  });

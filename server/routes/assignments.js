@@ -56,10 +56,11 @@ const onSelection = (action, summary, body, service) =>
     handle: (scope, input) => service(scope, input.body),
   });
 
-const onOne = (action, summary, body, service) =>
+const onOne = (action, summary, body, service, edits) =>
   post(`/assignments/:id/${action}`, {
     summary,
     body,
+    edits,
     creates: getAssignment,
     audit: changes('followUps', PATIENT_IN_RESULT),
     handle: (scope, input) => service(scope, input.id, input.body),
@@ -111,6 +112,7 @@ export default eachAfter(markOverdue, [
     'Correct a submission, its note and readings',
     correctionSchema,
     correctSubmission,
+    getAssignment,
   ),
   onOne('void', 'Void a submission and its readings', voidingSchema, voidSubmission),
   onOne('calls', 'Log a call to the patient', callSchema, logCall),

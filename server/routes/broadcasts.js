@@ -60,6 +60,7 @@ export default [
   patch('/broadcasts/:id', {
     summary: 'Edit a scheduled broadcast; a null sendAt sends it now',
     body: broadcastEditSchema,
+    edits: getBroadcast,
     audit: NO_ENTRY,
     handle: (scope, { id, body }) => editScheduled(scope, id, body),
   }),

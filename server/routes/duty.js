@@ -27,6 +27,7 @@ export default [
     summary: 'Turn escalation on or off, or set the minutes between its steps',
     ...FOR_OWNER,
     body: escalationPatchSchema,
+    edits: getDuty,
     handle: (scope, { body }) => updateEscalation(scope, body),
   }),
   post('/duty/periods', {

@@ -15,6 +15,7 @@ import { countConsultations, listConsultations } from '../services/consultations
 import { getReplyTimes } from '../services/consultations/replyTimes.js';
 import {
   getInboxSettings,
+  getUrgentLimits,
   updateInboxSettings,
   updateUrgentLimits,
 } from '../services/consultations/settings.js';
@@ -47,6 +48,7 @@ export default [
     summary: 'Set the target time, working hours and out-of-hours notice',
     access: 'owner',
     body: inboxSettingsSchema,
+    edits: getInboxSettings,
     audit: NO_ENTRY,
     handle: (scope, { body }) => updateInboxSettings(scope, body),
   }),
@@ -73,6 +75,7 @@ export default [
     summary: 'Change the blood pressure, pulse and oxygen values that are urgent',
     access: 'owner',
     body: urgentLimitsPatchSchema,
+    edits: getUrgentLimits,
     audit: NO_ENTRY,
     handle: (scope, { body }) => updateUrgentLimits(scope, body),
   }),

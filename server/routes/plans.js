@@ -67,6 +67,7 @@ export default eachAfter(markOverdue, [
   patch('/plans/:id', {
     summary: 'Edit a plan, for those who start it from now on',
     body: planPatchSchema,
+    edits: getPlan,
     audit: NO_ENTRY,
     handle: (scope, { id, body }) => updatePlan(scope, id, body),
   }),

@@ -27,6 +27,7 @@ export default [
   patch('/quick-replies/:id', {
     summary: 'Edit a quick reply',
     body: quickReplyPatchSchema,
+    edits: getQuickReply,
     audit: NO_ENTRY,
     handle: (scope, { id, body }) => updateQuickReply(scope, id, body),
   }),

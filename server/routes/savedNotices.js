@@ -27,6 +27,7 @@ export default [
   patch('/saved-notices/:id', {
     summary: 'Change a reusable notice',
     body: savedNoticeEditSchema,
+    edits: getSavedNotice,
     audit: NO_ENTRY,
     handle: (scope, { id, body }) => editSavedNotice(scope, id, body),
   }),

@@ -33,6 +33,7 @@ export default [
   patch('/tags/:id', {
     summary: 'Rename or recolour a tag',
     body: tagPatchSchema,
+    edits: getTag,
     audit: NO_ENTRY,
     handle: (scope, { id, body }) => updateTag(scope, id, body),
   }),

@@ -76,6 +76,7 @@ export default eachAfter(markOverdue, [
   patch('/templates/:id', {
     summary: 'Save a new version of a template',
     body: templatePatchSchema,
+    edits: getTemplate,
     audit: NO_ENTRY,
     handle: (scope, { id, body }) => updateTemplate(scope, id, body),
   }),

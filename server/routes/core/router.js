@@ -4,6 +4,7 @@ import { Refusal } from '../../../rules/errors/index.js';
 import { importFolder } from '../../config/importFolder.js';
 import { requireAccess } from '../../middlewares/access.js';
 import { checkInput, readJson, readUpload } from '../../middlewares/input.js';
+import { refuseUnseenChanges } from '../../services/common/conflicts.js';
 import { createUnderKey, replayOr } from '../../services/common/idempotency.js';
 
 const hasParams = ({ path }) => Number(path.includes(':'));
@@ -16,9 +17,16 @@ export async function loadRoutes() {
     .sort((a, b) => hasParams(a) - hasParams(b));
 }
 
+async function handleEdit({ handle, edits }, scope, input) {
+  const { seen, ...body } = input.body;
+  if (seen) refuseUnseenChanges(await edits(scope, input.id), body, seen);
+  return handle(scope, { ...input, body });
+}
+
 /** A repeated create changes nothing, and so leaves no audit entry. */
-function perform({ handle, transaction, audit, creates }, { scope, input, path }) {
-  const work = () => handle(scope, input);
+function perform(route, { scope, input, path }) {
+  const { handle, transaction, audit, creates, edits } = route;
+  const work = () => (edits ? handleEdit(route, scope, input) : handle(scope, input));
   const audited = () => (audit.around ? audit.around(scope, input, work) : work());
   if (!creates || !input.body?.id) return transaction.run(scope, audited);
   const key = {

@@ -1,4 +1,5 @@
 // Broadcasts that wait for their time.
+import isMatch from 'lodash/isMatch.js';
 import { audienceCondition, missingFrom } from '../audiences.js';
 import { alertMembers } from '../notifications.js';
 import { deliver } from './delivery.js';
@@ -8,9 +9,16 @@ import { audienceSelection, recipientsOf } from './selection.js';
 import { placeBroadcast } from './sending.js';
 import { refuseUnlessScheduled } from './states.js';
 
+const isSentByThisEdit = (scope, broadcast, changes) =>
+  broadcast.state === 'sent' &&
+  broadcast.senderId === scope.user.id &&
+  changes.sendAt === null &&
+  isMatch(broadcast, changes);
+
 /** Whoever edits it becomes its sender, so that it goes out under its author's name. */
 export async function editScheduled(scope, id, changes) {
   const broadcast = await scope.broadcasts.get(id);
+  if (isSentByThisEdit(scope, broadcast, changes)) return getBroadcast(scope, id);
   refuseUnlessScheduled(broadcast);
   return placeBroadcast(scope, { ...broadcast, ...changes }, columns =>
     scope.broadcasts.update({ id }, columns),

@@ -12,6 +12,8 @@ export const settingsIn = column => withDefaults(JSON.parse(column));
 export const getInboxSettings = async scope =>
   withDefaults((await scope.inboxSettings.findOne({}))?.settings);
 
+export const getUrgentLimits = async scope => (await getInboxSettings(scope)).urgentLimits;
+
 export async function changeSettings(scope, changesTo) {
   const before = await getInboxSettings(scope);
   const settings = { ...before, ...changesTo(before) };

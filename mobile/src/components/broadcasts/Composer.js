@@ -4,6 +4,7 @@ import { useUploadImage } from '../../hooks/images/useImages';
 import { confirmDiscard } from '../../services/feedback';
 import { Banner, IconButton, Screen, ScrollPage } from '../common';
 import { FormActions } from '../forms';
+import { broadcastParts } from './noticeParts';
 import { NoticeStep } from './NoticeStep';
 import { RecipientsStep } from './RecipientsStep';
 import { ReviewSheet } from './ReviewSheet';
@@ -12,14 +13,14 @@ import { TimingStep } from './TimingStep';
 /** The whole screen for writing a broadcast. The other props are useComposer's. */
 export function Composer({ title, ...source }) {
   const { t } = useTranslation();
-  const composer = useComposer(source);
+  const composer = useComposer({ ...source, parts: broadcastParts() });
   const { form, preview, review } = composer;
   const upload = useUploadImage();
-  const isCorrection = Boolean(source.start.correctsId);
+  const isCorrection = Boolean(form.getValues('correctsId'));
   const isLater = Boolean(form.watch('schedule'));
 
   async function discard() {
-    if (await confirmDiscard()) composer.startOver();
+    if (await confirmDiscard()) form.startOver();
   }
 
   // The invalid field may be scrolled out of view, so its error is repeated by the button.
@@ -58,7 +59,7 @@ export function Composer({ title, ...source }) {
   return (
     <Screen title={title} footer={footer}>
       <ScrollPage>
-        {composer.isRestored && (
+        {form.isRestored && (
           <Banner icon="file-restore-outline" text={t('broadcasts.draft.restored')}>
             <IconButton
               label={t('broadcasts.draft.discard')}

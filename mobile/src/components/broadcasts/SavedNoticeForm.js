@@ -1,42 +1,39 @@
+import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
 import { SAVED_TITLE_LIMIT, savedNoticeSchema } from 'rules/schemas/broadcasts.js';
 import { useDeleteSavedNotice, useSaveNotice } from '../../hooks/broadcasts/useSavedNotices';
-import { useClientId } from '../../hooks/common/useClientId';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useUploadImage } from '../../hooks/images/useImages';
-import { confirmDelete, confirmDiscard, toast } from '../../services/feedback';
-import { Button, Sheet } from '../common';
-import { FormActions, SwitchField, TextField } from '../forms';
+import { confirmDelete, toast } from '../../services/feedback';
+import { Button } from '../common';
+import { FormSheet, SwitchField, TextField } from '../forms';
 import { ImageField } from '../images/ImageField';
+import { contentParts } from './noticeParts';
 import { NoticeTextField } from './NoticeTextField';
 
 /** A sheet that keeps `notice` for reuse or, if it has a title already, changes or deletes it. */
 export function SavedNoticeForm({ notice, onClose }) {
   const { t } = useTranslation();
-  const { title = '', text, imageUrl, asksConfirmation } = notice;
-  const isNew = !title;
-  const newId = useClientId();
-  const form = useSchemaForm(savedNoticeSchema, {
-    id: isNew ? newId : notice.id,
-    title,
-    text,
-    imageUrl,
-    asksConfirmation,
+  const { title } = notice;
+  const saved = title ? notice : undefined;
+  const isNew = !saved;
+  const parts = { title: { label: t('broadcasts.saved.name') }, ...contentParts() };
+  const form = useEditForm({
+    schema: savedNoticeSchema,
+    saved,
+    toValues: (source = notice) => ({ title: '', ...pick(source, Object.keys(parts)) }),
+    parts,
   });
-  const { isDirty } = form.formState;
   const upload = useUploadImage();
-  const { attempt } = useSaveNotice(isNew);
+  const saveNotice = useSaveNotice(saved?.id);
   const deletion = useDeleteSavedNotice();
 
-  const save = form.submitWith(async values => {
-    await attempt(values);
+  const save = form.submitWith(async (values, patch) => {
+    await saveNotice(values, patch);
     toast(t('common.saved'));
     onClose();
   });
 
-  async function close() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
   async function remove() {
     if (!(await confirmDelete(t('broadcasts.saved.deleteTitle', { title })))) return;
     await deletion.run(notice.id);
@@ -44,17 +41,12 @@ export function SavedNoticeForm({ notice, onClose }) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(isNew ? 'broadcasts.saved.keep' : 'broadcasts.saved.edit')}
-      onClose={close}
-      footer={
-        <FormActions
-          form={form}
-          label={t('common.save')}
-          disabled={upload.isPending}
-          onPress={save}
-        />
-      }
+      form={form}
+      disabled={upload.isPending}
+      onSave={save}
+      onClose={onClose}
     >
       <TextField
         form={form}
@@ -77,6 +69,6 @@ export function SavedNoticeForm({ notice, onClose }) {
           onPress={remove}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

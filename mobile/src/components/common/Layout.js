@@ -1,6 +1,7 @@
 // Spacing, so that screens write no sizes. `gap` names a step of the theme.
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
+import { MarkedFields, useProblemScroll } from '../../hooks/common/useProblemScroll';
 
 export function Stack({ gap = 'md', isPadded, style, ...props }) {
   return <View style={[{ gap: space[gap] }, isPadded && styles.padded, style]} {...props} />;
@@ -20,14 +21,18 @@ export function Fill({ gap, style, ...props }) {
   return <View style={[styles.fill, { gap: space[gap] }, style]} {...props} />;
 }
 
-export function ScrollPage(props) {
+export function ScrollPage({ children, ...props }) {
+  const scrolling = useProblemScroll();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={styles.page}
+      {...scrolling.props}
       {...props}
-    />
+    >
+      <MarkedFields value={scrolling.marked}>{children}</MarkedFields>
+    </ScrollView>
   );
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { handoverSchema } from 'rules/schemas/consultations.js';
 import { useMe } from '../../hooks/accounts/useAccount';
-import { useClientId } from '../../hooks/common/useClientId';
+import { useCreate } from '../../hooks/common/useCreate';
 import { useDraft } from '../../hooks/common/useDraft';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useHandOver } from '../../hooks/consultations/useThread';
@@ -18,17 +18,13 @@ export function HandoverSheet({
   const { t } = useTranslation();
   const me = useMe();
   const { readDraft, saveDraft } = useDraft(`handover:${threadId}`);
-  const form = useSchemaForm(handoverSchema, {
-    id: useClientId(),
-    toUserId: null,
-    note: readDraft() ?? '',
-  });
+  const form = useSchemaForm(handoverSchema, { toUserId: null, note: readDraft() ?? '' });
   // The claim holder whom the warning named. If that has changed since, the server refuses.
   const [warnedOf, setWarnedOf] = useState(claimedBy);
-  const handingOver = useHandOver(threadId);
+  const handOverOnce = useCreate(useHandOver(threadId).attempt);
   const handOver = form.submitWith(async values => {
     setWarnedOf(claimedBy);
-    await handingOver.attempt({ ...values, takeOverFrom: warnedOf });
+    await handOverOnce(values, { takeOverFrom: warnedOf });
     saveDraft('');
     onClose();
   });

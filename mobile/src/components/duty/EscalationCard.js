@@ -1,27 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { escalationDelaySchema } from 'rules/schemas/duty.js';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useUpdateEscalation } from '../../hooks/duty/useDuty';
 import { confirm } from '../../services/feedback';
-import { Banner, Card, Icon, ListItem, Sheet, Text } from '../common';
-import { FormActions, SwitchRow, TextField } from '../forms';
+import { Banner, Card, Icon, ListItem, Text } from '../common';
+import { FormSheet, SwitchRow, TextField } from '../forms';
 
-function DelaySheet({ minutes, onClose }) {
+function DelaySheet({ duty, onClose }) {
   const { t } = useTranslation();
-  const [minutesAtFirst] = useState(minutes);
-  const form = useSchemaForm(escalationDelaySchema, { escalationMinutes: String(minutes) });
+  const form = useEditForm({
+    schema: escalationDelaySchema,
+    saved: duty,
+    toValues: ({ escalationMinutes }) => ({ escalationMinutes }),
+    parts: { escalationMinutes: { label: t('duty.escalation.minutesLabel') } },
+  });
   const { attempt } = useUpdateEscalation();
-  const save = form.submitWith(values => attempt(values).then(onClose));
+  const save = form.submitWith((_values, patch) => attempt(patch).then(onClose));
   return (
-    <Sheet
-      title={t('duty.escalation.delay')}
-      onClose={onClose}
-      footer={<FormActions form={form} label={t('common.save')} onPress={save} />}
-    >
-      {minutes !== minutesAtFirst && !form.formState.isSubmitting && (
-        <Banner text={t('duty.escalation.changedMeanwhile', { count: minutes })} />
-      )}
+    <FormSheet title={t('duty.escalation.delay')} form={form} onSave={save} onClose={onClose}>
       <TextField
         form={form}
         name="escalationMinutes"
@@ -30,12 +27,13 @@ function DelaySheet({ minutes, onClose }) {
         inputMode="numeric"
         onSubmitEditing={save}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
-export function EscalationCard({ duty: { isEscalationOn, escalationMinutes }, canChange }) {
+export function EscalationCard({ duty, canChange }) {
   const { t } = useTranslation();
+  const { isEscalationOn, escalationMinutes } = duty;
   const [isChanging, setIsChanging] = useState(false);
   const { run } = useUpdateEscalation();
 
@@ -69,9 +67,7 @@ export function EscalationCard({ duty: { isEscalationOn, escalationMinutes }, ca
           onPress={() => setIsChanging(true)}
         />
       )}
-      {isChanging && (
-        <DelaySheet minutes={escalationMinutes} onClose={() => setIsChanging(false)} />
-      )}
+      {isChanging && <DelaySheet duty={duty} onClose={() => setIsChanging(false)} />}
     </Card>
   );
 }

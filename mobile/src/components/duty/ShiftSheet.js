@@ -1,18 +1,20 @@
 // Adds or edits one weekly period or one-off change.
-import { useState } from 'react';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays } from 'rules/calendar.js';
 import { dutyChangeSchema, dutyPeriodSchema } from 'rules/schemas/duty.js';
 import { WEEKDAYS } from 'rules/workingHours.js';
-import { v4 as uuid } from 'uuid';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { useCreate } from '../../hooks/common/useCreate';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useDeleteShift, useSaveShift } from '../../hooks/duty/useDuty';
 import { joinDetails, optionsFrom } from '../../i18n/format';
-import { confirmDelete, confirmDiscard, toastError } from '../../services/feedback';
+import { confirmDelete, toastError } from '../../services/feedback';
 import { studioToday } from '../../store/studioClock';
-import { Banner, Button, Sheet } from '../common';
-import { ChoiceField, DateField, FormActions, TimeField } from '../forms';
-import { describeAbsence, describeShift, nameOf } from './wording';
+import { Banner, Button } from '../common';
+import { ChoiceField, DateField, FormSheet, TimeField } from '../forms';
+import { describeAbsence, describeDays, describeShift, nameOf } from './wording';
 
 const NIGHT = { userId: null, from: '17:00', to: '08:00' };
 
@@ -49,56 +51,53 @@ const LISTS = {
   },
 };
 
-/** If `shift` changes elsewhere meanwhile, the sheet says how, and saving replaces that version. */
+/** A `shift` that was deleted elsewhere meanwhile is added again by saving. */
 export function ShiftSheet({ duty, list, shift, onClose }) {
   const { t } = useTranslation();
   const { schema, blank, Fields } = LISTS[list];
-  // Once a save is known to be stored, the next is an edit of it and needs an id of its own.
-  const [ownIds, setOwnIds] = useState(() => [uuid()]);
-  const form = useSchemaForm(schema, shift ?? blank());
+  const firstId = useRef(shift?.originalId);
+  const current = duty[list].find(({ originalId }) => originalId === firstId.current);
+  const shows = { userId: userId => nameOf(duty.members, userId), days: describeDays };
+  const parts = mapValues(blank(), (_value, name) => ({
+    label: t(`duty.fields.${name}`),
+    show: shows[name],
+  }));
+  const form = useEditForm({
+    schema,
+    saved: current,
+    toValues: (saved = blank()) => pick(saved, Object.keys(parts)),
+    parts,
+  });
   const saving = useSaveShift(list);
   const deleting = useDeleteShift(list);
-  const field = name => ({ form, name, label: t(`duty.fields.${name}`) });
-  const describe = one => joinDetails(nameOf(duty.members, one.userId), describeShift(one));
+  const field = name => ({ form, name, label: parts[name].label });
 
-  const current = duty[list].find(
-    ({ originalId }) => originalId === (shift?.originalId ?? ownIds[0]),
+  // The list can show an earlier try, whose answer was lost. The next is then an edit of it.
+  const saveOnce = useCreate(
+    body => {
+      if (!body.replaces) firstId.current = body.id;
+      return saving.attempt(body);
+    },
+    ({ id, createAnew }) => createAnew({ replaces: current?.id ?? id }),
   );
-  // The list can show this very save, whose answer was lost.
-  const isStored = ownIds.includes(current?.id);
-  const isOvertaken = shift && !isStored && current?.id !== shift.id && !deleting.isPending;
-
-  const save = form.submitWith(async values => {
-    const ids = current?.id === ownIds.at(-1) ? [...ownIds, uuid()] : ownIds;
-    setOwnIds(ids);
-    await saving.attempt({ ...values, id: ids.at(-1), replaces: current?.id });
-    onClose();
-  });
+  const save = form.submitWith(values => saveOnce(values, { replaces: current?.id }).then(onClose));
 
   async function remove() {
-    if (await confirmDelete(t(`duty.${list}.deleteTitle`), describe(current))) {
+    const described = joinDetails(nameOf(duty.members, current.userId), describeShift(current));
+    if (await confirmDelete(t(`duty.${list}.deleteTitle`), described)) {
       deleting.attempt(current.id).then(onClose, toastError);
     }
   }
 
-  const { isDirty } = form.formState;
-  const close = async () => (!isDirty || isStored || (await confirmDiscard())) && onClose();
-
   return (
-    <Sheet
+    <FormSheet
       title={t(`duty.${list}.one`)}
-      onClose={close}
-      footer={<FormActions form={form} hasLongForm label={t('common.save')} onPress={save} />}
+      form={form}
+      hasLongForm
+      onSave={save}
+      onClose={onClose}
     >
-      {isOvertaken && (
-        <Banner
-          text={
-            current
-              ? t('duty.changedMeanwhile', { shift: describe(current) })
-              : t('duty.deletedMeanwhile')
-          }
-        />
-      )}
+      {shift && !current && !deleting.isPending && <Banner text={t('duty.deletedMeanwhile')} />}
       <ChoiceField
         {...field('userId')}
         options={duty.members.map(member => ({
@@ -117,6 +116,6 @@ export function ShiftSheet({ duty, list, shift, onClose }) {
           onPress={remove}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

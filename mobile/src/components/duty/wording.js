@@ -11,13 +11,13 @@ export const isAway = ({ away }) => Boolean(away) && away.until >= studioToday()
 export const describeAbsence = member =>
   isAway(member) ? t('duty.away.until', { date: formatDate(member.away.until) }) : undefined;
 
-function describePeriod({ days, from, to }) {
-  const dayNames = days.map(day => t(`inbox.weekdays.${day}`));
-  return joinDetails(
-    days.length === WEEKDAYS.length ? t('duty.everyDay') : joinNames(dayNames),
-    t(from < to ? 'duty.span' : 'duty.overnight', { from, to }),
-  );
-}
+export const describeDays = days =>
+  days.length === WEEKDAYS.length
+    ? t('duty.everyDay')
+    : joinNames(days.map(day => t(`inbox.weekdays.${day}`)));
+
+const describePeriod = ({ days, from, to }) =>
+  joinDetails(describeDays(days), t(from < to ? 'duty.span' : 'duty.overnight', { from, to }));
 
 const describeChange = ({ fromDate, from, toDate, to }) =>
   t('duty.span', {

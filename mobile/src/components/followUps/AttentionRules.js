@@ -23,15 +23,19 @@ function answersAt(wanted, attention) {
   ].filter(Boolean);
 }
 
-/** One pill for each level that the rule can raise. */
-export function RulePills({ attention }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'followUps.rule' });
-  return CONCERN_LEVELS.map(level => {
+/** `{level, label}` for each level that the rule can raise. */
+export const describeRule = attention =>
+  CONCERN_LEVELS.flatMap(level => {
     const answers = joinNames(answersAt(level, attention));
-    const label = t('summary', { level: t(`levels.${level}`), answers });
-    return Boolean(answers) && <Pill key={level} {...LOOKS[level]} label={label} />;
+    const name = i18next.t(`followUps.rule.levels.${level}`);
+    const label = i18next.t('followUps.rule.summary', { level: name, answers });
+    return answers ? { level, label } : [];
   });
-}
+
+export const RulePills = ({ attention }) =>
+  describeRule(attention).map(({ level, label }) => (
+    <Pill key={level} {...LOOKS[level]} label={label} />
+  ));
 
 export function AttentionRules({ questions }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Stack } from '../common';
 
-/** Says that the form was filled from a saved draft. `draft` is from useFormWithDraft. */
-export function RestoredBanner({ draft: { isRestored, startOver } }) {
+/** Says that the form was filled from a saved draft. */
+export function RestoredBanner({ form: { isRestored, startOver } }) {
   const { t } = useTranslation();
   if (!isRestored) return null;
   return (

@@ -1,6 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Stack } from '../common';
+import { ConflictSheet } from './ConflictSheet';
 
 /** A form's main button, under whatever stopped it. `hasLongForm` also points to errors out of sight. */
 export function FormActions({ form, hasLongForm, ...button }) {
@@ -12,6 +13,7 @@ export function FormActions({ form, hasLongForm, ...button }) {
     <Stack gap="sm">
       {problem && <Banner tone="danger" icon="alert-circle-outline" text={problem} />}
       <Button isBusy={isSubmitting} {...button} />
+      {form.choice && <ConflictSheet {...form.choice} />}
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useController } from 'react-hook-form';
 import { Icon, ListItem } from '../common';
 import { sizes } from '../../config/theme';
@@ -28,3 +29,5 @@ export function SwitchField({ form, name, ...row }) {
   const { field } = useController({ control: form.control, name });
   return <SwitchRow {...row} value={field.value} onChange={field.onChange} />;
 }
+
+export const describeSwitch = isOn => t(isOn ? 'common.on' : 'common.off');

@@ -1,40 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { MESSAGE_LIMIT } from 'rules/schemas/consultations.js';
 import { quickReplySchema } from 'rules/schemas/quickReplies.js';
-import { useClientId } from '../../hooks/common/useClientId';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useDeleteQuickReply, useSaveQuickReply } from '../../hooks/quickReplies/useQuickReplies';
-import { confirmDelete, confirmDiscard } from '../../services/feedback';
-import { Button, Row, Sheet } from '../common';
-import { FormActions, TextField } from '../forms';
+import { confirmDelete } from '../../services/feedback';
+import { Button, Row } from '../common';
+import { FormSheet, TextField } from '../forms';
 
 /** Edits a quick reply, or adds one that has no id yet. */
-export function QuickReplySheet({ reply: { id, title = '', text = '' }, onClose }) {
+export function QuickReplySheet({ reply, onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(quickReplySchema, { id: useClientId(), title, text });
-  const { isDirty } = form.formState;
-  const saving = useSaveQuickReply(id);
+  const { id, title } = reply;
+  const form = useEditForm({
+    schema: quickReplySchema,
+    saved: id && reply,
+    toValues: saved => ({ title: saved?.title ?? '', text: saved?.text ?? '' }),
+    parts: { title: { label: t('quickReplies.name') }, text: { label: t('quickReplies.text') } },
+  });
+  const saveReply = useSaveQuickReply(id);
   const deleting = useDeleteQuickReply();
-  const save = form.submitWith(values => saving.attempt(values).then(onClose));
+  const save = form.submitWith((values, patch) => saveReply(values, patch).then(onClose));
 
-  async function leave() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
   async function remove() {
     if (!(await confirmDelete(t('quickReplies.deleteTitle', { title })))) return;
     onClose();
     deleting.run(id);
   }
   const addName = () =>
-    form.setValue('text', form.getValues('text') + t('quickReplies.namePlaceholder'), {
-      shouldDirty: true,
-    });
+    form.setValue('text', form.getValues('text') + t('quickReplies.namePlaceholder'));
 
   return (
-    <Sheet
+    <FormSheet
       title={t(id ? 'quickReplies.edit' : 'quickReplies.add')}
-      onClose={leave}
-      footer={<FormActions form={form} label={t('common.save')} onPress={save} />}
+      form={form}
+      onSave={save}
+      onClose={onClose}
     >
       <TextField form={form} name="title" label={t('quickReplies.name')} />
       <TextField
@@ -49,6 +49,6 @@ export function QuickReplySheet({ reply: { id, title = '', text = '' }, onClose 
         <Button mode="outlined" grows label={t('quickReplies.addName')} onPress={addName} />
         {id && <Button mode="outlined" isDangerous label={t('common.delete')} onPress={remove} />}
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TAG_COLORS } from 'rules/schemas/tags.js';
@@ -10,17 +11,22 @@ import { FieldFrame } from '../forms';
 // In the order of TAG_COLORS.
 const COLOR_NAMES = ['wine', 'green', 'brown', 'blue', 'purple', 'grey'];
 
+export function describeColor(color) {
+  const name = COLOR_NAMES[TAG_COLORS.indexOf(color)];
+  return name ? i18next.t(`tags.colors.${name}`) : color;
+}
+
 export function TagColorField({ form, name }) {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name });
   return (
     <FieldFrame label={t('tags.color')}>
       <View role="radiogroup" aria-label={t('tags.color')} style={styles.swatches}>
-        {TAG_COLORS.map((color, index) => (
+        {TAG_COLORS.map(color => (
           <TouchableRipple
             key={color}
             role="radio"
-            aria-label={t(`tags.colors.${COLOR_NAMES[index]}`)}
+            aria-label={describeColor(color)}
             aria-checked={field.value === color}
             borderless
             onPress={() => field.onChange(color)}

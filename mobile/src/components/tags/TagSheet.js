@@ -1,34 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { TAG_COLORS, tagSchema } from 'rules/schemas/tags.js';
-import { useClientId } from '../../hooks/common/useClientId';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
-import { useCreateTag, useTags, useUpdateTag } from '../../hooks/tags/useTags';
-import { Sheet } from '../common';
-import { FormActions, TextField } from '../forms';
-import { TagColorField } from './TagColorField';
+import { useEditForm } from '../../hooks/common/useEditForm';
+import { useSaveTag, useTags } from '../../hooks/tags/useTags';
+import { FormSheet, TextField } from '../forms';
+import { describeColor, TagColorField } from './TagColorField';
 
 /** Edits `tag`, or creates one. */
 export function TagSheet({ tag, onSaved, onClose }) {
   const { t } = useTranslation();
-  const blank = {
-    id: useClientId(),
-    name: '',
-    color: TAG_COLORS[(useTags().data?.length ?? 0) % TAG_COLORS.length],
-  };
-  const form = useSchemaForm(tagSchema, tag ?? blank);
-  const [creating, updating] = [useCreateTag(), useUpdateTag()];
-  const save = form.submitWith(async values => {
-    const saved = await (tag ? updating : creating).attempt(values);
+  const tags = useTags().data ?? [];
+  const blank = { name: '', color: TAG_COLORS[tags.length % TAG_COLORS.length] };
+  const form = useEditForm({
+    schema: tagSchema,
+    saved: tags.find(({ id }) => id === tag?.id) ?? tag,
+    toValues: ({ name, color } = blank) => ({ name, color }),
+    parts: {
+      name: { label: t('tags.tagName') },
+      color: { label: t('tags.color'), show: describeColor },
+    },
+  });
+  const saveTag = useSaveTag(tag?.id);
+  const save = form.submitWith(async (values, patch) => {
+    const saved = await saveTag(values, patch);
     onSaved?.(saved);
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={t(tag ? 'tags.editTag' : 'tags.newTag')}
+      form={form}
+      label={t(tag ? 'common.save' : 'tags.createTag')}
+      onSave={save}
       onClose={onClose}
-      footer={
-        <FormActions form={form} label={t(tag ? 'common.save' : 'tags.createTag')} onPress={save} />
-      }
     >
       <TextField
         form={form}
@@ -38,6 +41,6 @@ export function TagSheet({ tag, onSaved, onClose }) {
         onSubmitEditing={save}
       />
       <TagColorField form={form} name="color" />
-    </Sheet>
+    </FormSheet>
   );
 }

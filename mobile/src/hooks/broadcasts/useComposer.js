@@ -1,38 +1,42 @@
 // From a filled-in composer, through the review, to the broadcast's own screen.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import pick from 'lodash/pick';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from 'rules/errors/index.js';
 import * as api from '../../api/broadcasts';
 import { queryClient } from '../../api/queryClient';
 import { haptics } from '../../services/device/haptics';
-import { confirm, toast } from '../../services/feedback';
+import { confirm, toast, toastError } from '../../services/feedback';
 import { useAudiencePreview } from '../audiences/useAudiencePreview';
 import { useAction } from '../common/useAction';
 import { broadcastKey, BROADCAST_SUBJECTS } from './useBroadcasts';
 import { useComposerForm } from './useComposerForm';
 
-/** With `isEdit`, `start` holds the id of the scheduled broadcast to change. */
-export function useComposer({ draftKey, start, isEdit }) {
+const REVIEWED = ['audience', 'text', 'imageUrl', 'asksConfirmation', 'sendAt'];
+
+/** `source` is useComposerForm's; its `saved` is the scheduled broadcast to change, if any. */
+export function useComposer(source) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const draft = useComposerForm(draftKey, start);
-  const { form } = draft;
+  const form = useComposerForm(source);
   const [review, setReview] = useState(null);
-  const { correctsId } = start;
+  const hasTried = useRef(false);
+  const isEdit = Boolean(source.saved);
+  const correctsId = form.getValues('correctsId');
   const preview = useAudiencePreview(
     'broadcast',
     correctsId ? { correctsId } : { audience: form.watch('audience') },
     api.previewBroadcast,
   );
   const check = useAction(api.reviewBroadcast);
-  const send = useAction(isEdit ? api.editBroadcast : api.sendBroadcast, {
+  const sending = useAction(isEdit ? api.editBroadcast : api.sendBroadcast, {
     reloads: BROADCAST_SUBJECTS,
     onSuccess: broadcast => queryClient.setQueryData(broadcastKey(broadcast.id), broadcast),
   });
 
   function finish(broadcastId) {
-    draft.discardDraft();
+    form.discardDraft();
     if (isEdit) navigation.popTo('Broadcast', { broadcastId });
     else navigation.replace('Broadcast', { broadcastId });
   }
@@ -46,35 +50,51 @@ export function useComposer({ draftKey, start, isEdit }) {
       cancelLabel: t('common.keepEditing'),
     });
     if (opens && earlier.text === body.text) return finish(earlier.id);
-    draft.renewId();
+    form.renewId();
     if (opens) navigation.push('Broadcast', { broadcastId: earlier.id });
   }
 
+  const openReview = form.submitWith(async (body, patch, { latest }) => {
+    const { earlier, ...result } = await check.attempt(body);
+    const isGone = isEdit && earlier.state !== 'scheduled';
+    if (isGone && !(hasTried.current && earlier.state === 'sent')) {
+      throw new Refusal('not_scheduled');
+    }
+    if (isGone || (earlier && !isEdit)) return offerEarlier(earlier, body);
+    // Whoever edits it sends it, so every part has to be as they reviewed it.
+    const request = isEdit ? { ...patch, id: body.id, seen: pick(latest, REVIEWED) } : body;
+    setReview({ ...result, body, request });
+  });
+
+  async function send() {
+    // A retry must find its id again, even if nothing was typed.
+    form.saveDraftNow();
+    hasTried.current = true;
+    const broadcast = await sending.attempt(review.request);
+    haptics.sent();
+    toast(
+      broadcast.sentAt
+        ? t('broadcasts.sentTo', { count: broadcast.recipientCount })
+        : t('broadcasts.scheduledToast'),
+    );
+    setReview(null);
+    finish(broadcast.id);
+  }
+
+  function reviewAgain(error) {
+    if (!error.theirs) throw error;
+    setReview(null);
+    toastError(error);
+    form.follow(error.theirs);
+    return openReview();
+  }
+
   return {
-    ...draft,
+    form,
     preview,
     review,
+    openReview,
     closeReview: () => setReview(null),
-
-    openReview: form.submitWith(async body => {
-      const { earlier, ...result } = await check.attempt(body);
-      if (isEdit && earlier.state !== 'scheduled') throw new Refusal('not_scheduled');
-      if (earlier && !isEdit) await offerEarlier(earlier, body);
-      else setReview({ ...result, body });
-    }),
-
-    async send() {
-      // A retry must find its id again, even if nothing was typed.
-      draft.saveDraftNow();
-      const broadcast = await send.attempt(review.body);
-      haptics.sent();
-      toast(
-        broadcast.sentAt
-          ? t('broadcasts.sentTo', { count: broadcast.recipientCount })
-          : t('broadcasts.scheduledToast'),
-      );
-      setReview(null);
-      finish(broadcast.id);
-    },
+    send: () => send().catch(reviewAgain),
   };
 }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useStore } from 'react-redux';
 import { draftSaved } from '../../store/drafts';
 
@@ -9,4 +9,11 @@ export function useDraft(key) {
     readDraft: useCallback(() => store.getState().drafts[key], [store, key]),
     saveDraft: useCallback(value => void store.dispatch(draftSaved({ key, value })), [store, key]),
   };
+}
+
+/** The key of a stored draft that begins with `start`, or else `start` itself. */
+export function useDraftKey(start) {
+  const store = useStore();
+  const findKey = () => Object.keys(store.getState().drafts).find(key => key.startsWith(start));
+  return useState(findKey)[0] ?? start;
 }

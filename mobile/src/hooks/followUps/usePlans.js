@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
 import { useAction } from '../common/useAction';
+import { useSave } from '../common/useSave';
 
 const RELOADS = { reloads: [SUBJECTS.templates, SUBJECTS.assignments] };
 
@@ -17,7 +18,7 @@ export const usePlan = planId =>
   });
 
 export const useSavePlan = planId =>
-  useAction(body => (planId ? api.updatePlan(planId, body) : api.createPlan(body)), RELOADS);
+  useSave(planId, { create: api.createPlan, update: api.updatePlan }, RELOADS);
 
 export const useRetirePlan = () => useAction(api.retirePlan, RELOADS);
 

@@ -14,7 +14,7 @@ import { describeSchedule } from '../../i18n/followUps';
 import { describePatient, joinDetails } from '../../i18n/format';
 import { confirm, toast } from '../../services/feedback';
 import { studioToday } from '../../store/studioClock';
-import { useClientId } from '../common/useClientId';
+import { useCreate } from '../common/useCreate';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useSchemaForm } from '../common/useSchemaForm';
 import { usePlans } from './usePlans';
@@ -44,7 +44,6 @@ export function useSendingForm(starting) {
   const { t } = useTranslation();
   const datedPatients = useRef([]);
   const form = useSchemaForm(schemaFor(datedPatients), {
-    id: useClientId(),
     templateId: null,
     planId: null,
     includeRunning: false,
@@ -64,11 +63,11 @@ export function useSendingForm(starting) {
   const template = useTemplates().data?.find(({ id }) => id === values.templateId);
   const groups = preview.data?.groups;
   datedPatients.current = groups ? [...groups.inApp.patients, ...groups.byPhone.patients] : [];
-  const sending = useSendFollowUp();
-  const planning = useStartPlan();
+  const [sending, planning] = [useSendFollowUp(), useStartPlan()];
+  const sendOnce = useCreate(body => (body.planId ? planning : sending).attempt(body));
 
   async function sendForm(body) {
-    const { createdCount, skippedCount } = await sending.attempt(body);
+    const { createdCount, skippedCount } = await sendOnce(body);
     return [t('followUps.sending.sent', { count: createdCount }), skippedCount];
   }
 
@@ -76,10 +75,7 @@ export function useSendingForm(starting) {
     const startDates = Object.entries(dates)
       .filter(([, startDate]) => startDate)
       .map(([patientId, startDate]) => ({ patientId, startDate }));
-    const { startedCount, awaitingCount, skippedCount } = await planning.attempt({
-      ...body,
-      startDates,
-    });
+    const { startedCount, awaitingCount, skippedCount } = await sendOnce({ ...body, startDates });
     const outcome = joinDetails(
       t('followUps.sending.started', { count: startedCount }),
       awaitingCount > 0 && t('followUps.sending.awaiting', { count: awaitingCount }),

@@ -1,9 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
+import { reloadSubjects } from '../../api/queryClient';
 import { saveFile } from '../../services/device/fileSaving';
+import { toastError } from '../../services/feedback';
 import { studioToday } from '../../store/studioClock';
 import { useAction } from '../common/useAction';
+import { useCreate } from '../common/useCreate';
+import { useSave } from '../common/useSave';
 
 const RELOADS = { reloads: [SUBJECTS.templates] };
 
@@ -18,10 +22,7 @@ export const useTemplate = templateId =>
   });
 
 export const useSaveTemplate = templateId =>
-  useAction(
-    body => (templateId ? api.updateTemplate(templateId, body) : api.createTemplate(body)),
-    RELOADS,
-  );
+  useSave(templateId, { create: api.createTemplate, update: api.updateTemplate }, RELOADS);
 
 export const useRetireTemplate = () => useAction(api.retireTemplate, RELOADS);
 
@@ -29,8 +30,17 @@ export const useStopTemplate = () =>
   useAction(api.stopTemplate, { reloads: [SUBJECTS.templates, SUBJECTS.assignments] });
 
 /** With a `name`, copies that starter form; without one, the starter plan. */
-export const useCopyStarter = () =>
-  useAction(body => (body.name ? api.copyStarterForm(body) : api.copyStarterPlan(body)), RELOADS);
+export function useCopyStarter(starter) {
+  const { attempt, isPending } = useAction(
+    starter.name ? api.copyStarterForm : api.copyStarterPlan,
+    {
+      // Stays busy until the list shows the copy, which takes the button's place.
+      onSuccess: () => reloadSubjects(RELOADS.reloads),
+    },
+  );
+  const copy = useCreate(attempt);
+  return { copy: () => copy(starter).catch(toastError), isPending };
+}
 
 export const useStarterUpdate = () => useAction(api.applyStarterUpdate, RELOADS);
 

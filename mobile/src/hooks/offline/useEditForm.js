@@ -1,3 +1,4 @@
+// Superseded by hooks/common/useEditForm: move the two callers there and delete this file.
 import isEqual from 'lodash/isEqual';
 import { useEffect, useRef } from 'react';
 import { useLeaveGuard } from '../common/useLeaveGuard';

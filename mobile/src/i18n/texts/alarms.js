@@ -65,11 +65,5 @@ export default {
       Low: ['Urgent below ({{unit}})', '低于此值为紧急（{{unit}}）'],
     },
     usual: ['Starting value: {{value}}', '初始值：{{value}}'],
-    conflict: ['Changed meanwhile on another device', '这些数值刚在其他设备上被修改'],
-    both: [
-      '{{name}}: now {{theirs}}; yours is {{mine}}',
-      '{{name}}：现为{{theirs}}；您填的是{{mine}}',
-    ],
-    saveMine: ['Save mine', '保存我的数值'],
   },
 };

@@ -28,6 +28,27 @@ export default {
   discardHint: ['It has not been saved.', '这些内容尚未保存。'],
   discard: ['Discard', '放弃'],
   keepEditing: ['Keep editing', '继续编辑'],
+  on: ['On', '开'],
+  off: ['Off', '关'],
+  conflict: {
+    title: ['A colleague changed this too', '同事也修改了此内容'],
+    hint: [
+      'Choose which to keep. Your other changes are not affected.',
+      '请选择保留哪一份。您的其他修改不受影响。',
+    ],
+    theirs: ['Theirs, as saved now', '同事的版本（已保存）'],
+    mine: ['Yours', '您的版本'],
+    blank: ['(blank)', '（空）'],
+    confirm: ['Use my choice', '按所选继续'],
+  },
+  earlierTry: {
+    title: ['Your earlier try went through', '您之前的操作已经成功'],
+    hint: [
+      'It was saved without the changes that you have made since. Do it again, with them?',
+      '当时保存的内容不含您之后的修改。要按修改后的内容再操作一次吗？',
+    ],
+    again: ['Do it again', '再操作一次'],
+  },
   openSettings: ['Open settings', '打开设置'],
   pickers: {
     date: { open: ['Open calendar', '打开日历'], placeholder: ['YYYY-MM-DD', '年-月-日'] },
@@ -40,6 +61,10 @@ export default {
   errors: {
     unreachable: ["Can't reach the server", '无法连接服务器'],
     picker_failed: ['The camera or photo library could not be opened.', '无法打开相机或相册。'],
+    saved_earlier: [
+      'Your earlier try was saved. The changes that you have made since were not.',
+      '您之前的操作已保存，之后的修改尚未保存。',
+    ],
     unexpected: ['Something went wrong. Try again.', '出现问题，请重试。'],
   },
 };

@@ -42,10 +42,6 @@ export default {
     toDate: ['End date', '结束日期'],
     to: ['End time', '结束时间'],
   },
-  changedMeanwhile: [
-    'Changed on another device to: {{shift}}. Save to replace it with yours, or close to keep it.',
-    '已在其他设备上改为：{{shift}}。保存将以您的内容替换，关闭则保留该修改。',
-  ],
   deletedMeanwhile: [
     'This has since been deleted. Save to add it again.',
     '此安排已被删除，保存可重新添加。',
@@ -74,7 +70,6 @@ export default {
       'From 1 to 240. It also applies to concerns that are already waiting.',
       '1 至 240 分钟，对正在等待的事项同样生效。',
     ],
-    changedMeanwhile: ['It has since been set to {{count}} min.', '现已被改为 {{count}} 分钟。'],
   },
   noMail: {
     text: [

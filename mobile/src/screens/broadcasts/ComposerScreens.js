@@ -17,7 +17,7 @@ export function NewBroadcastScreen({ route }) {
       key={draftKey}
       title={t('broadcasts.new')}
       draftKey={draftKey}
-      start={{ ...BLANK, audience: startingAudience(patientId) }}
+      toValues={() => ({ ...BLANK, audience: startingAudience(patientId) })}
     />
   );
 }
@@ -39,8 +39,12 @@ const composerFrom = (purpose, startFrom) =>
       <Composer
         title={title}
         draftKey={`broadcast:${purpose}:${params.broadcastId}`}
-        start={{ ...BLANK, ...pick(query.data, Object.keys(BLANK)), ...startFrom(query.data) }}
-        isEdit={purpose === 'edit'}
+        saved={purpose === 'edit' ? query.data : undefined}
+        toValues={(broadcast = query.data) => ({
+          ...BLANK,
+          ...pick(broadcast, Object.keys(BLANK)),
+          ...startFrom(broadcast),
+        })}
       />
     );
   };
@@ -49,8 +53,7 @@ export const CopyBroadcastScreen = composerFrom('copy', ({ audience }) => ({ aud
 
 export const CorrectBroadcastScreen = composerFrom('correct', ({ id }) => ({ correctsId: id }));
 
-export const EditBroadcastScreen = composerFrom('edit', ({ id, audience, localSendAt }) => ({
-  id,
+export const EditBroadcastScreen = composerFrom('edit', ({ audience, localSendAt }) => ({
   audience,
   schedule: localSendAt && { date: localSendAt.slice(0, 10), time: localSendAt.slice(11) },
 }));

@@ -1,19 +1,18 @@
 // The owner's form: the blood pressure, pulse and oxygen values that are urgent.
-import pickBy from 'lodash/pickBy';
-import { useRef, useState } from 'react';
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
 import { urgentLimitsSchema } from 'rules/schemas/inboxSettings.js';
 import { DEFAULT_URGENT_LIMITS, VITAL_UNITS, VITALS } from 'rules/vitals.js';
 import { Banner, Card, QueryView, Screen, ScreenFooter, ScrollPage } from '../../components/common';
 import { describeLimit, limitsOf } from '../../components/consultations/urgentLimits';
 import { FormActions, TextField } from '../../components/forms';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import {
   useChangeUrgentLimits,
   useInboxSettings,
 } from '../../hooks/consultations/useInboxSettings';
-import { confirm } from '../../services/feedback';
 
 function VitalCard({ form, vital }) {
   const { t } = useTranslation();
@@ -36,43 +35,18 @@ function VitalCard({ form, vital }) {
 
 function LimitsForm({ limits }) {
   const { t } = useTranslation();
-  const [opened] = useState(limits);
-  const form = useSchemaForm(urgentLimitsSchema, opened);
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const saving = useChangeUrgentLimits();
-  // A save whose answer was lost may have been made, so its fields go again even if put back.
-  const sent = useRef({});
-
-  function mayOverwrite(changes) {
-    const clashes = VITALS.flatMap(limitsOf).filter(
-      ({ name }) =>
-        name in changes &&
-        ![opened, sent.current, changes].some(known => known[name] === limits[name]),
-    );
-    const describe = limit =>
-      t('alarms.limits.both', {
-        name: t(`readings.vitals.${limit.vital}`),
-        theirs: describeLimit(limit, limits),
-        mine: describeLimit(limit, changes),
-      });
-    return (
-      clashes.length === 0 ||
-      confirm({
-        title: t('alarms.limits.conflict'),
-        message: clashes.map(describe).join('\n'),
-        confirmLabel: t('alarms.limits.saveMine'),
-        cancelLabel: t('common.keepEditing'),
-      })
-    );
-  }
-
-  const save = form.submitWith(async values => {
-    const changes = pickBy(values, (value, name) => value !== opened[name] || name in sent.current);
-    if (!(await mayOverwrite(changes))) return;
-    sent.current = changes;
-    await saving.attempt(changes);
-    leave();
+  const partOf = limit => ({
+    label: t(`readings.vitals.${limit.vital}`),
+    show: value => describeLimit(limit, { [limit.name]: value }),
   });
+  const form = useEditForm({
+    schema: urgentLimitsSchema,
+    saved: limits,
+    parts: mapValues(keyBy(VITALS.flatMap(limitsOf), 'name'), partOf),
+  });
+  const leave = useLeaveGuard(form.hasChanges);
+  const saving = useChangeUrgentLimits();
+  const save = form.submitWith((_values, patch) => saving.attempt(patch).then(() => leave()));
 
   return (
     <>

@@ -1,4 +1,5 @@
 // The owner's form: target time, working hours and the out-of-hours notice.
+import pick from 'lodash/pick';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,15 +18,17 @@ import {
   ScreenFooter,
   ScrollPage,
 } from '../../components/common';
+import { describeShift } from '../../components/duty/wording';
 import {
   ChoiceField,
+  describeSwitch,
   FormActions,
   SwitchField,
   TextField,
   TimeField,
 } from '../../components/forms';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useInboxSettings, useSaveInboxSettings } from '../../hooks/consultations/useInboxSettings';
 import { optionsFrom } from '../../i18n/format';
 
@@ -62,16 +65,35 @@ function PeriodCard({ form, position, onRemove }) {
   );
 }
 
-function HoursForm({ settings: { alarmPhrases, ...settings } }) {
+function HoursForm({ settings }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(inboxSettingsSchema, {
-    ...settings,
-    noticeText: settings.noticeText || t('inbox.settings.starterNotice'),
+  const parts = {
+    targetMinutes: { label: t('inbox.settings.targetMinutes') },
+    workingHours: {
+      label: t('inbox.settings.hours'),
+      show: hours => hours.map(describeShift).join('\n'),
+    },
+    sendsNotice: { label: t('inbox.settings.notice'), show: describeSwitch },
+    noticeText: { label: t('inbox.settings.noticeText') },
+    emergencyLine: { label: t('inbox.settings.emergencyLine') },
+  };
+  const editedIn = saved => pick(saved, Object.keys(parts));
+  const form = useEditForm({
+    schema: inboxSettingsSchema,
+    saved: settings,
+    toValues: saved => ({
+      ...editedIn(saved),
+      noticeText: saved.noticeText || t('inbox.settings.starterNotice'),
+    }),
+    parts,
   });
   const periods = useFieldArray({ control: form.control, name: 'workingHours' });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const leave = useLeaveGuard(form.hasChanges);
   const saving = useSaveInboxSettings();
-  const save = form.submitWith(values => saving.attempt(values).then(() => leave()));
+  // The parts are checked against each other, so they go together.
+  const save = form.submitWith((values, _patch, { latest }) =>
+    saving.attempt({ ...values, seen: editedIn(latest) }).then(() => leave()),
+  );
   return (
     <>
       <ScrollPage>

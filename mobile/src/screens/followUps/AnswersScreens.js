@@ -1,7 +1,7 @@
 // Staff entering a patient's answers: for the first time, or to correct them.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { answerText } from 'rules/followUps/note.js';
 import { isOpen } from 'rules/followUps/rescheduling.js';
 import { reasonSchema, REMARK_LIMIT } from 'rules/schemas/assignments.js';
 import { Banner, Card, QueryView, Screen, ScreenFooter, ScrollPage } from '../../components/common';
@@ -10,17 +10,17 @@ import { CallButton } from '../../components/followUps/ChaseButtons';
 import { PatientLine } from '../../components/followUps/PatientLine';
 import { RestoredBanner } from '../../components/followUps/RestoredBanner';
 import { FormActions, TextField } from '../../components/forms';
-import { useClientId } from '../../hooks/common/useClientId';
+import { useCreate } from '../../hooks/common/useCreate';
+import { useDraftKey } from '../../hooks/common/useDraft';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useFormWithDraft } from '../../hooks/common/useFormWithDraft';
 import { toEntries, withEntries } from '../../hooks/followUps/answerEntries';
 import { useAssignment, useAssignmentAction } from '../../hooks/followUps/useAssignments';
-import { withoutStaleData } from '../../hooks/followUps/withoutStaleData';
 import { identifyBriefly } from '../../i18n/format';
 import { toast } from '../../services/feedback';
 
 /** `closedNotice` says why nothing can be saved; what was typed stays in sight. */
-function AnswersPage({ assignment, draft, closedNotice, label, onSave, children }) {
-  const { form } = draft;
+function AnswersPage({ assignment, form, closedNotice, label, onSave, children }) {
   const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
   const isClosed = closedNotice && !isSubmitting && !(isSubmitSuccessful && !errors.root);
   return (
@@ -30,7 +30,7 @@ function AnswersPage({ assignment, draft, closedNotice, label, onSave, children 
           <PatientLine patient={assignment.patient} />
           <CallButton assignmentId={assignment.id} patient={assignment.patient} />
         </Card>
-        <RestoredBanner draft={draft} />
+        <RestoredBanner form={form} />
         <Card title={assignment.title} gap="md">
           <AnswerFields form={form} questions={assignment.questions} />
         </Card>
@@ -51,14 +51,14 @@ function FillIn({ assignment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: assignmentId, patientId, questions } = assignment;
-  const draft = useFormWithDraft(`answers:${patientId}:${assignmentId}`, withEntries(questions), {
+  const form = useFormWithDraft(`answers:${patientId}:${assignmentId}`, withEntries(questions), {
     entries: toEntries(questions),
   });
   const { attempt } = useAssignmentAction(assignmentId, 'submit');
 
   async function save({ entries }) {
     const { needsReview } = await attempt({ answers: entries });
-    draft.discardDraft();
+    form.discardDraft();
     toast(t(needsReview ? 'followUps.fill.doneNeedsReview' : 'followUps.fill.done'));
     if (needsReview) navigation.popTo('FollowUp', { assignmentId });
     else navigation.goBack();
@@ -67,7 +67,7 @@ function FillIn({ assignment }) {
   return (
     <AnswersPage
       assignment={assignment}
-      draft={draft}
+      form={form}
       closedNotice={!isOpen(assignment) && t('followUps.fill.closed')}
       label={t('followUps.fill.file')}
       onSave={save}
@@ -76,22 +76,28 @@ function FillIn({ assignment }) {
 }
 
 function Correction({ assignment }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { id: assignmentId, patientId, questions, answers, state } = assignment;
-  // The answers that this correction started from, whatever arrives meanwhile.
-  const [revision] = useState(assignment.revision);
-  const id = useClientId();
-  const draft = useFormWithDraft(
-    `answers:${patientId}:${assignmentId}:${revision}`,
-    withEntries(questions, reasonSchema),
-    { entries: toEntries(questions, answers ?? {}), reason: '' },
+  const { id: assignmentId, patientId, questions, state } = assignment;
+  const partOf = ({ text, unit }) => ({
+    label: text,
+    show: answer => answerText({ answer, unit }, i18n.language),
+  });
+  const form = useEditForm({
+    schema: withEntries(questions, reasonSchema),
+    draftKey: useDraftKey(`answers:${patientId}:${assignmentId}:`),
+    saved: assignment,
+    toValues: ({ answers }) => ({ entries: toEntries(questions, answers ?? {}), reason: '' }),
+    parts: Object.fromEntries(questions.map((one, place) => [`entries.${place}`, partOf(one)])),
+  });
+  // A correction on top of one's own earlier try is a second correction.
+  const correct = useCreate(useAssignmentAction(assignmentId, 'correct').attempt, tried =>
+    tried.createAnew(),
   );
-  const { attempt } = useAssignmentAction(assignmentId, 'correct');
 
-  async function save({ entries, reason }) {
-    await attempt({ id, revision, reason, answers: entries });
-    draft.discardDraft();
+  async function save({ entries, reason }, _patch, { latest: { revision, answers } }) {
+    await correct({ reason, answers: entries }, { revision, seen: { answers } });
+    form.discardDraft();
     toast(t('followUps.correct.done'));
     navigation.goBack();
   }
@@ -99,14 +105,14 @@ function Correction({ assignment }) {
   return (
     <AnswersPage
       assignment={assignment}
-      draft={draft}
+      form={form}
       closedNotice={state !== 'submitted' && t('followUps.correct.closed')}
       label={t('followUps.correct.save')}
       onSave={save}
     >
       <Card>
         <TextField
-          form={draft.form}
+          form={form}
           name="reason"
           label={t('followUps.reason')}
           hint={t('followUps.correct.hint')}
@@ -136,6 +142,6 @@ export function FillInScreen({ route }) {
 
 export function CorrectionScreen({ route }) {
   const { t } = useTranslation();
-  const query = withoutStaleData(useAssignment(route.params.assignmentId));
+  const query = useAssignment(route.params.assignmentId);
   return <AnswersScreen title={t('followUps.correct.title')} query={query} Form={Correction} />;
 }

@@ -14,26 +14,16 @@ import {
 import { EndingActions } from '../../components/followUps/EndingActions';
 import { StepEditor } from '../../components/followUps/plans/StepEditor';
 import { FormActions, TextField } from '../../components/forms';
-import { useClientId } from '../../hooks/common/useClientId';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { usePlan, useRetirePlan, useSavePlan, useStopPlan } from '../../hooks/followUps/usePlans';
 import { useTemplates } from '../../hooks/followUps/useTemplates';
-import { withoutStaleData } from '../../hooks/followUps/withoutStaleData';
+import { joinDetails } from '../../i18n/format';
+
+const FIRST_STEP = { templateId: null, offset: '1', unit: 'month' };
 
 function PlanForm({ plan, templates }) {
   const { t } = useTranslation();
-  const newId = useClientId();
-  const form = useSchemaForm(planSchema, {
-    id: plan?.id ?? newId,
-    title: plan?.title ?? '',
-    startLabel: plan?.startLabel ?? t('followUps.plans.startDate'),
-    steps: plan?.steps ?? [{ templateId: null, offset: '1', unit: 'month' }],
-  });
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'steps' });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const { attempt } = useSavePlan(plan?.id);
-  const endings = { stopping: useStopPlan(), retiring: useRetirePlan() };
   // A step may still use a template that has since been deleted.
   const forms = uniqBy(
     [...templates, ...(plan?.steps ?? [])].map(({ id, templateId, title }) => ({
@@ -42,6 +32,32 @@ function PlanForm({ plan, templates }) {
     })),
     'value',
   );
+  const describeStep = ({ templateId, offset, unit }) =>
+    joinDetails(
+      t(`followUps.plans.offsets.${unit}`, { count: Number(offset) }),
+      forms.find(({ value }) => value === templateId)?.label,
+    );
+  const form = useEditForm({
+    schema: planSchema,
+    saved: plan,
+    toValues: saved => ({
+      title: saved?.title ?? '',
+      startLabel: saved?.startLabel ?? t('followUps.plans.startDate'),
+      steps: saved?.steps.map(({ title, ...step }) => step) ?? [FIRST_STEP],
+    }),
+    parts: {
+      title: { label: t('followUps.templates.name') },
+      startLabel: { label: t('followUps.plans.startLabel') },
+      steps: {
+        label: t('followUps.plans.steps'),
+        show: steps => steps.map(describeStep).join('\n'),
+      },
+    },
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'steps' });
+  const leave = useLeaveGuard(form.hasChanges);
+  const savePlan = useSavePlan(plan?.id);
+  const endings = { stopping: useStopPlan(), retiring: useRetirePlan() };
 
   return (
     <>
@@ -88,7 +104,7 @@ function PlanForm({ plan, templates }) {
           form={form}
           hasLongForm
           label={t('common.save')}
-          onPress={form.submitWith(values => attempt(values).then(() => leave()))}
+          onPress={form.submitWith((values, patch) => savePlan(values, patch).then(() => leave()))}
         />
       </ScreenFooter>
     </>
@@ -98,7 +114,7 @@ function PlanForm({ plan, templates }) {
 export function PlanEditorScreen({ route }) {
   const { t } = useTranslation();
   const planId = route.params?.planId;
-  const query = withoutStaleData(usePlan(planId));
+  const query = usePlan(planId);
   return (
     <Screen title={t(planId ? 'followUps.plans.edit' : 'followUps.plans.new')}>
       <QueryView query={useTemplates()}>

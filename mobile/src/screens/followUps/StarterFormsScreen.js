@@ -1,7 +1,6 @@
 // Ready-made forms and a plan, to read and to copy into the studio.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
 import {
   STARTER_NAMES,
   STARTER_PLAN_FORM,
@@ -29,9 +28,14 @@ import { useCopyStarter, useTemplates } from '../../hooks/followUps/useTemplates
 import { LANGUAGES } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 
+function CopyButton({ request }) {
+  const { t } = useTranslation();
+  const { copy, isPending } = useCopyStarter(request);
+  return <Button grows label={t('followUps.starters.copy')} isBusy={isPending} onPress={copy} />;
+}
+
 function StarterCard({ title, request, isCopied, onPreview, children }) {
   const { t } = useTranslation();
-  const { run, isPending } = useCopyStarter();
   return (
     <Card role="group" aria-label={title}>
       <Text variant="strong">{title}</Text>
@@ -48,12 +52,7 @@ function StarterCard({ title, request, isCopied, onPreview, children }) {
         {isCopied ? (
           <Pill tone="primary" icon="check" label={t('followUps.starters.copied')} />
         ) : (
-          <Button
-            grows
-            label={t('followUps.starters.copy')}
-            isBusy={isPending}
-            onPress={() => run({ ...request, id: uuid() })}
-          />
+          <CopyButton key={request.language} request={request} />
         )}
       </Row>
     </Card>

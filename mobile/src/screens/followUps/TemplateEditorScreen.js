@@ -17,11 +17,11 @@ import {
   Text,
 } from '../../components/common';
 import { FormPreview } from '../../components/followUps/AnswerFields';
+import { describeQuestions } from '../../components/followUps/editor/wording';
 import { QuestionCard } from '../../components/followUps/editor/QuestionCard';
 import { RestoredBanner } from '../../components/followUps/RestoredBanner';
 import { FormActions, TextField } from '../../components/forms';
-import { useClientId } from '../../hooks/common/useClientId';
-import { useFormWithDraft } from '../../hooks/common/useFormWithDraft';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import {
   attentionWithLevels,
@@ -30,9 +30,7 @@ import {
 } from '../../hooks/followUps/editableQuestions';
 import { useQuestionList } from '../../hooks/followUps/useQuestionList';
 import { useSaveTemplate, useTemplate } from '../../hooks/followUps/useTemplates';
-import { withoutStaleData } from '../../hooks/followUps/withoutStaleData';
 import { optionsFrom } from '../../i18n/format';
-import { confirm } from '../../services/feedback';
 
 const editorSchema = z.preprocess(
   values => ({ ...values, questions: fromEditable(values.questions) }),
@@ -97,17 +95,26 @@ function Preview({ values: { title, questions } }) {
 
 function TemplateForm({ template }) {
   const { t } = useTranslation();
-  const id = useClientId();
-  const draft = useFormWithDraft(`template:${template?.id ?? 'new'}`, editorSchema, {
-    version: template?.version,
-    title: template?.title ?? '',
-    questions: template?.questions.map(toEditable) ?? [toEditable({ id: 'first' })],
+  const form = useEditForm({
+    schema: editorSchema,
+    draftKey: `template:${template?.id ?? 'new'}`,
+    saved: template,
+    toValues: saved => ({
+      title: saved?.title ?? '',
+      questions: saved?.questions.map(toEditable) ?? [toEditable({ id: 'first' })],
+    }),
+    parts: {
+      title: { label: t('followUps.templates.name') },
+      questions: {
+        label: t('followUps.editor.questions'),
+        show: questions => describeQuestions(fromEditable(questions)),
+      },
+    },
   });
-  const { form } = draft;
   const list = useQuestionList(form);
   const [view, setView] = useState('edit');
-  const leave = useLeaveGuard(form.formState.isDirty || draft.isRestored, draft.discardDraft);
-  const { attempt } = useSaveTemplate(template?.id);
+  const leave = useLeaveGuard(form.hasChanges, form.discardDraft);
+  const saveTemplate = useSaveTemplate(template?.id);
 
   const { getValues, setValue } = form;
   useEffect(() => {
@@ -117,26 +124,9 @@ function TemplateForm({ template }) {
     });
   }, [getValues, setValue, template]);
 
-  async function saveAs(body) {
-    try {
-      await attempt(body);
-    } catch (error) {
-      const savesOver =
-        error.code === 'template_changed' &&
-        (await confirm({
-          title: t('followUps.editor.conflict'),
-          message: t('followUps.editor.conflictHint'),
-          confirmLabel: t('followUps.editor.saveMine'),
-          cancelLabel: t('common.keepEditing'),
-        }));
-      if (!savesOver) throw error;
-      await saveAs({ ...body, version: error.version });
-    }
-  }
-
-  const save = form.submitWith(async values => {
-    await saveAs({ ...values, id, version: form.getValues('version') });
-    draft.discardDraft();
+  const save = form.submitWith(async (values, patch) => {
+    await saveTemplate(values, patch);
+    form.discardDraft();
     leave();
   });
 
@@ -155,7 +145,7 @@ function TemplateForm({ template }) {
         onChange={setView}
       />
       <ScrollPage key={view}>
-        <RestoredBanner draft={draft} />
+        <RestoredBanner form={form} />
         {view === 'edit' ? (
           <Questions form={form} list={list} isSaved={Boolean(template)} />
         ) : (
@@ -173,7 +163,7 @@ function TemplateForm({ template }) {
 export function TemplateEditorScreen({ route }) {
   const { t } = useTranslation();
   const templateId = route.params?.templateId;
-  const query = withoutStaleData(useTemplate(templateId));
+  const query = useTemplate(templateId);
   return (
     <Screen title={t(templateId ? 'followUps.templates.edit' : 'followUps.templates.new')}>
       {templateId ? (

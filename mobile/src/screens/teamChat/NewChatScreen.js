@@ -12,18 +12,18 @@ import {
 import { FormActions, TextField } from '../../components/forms';
 import { ColleaguesField } from '../../components/teamChat/ColleaguesField';
 import { useMe } from '../../hooks/accounts/useAccount';
-import { useClientId } from '../../hooks/common/useClientId';
+import { useCreate } from '../../hooks/common/useCreate';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useStudio } from '../../hooks/studios/useStudio';
 import { useStartConversation } from '../../hooks/teamChat/useConversations';
 
 function NewChatForm({ colleagues, onStarted }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(conversationSchema, { id: useClientId(), memberIds: [], title: '' });
+  const form = useSchemaForm(conversationSchema, { memberIds: [], title: '' });
   const isGroup = form.watch('memberIds').length > 1;
-  const { attempt } = useStartConversation();
+  const startChat = useCreate(useStartConversation().attempt);
   const start = form.submitWith(({ title, ...values }) =>
-    attempt({ ...values, title: isGroup ? title : null }).then(onStarted),
+    startChat({ ...values, title: isGroup ? title : null }).then(onStarted),
   );
   return (
     <>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { reviewSchema } from 'rules/schemas/assignments.js';
-import { useClientId } from '../../../hooks/common/useClientId';
+import { useCreate } from '../../../hooks/common/useCreate';
 import { useLeaveGuard } from '../../../hooks/common/useLeaveGuard';
 import { useSchemaForm } from '../../../hooks/common/useSchemaForm';
 import { useAssignmentAction } from '../../../hooks/followUps/useAssignments';
@@ -11,12 +11,12 @@ import { FormActions, TextField } from '../../forms';
 /** Stays while a note is being typed, even if a colleague has just reviewed the form. */
 export function ReviewBar({ assignment: { id, revision, needsReview } }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(reviewSchema, { id: useClientId(), note: '' });
+  const form = useSchemaForm(reviewSchema, { note: '' });
   const { isDirty } = form.formState;
   const leave = useLeaveGuard(isDirty);
-  const { attempt } = useAssignmentAction(id, 'review');
+  const review = useCreate(useAssignmentAction(id, 'review').attempt);
   const save = form.submitWith(async values => {
-    await attempt({ ...values, revision });
+    await review(values, { revision });
     toast(t('followUps.review.done'));
     leave();
   });

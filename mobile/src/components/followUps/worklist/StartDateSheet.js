@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { startDateSchema } from 'rules/schemas/plans.js';
-import { useClientId } from '../../../hooks/common/useClientId';
+import { useCreate } from '../../../hooks/common/useCreate';
 import { useSchemaForm } from '../../../hooks/common/useSchemaForm';
 import { usePlan } from '../../../hooks/followUps/usePlans';
 import { useDismissStartDate, useGiveStartDate } from '../../../hooks/followUps/useSending';
 import { confirm, toast } from '../../../services/feedback';
-import { Button, QueryView, Sheet } from '../../common';
-import { FormActions } from '../../forms';
+import { Button, QueryView } from '../../common';
+import { FormSheet } from '../../forms';
 import { PatientLine } from '../PatientLine';
 import { StartDateField } from '../plans/StartDateField';
 
 /** For a row of the needsDate list. */
 export function StartDateSheet({ row: { id, title, patient, headline }, onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(startDateSchema, { id: useClientId(), startDate: '' });
-  const { attempt } = useGiveStartDate(id);
+  const form = useSchemaForm(startDateSchema, { startDate: '' });
+  const giveDate = useCreate(useGiveStartDate(id).attempt);
   const dismissal = useDismissStartDate();
   const start = form.submitWith(async values => {
-    const { createdCount } = await attempt(values);
+    const { createdCount } = await giveDate(values);
     onClose();
     toast(t('followUps.plans.stepsScheduled', { count: createdCount }));
   });
@@ -31,10 +31,12 @@ export function StartDateSheet({ row: { id, title, patient, headline }, onClose 
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
       onClose={onClose}
-      footer={<FormActions form={form} label={t('followUps.plans.start')} onPress={start} />}
+      form={form}
+      label={t('followUps.plans.start')}
+      onSave={start}
     >
       <PatientLine patient={patient} />
       <QueryView query={usePlan(headline.planId)} rows={1}>
@@ -48,6 +50,6 @@ export function StartDateSheet({ row: { id, title, patient, headline }, onClose 
         isBusy={dismissal.isPending}
         onPress={dismiss}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

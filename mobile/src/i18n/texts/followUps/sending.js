@@ -90,6 +90,7 @@ export default {
     countedFrom: ['Counted from: {{startLabel}}', '起算：{{startLabel}}'],
     line: ['{{title}}: {{offsets}}', '{{title}}：{{offsets}}'],
     step: ['Step {{number}}', '第 {{number}} 步'],
+    steps: ['Steps', '步骤'],
     addStep: ['Add step', '添加步骤'],
     removeStep: ['Delete step', '删除步骤'],
     pickForm: ['Pick a form', '选择随访表'],

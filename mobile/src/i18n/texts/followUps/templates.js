@@ -124,12 +124,7 @@ export default {
       oxygen: ['Oxygen question', '血氧题目'],
     },
     alreadyAsked: ['The form asks for this already.', '随访表中已有这些题目。'],
-    conflict: ['A colleague saved a newer version', '同事已保存了新版本'],
-    conflictHint: [
-      'If you save yours, it replaces theirs in every form that has yet to open to its patient.',
-      '如果仍要保存，所有尚未向患者开放的随访表都将使用您的版本。',
-    ],
-    saveMine: ['Save mine', '保存我的版本'],
+    questions: ['Questions', '题目'],
   },
   rule: {
     title: ['Attention rules', '关注规则'],

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '../../services/feedback';
+import { Sheet } from '../common';
+import { FormActions } from './FormActions';
+
+/** A sheet that holds a form, and asks before its input is dropped. The other props are its button's. */
+export function FormSheet({ title, form, onSave, onClose, children, ...button }) {
+  const { t } = useTranslation();
+  async function close() {
+    if (!form.hasChanges || (await confirmDiscard())) onClose();
+  }
+  return (
+    <Sheet
+      title={title}
+      onClose={close}
+      footer={<FormActions form={form} label={t('common.save')} onPress={onSave} {...button} />}
+    >
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+// Brings a colleague's changes into a form that is being edited.
+import difference from 'lodash/difference';
+import isEqualWith from 'lodash/isEqualWith';
+import isObject from 'lodash/isObject';
+import union from 'lodash/union';
+
+export const CONFLICT = Symbol('conflict');
+
+const asTyped = value => String(value ?? '');
+
+/** As a field shows them: 120 is "120", and null is blank. */
+export const isSameInput = (one, other) =>
+  isEqualWith(one, other, (a, b) =>
+    isObject(a) || isObject(b) ? undefined : asTyped(a) === asTyped(b),
+  );
+
+/**
+ * One part of a form, given the `base` that the user started from, `mine` as typed, `theirs` as now
+ * saved, and what this form has `sent` without hearing back. Gives the value to show, or CONFLICT.
+ * In a set, each member is a part of its own. Without a base, any difference is a conflict.
+ */
+export function mergePart({ base, mine, theirs, sent = [], isSet }) {
+  const isTheirs = value => isSameInput(value, theirs);
+  if (isTheirs(mine) || sent.some(isTheirs)) return mine;
+  if (base === undefined) return CONFLICT;
+  if (isTheirs(base)) return mine;
+  if (isSet) return union(difference(theirs, difference(base, mine)), difference(mine, base));
+  return isSameInput(mine, base) ? theirs : CONFLICT;
+}
