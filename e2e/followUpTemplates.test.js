@@ -110,13 +110,13 @@ test('edits survive a restart and a colleague’s save, and old answers keep the
   await phone.sees(/What you typed earlier is back/, '4. Any new bleeding?');
   await owner.patch(`/${path}`, { title: 'Theirs' });
   await phone.tap('Save');
-  await phone.confirm('Save mine');
   await phone.seesNo('Edit template');
 
   await phone.open(`follow-ups/${form.id}`);
   await phone.sees('Bleeding', '=1+1');
   await phone.open(path);
   await phone.sees(
+    'Theirs',
     '5 questions · Version 3',
     'Any new bleeding?',
     'Completed',
@@ -125,7 +125,7 @@ test('edits survive a restart and a colleague’s save, and old answers keep the
   );
   await phone.text('1 · 100%', group(phone, 'Bleeding')).waitFor();
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Export')]);
-  expect(download.suggestedFilename()).toMatch(/^Check \d{4}-\d\d-\d\d\.csv$/);
+  expect(download.suggestedFilename()).toMatch(/^Theirs \d{4}-\d\d-\d\d\.csv$/);
   expect(await fs.readFile(await download.path(), 'utf8')).toMatch(/^\ufeff[^]*"张伟".*"'=1\+1"/);
 
   await send(only(patient));

@@ -8,16 +8,23 @@ import { Button, Fill, Icon, Row, Sheet, Stack, Text } from '../common';
 
 const linesOf = shown => String(shown ?? '').split('\n');
 
-/** Of several lines, those that the other version lacks stand out. */
+/** Of several lines, those that the other version lacks stand out, and the rest are cut short. */
 function Lines({ shown, other }) {
   const { t } = useTranslation();
   const [lines, otherLines] = [linesOf(shown), linesOf(other)];
   if (!lines.some(Boolean)) return <Text color="muted">{t('common.conflict.blank')}</Text>;
-  return lines.map((line, index) => (
-    <Text key={index} variant={lines.length > 1 && !otherLines.includes(line) ? 'strong' : 'body'}>
-      {line}
-    </Text>
-  ));
+  if (lines.length === 1) return <Text>{shown}</Text>;
+  return lines.map((line, index) =>
+    otherLines.includes(line) ? (
+      <Text key={index} color="muted" numberOfLines={1}>
+        {line}
+      </Text>
+    ) : (
+      <Text key={index} variant="strong">
+        {line}
+      </Text>
+    ),
+  );
 }
 
 function Version({ title, shown, other, isChosen, onChoose }) {

@@ -14,10 +14,19 @@ export const isSameInput = (one, other) =>
     isObject(a) || isObject(b) ? undefined : asTyped(a) === asTyped(b),
   );
 
+const haveSameItems = (...lists) =>
+  lists.every(
+    list =>
+      Array.isArray(list) &&
+      list.length === lists[0].length &&
+      list.every((item, at) => item.id && item.id === lists[0][at].id),
+  );
+
 /**
  * One part of a form, given the `base` that the user started from, `mine` as typed, `theirs` as now
  * saved, and what this form has `sent` without hearing back. Gives the value to show, or CONFLICT.
- * In a set, each member is a part of its own. Without a base, any difference is a conflict.
+ * Each member of a set is a part of its own, as is each item of a list whose ids and order are
+ * untouched. Without a base, any difference is a conflict.
  */
 export function mergePart({ base, mine, theirs, sent = [], isSet }) {
   const isTheirs = value => isSameInput(value, theirs);
@@ -25,5 +34,10 @@ export function mergePart({ base, mine, theirs, sent = [], isSet }) {
   if (base === undefined) return CONFLICT;
   if (isTheirs(base)) return mine;
   if (isSet) return union(difference(theirs, difference(base, mine)), difference(mine, base));
-  return isSameInput(mine, base) ? theirs : CONFLICT;
+  if (isSameInput(mine, base)) return theirs;
+  if (!haveSameItems(base, mine, theirs)) return CONFLICT;
+  const items = mine.map((item, at) =>
+    mergePart({ base: base[at], mine: item, theirs: theirs[at] }),
+  );
+  return items.includes(CONFLICT) ? CONFLICT : items;
 }

@@ -37,6 +37,11 @@ const editorSchema = z.preprocess(
   templateSchema,
 );
 
+const toValues = template => ({
+  title: template?.title ?? '',
+  questions: template?.questions.map(toEditable) ?? [toEditable({ id: 'first' })],
+});
+
 function Questions({ form, list, isSaved }) {
   const { t } = useTranslation();
   const isFull = list.fields.length >= QUESTION_LIMIT;
@@ -99,10 +104,7 @@ function TemplateForm({ template }) {
     schema: editorSchema,
     draftKey: `template:${template?.id ?? 'new'}`,
     saved: template,
-    toValues: saved => ({
-      title: saved?.title ?? '',
-      questions: saved?.questions.map(toEditable) ?? [toEditable({ id: 'first' })],
-    }),
+    toValues,
     parts: {
       title: { label: t('followUps.templates.name') },
       questions: {
@@ -116,13 +118,15 @@ function TemplateForm({ template }) {
   const leave = useLeaveGuard(form.hasChanges, form.discardDraft);
   const saveTemplate = useSaveTemplate(template?.id);
 
-  const { getValues, setValue } = form;
+  // A draft stored by 0.1.0 names its base by version, and its rules have no levels.
+  const { base, getValues, setValue } = form;
   useEffect(() => {
+    if (template && getValues('version') === template.version) base.current = toValues(template);
     getValues('questions').forEach((question, index) => {
       if (question.attention.level) return;
       setValue(`questions.${index}.attention`, attentionWithLevels(question, template?.questions));
     });
-  }, [getValues, setValue, template]);
+  }, [base, getValues, setValue, template]);
 
   const save = form.submitWith(async (values, patch) => {
     await saveTemplate(values, patch);
