@@ -1,19 +1,25 @@
 // The server's time and the studio's date. The phone's own clock and zone may both be wrong.
 import dayjs from 'dayjs';
+import findLast from 'lodash/findLast';
 import { DATE_FORMAT } from 'rules/calendar.js';
 import { store } from './index';
 import { clockSynced } from './session';
 
-const clock = () =>
-  store.getState().session.clock ?? {
-    aheadMs: 0,
-    learnedAt: 0,
-    utcOffsetMinutes: dayjs().utcOffset(),
-  };
+const clock = () => store.getState().session.clock ?? { aheadMs: 0, learnedAt: 0 };
 
-export function syncClock({ serverTime, utcOffsetMinutes }) {
+export function syncClock({ serverTime, utcOffsetMinutes, utcOffsets = [] }) {
   const learnedAt = Date.parse(serverTime);
-  store.dispatch(clockSynced({ aheadMs: learnedAt - Date.now(), learnedAt, utcOffsetMinutes }));
+  const offsets = utcOffsets.map(({ since, minutes }) => ({ since: Date.parse(since), minutes }));
+  store.dispatch(
+    clockSynced({ aheadMs: learnedAt - Date.now(), learnedAt, utcOffsetMinutes, offsets }),
+  );
+}
+
+/** A clock that 0.1.0 stored has only one offset. Until the server first answers, the phone's serves. */
+function offsetAt(millis) {
+  const { offsets, utcOffsetMinutes } = clock();
+  const inForce = findLast(offsets, ({ since }) => since <= millis);
+  return inForce?.minutes ?? utcOffsetMinutes ?? dayjs(millis).utcOffset();
 }
 
 /** Converts a time on the phone's clock to the server's. */
@@ -22,8 +28,10 @@ export const onServerClock = moment => moment + clock().aheadMs;
 /** Never before the server last told the time, even if the phone's clock has since been set back. */
 export const serverNow = () => Math.max(onServerClock(Date.now()), clock().learnedAt);
 
-/** A moment as the studio's wall clock shows it, for formatting. */
-export const studioTime = (moment = serverNow()) =>
-  dayjs.utc(moment).add(clock().utcOffsetMinutes, 'minute');
+/** A moment as the studio's wall clock shows it then, for formatting. */
+export function studioTime(moment = serverNow()) {
+  const utc = dayjs.utc(moment);
+  return utc.add(offsetAt(utc.valueOf()), 'minute');
+}
 
 export const studioToday = () => studioTime().format(DATE_FORMAT);

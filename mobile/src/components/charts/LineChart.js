@@ -1,4 +1,5 @@
 // Values over time, placed by when they were taken, with dashed threshold lines.
+import dayjs from 'dayjs';
 import { t } from 'i18next';
 import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
@@ -22,7 +23,9 @@ const LABEL = {
 };
 
 const millis = moment => new Date(moment).getTime();
-const midnightBefore = at => at - studioTime(at).diff(studioTime(at).startOf('day'));
+// The axis runs by the studio's wall clock, on which every day is 24 hours long.
+const onAxis = moment => studioTime(moment).valueOf();
+const midnightBefore = place => dayjs.utc(place).startOf('day').valueOf();
 
 function describeSeries({ name, points }) {
   const values = points.map(({ value }) => value);
@@ -38,7 +41,7 @@ function describeSeries({ name, points }) {
 
 function Plot({ width, series, thresholds, from, to, covers = [] }) {
   const all = series.flatMap(({ points }) => points);
-  const times = all.map(({ at }) => at).concat([from, to].filter(Boolean).map(millis));
+  const times = [...all.map(({ at }) => at), from, to].filter(Boolean).map(onAxis);
   const span = timeSpan(Math.min(...times), Math.max(...times));
   const ticks = valueTicks([...all.map(({ value }) => value), ...thresholds, ...covers]);
   const [left, right, bottom] = [MARGIN.left, width - MARGIN.right, HEIGHT - MARGIN.bottom];
@@ -63,7 +66,7 @@ function Plot({ width, series, thresholds, from, to, covers = [] }) {
           <G key={day}>
             <Line x1={at} x2={at} y1={bottom} y2={bottom + space.xs} stroke={colors.outline} />
             <SvgText {...LABEL} x={at} y={HEIGHT - space.xs} textAnchor="middle">
-              {studioTime(day).format(t('common.formats.day'))}
+              {dayjs.utc(day).format(t('common.formats.day'))}
             </SvgText>
           </G>
         );
@@ -75,7 +78,11 @@ function Plot({ width, series, thresholds, from, to, covers = [] }) {
         <ChartLine
           key={name}
           look={LINE_LOOKS[index]}
-          points={points.map(({ at, value, isFlagged }) => ({ x: x(at), y: y(value), isFlagged }))}
+          points={points.map(({ at, value, isFlagged }) => ({
+            x: x(onAxis(at)),
+            y: y(value),
+            isFlagged,
+          }))}
         />
       ))}
     </Svg>
