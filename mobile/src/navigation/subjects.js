@@ -5,6 +5,7 @@
 //   useLiveUpdates  a hook that applies live events to the cache
 //   useBadges       a hook that returns {TabName: count}; the counts for one tab add up
 //   screenForAlert  a notification's ids => [screen, params]; the first subject to answer wins
+import mapValues from 'lodash/mapValues';
 import audit from '../screens/audit';
 import broadcasts from '../screens/broadcasts';
 import concerns from '../screens/concerns';
@@ -19,6 +20,7 @@ import records from '../screens/records';
 import settings from '../screens/settings';
 import tags from '../screens/tags';
 import teamChat from '../screens/teamChat';
+import { pausedUnlessInFront } from './pausedUnlessInFront';
 
 export const SUBJECT_MODULES = [
   concerns,
@@ -39,4 +41,7 @@ export const SUBJECT_MODULES = [
 
 export const TABS = SUBJECT_MODULES.map(({ tab }) => tab).filter(Boolean);
 
-export const STUDIO_SCREENS = Object.assign({}, ...SUBJECT_MODULES.map(({ screens }) => screens));
+export const STUDIO_SCREENS = mapValues(
+  Object.assign({}, ...SUBJECT_MODULES.map(({ screens }) => screens)),
+  screen => ({ ...screen, component: pausedUnlessInFront(screen.component) }),
+);

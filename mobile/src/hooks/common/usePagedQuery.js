@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from './useQuery';
 
 export const itemsOf = data => data.pages.flatMap(page => page.items);
 
