@@ -51,3 +51,26 @@ test('the owner reads in Me who opened, imported and deleted which file', async 
   await phone.seesNo('Imported patient files');
   await phone.sees('Opened the file', /^Nurse Wu · Today/);
 });
+
+test('the owner picks an archived patient, and sees which of two namesakes archived them', async () => {
+  const { owner, addMember, addPatient } = await createClinic(server);
+  const [wu, otherWu] = [await addMember(), await addMember()];
+  await addPatient({ name: 'Li Na' });
+  const { id } = await addPatient();
+  await wu.patch(`/patients/${id}`, { status: 'archived' });
+  await otherWu.patch(`/patients/${id}`, { status: 'active' });
+  await wu.patch(`/patients/${id}`, { status: 'archived' });
+
+  const phone = await phones.of(owner, { path: 'audit' });
+  await phone.tap('One patient');
+  await phone.page.getByRole('dialog').waitFor();
+  await phone.tap('Archived (1)');
+  await phone.tap(/Zhang Wei/);
+  await phone.seesNo(/^Li Na/);
+  await phone.sees('Archived the file', 'Restored the file from the archive', /^Dr Lin · /);
+  await phone.seesNo('Changed patient details');
+
+  await phone.tap('Restored');
+  await phone.seesNo(new RegExp(wu.user.email));
+  await phone.sees(new RegExp(`^Nurse Wu \\(${otherWu.user.email}\\)`));
+});

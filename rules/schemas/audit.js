@@ -1,7 +1,17 @@
 import { z } from 'zod';
 import { id, optional, pageQuery } from './fields.js';
 
-export const AUDIT_ACTIONS = ['opened', 'created', 'imported', 'changed', 'exported', 'deleted'];
+export const AUDIT_ACTIONS = [
+  'opened',
+  'created',
+  'imported',
+  'changed',
+  'retracted',
+  'archived',
+  'restored',
+  'exported',
+  'deleted',
+];
 
 export const auditQuery = pageQuery.extend({
   patientId: optional(id),

@@ -11,9 +11,17 @@ import { deletePatient } from '../services/patients/deletion.js';
 import { createPatient, updatePatient } from '../services/patients/editing.js';
 import { renewInviteCode } from '../services/patients/linking.js';
 import { getPatient, listPatients } from '../services/patients/reading.js';
-import { changes, foundAfter, NO_ENTRY, opens, PATIENT_IN_PATH } from './core/audit.js';
+import { changes, edits, foundAfter, NO_ENTRY, opens, PATIENT_IN_PATH } from './core/audit.js';
 import { get, patch, post, remove } from './core/route.js';
 import { READ_ONLY } from './core/transactions.js';
+
+const ACTION_OF_STATUS = { archived: 'archived', active: 'restored' };
+
+const PATIENT_EDIT = edits('details', PATIENT_IN_PATH, {
+  read: getPatient,
+  fields: [...Object.keys(patientSchema.shape), 'status'],
+  actionFor: (field, value) => (field === 'status' ? ACTION_OF_STATUS[value] : 'changed'),
+});
 
 export default [
   get('/patients', {
@@ -54,7 +62,7 @@ export default [
   patch('/patients/:id', {
     summary: 'Edit a patient; archiving cancels their open follow-ups',
     body: patientPatchSchema,
-    audit: changes('details', PATIENT_IN_PATH),
+    audit: PATIENT_EDIT,
     handle: (scope, { id, body }) => updatePatient(scope, id, body),
   }),
   remove('/patients/:id', {

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import truncate from 'lodash/truncate';
 import { ageOn, DATE_FORMAT, daysBetween } from 'rules/calendar.js';
 import { phoneSuffix } from 'rules/phone.js';
+import { matchKey } from 'rules/text.js';
 import { studioTime, studioToday } from '../store/studioClock';
 
 const HALF_A_YEAR = 183;
@@ -49,6 +50,14 @@ export const identifyPatient = patient => joinDetails(patient.name, describePati
 /** For a header, where a long name must not push out what follows it. */
 export const identifyBriefly = patient =>
   identifyPatient({ ...patient, name: truncate(patient.name, { length: 24, omission: '…' }) });
+
+/** A member's name, and their e-mail address unless they alone bear that name in the `team`. */
+export function identifyMember({ id, displayName: name, email }, team) {
+  const bearers = team.filter(({ displayName }) => matchKey(displayName) === matchKey(name));
+  const isUnique = bearers.length > 0 && bearers.every(bearer => bearer.id === id);
+  const address = email ?? team.find(member => member.id === id)?.email;
+  return isUnique || !address ? name : `${name} (${address})`;
+}
 
 /** Options for a picker, labelled by the texts under `path`. */
 export const optionsFrom = (values, path) =>

@@ -42,7 +42,7 @@ test('the trail says who did what to which file and when, and nothing of its con
     'Nurse Wu changed consultation',
     'Dr Lin changed records',
     'Nurse Wu changed readings',
-    'Dr Lin changed details',
+    'Dr Lin archived details',
   ]);
   expect(await entriesOf(owner, '?action=opened')).toEqual(['Nurse Wu opened']);
   expect((await owner.get('/audit?limit=1')).items).toEqual([
@@ -51,7 +51,8 @@ test('the trail says who did what to which file and when, and nothing of its con
       at: expect.stringMatching(/^2030-03-05T02:0/),
       userId: owner.user.id,
       userName: 'Dr Lin',
-      action: 'changed',
+      userEmail: owner.user.email,
+      action: 'archived',
       part: 'details',
       patientId: id,
       patientCount: 1,

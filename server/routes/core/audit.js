@@ -2,6 +2,7 @@
 //
 // A rule names its patients by a finder, whose `find(scope, input)` gives their ids. In a change it
 // is asked before the route's work. One that `isAfter` is asked later, with {result, startedAt} too.
+import isEqual from 'lodash/isEqual.js';
 import { addAuditEntry } from '../../services/audit/entries.js';
 import { openingsOf } from '../../services/audit/openings.js';
 import { patientsInBacklog } from '../../services/followUps/backlog.js';
@@ -23,6 +24,31 @@ export const changes = (part, { find, isAfter }, action = 'changed') => ({
       { action, part },
       earlier || (await find(scope, input, { result, startedAt })),
     );
+    return result;
+  },
+});
+
+const comparable = value => (Array.isArray(value) ? value.toSorted() : value);
+
+/**
+ * For an edit that may alter nothing, as when a later one has overtaken it. The route's result is
+ * compared in `fields` with what `read(scope, id)` gave before. Each action that
+ * `actionFor(field, value)` names for the altered ones gets an entry. If none is altered, the
+ * caller has only been shown the result, which is an opening.
+ */
+export const edits = (part, { find }, { read, fields, actionFor = () => 'changed' }) => ({
+  isChange: true,
+  async around(scope, input, handle) {
+    const before = await read(scope, input.id);
+    const result = await handle();
+    const patientIds = await find(scope, input, { result });
+    const actions = fields
+      .filter(field => !isEqual(comparable(before[field]), comparable(result[field])))
+      .map(field => actionFor(field, result[field]));
+    for (const action of new Set(actions)) await addAuditEntry(scope, { action, part }, patientIds);
+    if (actions.length === 0) {
+      scope.afterCommit(() => openingsOf(scope).note(scope, input.id, () => patientIds));
+    }
     return result;
   },
 });

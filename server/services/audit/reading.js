@@ -38,7 +38,8 @@ export async function listAuditEntries(scope, { patientId, action, ...page }) {
   return scope.auditEntries.page(
     {
       columns: `audit_entries.id, at, userId, userName, action, part, fileId AS patientId,
-        fileCount AS patientCount, ${PATIENT_CARD_COLUMNS}`,
+        fileCount AS patientCount, ${PATIENT_CARD_COLUMNS},
+        (SELECT email FROM users WHERE users.id = audit_entries.userId) AS userEmail`,
       join: joinPatient('audit_entries'),
       match: patientId ? { id: await entryIdsAbout(scope, patientId, filter, page) } : filter,
       ...NEWEST_FIRST,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { describePatient, formatDayAndTime, joinDetails } from '../../i18n/format';
+import { describePatient, formatDayAndTime, identifyMember, joinDetails } from '../../i18n/format';
 import { Card, Fill, Icon, Row, Text } from '../common';
 import { describeAction, nameOfFile } from './wording';
 
@@ -8,13 +8,17 @@ const ICONS = {
   created: 'account-plus-outline',
   imported: 'file-import-outline',
   changed: 'pencil-outline',
+  retracted: 'format-strikethrough-variant',
+  archived: 'archive-outline',
+  restored: 'archive-arrow-up-outline',
   exported: 'file-export-outline',
   deleted: 'delete-outline',
 };
 
-export function AuditRow({ entry, onPress }) {
+export function AuditRow({ entry, team, onPress }) {
   const { t } = useTranslation();
-  const { action, at, userName, patientId, patient, patientCount } = entry;
+  const { action, at, userId, userName, userEmail, patientId, patient, patientCount } = entry;
+  const member = { id: userId, displayName: userName, email: userEmail };
   return (
     <Card onPress={() => onPress(entry)}>
       <Row gap="smd">
@@ -27,7 +31,7 @@ export function AuditRow({ entry, onPress }) {
               : t('audit.patients', { count: patientCount })}
           </Text>
           <Text variant="detail" color="muted">
-            {joinDetails(userName, formatDayAndTime(at))}
+            {joinDetails(identifyMember(member, team), formatDayAndTime(at))}
           </Text>
         </Fill>
         {!patientId && <Icon name="chevron-right" />}

@@ -13,11 +13,21 @@ import {
   SearchBar,
   Sheet,
 } from '../common';
+import { PatientFilters, useFilterOptions } from './PatientFilters';
 
-/** A sheet that picks active patients: several into `ids` and `onChange`, or one into `onPickOne`. */
-export function PatientPicker({ title, ids = [], onChange, onPickOne, onClose }) {
+function ArchiveFilter(props) {
+  const { status } = useFilterOptions();
+  return status.length > 0 && <PatientFilters options={{ status }} {...props} />;
+}
+
+/**
+ * A sheet that picks patients: several into `ids` and `onChange`, or one into `onPickOne`.
+ * They are the active ones, unless it `offersArchived` too.
+ */
+export function PatientPicker({ title, ids = [], onChange, onPickOne, offersArchived, onClose }) {
   const { t } = useTranslation();
   const [q, setQ] = useState(undefined);
+  const [filters, setFilters] = useState({});
 
   function renderItem(patient) {
     const item = {
@@ -54,8 +64,9 @@ export function PatientPicker({ title, ids = [], onChange, onPickOne, onClose })
       <Inset>
         <SearchBar label={t('patients.search')} onSearch={setQ} />
       </Inset>
+      {offersArchived && <ArchiveFilter filters={filters} onChange={setFilters} />}
       <PagedList
-        query={usePatients({ q })}
+        query={usePatients({ q, ...filters })}
         renderItem={renderItem}
         empty={<EmptyState icon="account-search-outline" title={t('patients.noMatch')} />}
       />

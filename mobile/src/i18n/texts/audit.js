@@ -6,17 +6,26 @@ export default {
     created: ['Added', '新建'],
     imported: ['Imported', '导入'],
     changed: ['Changed', '修改'],
+    retracted: ['Retracted', '作废'],
+    archived: ['Archived', '归档'],
+    restored: ['Restored', '恢复'],
     exported: ['Exported', '导出'],
     deleted: ['Deleted', '删除'],
   },
   summary: ['{{action}} {{part}}', '{{action}}{{part}}'],
-  // In place of `summary`: a reply or a reminder alters nothing that was there.
+  // In place of `summary`, where that would mislead: a reply alters nothing that was there.
   changed: {
     consultation: ['Handled the consultation', '处理咨询'],
     concerns: ['Handled concerns', '处理关注事项'],
     followUps: ['Handled follow-ups', '处理随访'],
     notices: ['Followed up a notice', '跟进群发通知'],
   },
+  retracted: {
+    records: ['Retracted a condition record', '作废病情记录'],
+    readings: ['Retracted a reading', '作废测量数据'],
+  },
+  archived: { details: ['Archived the file', '将患者归档'] },
+  restored: { details: ['Restored the file from the archive', '将患者从归档中恢复'] },
   parts: {
     file: ['the file', '档案'],
     files: ['patient files', '档案'],

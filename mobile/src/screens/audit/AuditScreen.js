@@ -7,6 +7,7 @@ import { nameOfFile } from '../../components/audit/wording';
 import { Chip, ChipGroup, EmptyState, PagedList, Screen } from '../../components/common';
 import { PatientPicker } from '../../components/patients/PatientPicker';
 import { useAuditEntries } from '../../hooks/audit/useAudit';
+import { useTeam } from '../../hooks/studios/useTeam';
 
 export function AuditScreen() {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function AuditScreen() {
   const [isPicking, setIsPicking] = useState(false);
   const [openEntry, setOpenEntry] = useState(null);
   const entries = useAuditEntries({ action, patientId: file?.patientId });
+  const team = useTeam();
   const nothing = action || file ? 'noMatch' : 'empty';
 
   function closeSheet() {
@@ -52,7 +54,7 @@ export function AuditScreen() {
       <PagedList
         query={entries}
         renderItem={entry => (
-          <AuditRow entry={entry} onPress={entry.patientId ? narrowTo : setOpenEntry} />
+          <AuditRow entry={entry} team={team} onPress={entry.patientId ? narrowTo : setOpenEntry} />
         )}
         empty={
           <EmptyState
@@ -64,6 +66,7 @@ export function AuditScreen() {
       />
       {isPicking && (
         <PatientPicker
+          offersArchived
           title={t('audit.pickPatient')}
           onPickOne={patient => narrowTo({ patientId: patient.id, patient })}
           onClose={closeSheet}
