@@ -54,9 +54,12 @@ export const queriesOf = subject => ({ queryKey: [checkSubject(subject)] });
 const reloadMatching = filter =>
   Promise.all(queryClient.getQueryCache().findAll(filter).map(reloadQuery));
 
-/** Reloads a subject's queries whose params pass: now if on screen, otherwise when next shown. */
+/** Reloads a subject's queries that pass `test(params, data)`: now if on screen, or when next shown. */
 export const reloadWhere = (subject, test) =>
-  reloadMatching({ ...queriesOf(subject), predicate: ({ queryKey }) => test(queryKey[1] ?? {}) });
+  reloadMatching({
+    ...queriesOf(subject),
+    predicate: ({ queryKey, state }) => test(queryKey[1] ?? {}, state.data),
+  });
 
 /** With a patient, leaves out the queries that are about another one. */
 export const reloadSubjects = (subjects, patientId) =>

@@ -6,7 +6,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { badgeText, Icon } from '../components/common';
+import { Icon } from '../components/common';
+import { BADGE_MAX, badgeText } from '../components/common/Badge';
 import { NotificationsBanner } from '../components/notifications/NotificationsBanner';
 import { colors, sizes, space, type } from '../config/theme';
 import { useLiveConnection } from '../hooks/common/useLiveConnection';
@@ -62,7 +63,6 @@ export function HomeTabs({ navigation }) {
         tabBarInactiveTintColor: colors.onPrimaryMuted,
         tabBarStyle: [styles.bar, { height: sizes.tabBar + bottom }],
         tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: styles.badge,
       }}
     >
       {TABS.map(({ name, title, icon, component }) => (
@@ -73,6 +73,7 @@ export function HomeTabs({ navigation }) {
           options={{
             title: t(title),
             tabBarBadge: badgeText(badges[name]),
+            tabBarBadgeStyle: [styles.badge, badges[name] > BADGE_MAX && styles.wideBadge],
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} color={color} />
             ),
@@ -93,6 +94,9 @@ const styles = StyleSheet.create({
   // "Consultations" needs the item's padding too on a narrow phone.
   label: { ...type.tab, maxWidth: sizes.tabMin, marginHorizontal: -space.xs },
   badge: {
+    fontFamily: type.tag.fontFamily,
+    fontSize: type.tag.fontSize,
+    fontWeight: type.tag.fontWeight,
     end: -space.smd,
     backgroundColor: colors.danger,
     color: colors.onPrimary,
@@ -100,4 +104,6 @@ const styles = StyleSheet.create({
     outlineWidth: sizes.line,
     outlineStyle: 'solid',
   },
+  // The bar cuts a badge to its icon's width, which is too narrow for "99+".
+  wideBadge: { minWidth: sizes.chip, end: -space.lg },
 });

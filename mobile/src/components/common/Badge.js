@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../../config/theme';
 import { Text } from './Text';
 
-export const badgeText = count => (count > 99 ? '99+' : count || undefined);
+export const BADGE_MAX = 99;
+
+export const badgeText = count => (count > BADGE_MAX ? `${BADGE_MAX}+` : count || undefined);
 
 /** A count in a wine pill; nothing for zero. `label` says what is counted. */
 export function Badge({ count, label }) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { describePatient } from '../../i18n/format';
 import { ChatBubble } from '../chat/ChatBubble';
-import { Card, Text } from '../common';
+import { Card, Pill, Row, Text } from '../common';
 
 function PatientLinkCard({ patient }) {
   const { t } = useTranslation();
@@ -23,6 +23,11 @@ function PatientLinkCard({ patient }) {
       <Text variant="detail" color="muted">
         {describePatient(patient)}
       </Text>
+      {patient.status === 'archived' && (
+        <Row>
+          <Pill icon="archive-outline" label={t('patients.archived')} />
+        </Row>
+      )}
       <Text variant="label" color="primary">
         {t('teamChat.openFile')}
       </Text>
@@ -30,11 +35,11 @@ function PatientLinkCard({ patient }) {
   );
 }
 
-export const ChatEntry = memo(function Entry({ message, isGroup, ...actions }) {
+export const ChatEntry = memo(function Entry({ message, senderName, isGroup, ...actions }) {
   const isMine = message.senderId === useMe().id;
   return (
     <ChatBubble
-      message={message}
+      message={{ ...message, senderName }}
       look={isMine ? 'ours' : 'theirs'}
       showsSender={isGroup && !isMine}
       {...actions}

@@ -1,11 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import sumBy from 'lodash/sumBy';
+import { useMemo } from 'react';
 import { SUBJECTS } from 'rules/subjects.js';
 import { queryClient } from '../../api/queryClient';
 import * as api from '../../api/teamChat';
-import { joinNames } from '../../i18n/format';
+import { identifyMember, joinNames } from '../../i18n/format';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
+import { useQuery } from '../common/useQuery';
+import { useTeam } from '../studios/useTeam';
 
 const LIST_KEY = [SUBJECTS.conversations];
 
@@ -26,10 +28,16 @@ export const useConversation = conversationId =>
 export const useStartConversation = () =>
   useAction(api.startConversation, { reloads: [SUBJECTS.conversations] });
 
-/** Gives conversation => its title, or else the other members' names. */
-export function useConversationName() {
+/** What a conversation and its members are called, with members of one name told apart. */
+export function useChatNames({ title, members }) {
   const me = useMe();
-  return ({ title, members }) =>
-    title ??
-    joinNames(members.filter(({ id }) => id !== me.id).map(({ displayName }) => displayName));
+  const team = useTeam();
+  return useMemo(() => {
+    const nameOf = member => identifyMember(member, [...team, ...members]);
+    const others = members.filter(({ id }) => id !== me.id);
+    return {
+      name: title ?? joinNames(others.map(nameOf)),
+      nameOfSender: ({ senderId, senderName }) => nameOf({ id: senderId, displayName: senderName }),
+    };
+  }, [title, members, team, me.id]);
 }

@@ -12,4 +12,14 @@ export function putChatMessage(message) {
   reloadSubjects([SUBJECTS.conversations]);
 }
 
-export const useLiveChat = () => useLiveEvent('chat:message', putChatMessage);
+const hasCardOf = (patientId, { pages }) =>
+  pages.some(({ items }) => items.some(message => message.patientId === patientId));
+
+export function useLiveChat() {
+  useLiveEvent('chat:message', putChatMessage);
+  useLiveEvent('data:changed', ({ subjects, patientId }) => {
+    if (!patientId || !subjects.includes(SUBJECTS.patients)) return;
+    // Messages that are still on their way may hold the card as it was.
+    reloadWhere(SUBJECTS.chatMessages, (_params, data) => !data || hasCardOf(patientId, data));
+  });
+}

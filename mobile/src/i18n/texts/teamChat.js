@@ -12,6 +12,7 @@ export default {
   colleagues: ['Colleagues', '同事'],
   pickHint: ['Pick one, or several for a group.', '选择一位为私聊，选择多位为群聊。'],
   groupName: ['Group name', '群名称'],
+  members: ['Group members', '群成员'],
   start: ['Start chat', '开始聊天'],
   preview: ['{{name}}: {{text}}', '{{name}}：{{text}}'],
   noMessages: ['No messages yet', '暂无消息'],

@@ -14,10 +14,13 @@ import {
 } from '../../components/common';
 import { PatientPicker } from '../../components/patients/PatientPicker';
 import { ChatEntry } from '../../components/teamChat/ChatEntry';
+import { GroupMembersSheet } from '../../components/teamChat/GroupMembersSheet';
 import { useChatMessages } from '../../hooks/teamChat/useChatMessages';
-import { useConversation, useConversationName } from '../../hooks/teamChat/useConversations';
+import { useChatNames, useConversation } from '../../hooks/teamChat/useConversations';
 
-function Room({ conversation }) {
+const UNKNOWN = { members: [] };
+
+function Room({ conversation, nameOfSender }) {
   const { t } = useTranslation();
   const { id, isGroup, memberIds } = conversation;
   const { query, messages, place, reading, firstNewId, send, retry, discard } =
@@ -25,9 +28,15 @@ function Room({ conversation }) {
   const [isPicking, setIsPicking] = useState(false);
   const renderMessage = useCallback(
     message => (
-      <ChatEntry message={message} isGroup={isGroup} onRetry={retry} onDiscard={discard} />
+      <ChatEntry
+        message={message}
+        senderName={nameOfSender(message)}
+        isGroup={isGroup}
+        onRetry={retry}
+        onDiscard={discard}
+      />
     ),
-    [isGroup, retry, discard],
+    [isGroup, nameOfSender, retry, discard],
   );
 
   function sendCard(patient) {
@@ -95,15 +104,33 @@ export function ChatRoomScreen({
 }) {
   const { t } = useTranslation();
   const query = useConversation(conversationId);
-  const nameOf = useConversationName();
   const { data } = query;
+  const { name, nameOfSender } = useChatNames(data ?? UNKNOWN);
+  const [showsMembers, setShowsMembers] = useState(false);
+  const group = data?.isGroup && {
+    subtitle: t('teamChat.memberCount', { count: data.memberIds.length }),
+    actions: [
+      {
+        label: t('teamChat.members'),
+        icon: 'account-group-outline',
+        onPress: () => setShowsMembers(true),
+      },
+    ],
+  };
   return (
-    <Screen
-      title={data ? nameOf(data) : t('teamChat.title')}
-      subtitle={data?.title && nameOf({ members: data.members.filter(({ hasLeft }) => !hasLeft) })}
-    >
+    <Screen title={data ? name : t('teamChat.title')} {...group}>
       <QueryView query={query}>
-        {conversation => <Room key={conversationId} conversation={conversation} />}
+        {conversation => (
+          <>
+            <Room key={conversationId} conversation={conversation} nameOfSender={nameOfSender} />
+            {showsMembers && (
+              <GroupMembersSheet
+                conversation={conversation}
+                onClose={() => setShowsMembers(false)}
+              />
+            )}
+          </>
+        )}
       </QueryView>
     </Screen>
   );
