@@ -14,8 +14,8 @@ const server = serverForThisFile();
 
 // Who got a notice is kept with the broadcast, team chat is private, and the others are derived.
 const NOT_IN_THE_FILE = ['receipts', 'chatMessages', 'enrolments', 'worklistEntries'];
-// This changes when a member merely reads a thread.
-const BOOKKEEPING = ['revision'];
+// These change when a member merely reads a thread, or the news that their edit was overtaken.
+const BOOKKEEPING = ['revision', 'awaitsWriter'];
 
 /** Every row that belongs to a patient, as {patientId, id, text}. */
 async function rowsOfFiles(scope) {
