@@ -14,12 +14,12 @@ export const createLocalPushGateway = realtime => ({
 export const wantsAnyOf = (member, topics) =>
   [topics].flat().some(topic => wantsNotification(member, topic));
 
-function pushToSockets({ runtime }, members, ids) {
+function pushToSockets({ runtime }, members, alert) {
   const devices = members.flatMap(({ id: userId, pushTokens }) =>
     pushTokens.map(pushToken => ({ userId, pushToken })),
   );
   return (
-    devices.length > 0 && runtime.pushGateway.send(devices, { text: NOTIFICATION_TEXT, data: ids })
+    devices.length > 0 && runtime.pushGateway.send(devices, { text: NOTIFICATION_TEXT, ...alert })
   );
 }
 
@@ -34,7 +34,7 @@ const forGateway = (members, ids, step) => ({
 
 /** Pushes a step of escalation, {stepId, patientId}, whose POST is stored with the current write. */
 export async function pushStep(scope, step, members, ids) {
-  scope.afterCommit(() => pushToSockets(scope, members, ids));
+  scope.afterCommit(() => pushToSockets(scope, members, { data: ids, isUrgent: true }));
   if (goesToGateway(scope, members)) await enqueue(scope, [forGateway(members, ids, step)]);
 }
 
@@ -51,7 +51,7 @@ export function alertMembers(scope, topics, ids, userIds) {
         member.id !== scope.callerId && (userIds || !member.away) && wantsAnyOf(member, topics),
     );
     await Promise.all([
-      pushToSockets(later, members, ids),
+      pushToSockets(later, members, { data: ids }),
       goesToGateway(later, members) &&
         later.write(() => enqueue(later, [forGateway(members, ids)])),
     ]);

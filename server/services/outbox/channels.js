@@ -22,10 +22,12 @@ const mail = {
 const gateway = {
   setting: 'pushUrl',
   timeoutMs: 10000,
-  compose: (_scope, { id, content }, { members, concernId }) => ({
+  compose: (_scope, { id, content, stepId }, { members, concernId }) => ({
     id,
     text: NOTIFICATION_TEXT,
     data: content.ids.concernId && concernId ? { ...content.ids, concernId } : content.ids,
+    // Only an urgent concern has steps.
+    ...(stepId && { isUrgent: true }),
     recipients: sortBy(members, 'id').map(({ id: userId, pushTokens }) => ({ userId, pushTokens })),
   }),
   async send({ settings }, body, signal) {
