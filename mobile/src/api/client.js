@@ -20,15 +20,23 @@ http.interceptors.request.use(config => {
 export const authenticateRequests = session => keepSignedIn(http, session);
 
 // Anything but our own JSON, such as a Wi-Fi portal's page, means that our server did not answer.
-const unreachable = () =>
-  Object.assign(new Error('unreachable'), { code: 'unreachable', isTemporary: true });
+const unreachable = details =>
+  Object.assign(new Error('unreachable'), { code: 'unreachable', isTemporary: true }, details);
+
+// React Native gives only the system's words for a failure, in place of the answer's text:
+// Android's exception, or iOS's sentence in the app's language. A browser gives nothing.
+const ABOUT_CERTIFICATE = /CertPathValidator|Chain validation failed|certificate[: ]|证书/i;
+
+// Reading the text throws if a file was asked for.
+const isCertificateRefused = xhr => !xhr?.responseType && ABOUT_CERTIFICATE.test(xhr?.responseText);
 
 // A request for a file gets its refusal as a file too.
 const bodyOf = ({ data, config }) =>
   config.responseType === 'blob' ? new Response(data).json().catch(() => null) : data;
 
-async function asApiError({ response }) {
-  const body = response && (await bodyOf(response));
+async function asApiError({ response, request: xhr }) {
+  if (!response) return unreachable({ isCertificateRefused: isCertificateRefused(xhr) });
+  const body = await bodyOf(response);
   if (!body?.code) return unreachable();
   return Object.assign(new Error(), body, {
     status: response.status,

@@ -5,7 +5,10 @@ export const connectionSlice = createSlice({
   initialState: {
     // Our server does not answer, whatever the device thinks of its network.
     isOffline: false,
+    isCertificateRefused: false,
     isSocketDown: false,
+    // Android would not start the service behind "Stay reachable".
+    hasServiceFailed: false,
     isStorageFailing: false,
     // {screenKey, updatedAt} of each view whose data cannot be refreshed, by the view's id.
     shownData: {},

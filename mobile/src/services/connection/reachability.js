@@ -26,9 +26,9 @@ export function watchConnection(onReturn) {
     stopProbing();
     const own = (awaitedProbe = request(PROBE));
     // Any answer, to this request or another, ends the wait.
-    own.catch(() => {
+    own.catch(({ isCertificateRefused = false }) => {
       if (awaitedProbe !== own) return;
-      report({ isOffline: true });
+      report({ isOffline: true, isCertificateRefused });
       timer = setTimeout(() => probe(failures + 1), backoffMs(failures));
     });
   }

@@ -5,3 +5,6 @@ export const secureStorage = window.localStorage;
 export function watchSecureStorage(key, onChange) {
   window.addEventListener('storage', event => event.key === key && onChange(event.newValue));
 }
+
+/** Only Android has a Keystore. */
+export const getKeystoreFailure = () => null;
