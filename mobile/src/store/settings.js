@@ -13,4 +13,11 @@ export const { settingsChanged } = settingsSlice.actions;
 
 export const selectIsAppLockOn = state => Boolean(state.settings.isAppLockOn);
 
+export const selectMembership = ({ session: { user } }) =>
+  user?.studioId ? `${user.id} ${user.studioId}` : null;
+
+/** The choice is one member's in one studio, so it does not pass to the next to sign in. */
+export const selectStaysReachable = state =>
+  Boolean(selectMembership(state)) && state.settings.staysReachableFor === selectMembership(state);
+
 export const selectServerAddress = state => state.settings.serverAddress ?? DEFAULT_SERVER_ADDRESS;

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { updateMe } from '../../api/accounts';
-import { hasNotificationPermission, showNotification } from '../../services/push/notifications';
+import { showAlerts } from '../../services/push/alerts';
+import { hasNotificationPermission } from '../../services/push/notifications';
 import { pushGateway } from '../../services/push/pushGateway';
 import { useIsAppActive } from '../common/useIsInFront';
 import { useLiveEvent } from '../common/useLiveEvent';
 import { useLockState } from '../lock/useLockState';
+import { useStayReachableOffer } from './useStayReachable';
 
 /** Gives the server this device's token. True while notifications are refused. */
 function usePushRegistration() {
@@ -35,16 +36,10 @@ function usePushRegistration() {
 
 /** Shows alerts, and hands a tapped one's ids to `onOpen` once unlocked. True if they are refused. */
 export function usePushAlerts(onOpen) {
-  const { t } = useTranslation();
   const isOpen = useLockState() === 'open';
 
-  useEffect(
-    () =>
-      pushGateway.onReceive(({ data }) =>
-        showNotification({ title: t('notifications.text'), data }).catch(() => {}),
-      ),
-    [t],
-  );
+  useEffect(showAlerts, []);
+  useStayReachableOffer();
   useEffect(() => {
     if (isOpen) return pushGateway.openFromNotification(onOpen);
   }, [isOpen, onOpen]);

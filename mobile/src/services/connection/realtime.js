@@ -6,14 +6,14 @@ import { selectServerAddress } from '../../store/settings';
 import { onNetworkChange } from '../device/network';
 import { leaveStudio, renewTokens } from '../session';
 import { getTokens } from '../session/tokens';
+import { shared } from './shared';
 
 const RETRY_AFTER_REFUSAL_MS = 3000;
 
 const events = createEmitter();
 let socket = null;
 
-/** Connects, and returns the function that disconnects. */
-function open() {
+function connect() {
   const [, origin, path] = /^(\w+:\/\/[^/]+)(.*)$/.exec(selectServerAddress(store.getState()));
   const own = io(origin, {
     path: `${path}/socket.io`,
@@ -50,6 +50,16 @@ function open() {
     stopWatching();
     own.close();
   };
+}
+
+const holdSocket = shared(connect);
+
+/** Keeps the one socket connected until the returned function is called. */
+function open() {
+  const release = holdSocket();
+  // Whoever comes to an open socket has missed its events, and catches up as after a reconnection.
+  if (socket.connected) events.emit('online');
+  return release;
 }
 
 export const realtime = {

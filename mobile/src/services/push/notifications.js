@@ -1,18 +1,17 @@
 // The phone's own notifications.
+import isEmpty from 'lodash/isEmpty';
 import once from 'lodash/once';
-import notifee, {
-  AndroidImportance,
-  AuthorizationStatus,
-  EventType,
-} from 'react-native-notify-kit';
+import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit';
 import { v4 as uuid } from 'uuid';
+import { createChannels, onChannel } from './channels';
 import { listenForTaps, relayTap } from './notificationTaps';
 
 let lastTappedId = null;
 
 // The tap that starts the app can be reported both as an event and as the initial notification.
 function relayOnce({ id, data }) {
-  if (id !== lastTappedId) relayTap(data);
+  // The ongoing notification has no ids, and only opens the app.
+  if (id !== lastTappedId && !isEmpty(data)) relayTap(data);
   lastTappedId = id;
 }
 
@@ -30,23 +29,23 @@ const relayInitialTap = once(async () => {
 const isAllowed = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-export const requestNotificationPermission = async () =>
-  isAllowed(await notifee.requestPermission());
+export async function requestNotificationPermission() {
+  // So that their sounds can be chosen in the system's settings before the first alert.
+  await createChannels();
+  return isAllowed(await notifee.requestPermission());
+}
 
 export const hasNotificationPermission = async () =>
   isAllowed(await notifee.getNotificationSettings());
 
-export async function showNotification({ title, data }) {
-  const channelId = await notifee.createChannel({
-    id: 'alerts',
-    name: title,
-    importance: AndroidImportance.HIGH,
-  });
+export async function showNotification({ title, data, isUrgent }) {
+  await createChannels();
   await notifee.displayNotification({
     id: uuid(),
     title,
     data,
-    android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+    android: onChannel(isUrgent ? 'urgent' : 'routine'),
+    ios: { sound: 'default', interruptionLevel: isUrgent ? 'timeSensitive' : 'active' },
   });
 }
 

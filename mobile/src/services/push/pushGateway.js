@@ -15,7 +15,7 @@ export const pushGateway = {
     return pushToken;
   },
 
-  /** The handler gets {text, data}; `data` holds opaque ids only. */
+  /** The handler gets {text, data, isUrgent}; `data` holds opaque ids only. */
   onReceive: handler => realtime.on('push', handler),
 
   openFromNotification: onNotificationTap,
