@@ -1,5 +1,6 @@
 import { disconnectLapsed, deleteExpiredSignIns } from '../services/accounts/sessions.js';
 import { deleteExpiredKeys } from '../services/common/idempotency.js';
+import { retryEmptyingLog, vacuumAtNight } from '../services/patients/scrubbing.js';
 
 export default [
   { name: 'expired idempotency keys', schedule: '29 * * * *', eachStudio: deleteExpiredKeys },
@@ -10,6 +11,8 @@ export default [
     isAmongServers: true,
     once: disconnectLapsed,
   },
+  { name: 'deleted patients in the log', schedule: '*/5 * * * * *', once: retryEmptyingLog },
+  { name: 'deleted patients in unused space', schedule: '47 * * * *', eachStudio: vacuumAtNight },
   {
     name: 'index statistics',
     schedule: '*/10 * * * *',

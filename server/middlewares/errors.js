@@ -7,10 +7,13 @@ import { outageBehind } from './outages.js';
 
 const ISSUES_SHOWN = 50;
 
+// A new row's parent, such as its patient, was deleted while the request was on its way.
+const PARENT_GONE = /^(SQLITE_CONSTRAINT_FOREIGNKEY|ER_NO_REFERENCED_ROW(_2)?)$/;
+
 function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
   if (error.status === 413) return new Refusal('too_large', { max: `${JSON_LIMIT_MB} MB` });
-  if (error.status === 404) return new Refusal('not_found');
+  if (error.status === 404 || PARENT_GONE.test(error.code)) return new Refusal('not_found');
   if (error.status >= 400 && error.status < 500) return new Refusal('malformed_request');
   logFailure(`${request.method} ${request.route?.path}`, error);
   return new Refusal(outageBehind(error) ?? 'server_error');

@@ -7,6 +7,7 @@
 //   transaction(work)      gives work {execute, change, flush, insertRows, suspendForeignKeys}. A
 //                          `change` may be sent, and fail, as late as the next `execute` or `flush`
 //   snapshot(work)         gives work a function from SQL to rows as arrays, all as of one moment
+//   scrubber               on SQLite alone: see sqliteScrubber.js
 //   close()
 import { importFolder } from '../../config/importFolder.js';
 import { migrate, requireMigrated } from '../migrator/index.js';

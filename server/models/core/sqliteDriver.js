@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { databaseFile } from '../../config/dataFolder.js';
+import { SqliteScrubber } from './sqliteScrubber.js';
 import { bindList, statementRunner } from './sqliteStatements.js';
 
 const LONGEST_TURN_MS = 3;
@@ -65,15 +66,21 @@ export function openSqlite(dataDir) {
   if (!fs.existsSync(file)) fs.writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const reader = open(file);
   const writer = open(file);
+  const checkpointer = open(file);
+  checkpointer.pragma('busy_timeout = 0');
+  const scrubber = new SqliteScrubber(checkpointer, writer);
   const read = statementRunner(reader);
   const write = statementRunner(writer);
 
   return {
     bindList,
+    scrubber,
     execute: async (sql, values) => read(sql, values),
     async transaction(work) {
       // One turn of the event loop per transaction keeps timers and other requests moving.
       await nextTurn();
+      // A failed vacuum has changed nothing, and is reported by whoever asked for it.
+      while (scrubber.vacuuming) await scrubber.vacuuming.catch(() => {});
       return within(writer, 'BEGIN IMMEDIATE', () => work(transactionOn(writer, write)));
     },
     async snapshot(work) {
@@ -86,6 +93,6 @@ export function openSqlite(dataDir) {
         frozen.close();
       }
     },
-    close: () => [reader, writer].forEach(handle => handle.close()),
+    close: () => [reader, checkpointer, writer].forEach(handle => handle.close()),
   };
 }

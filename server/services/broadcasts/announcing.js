@@ -5,7 +5,9 @@ import { inPages } from '../common/slices.js';
 import { asNotice } from './notices.js';
 
 async function emitNotices(scope, broadcastId, occasion) {
-  const broadcast = await scope.broadcasts.get(broadcastId);
+  const broadcast = await scope.broadcasts.findOne({ id: broadcastId });
+  // It has been deleted with its only patient.
+  if (!broadcast) return;
   const query = {
     columns: 'patientId, status, patientName, remindedAt',
     match: { broadcastId },

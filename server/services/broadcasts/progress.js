@@ -9,10 +9,8 @@ export function reportProgress(scope, broadcastId) {
     runtime.deferred.schedule(`progress:${broadcastId}`, BATCH_MS, async () => {
       const later = runtime.openScope({ studio });
       const columns = ['id', ...COUNTS].join();
-      later.emitToStudio(
-        'broadcast:progress',
-        await later.broadcasts.get(broadcastId, { columns }),
-      );
+      const counts = await later.broadcasts.findOne({ id: broadcastId }, { columns });
+      if (counts) later.emitToStudio('broadcast:progress', counts);
     }),
   );
 }

@@ -1,5 +1,6 @@
 // Broadcasts that wait for their time.
 import { audienceCondition, missingFrom } from '../audiences.js';
+import { deleteUnusedImages } from '../images/storage.js';
 import { alertMembers } from '../notifications.js';
 import { deliver } from './delivery.js';
 import { deleteSnapshots } from './audienceSnapshots.js';
@@ -12,9 +13,11 @@ import { refuseUnlessScheduled } from './states.js';
 export async function editScheduled(scope, id, changes) {
   const broadcast = await scope.broadcasts.get(id);
   refuseUnlessScheduled(broadcast);
-  return placeBroadcast(scope, { ...broadcast, ...changes }, columns =>
-    scope.broadcasts.update({ id }, columns),
-  );
+  return placeBroadcast(scope, { ...broadcast, ...changes }, async columns => {
+    await scope.broadcasts.update({ id }, columns);
+    // A picture that is taken off a personal notice could not be traced to its patient later.
+    if (broadcast.audience.type === 'list') await deleteUnusedImages(scope, [broadcast.imageUrl]);
+  });
 }
 
 async function cancel(scope, id, cancelReason) {

@@ -2,14 +2,12 @@
 import fs from 'node:fs/promises';
 import { Refusal } from '../../../rules/errors/index.js';
 import { hasNoticeWithImage } from '../broadcasts/notices.js';
-import { imagePath } from './storage.js';
-
-const idOf = url => url.split('/').pop();
+import { imageIdOf, imagePath } from './storage.js';
 
 /** Makes an upload part of one patient's file or, without a patient, of a notice to many. */
 export async function attachImage(scope, url, patientId = null) {
   if (!url) return;
-  const image = await scope.images.get(idOf(url));
+  const image = await scope.images.get(imageIdOf(url));
   if (scope.patient && image.uploaderId !== scope.patient.id) throw new Refusal('not_found');
   if (image.ownerPatientId && image.ownerPatientId !== patientId) {
     throw new Refusal('image_of_other_patient');
@@ -36,5 +34,9 @@ export async function readImage(scope, id, size) {
     (image.isShared && (await hasNoticeWithImage(scope, `/images/${id}`))) ||
     (await wasSentToPatient(scope, `/images/${id}`));
   if (!isAllowed) throw new Refusal('not_found');
-  return fs.readFile(imagePath(scope, image.id, size));
+  return fs.readFile(imagePath(scope, image.id, size)).catch(async error => {
+    // It may have been deleted a moment ago, which is a 404 and no fault of the disk.
+    await scope.images.get(id);
+    throw error;
+  });
 }

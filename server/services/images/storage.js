@@ -2,7 +2,19 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import compact from 'lodash/compact.js';
+import difference from 'lodash/difference.js';
 import { convertImage, IMAGE_SIZES } from './conversion.js';
+
+// The columns that can hold a picture's URL, smallest table first.
+const SHOWN_BY = {
+  savedNotices: 'imageUrl',
+  broadcasts: 'imageUrl',
+  records: 'attachmentUrl',
+  messages: 'imageUrl',
+};
+
+export const imageIdOf = url => url.split('/').pop();
 
 export const imagePath = (scope, id, size) =>
   path.join(scope.runtime.settings.dataDir, 'images', `${id}.${size}.jpg`);
@@ -32,7 +44,20 @@ export async function storeImage(scope, bytes, ownerPatientId) {
   return { url: `/images/${id}` };
 }
 
-export async function deleteImagesOf(scope, patientId) {
-  const images = await scope.images.findAll({ ownerPatientId: patientId });
-  scope.afterCommit(() => Promise.all(images.map(({ id }) => removeFiles(scope, id))));
+async function deleteImages(scope, ids) {
+  await scope.images.destroy({ id: ids });
+  scope.afterCommit(() => Promise.all(ids.map(id => removeFiles(scope, id))));
+}
+
+export const deleteImagesOf = async (scope, ownerPatientId) =>
+  deleteImages(scope, await scope.images.distinct('id', { ownerPatientId }));
+
+/** Deletes those of these notices' pictures that nothing shows any more. */
+export async function deleteUnusedImages(scope, urls) {
+  let unused = compact(urls);
+  for (const [table, column] of Object.entries(SHOWN_BY)) {
+    if (unused.length === 0) return;
+    unused = difference(unused, await scope[table].distinct(column, { [column]: unused }));
+  }
+  await deleteImages(scope, unused.map(imageIdOf));
 }
