@@ -44,6 +44,22 @@ export const termById = conceptId => DIAGNOSIS_TERMS.find(term => term.conceptId
 
 export const termNamed = label => DIAGNOSIS_TERMS.find(term => term.keys.includes(matchKey(label)));
 
+// Such as "AF, any type" or "高血压（2级）". `matchKey` has folded the full-width marks.
+const addsDetailTo = (term, label) => term.keys.includes(matchKey(label).split(/[,(]/)[0]);
+
+/**
+ * The term, if any, that a diagnosis is under a new label. A term's own name settles it. Other
+ * words may mean another condition, so they keep the old term only if the writer says that they do
+ * not (`keepsCode`) or, if nothing is said, only add a detail to its name.
+ */
+export function termAfterRenaming({ conceptId, label: oldLabel }, label, keepsCode) {
+  const oldTerm = termById(conceptId);
+  const isKept =
+    oldTerm &&
+    (matchKey(label) === matchKey(oldLabel) || (keepsCode ?? addsDetailTo(oldTerm, label)));
+  return termNamed(label) ?? (isKept ? oldTerm : undefined);
+}
+
 export const isFibrillation = conceptId => /^af(-|$)/.test(conceptId);
 
 /** Terms by any part of a name or the start of a code, an exact name first. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientId, line, optional, pageQuery, searchText } from './fields.js';
+import { clientId, id, line, optional, pageQuery, searchText } from './fields.js';
 
 export const diagnosisSchema = z.object({
   id: clientId,
@@ -7,6 +7,10 @@ export const diagnosisSchema = z.object({
   conceptId: optional(z.string().max(50)),
 });
 
-export const diagnosisPatchSchema = diagnosisSchema.pick({ label: true });
+export const diagnosisPatchSchema = diagnosisSchema
+  .pick({ label: true })
+  .extend({ keepsCode: z.boolean().optional() });
+
+export const diagnosisMergeSchema = z.object({ id: clientId, intoId: id });
 
 export const diagnosisQuery = pageQuery.extend({ q: searchText });

@@ -1,7 +1,12 @@
 // A studio's diagnoses: terms from the bundled list, or free text.
-import { searchTerms, termById, termNamed } from '../../rules/diagnosisTerms.js';
+import { randomUUID } from 'node:crypto';
+import { searchTerms, termAfterRenaming, termById, termNamed } from '../../rules/diagnosisTerms.js';
 import { Refusal } from '../../rules/errors/index.js';
 import { cutText, hasChinese, matchKey } from '../../rules/text.js';
+import { inSlices } from './common/slices.js';
+import { audiencesLosing, effectsOfMerging } from './dependents.js';
+import { applyEnrolmentRules } from './followUps/enrolment.js';
+import { refreshGroupNames, replaceInAudiences } from './groupAudiences.js';
 import { countMembers } from './patients/counts.js';
 
 const SOURCE = 'ICD-10';
@@ -10,6 +15,8 @@ const present = ({ labelKey, ...diagnosis }) => ({
   ...diagnosis,
   code: termById(diagnosis.conceptId)?.code ?? null,
 });
+
+const groupOf = id => ({ type: 'diagnosis', id });
 
 const labelFor = (term, typed) => (hasChinese(typed) ? term.zh : term.en);
 
@@ -64,16 +71,79 @@ export async function findOrCreateDiagnosis(scope, { id, label, conceptId }) {
   return present(await scope.diagnoses.create({ id, ...naming }));
 }
 
-/** It keeps its code, unless the new label is another term's name. */
-export async function renameDiagnosis(scope, id, { label }) {
+/**
+ * What a new label makes of a diagnosis. It is `redefined` if it stops being the term that it was.
+ * `holder` is another diagnosis that has this label or term already.
+ */
+async function planRenaming(scope, id, { label, keepsCode }) {
   const diagnosis = await scope.diagnoses.get(id);
+  const term = termAfterRenaming(diagnosis, label, keepsCode);
+  const isSameTerm = term?.conceptId === diagnosis.conceptId;
   const naming = namingOf(termNamed(label), label);
   const holder = await findNamed(scope, naming);
-  if (holder && holder.id !== id) {
-    throw new Refusal('diagnosis_name_taken', { field: 'label', label: holder.label });
+  return {
+    diagnosis,
+    changes: isSameTerm ? { ...naming, label } : { conceptId: null, source: null, ...naming },
+    isRedefined: Boolean(diagnosis.conceptId) && !isSameTerm,
+    holder: holder?.id === id ? null : holder,
+  };
+}
+
+/** The `outcome` is `renamed`, `redefined` or `merge`; `result` is the diagnosis that there would be. */
+export async function previewRenaming(scope, id, input) {
+  const { diagnosis, changes, isRedefined, holder } = await planRenaming(scope, id, input);
+  if (holder) {
+    const effects = await effectsOfMerging(scope, groupOf(id), groupOf(holder.id));
+    return { outcome: 'merge', result: present(holder), ...effects };
   }
+  const result = present({ ...diagnosis, ...changes });
+  return isRedefined
+    ? { outcome: 'redefined', result, ...(await audiencesLosing(scope, groupOf(id))) }
+    : { outcome: 'renamed', result, items: [] };
+}
+
+export const patientsWithDiagnosis = (scope, diagnosisId) =>
+  scope.patientDiagnoses.distinct('patientId', { diagnosisId });
+
+/** For patients whose own diagnoses stay as they are, while the rules' audiences change. */
+const reapplyRules = (scope, patientIds) =>
+  inSlices(patientIds, slice => applyEnrolmentRules(scope, slice));
+
+export async function renameDiagnosis(scope, id, input) {
+  const { diagnosis, changes, isRedefined, holder } = await planRenaming(scope, id, input);
+  if (holder) {
+    const { id: holderId, label } = holder;
+    throw new Refusal('diagnosis_name_taken', { field: 'label', label, holderId });
+  }
+  const renamed = await scope.diagnoses.save(diagnosis, changes);
+  if (isRedefined) {
+    // What was meant for the old condition now names nothing, just as after a deletion.
+    await replaceInAudiences(scope, groupOf(id), randomUUID());
+    await reapplyRules(scope, await patientsWithDiagnosis(scope, id));
+  }
+  await refreshGroupNames(scope, groupOf(id));
   scope.changed(['diagnoses']);
-  return present(await scope.diagnoses.save(diagnosis, { ...naming, ...(holder && { label }) }));
+  return present(renamed);
+}
+
+/** Its patients, enrolment rules and scheduled notices pass to the other diagnosis. */
+export async function mergeDiagnosis(scope, id, { intoId }) {
+  await scope.diagnoses.get(id);
+  const into = await getDiagnosis(scope, intoId);
+  if (intoId === id) return into;
+  const staying = await patientsWithDiagnosis(scope, intoId);
+  const moving = await scope.patientDiagnoses.findAll({ diagnosisId: id });
+  const hasBoth = new Set(staying);
+  await scope.patientDiagnoses.createMany(
+    moving
+      .filter(({ patientId }) => !hasBoth.has(patientId))
+      .map(link => ({ ...link, diagnosisId: intoId })),
+  );
+  await replaceInAudiences(scope, groupOf(id), intoId);
+  await refreshGroupNames(scope, groupOf(intoId));
+  await deleteDiagnosis(scope, id);
+  await reapplyRules(scope, staying);
+  return into;
 }
 
 export async function deleteDiagnosis(scope, id) {

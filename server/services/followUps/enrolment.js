@@ -59,7 +59,7 @@ const stillRunning = scope => ({
   params: { today: scope.today() },
 });
 
-const runningRules = scope =>
+export const runningRules = scope =>
   scope.enrolmentRules.findAll({}, { ...stillRunning(scope), orderBy: ['createdAt', 'id'] });
 
 export async function applyEnrolmentRules(scope, patientIds) {
@@ -101,20 +101,20 @@ export async function followAudience(scope, fields, patientIds) {
   return rule;
 }
 
-export const listRules = (scope, page) =>
-  scope.enrolmentRules.page(
-    {
-      ...stillRunning(scope),
-      columns: 'enrolment_rules.*, COALESCE(plans.title, template_versions.title) AS title',
-      join: `LEFT JOIN plans ON plans.id = enrolment_rules.planId
-        LEFT JOIN templates ON templates.id = enrolment_rules.templateId
-        LEFT JOIN template_versions ON template_versions.templateId = templates.id
-          AND template_versions.version = templates.version`,
-      orderBy: ['enrolment_rules.createdAt', 'enrolment_rules.id'],
-      descending: true,
-    },
-    page,
-  );
+const withTitles = scope => ({
+  ...stillRunning(scope),
+  columns: 'enrolment_rules.*, COALESCE(plans.title, template_versions.title) AS title',
+  join: `LEFT JOIN plans ON plans.id = enrolment_rules.planId
+    LEFT JOIN templates ON templates.id = enrolment_rules.templateId
+    LEFT JOIN template_versions ON template_versions.templateId = templates.id
+      AND template_versions.version = templates.version`,
+  orderBy: ['enrolment_rules.createdAt', 'enrolment_rules.id'],
+  descending: true,
+});
+
+export const listRules = (scope, page) => scope.enrolmentRules.page(withTitles(scope), page);
+
+export const titledRules = scope => scope.enrolmentRules.select(withTitles(scope));
 
 /** Those who were enrolled go on. */
 export async function deleteRule(scope, id) {
