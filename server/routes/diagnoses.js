@@ -48,6 +48,7 @@ export default [
     summary:
       'Rename a diagnosis; under a name for another condition it loses its code and audiences',
     body: diagnosisPatchSchema,
+    edits: getDiagnosis,
     transaction: WITH_BACKLOG,
     audit: changes('details', ITS_PATIENTS),
     handle: (scope, { id, body }) => renameDiagnosis(scope, id, body),

@@ -1,7 +1,6 @@
-import { get, getAll, patch, post, remove } from './client';
+import { getAll, patch, post, remove } from './client';
 
 export const listTags = () => getAll('/tags');
-export const getTag = id => get(`/tags/${id}`);
 export const createTag = body => post('/tags', body);
 export const updateTag = (id, changes) => patch(`/tags/${id}`, changes);
 export const deleteTag = id => remove(`/tags/${id}`);

@@ -95,8 +95,9 @@ test('deleting an excluded tag sends its patients no notice, form or plan', asyn
   const sendingNow = owner.patch(`/broadcasts/${notice.id}`, { sendAt: null });
   expect(['not_found', 'not_scheduled']).toContain(await codeOf(sendingNow));
   await whenDue();
-  for (const status of ['archived', 'active'])
+  for (const status of ['archived', 'active']) {
     await owner.patch(`/patients/${frail.id}`, { status });
+  }
 
   expect(await noticesOf(frail)).toEqual([]);
   const { dueSoon, needsDate } = await clinic.worklist();

@@ -176,7 +176,7 @@ onSqlite('the database’s files, while the server runs', () => {
     }
     await erase(owner, await addPatient());
     leaveStrayCopy();
-    server.runtime.database.driver.scrubber.emptyLog();
+    server.runtime.database.scrubber.emptyLog();
     await server.runJobs();
     expect(inFiles([stray])).toEqual([stray]);
 

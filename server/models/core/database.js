@@ -30,6 +30,7 @@ export async function connect({ databaseUrl, dataDir }, { isBesideServer } = {})
     driver,
     writes,
     isEmbedded,
+    scrubber: driver.scrubber,
     tables: describeTables(models),
 
     /** Keeps SQLite's choice of indexes right as tables grow. MySQL does this by itself. */

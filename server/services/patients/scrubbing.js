@@ -2,7 +2,7 @@
 
 const QUIET_HOUR = 3;
 
-const scrubberOf = scope => scope.runtime.database.driver.scrubber;
+const scrubberOf = scope => scope.runtime.database.scrubber;
 
 export const emptyLogAfterCommit = scope => scope.afterCommit(() => scrubberOf(scope)?.emptyLog());
 

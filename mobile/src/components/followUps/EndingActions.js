@@ -1,29 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { confirm, toast, toastError } from '../../services/feedback';
+import { useDeletion } from '../../hooks/common/useDeletion';
+import { confirm, toast } from '../../services/feedback';
 import { Card, ListItem } from '../common';
 
 /** Stopping a template or plan for everyone, and deleting it. `kind` is templates or plans. */
 export function EndingActions({ kind, id, title, stopping, retiring, onDeleted }) {
   const { t } = useTranslation();
-
-  const confirmAction = (action, confirmLabel) =>
-    confirm({
-      title: t(`followUps.ending.${action}Question`, { title }),
-      message: t(`followUps.${kind}.${action}Hint`),
-      confirmLabel,
-      isDangerous: true,
-    });
+  const deletion = useDeletion(kind, retiring.attempt, { hint: t(`followUps.${kind}.deleteHint`) });
+  const isDeleting = deletion.busyId === id;
 
   async function stop() {
-    const outcome =
-      (await confirmAction('stop', t('followUps.stop.label'))) && (await stopping.run(id));
+    const isAgreed = await confirm({
+      title: t('followUps.ending.stopQuestion', { title }),
+      message: t(`followUps.${kind}.stopHint`),
+      confirmLabel: t('followUps.stop.label'),
+      isDangerous: true,
+    });
+    const outcome = isAgreed && (await stopping.run(id));
     if (outcome) toast(t('followUps.ending.stopped', { count: outcome.patientCount }));
   }
 
   async function retire() {
-    if (await confirmAction('delete', t('common.delete'))) {
-      await retiring.attempt(id).then(() => onDeleted(), toastError);
-    }
+    if (await deletion.run({ id, name: title })) onDeleted();
   }
 
   return (
@@ -36,7 +34,9 @@ export function EndingActions({ kind, id, title, stopping, retiring, onDeleted }
       />
       <ListItem
         isDangerous
-        icon="trash-can-outline"
+        icon={isDeleting ? 'timer-sand' : 'trash-can-outline'}
+        aria-busy={isDeleting}
+        disabled={isDeleting}
         title={t(`followUps.${kind}.delete`)}
         onPress={retire}
       />

@@ -21,6 +21,9 @@ export function DeletePatientSheet({ patient, onDeleted, onClose }) {
     >
       <Text variant="strong">{identifyPatient(patient)}</Text>
       <Banner tone="danger" icon="alert-outline" text={t('patients.deleteHint')} />
+      <Text variant="detail" color="muted">
+        {t('dependents.ownNotices')}
+      </Text>
       <TextField
         form={form}
         name="confirmName"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Icon, IconButton, ListItem, QueryView, Row, Text } from '../common';
 
 /** The studio's tags or its diagnoses, each with buttons to edit and delete it. */
-export function GroupCard({ title, query, icon, empty, onEdit, onDelete, children }) {
+export function GroupCard({ title, query, icon, empty, onEdit, deletion, children }) {
   const { t } = useTranslation();
   const renderGroup = group => (
     <ListItem
@@ -19,9 +19,11 @@ export function GroupCard({ title, query, icon, empty, onEdit, onDelete, childre
           />
           <IconButton
             label={t('tags.deleteNamed', { name: group.name })}
-            icon="trash-can-outline"
+            icon={group.id === deletion.busyId ? 'timer-sand' : 'trash-can-outline'}
             color="danger"
-            onPress={() => onDelete(group)}
+            aria-busy={group.id === deletion.busyId}
+            disabled={group.id === deletion.busyId}
+            onPress={() => deletion.run(group)}
           />
         </Row>
       }

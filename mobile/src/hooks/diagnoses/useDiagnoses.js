@@ -31,8 +31,4 @@ export const useDiagnosisSearch = q =>
 export const useCreateDiagnosis = () =>
   useAction(api.createDiagnosis, { onSuccess: () => reloadSubjects([SUBJECTS.diagnoses]) });
 
-export const useRenameDiagnosis = id =>
-  useAction(changes => api.renameDiagnosis(id, changes), { reloads: [SUBJECTS.diagnoses] });
-
-export const useDeleteDiagnosis = () =>
-  useGroupRemoval(SUBJECTS.diagnoses, { get: api.getDiagnosis, remove: api.deleteDiagnosis });
+export const useDeleteDiagnosis = () => useGroupRemoval(SUBJECTS.diagnoses, api.deleteDiagnosis);

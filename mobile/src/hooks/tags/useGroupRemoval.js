@@ -1,18 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { SUBJECTS } from 'rules/subjects.js';
-import { confirmDelete } from '../../services/feedback';
 import { useAction } from '../common/useAction';
+import { useDeletion } from '../common/useDeletion';
 
-/** Deletes a tag or diagnosis {id, name}, once told how many patients have it at this moment. */
-export function useGroupRemoval(subject, { get, remove }) {
+/** The deletion of tags or of diagnoses, whose `subject` is also the name of their list. */
+export function useGroupRemoval(subject, remove) {
   const { t } = useTranslation();
-  const counting = useAction(get);
-  const removing = useAction(remove, { reloads: [subject, SUBJECTS.patients] });
-  return async ({ id, name }) => {
-    const group = await counting.run(id);
-    if (!group) return;
-    const count = group.patientCount;
-    const hint = count ? t('tags.deleteHint', { count }) : t('tags.unused');
-    if (await confirmDelete(t('tags.deleteTitle', { name }), hint)) await removing.run(id);
-  };
+  const { attempt } = useAction(remove, { reloads: [subject, SUBJECTS.patients] });
+  return useDeletion(subject, attempt, { unusedHint: t('tags.unused') });
 }

@@ -15,5 +15,4 @@ export const useSaveTag = id =>
     { onSuccess: () => reloadSubjects([SUBJECTS.tags]) },
   );
 
-export const useDeleteTag = () =>
-  useGroupRemoval(SUBJECTS.tags, { get: api.getTag, remove: api.deleteTag });
+export const useDeleteTag = () => useGroupRemoval(SUBJECTS.tags, api.deleteTag);

@@ -7,6 +7,7 @@ import chat from './chat';
 import common from './common';
 import concerns from './concerns';
 import consultations from './consultations';
+import dependents from './dependents';
 import duty from './duty';
 import followUps from './followUps';
 import images from './images';
@@ -32,6 +33,7 @@ export const TEXTS = {
   concerns,
   consultations,
   alarms,
+  dependents,
   duty,
   inbox,
   quickReplies,

@@ -14,12 +14,6 @@ export default {
   },
   editNamed: ['Edit {{name}}', '编辑{{name}}'],
   deleteNamed: ['Delete {{name}}', '删除{{name}}'],
-  deleteTitle: ['Delete “{{name}}”?', '删除“{{name}}”？'],
-  deleteHint_one: ['1 patient has it, and will lose it.', '将同时从 1 位患者的档案中移除。'],
-  deleteHint_other: [
-    '{{count}} patients have it, and will lose it.',
-    '将同时从 {{count}} 位患者的档案中移除。',
-  ],
   unused: ['No patient has it.', '目前没有患者使用。'],
   newTag: ['New tag', '新建标签'],
   tagName: ['Tag name', '标签名称'],
@@ -32,6 +26,27 @@ export default {
   renameDiagnosis: ['Rename diagnosis', '重命名诊断'],
   diagnosisName: ['Diagnosis name', '诊断名称'],
   renameHint: ['It changes for every patient who has it.', '所有有此诊断的患者都会随之更改。'],
+  keepsCode: ['It is the same condition', '仍是同一种疾病'],
+  keepsCodeHint: [
+    'Turn this on to keep the code {{code}}, and the notices and follow-ups meant for it.',
+    '打开后将保留编码 {{code}}，以及针对该诊断的通知和随访。',
+  ],
+  redefined: {
+    title: ['Change “{{from}}” to “{{to}}”?', '将“{{from}}”改为“{{to}}”？'],
+    hint: [
+      'It becomes another condition for every patient who has it, and loses the code {{code}}.',
+      '所有有此诊断的患者都将改为另一种疾病，不再使用编码 {{code}}。',
+    ],
+    confirm: ['Change diagnosis', '更改诊断'],
+  },
+  merge: {
+    title: ['Merge “{{from}}” into “{{to}}”?', '将“{{from}}”合并到“{{to}}”？'],
+    hint: [
+      'The studio already has “{{to}}”. Merging moves patients, auto-enrolment and scheduled notices to it, and cannot be undone.',
+      '工作室已有“{{to}}”。合并后，患者、自动纳入和定时通知都将转到该诊断，且无法撤销。',
+    ],
+    confirm: ['Merge', '合并'],
+  },
   addDiagnosis: ['Add diagnosis', '添加诊断'],
   searchDiagnosis: ['Name, short name or ICD-10 code', '名称、简称或 ICD-10 编码'],
   useTyped: ['Use “{{text}}” as typed', '使用“{{text}}”'],

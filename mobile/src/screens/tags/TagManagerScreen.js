@@ -21,7 +21,7 @@ export function TagManagerScreen() {
           query={useTags()}
           empty={t('tags.noTags')}
           onEdit={tag => setEditing({ tag })}
-          onDelete={useDeleteTag()}
+          deletion={useDeleteTag()}
         >
           <Button
             mode="outlined"
@@ -36,7 +36,7 @@ export function TagManagerScreen() {
           query={useDiagnoses()}
           empty={t('tags.noDiagnoses')}
           onEdit={diagnosis => setEditing({ diagnosis })}
-          onDelete={useDeleteDiagnosis()}
+          deletion={useDeleteDiagnosis()}
         />
       </ScrollPage>
       {editing && <EditSheet {...editing} onClose={() => setEditing(null)} />}

@@ -117,8 +117,8 @@ export default {
     ],
     delete: ['Delete plan', '删除计划'],
     deleteHint: [
-      'Patients who have started it go on. Those waiting for a date leave the worklist.',
-      '已启动的患者照常进行；待填起始日期的患者将从列表中移除。',
+      'It can no longer be started. Filed answers stay.',
+      '删除后不能再启动；已提交的答案会保留。',
     ],
   },
   rules: {

@@ -24,14 +24,13 @@ export default {
     ],
     delete: ['Delete template', '删除模板'],
     deleteHint: [
-      'It can no longer be sent or exported. Running series and plans go on, and filed answers stay.',
-      '删除后不能再发送或导出；进行中的系列和计划照常继续，已提交的答案会保留。',
+      'It can no longer be sent or exported. Filed answers stay.',
+      '删除后不能再发送或导出；已提交的答案会保留。',
     ],
   },
   ending: {
     stop: ['Stop for all patients', '为所有患者终止'],
     stopQuestion: ['Stop “{{title}}” for all patients?', '为所有患者终止“{{title}}”？'],
-    deleteQuestion: ['Delete “{{title}}”?', '删除“{{title}}”？'],
     stopped_one: ['Stopped for {{count}} patient', '已为 {{count}} 位患者终止'],
     stopped_other: ['Stopped for {{count}} patients', '已为 {{count}} 位患者终止'],
   },
