@@ -60,6 +60,7 @@ async function raceDeletion(world, samples, trip) {
 test('a patient’s first message that is overtaken by the deletion is refused', async () => {
   const world = await createWorld(server);
   const sample = await sampleOf('POST /companion/messages', world);
+  sample.body = { text: 'My heart is racing.' };
   // The first trip checks the token, and the second is the write.
   const { answers, heldCount } = await raceDeletion(world, [sample], 2);
   expect(heldCount).toBe(1);

@@ -46,9 +46,9 @@ export default {
       '自动纳入将停止，新患者不会再收到。',
     ],
     plansGoOn: ['It is still sent by:', '以下随访计划仍会发送此表：'],
-    patientsMove_one: ['1 patient’s diagnosis changes.', '1 位患者的诊断将随之更改。'],
+    patientsMove_one: ['It changes for 1 patient.', '1 位患者的诊断将随之更改。'],
     patientsMove_other: [
-      '{{count}} patients’ diagnosis changes.',
+      'It changes for {{count}} patients.',
       '{{count}} 位患者的诊断将随之更改。',
     ],
     patientsJoined_one: ['1 patient has the other one already.', '1 位患者已有合并后的诊断。'],
