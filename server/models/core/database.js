@@ -7,6 +7,7 @@
 //   transaction(work)      gives work {execute, change, flush, insertRows, suspendForeignKeys}. A
 //                          `change` may be sent, and fail, as late as the next `execute` or `flush`
 //   snapshot(work)         gives work a function from SQL to rows as arrays, all as of one moment
+//   scrubber               on SQLite alone: see sqliteScrubber.js
 //   close()
 import { importFolder } from '../../config/importFolder.js';
 import { migrate, requireMigrated } from '../migrator/index.js';
@@ -29,6 +30,7 @@ export async function connect({ databaseUrl, dataDir }, { isBesideServer } = {})
     driver,
     writes,
     isEmbedded,
+    scrubber: driver.scrubber,
     tables: describeTables(models),
 
     /** Keeps SQLite's choice of indexes right as tables grow. MySQL does this by itself. */

@@ -8,6 +8,7 @@ import common from './common';
 import concerns from './concerns';
 import consultations from './consultations';
 import device from './device';
+import dependents from './dependents';
 import duty from './duty';
 import followUps from './followUps';
 import images from './images';
@@ -34,6 +35,7 @@ export const TEXTS = {
   consultations,
   alarms,
   device,
+  dependents,
   duty,
   inbox,
   quickReplies,
