@@ -2,6 +2,7 @@ import { imageQuery, MAX_IMAGE_MEGABYTES, uploadQuery } from '../../rules/schema
 import { byCaller, limitRequests } from '../middlewares/limits.js';
 import { readImage } from '../services/images/access.js';
 import { storeImage } from '../services/images/storage.js';
+import { readScreenImage } from '../services/screenImages.js';
 import { NO_ENTRY, opens, ownersOf } from './core/audit.js';
 import { get, post } from './core/route.js';
 import { OWN_WRITES } from './core/transactions.js';
@@ -29,11 +30,12 @@ export default [
     handle: (scope, { file }) => storeImage(scope, file.buffer, scope.patient.id),
   }),
   get('/images/:id', {
-    summary: 'A picture or its thumbnail, as JPEG',
+    summary: 'A picture as JPEG: in full, no larger than a phone can draw, or as a thumbnail',
     access: 'memberOrPatient',
     query: imageQuery,
     produces: 'image/jpeg',
     audit: opens(ownersOf('images', 'ownerPatientId')),
-    handle: (scope, { id, query }) => readImage(scope, id, query.size),
+    handle: (scope, { id, query }) =>
+      query.size === 'screen' ? readScreenImage(scope, id) : readImage(scope, id, query.size),
   }),
 ];

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../config/theme';
 import { useImage } from '../../hooks/images/useImages';
 import { MAX_ZOOM, useZoom } from '../../hooks/images/useZoom';
 import { Button, Fill, IconButton, Overlay, Row } from '../common';
-
-// Phones decode a picture at the size of its view. A larger view, scaled down, stays sharp in zoom.
-const DETAIL = 3;
+import { BoundedImage } from './BoundedImage';
 
 function ZoomablePicture({ uri, onClose, children }) {
   const { t } = useTranslation();
@@ -18,16 +16,12 @@ function ZoomablePicture({ uri, onClose, children }) {
   const [turns, setTurns] = useState(0);
   const { zoom, x, y, zoomBy, gesture } = useZoom(frame);
   const [width, height] = turns % 2 ? [frame.height, frame.width] : [frame.width, frame.height];
-  const placement = {
-    width: width * DETAIL,
-    height: height * DETAIL,
-    transform: [
-      { translateX: x },
-      { translateY: y },
-      { scale: zoom / DETAIL },
-      { rotate: `${turns * 90}deg` },
-    ],
-  };
+  const transform = [
+    { translateX: x },
+    { translateY: y },
+    { scale: zoom },
+    { rotate: `${turns * 90}deg` },
+  ];
   const tool = (name, icon, onPress, disabled) => (
     <IconButton
       label={t(name)}
@@ -49,14 +43,8 @@ function ZoomablePicture({ uri, onClose, children }) {
       </Row>
       <GestureDetector gesture={gesture}>
         <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-          {uri && (
-            <Image
-              source={{ uri }}
-              resizeMode="contain"
-              resizeMethod="resize"
-              aria-label={t('images.picture')}
-              style={[styles.picture, placement]}
-            />
+          {uri && width > 0 && (
+            <BoundedImage uri={uri} width={width} height={height} transform={transform} />
           )}
         </View>
       </GestureDetector>
@@ -65,7 +53,7 @@ function ZoomablePicture({ uri, onClose, children }) {
   );
 }
 
-/** Shows a stored picture's `url`, starting with the `preview` that its thumbnail shows. */
+/** Shows the picture at `url`, starting with the `preview` that its thumbnail shows. */
 export function ImageViewer({ url, preview, onClose }) {
   const { t } = useTranslation();
   const full = useImage(url, 'full');
@@ -87,5 +75,4 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.viewer },
   tools: { padding: space.xs },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  picture: { position: 'absolute', pointerEvents: 'none' },
 });
