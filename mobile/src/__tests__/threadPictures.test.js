@@ -2,16 +2,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { PICTURE } from '../../jest/devices';
-import { temporaryFolderForThisFile } from '../../jest/temporaryFolder';
+import { photosForThisFile } from '../../jest/photos';
 import { appForThisFile, fill, tap } from '../../jest/wholeApp';
-import * as imagePicker from '../services/device/imagePicker';
-import { asFormFile } from '../services/device/imagePicker.web';
 import { endSession } from '../services/session';
 import { restoreApp } from '../services/startup';
+import { encryptedStorage } from '../services/storage/encryptedStorage';
 
 const app = appForThisFile();
-const folder = temporaryFolderForThisFile();
+const folder = photosForThisFile();
 
 async function enterThread() {
   const clinic = await app.signIn();
@@ -24,7 +22,7 @@ async function enterThread() {
 
 async function choosePhotos(...names) {
   const assets = names.map(fileName => ({
-    uri: folder.add(fileName),
+    uri: folder.addPhoto(fileName),
     fileName,
     fileSize: fileName === 'huge.jpg' ? 2 ** 30 : 1,
   }));
@@ -54,24 +52,31 @@ test.each([
   );
 });
 
-test('a photo’s file goes when it is refused, taken out or left behind, and at sign-out', async () => {
+const expectStored = count =>
+  waitFor(async () => expect(await encryptedStorage.list('kept:')).toHaveLength(count));
+
+const pickedPhotos = () => screen.queryAllByRole('button', { name: 'Remove picture' });
+
+test('photos outlast Back, encrypted, and go when refused or taken out, and at sign-out', async () => {
   await enterThread();
   await choosePhotos('a.jpg', 'b.jpg', 'huge.jpg');
-  await expectFiles(['a.jpg', 'b.jpg']);
-  fireEvent.press(screen.getAllByRole('button', { name: 'Remove picture' })[0]);
-  await expectFiles(['b.jpg']);
-  await tap('Back');
+  await expectStored(2);
   await expectFiles([]);
+  fireEvent.press(pickedPhotos()[0]);
+  await expectStored(1);
+
+  await tap('Back');
+  await tap('Message');
+  await waitFor(() => expect(pickedPhotos()).toHaveLength(1));
 
   folder.add('Download/Invite codes.csv');
   await act(endSession);
   expect(folder.files()).toEqual([]);
+  await expectStored(0);
 });
 
-test('a photo’s file stays while its reply is held, restored or edited, until it has arrived', async () => {
+test('a photo stays while its reply is held, restored or edited, until it has arrived', async () => {
   const { patient } = await enterThread();
-  // Node's FormData takes files as a browser's does.
-  jest.spyOn(imagePicker, 'asFormFile').mockImplementation(() => asFormFile(PICTURE));
   await choosePhotos('ecg.jpg');
   await patient('POST', '/companion/messages', { text: 'One more thing.' });
   await tap('Send');
@@ -79,13 +84,23 @@ test('a photo’s file stays while its reply is held, restored or edited, until 
 
   folder.add('leftover.jpg');
   await act(restoreApp);
-  await expectFiles(['ecg.jpg']);
+  await expectFiles([]);
 
   await tap('Edit');
   await screen.findByRole('button', { name: 'Remove picture' });
-  expect(folder.files()).toEqual(['ecg.jpg']);
+  await expectStored(1);
 
   await tap('Send');
-  await expectFiles([]);
+  await expectStored(0);
   expect((await patient('GET', '/companion/messages')).items[0].imageUrl).toMatch(/^\/images/);
+});
+
+test('a photo whose file cannot be read is named as the cause, not the network', async () => {
+  await enterThread();
+  const uri = folder.addPhoto('ecg.jpg').replace('ecg', 'purged');
+  launchImageLibrary.mockResolvedValueOnce({ assets: [{ uri, fileName: 'ecg.jpg', fileSize: 1 }] });
+  await tap('Choose photo');
+  await screen.findByRole('button', { name: 'Remove picture' });
+  await tap('Send');
+  expect(await screen.findByText(/^The picture is no longer on this device/)).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import map from 'lodash/map';
 import { z } from 'zod';
 import { startTranslations } from '../i18n';
 import { reportStorageFailure, store } from '../store';
@@ -8,6 +9,7 @@ import { deviceLanguage, setDocumentLanguage } from './device/locale';
 import { registerServiceWorker } from './device/page';
 import { restartOnStoredChange } from './device/tabs';
 import { clearTemporaryFiles } from './device/temporaryFiles';
+import { resumePhotos } from './messagePhotos';
 import { readSavedState, restoreSavedState } from './session/savedState';
 import { getTokens, saveTokens } from './session/tokens';
 import { removeAbandonedPictures } from './storage/localPictures';
@@ -29,8 +31,11 @@ async function startServices() {
   startSavingQueries();
   restartOnStoredChange(storedNameOf('session'), session => session?.dataOwner !== dataOwner());
   registerServiceWorker();
-  clearTemporaryFiles(store.getState().outbox.flatMap(({ picked }) => picked?.uri ?? []));
-  removeAbandonedPictures(store.getState().edits.queue).catch(reportStorageFailure);
+  const photos = resumePhotos();
+  clearTemporaryFiles(photos.flatMap(({ uri }) => uri ?? []));
+  removeAbandonedPictures(store.getState().edits.queue, map(photos, 'url')).catch(
+    reportStorageFailure,
+  );
 }
 
 /**

@@ -66,7 +66,7 @@ export function ChatBubble({
         )}
         {children}
         {(imageUrl || picked) && (
-          <Thumbnail url={imageUrl} picked={picked} onLongPress={onLongPress} />
+          <Thumbnail url={picked?.url ?? imageUrl} onLongPress={onLongPress} />
         )}
         {picked && !failure && (
           <View style={styles.progress}>

@@ -1,12 +1,14 @@
 // Closing a thread, with the offer to file its episode.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { MAX_FILED_MESSAGES } from 'rules/schemas/consultations.js';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useConcernChoice } from '../../hooks/concerns/useConcernChoice';
 import { isFileable, useFilingForm } from '../../hooks/consultations/useFilingForm';
 import { useClose } from '../../hooks/consultations/useThread';
 import { toast, toastError } from '../../services/feedback';
+import { selectHasThreadDraft } from '../../store/drafts';
 import { Banner, Sheet, Skeleton, Text } from '../common';
 import { ConcernChoices } from '../concerns/ConcernChoices';
 import { ConcernsFailure, useHasFailed } from '../concerns/ConcernsFailure';
@@ -42,6 +44,7 @@ export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose
   const filing = useFilingForm(id, episode);
   const [isFiling, setIsFiling] = useState(Boolean(filing.form.getValues('summary')));
   const [isHeld, setIsHeld] = useState(false);
+  const hasDraft = useSelector(stored => selectHasThreadDraft(stored, id));
   const closing = useClose(id);
   const choice = useConcernChoice(consultation.patientId);
   const { resolves } = choice;
@@ -92,10 +95,13 @@ export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose
         </>
       }
     >
-      {consultation.concerns !== null && <OpenConcerns choice={choice} />}
       {messages.some(({ isUnsent }) => isUnsent) && (
         <Banner tone="danger" icon="alert-circle-outline" text={t('consultations.stillUnsent')} />
       )}
+      {hasDraft && (
+        <Banner tone="danger" icon="pencil-outline" text={t('consultations.stillDraft')} />
+      )}
+      {consultation.concerns !== null && <OpenConcerns choice={choice} />}
       {claimedBy && claimedBy !== me.id && (
         <Banner
           icon="account-alert-outline"

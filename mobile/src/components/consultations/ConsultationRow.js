@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { describePatient } from '../../i18n/format';
+import { selectHasThreadDraft } from '../../store/drafts';
 import { ConversationRow } from '../chat/ConversationRow';
 import { Pill } from '../common';
 import { ConcernFrame } from '../concerns/ConcernFrame';
@@ -22,7 +23,8 @@ export const ConsultationRow = memo(function Row({ consultation }) {
   const hasUnsent = useSelector(({ outbox }) =>
     outbox.some(({ roomId, failure }) => roomId === id && failure),
   );
-  const hasDraft = useSelector(({ drafts }) => `thread:${id}` in drafts || `note:${id}` in drafts);
+  const isInOutbox = useSelector(({ outbox }) => outbox.some(({ roomId }) => roomId === id));
+  const hasDraft = useSelector(state => selectHasThreadDraft(state, id));
   const open = () => navigation.navigate('Thread', { threadId: id });
   const row = (
     <ConversationRow
@@ -36,6 +38,7 @@ export const ConsultationRow = memo(function Row({ consultation }) {
       <ThreadPills consultation={consultation} />
       {mentionSeq > 0 && <Pill tone="primary" icon="at" label={t('consultations.mentionsYou')} />}
       {hasUnsent && <Pill tone="danger" icon="alert-circle-outline" label={t('chat.unsent')} />}
+      {isInOutbox && !hasUnsent && <Pill icon="clock-outline" label={t('chat.sending')} />}
       {hasDraft && <Pill icon="pencil-outline" label={t('chat.draft')} />}
     </ConversationRow>
   );

@@ -7,6 +7,7 @@ import { useDraft } from '../../hooks/common/useDraft';
 import { useConcernChoice } from '../../hooks/concerns/useConcernChoice';
 import { useAnnounceTyping } from '../../hooks/consultations/usePresence';
 import { usePickedImages } from '../../hooks/images/usePickedImages';
+import { noteKeyOf, replyKeyOf } from '../../store/drafts';
 import { Composer } from '../chat/Composer';
 import { Chip, Fill, IconButton, Row, Text } from '../common';
 import { ResolveWithReply } from '../concerns/ResolveWithReply';
@@ -25,12 +26,12 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
   const { t } = useTranslation();
   const { id, patient } = consultation;
   const composer = useRef(null);
-  const [replyKey, noteKey] = [`thread:${id}`, `note:${id}`];
+  const [replyKey, noteKey] = [replyKeyOf(id), noteKeyOf(id)];
   const [replyDraft, noteDraft] = [useDraft(replyKey), useDraft(noteKey)];
+  const { images, ...pictures } = usePickedImages(id);
   const [isNote, setIsNote] = useState(
-    () => Boolean(noteDraft.readDraft()) && !replyDraft.readDraft(),
+    () => Boolean(noteDraft.readDraft()) && !replyDraft.readDraft() && images.length === 0,
   );
-  const { images, ...pictures } = usePickedImages();
   const [isPicking, setIsPicking] = useState(false);
   const choice = useConcernChoice(patient.id);
   const announceTyping = useAnnounceTyping(id);
@@ -59,7 +60,7 @@ export function ThreadComposer({ ref, consultation, seenSeq, onSend }) {
       else composer.current.edit(restore);
       setIsNote(false);
       choice.setTickedIds(messages.flatMap(({ resolves }) => resolves ?? []));
-      pictures.add(messages.flatMap(({ picked }) => picked ?? []));
+      pictures.putBack(messages.flatMap(({ picked }) => picked ?? []));
     },
   }));
 

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { removeTemporaryFile } from '../../services/device/temporaryFiles';
-import { IconButton, ProgressLine, Row } from '../common';
+import { Banner, Button, IconButton, ProgressLine, Row } from '../common';
 import { FieldFrame } from '../forms';
 import { ImageSourceButtons } from './ImageSourceButtons';
 import { Thumbnail } from './Thumbnail';
@@ -16,6 +16,33 @@ export function ImageField({ form, name, label, upload }) {
     removeTemporaryFile(picked.uri);
   }
 
+  const removeButton = onPress => (
+    <IconButton
+      label={t('images.remove')}
+      icon="trash-can-outline"
+      color="danger"
+      onPress={onPress}
+    />
+  );
+
+  if (upload.failed) {
+    return (
+      <FieldFrame label={label} isOptional>
+        <Banner tone="danger" icon="alert-circle-outline" text={t('images.notUploaded')} />
+        <Row>
+          <Button
+            mode="outlined"
+            grows
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => attach([upload.failed])}
+          />
+          {removeButton(upload.discard)}
+        </Row>
+      </FieldFrame>
+    );
+  }
+
   return (
     <FieldFrame label={label} isOptional error={fieldState.error}>
       {upload.isPending && (
@@ -24,12 +51,7 @@ export function ImageField({ form, name, label, upload }) {
       {field.value ? (
         <Row>
           <Thumbnail url={field.value} />
-          <IconButton
-            label={t('images.remove')}
-            icon="trash-can-outline"
-            color="danger"
-            onPress={() => field.onChange(null)}
-          />
+          {removeButton(() => field.onChange(null))}
         </Row>
       ) : (
         <Row wraps>

@@ -9,9 +9,9 @@ export function PickedImages({ images, onRemove }) {
   const { t } = useTranslation();
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
-      {images.map((picked, position) => (
-        <Row key={position} gap="xxs" style={styles.picked}>
-          <Thumbnail picked={picked} size={sizes.avatarLarge} />
+      {images.map(picked => (
+        <Row key={picked.url} gap="xxs" style={styles.picked}>
+          <Thumbnail url={picked.url} size={sizes.avatarLarge} />
           <IconButton
             label={t('images.remove')}
             icon="close-circle"

@@ -6,11 +6,10 @@ import { useImage } from '../../hooks/images/useImages';
 import { Icon } from '../common';
 import { ImageViewer } from './ImageViewer';
 
-/** A picture that opens full screen: a stored one's `url`, or one just `picked` on this device. */
-export function Thumbnail({ url, picked, size = sizes.thumbnail, onLongPress }) {
+/** A picture that opens full screen. Its `url` is the server's, or that of one kept on this device. */
+export function Thumbnail({ url, size = sizes.thumbnail, onLongPress }) {
   const { t } = useTranslation();
-  const { data, isError, refetch } = useImage(picked ? null : url, 'thumb');
-  const uri = picked?.uri ?? data;
+  const { data: uri, isError, refetch } = useImage(url, 'thumb');
   // Held in state, since a list may recycle this view for another row while the viewer is open.
   const [opened, setOpened] = useState(null);
   return (

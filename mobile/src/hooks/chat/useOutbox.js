@@ -5,9 +5,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { afterSuccess } from '../../api/queryClient';
 import { haptics } from '../../services/device/haptics';
-import { uploadImage } from '../../services/images';
+import { uploadPhoto } from '../../services/images';
 import { removeUnsentMessage, unsentMessage } from '../../services/unsentMessages';
-import { messageChanged, messageQueued, messageRemoved } from '../../store/outbox';
+import { messageChanged, messageQueued } from '../../store/outbox';
 import { serverNow } from '../../store/studioClock';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
@@ -16,7 +16,7 @@ import { useAction } from '../common/useAction';
  * `delivered` is the room's messages from the server, newest first. They are returned oldest first
  * as `messages`, followed by those that are `isUnsent`. `deliver(entry)` sends one, and
  * `cacheMessage` gets the server's answer.
- * An entry's `picked` image is uploaded first, for the room's patient, and becomes its `imageUrl`.
+ * An entry's `picked` photo, from `keepPhoto`, is uploaded first, for the room's patient, and becomes its `imageUrl`.
  */
 export function useOutbox(roomId, delivered, { deliver, cacheMessage, patientId }) {
   const dispatch = useDispatch();
@@ -29,7 +29,7 @@ export function useOutbox(roomId, delivered, { deliver, cacheMessage, patientId 
   async function tryToDeliver({ id }) {
     const { picked, imageUrl } = unsentMessage(id) ?? {};
     if (picked && !imageUrl) {
-      const url = await uploadImage(picked, {
+      const url = await uploadPhoto(picked, {
         patientId,
         onProgress: progress => setUpload({ id, progress }),
       });
@@ -89,8 +89,6 @@ export function useOutbox(roomId, delivered, { deliver, cacheMessage, patientId 
         start(entry);
       },
       discard: ({ id }) => removeUnsentMessage(id),
-      /** Unlike `discard`, it leaves the photo on the phone. */
-      removeForEditing: ({ id }) => dispatch(messageRemoved(id)),
     };
   }, [attempt, dispatch, me, roomId]);
 

@@ -6,7 +6,7 @@ import { isHeld } from './useThreadMessages';
  * Replies that the server refused because a newer message had arrived. They can be sent anyway or
  * moved back into `composer`. Both functions are stable, so that no row redraws for them.
  */
-export function useHeldReplies({ messages, newestSeq, retry, removeForEditing }, composer) {
+export function useHeldReplies({ messages, newestSeq, retry, discard }, composer) {
   const held = messages.filter(isHeld);
   const lastHeldId = held.at(-1)?.id;
   const latest = useRef(null);
@@ -27,8 +27,8 @@ export function useHeldReplies({ messages, newestSeq, retry, removeForEditing },
 
   const editHeld = useCallback(() => {
     composer.current.takeBack(latest.current.held);
-    latest.current.held.forEach(removeForEditing);
-  }, [composer, removeForEditing]);
+    latest.current.held.forEach(discard);
+  }, [composer, discard]);
 
   return { held, lastHeldId, sendHeld, editHeld };
 }

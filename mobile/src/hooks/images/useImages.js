@@ -3,23 +3,17 @@ import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_IMAGE_MEGABYTES } from 'rules/schemas/images.js';
-import { SUBJECTS } from 'rules/subjects.js';
 import { pickImages } from '../../services/device/imagePicker';
 import { openSystemSettings } from '../../services/device/systemSettings';
 import { removeTemporaryFile } from '../../services/device/temporaryFiles';
 import { confirm, toastError } from '../../services/feedback';
-import { downloadImage, uploadImage } from '../../services/images';
+import { imageQueryOf, uploadImage } from '../../services/images';
+import { readPickedPicture } from '../../services/storage/localPictures';
 import { useAction } from '../common/useAction';
+import { useLeaveGuard } from '../common/useLeaveGuard';
 
-/** A stored image as a data URI. `size` is thumb or full. */
 export const useImage = (url, size) =>
-  useQuery({
-    queryKey: [SUBJECTS.images, { url, size }],
-    queryFn: () => downloadImage({ url, size }),
-    enabled: Boolean(url),
-    staleTime: Infinity,
-    gcTime: 60000,
-  });
+  useQuery({ ...imageQueryOf(url, size), enabled: Boolean(url) });
 
 function withoutOversized(picked) {
   const [oversized, others] = partition(picked, ({ size }) => size > MAX_IMAGE_MEGABYTES * 2 ** 20);
@@ -47,7 +41,23 @@ export function usePickImages() {
     });
 }
 
+/**
+ * Uploads a form's picture. One that did not get through is held as `failed`, and stays `isPending`
+ * until it is run again or discarded, so that the form is neither sent nor left without it unawares.
+ */
 export function useUploadImage() {
   const [progress, setProgress] = useState(0);
-  return { ...useAction(picked => uploadImage(picked, { onProgress: setProgress })), progress };
+  const [held, setHeld] = useState(null);
+  const discard = () => setHeld(null);
+  const action = useAction(
+    async picked => {
+      const picture = await readPickedPicture(picked);
+      setHeld(picture);
+      return uploadImage(picture, { onProgress: setProgress });
+    },
+    { onSuccess: discard, onError: ({ isTemporary }) => isTemporary || discard() },
+  );
+  const isPending = action.isPending || Boolean(held);
+  useLeaveGuard(isPending);
+  return { ...action, isPending, progress, failed: action.isPending ? null : held, discard };
 }

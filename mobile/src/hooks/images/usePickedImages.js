@@ -1,25 +1,29 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { removeTemporaryFile } from '../../services/device/temporaryFiles';
+import { useSelector } from 'react-redux';
+import { keepPhoto } from '../../services/messagePhotos';
+import { photosKeyOf } from '../../store/drafts';
+import { useDraft } from '../common/useDraft';
 
-const removeFile = ({ uri }) => void removeTemporaryFile(uri);
+const NONE = [];
 
-/** Pictures that wait to be sent. Their files go with them, unless `takeAll` gives them away. */
-export function usePickedImages() {
-  const [images, setImages] = useState([]);
+/** The photos in a conversation's composer. They are a draft, as its text is. */
+export function usePickedImages(roomId) {
+  const key = photosKeyOf(roomId);
+  const images = useSelector(({ drafts }) => drafts[key] ?? NONE);
+  const { readDraft, saveDraft } = useDraft(key);
 
-  const removeFiles = useEffectEvent(() => images.forEach(removeFile));
-  useEffect(() => () => removeFiles(), []);
+  const current = () => readDraft() ?? NONE;
+  const save = photos => saveDraft(photos.length > 0 ? photos : null);
+  const putBack = photos => save([...current(), ...photos]);
 
   return {
     images,
-    add: picked => setImages(before => [...before, ...picked]),
-    remove(picked) {
-      setImages(before => before.filter(image => image !== picked));
-      removeFile(picked);
-    },
+    add: picked => putBack(picked.map(keepPhoto)),
+    putBack,
+    remove: ({ url }) => save(current().filter(photo => photo.url !== url)),
     takeAll() {
-      setImages([]);
-      return images;
+      const photos = current();
+      save(NONE);
+      return photos;
     },
   };
 }

@@ -102,6 +102,10 @@ export default {
   closeHint: ['It reopens if the patient writes again.', '患者再次留言时，咨询会重新开启。'],
   stillWaiting: ['The patient has had no reply yet.', '患者仍在等待回复。'],
   stillUnsent: ['Something you wrote here has not been sent.', '您在此咨询中还有未发送的内容。'],
+  stillDraft: [
+    'You have text or photos here that you have not sent. They stay as a draft.',
+    '输入框中还有未发送的文字或图片，将保留为草稿。',
+  ],
   stillNeedsDoctor: [
     'It stays marked “Needs a doctor” until that is cleared.',
     '“需医生处理”标记会保留，直到手动取消。',

@@ -10,6 +10,10 @@ export default {
   library: ['Choose photo', '从相册选择'],
   remove: ['Remove picture', '移除图片'],
   uploading: ['Uploading picture', '正在上传图片'],
+  notUploaded: [
+    'The picture has not been uploaded. Try again, or remove it to go on without it.',
+    '图片尚未上传。请重试，或移除图片后继续。',
+  ],
   deniedTitle: ['Allow camera and photos', '请允许访问相机和相册'],
   deniedHint: [
     'Access is turned off for this app. You can turn it on in the system settings.',

@@ -1,3 +1,5 @@
+export const isDataUri = uri => uri.startsWith('data:');
+
 export const readDataUri = blob =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();

@@ -2,6 +2,7 @@
 // A file that cannot be removed now is removed at the next start.
 import { readDir, TemporaryDirectoryPath, unlink } from '@dr.pogodin/react-native-fs';
 import noop from 'lodash/noop';
+import { isDataUri } from './dataUri';
 
 // iOS names the same folder with and without /private.
 const pathOf = uri => uri.replace(/^(file:\/\/)?(\/private)?/, '').replace(/\/$/, '');
@@ -10,10 +11,15 @@ const FOLDER = pathOf(TemporaryDirectoryPath);
 
 export const temporaryUri = name => `file://${FOLDER}/${encodeURI(name)}`;
 
+/** iOS moves the app's folders at an update, after which a stored uri points at the old place. */
+export const currentUriOf = uri =>
+  uri.replace(/^file:.*\/Application\/[^/]+\/tmp\//, `file://${FOLDER}/`);
+
 /** Does nothing about a file anywhere else, such as the user's own original. */
 export async function removeTemporaryFile(uri) {
-  if (!uri || !pathOf(uri).startsWith(`${FOLDER}/`)) return;
-  await unlink(decodeURIComponent(pathOf(uri))).catch(noop);
+  if (!uri || isDataUri(uri)) return;
+  const path = pathOf(currentUriOf(uri));
+  if (path.startsWith(`${FOLDER}/`)) await unlink(decodeURIComponent(path)).catch(noop);
 }
 
 export async function clearTemporaryFiles(keptUris = []) {
