@@ -1,8 +1,8 @@
 import { imageQuery, MAX_IMAGE_MEGABYTES, uploadQuery } from '../../rules/schemas/images.js';
 import { byCaller, limitRequests } from '../middlewares/limits.js';
 import { readImage } from '../services/images/access.js';
+import { readScreenImage } from '../services/images/screenSize.js';
 import { storeImage } from '../services/images/storage.js';
-import { readScreenImage } from '../services/screenImages.js';
 import { NO_ENTRY, opens, ownersOf } from './core/audit.js';
 import { get, post } from './core/route.js';
 import { OWN_WRITES } from './core/transactions.js';

@@ -44,6 +44,7 @@ export function SavedNoticeForm({ notice, onClose }) {
     <FormSheet
       title={t(isNew ? 'broadcasts.saved.keep' : 'broadcasts.saved.edit')}
       form={form}
+      hasChanges={form.hasChanges || upload.isPending}
       disabled={upload.isPending}
       onSave={save}
       onClose={onClose}

@@ -3,9 +3,8 @@ import { RESOLUTION_NOTE_LIMIT, resolutionSchema } from 'rules/schemas/concerns.
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useResolving } from '../../hooks/concerns/useConcernActions';
 import { identifyPatient } from '../../i18n/format';
-import { confirmDiscard } from '../../services/feedback';
-import { Sheet, Stack, Text } from '../common';
-import { FormActions, TextField } from '../forms';
+import { Stack, Text } from '../common';
+import { FormSheet, TextField } from '../forms';
 import { ConcernLine } from './ConcernLine';
 
 /**
@@ -23,15 +22,14 @@ export function ResolveSheet({ rows, onResolved, onClose }) {
     onResolved?.();
   });
 
-  async function close() {
-    if (!form.getValues('note').trim() || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={t('concerns.resolveTitle', { count: ids.length })}
-      onClose={close}
-      footer={<FormActions form={form} icon="check" label={t('concerns.resolve')} onPress={save} />}
+      form={form}
+      icon="check"
+      label={t('concerns.resolve')}
+      onSave={save}
+      onClose={onClose}
     >
       {rows.map(({ patient, groups }) => (
         <Stack key={patient.id} gap="xs">
@@ -50,6 +48,6 @@ export function ResolveSheet({ rows, onResolved, onClose }) {
         hint={t(rows.length > 1 ? 'concerns.notesHint' : 'concerns.noteHint')}
         limit={RESOLUTION_NOTE_LIMIT}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { splitPhrases } from 'rules/alarms/phrases.js';
 import { alarmPhraseSchema } from 'rules/schemas/inboxSettings.js';
+import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import {
   useAddAlarmPhrase,
@@ -14,6 +15,7 @@ import { TextField } from '../forms';
 function NewPhrases() {
   const { t } = useTranslation();
   const form = useSchemaForm(alarmPhraseSchema, { phrase: '' });
+  useLeaveGuard(form.hasChanges);
   const adding = useAddAlarmPhrase();
   const typed = useWatch({ control: form.control, name: 'phrase' });
   const parts = splitPhrases(typed);

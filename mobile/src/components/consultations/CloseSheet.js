@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { MAX_FILED_MESSAGES } from 'rules/schemas/consultations.js';
 import { useMe } from '../../hooks/accounts/useAccount';
+import { useCreate } from '../../hooks/common/useCreate';
 import { useConcernChoice } from '../../hooks/concerns/useConcernChoice';
 import { isFileable, useFilingForm } from '../../hooks/consultations/useFilingForm';
 import { useClose } from '../../hooks/consultations/useThread';
@@ -46,6 +47,9 @@ export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose
   const [isHeld, setIsHeld] = useState(false);
   const hasDraft = useSelector(stored => selectHasThreadDraft(stored, id));
   const closing = useClose(id);
+  const closeAndFile = useCreate(({ request, ...record }) =>
+    closing.attempt({ ...request, record }),
+  );
   const choice = useConcernChoice(consultation.patientId);
   const { resolves } = choice;
   const closeLabel = resolves ? 'concerns.closing.label' : 'consultations.closeNow';
@@ -54,12 +58,9 @@ export function CloseSheet({ consultation, messages, seenSeq, newestSeq, onClose
   );
 
   async function close(record) {
+    const request = { lastSeenSeq: isHeld ? newestSeq : openedAt.seenSeq, resolves };
     try {
-      await closing.attempt({
-        lastSeenSeq: isHeld ? newestSeq : openedAt.seenSeq,
-        record,
-        resolves,
-      });
+      await (record ? closeAndFile(record, { request }) : closing.attempt(request));
     } catch (error) {
       if (error.code !== 'thread_changed') throw error;
       return setIsHeld(true);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useCreate } from '../../hooks/common/useCreate';
 import { useFilingForm } from '../../hooks/consultations/useFilingForm';
 import { useFileToRecord } from '../../hooks/consultations/useThread';
 import { toast } from '../../services/feedback';
@@ -9,9 +10,9 @@ import { FilingFields } from './FilingFields';
 export function FilingSheet({ consultation: { id, patient }, messages, onFiled, onClose }) {
   const { t } = useTranslation();
   const filing = useFilingForm(id, messages);
-  const { attempt } = useFileToRecord(id);
+  const fileOnce = useCreate(useFileToRecord(id).attempt);
   const file = filing.form.submitWith(async values => {
-    await attempt(values);
+    await fileOnce(values);
     filing.saveDraft('');
     toast(t('consultations.filed'));
     onFiled();

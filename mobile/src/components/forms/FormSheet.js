@@ -4,10 +4,18 @@ import { Sheet } from '../common';
 import { FormActions } from './FormActions';
 
 /** A sheet that holds a form, and asks before its input is dropped. The other props are its button's. */
-export function FormSheet({ title, form, onSave, onClose, children, ...button }) {
+export function FormSheet({
+  title,
+  form,
+  hasChanges = form.hasChanges,
+  onSave,
+  onClose,
+  children,
+  ...button
+}) {
   const { t } = useTranslation();
   async function close() {
-    if (!form.hasChanges || (await confirmDiscard())) onClose();
+    if (!hasChanges || (await confirmDiscard())) onClose();
   }
   return (
     <Sheet

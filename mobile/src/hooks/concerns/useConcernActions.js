@@ -1,15 +1,13 @@
 // Taking, giving back and resolving. Each names its concerns, so none is dealt with unseen.
 import { t } from 'i18next';
 import map from 'lodash/map';
-import memoize from 'lodash/memoize';
-import { useState } from 'react';
-import { v4 as uuid } from 'uuid';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/concerns';
 import { patchQuery, queriesOf, queryClient } from '../../api/queryClient';
 import { confirm, toast } from '../../services/feedback';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
+import { useCreate } from '../common/useCreate';
 
 const VIEWS = [SUBJECTS.concerns, SUBJECTS.assignments, SUBJECTS.consultations];
 
@@ -55,18 +53,15 @@ export function useTaking(concerns) {
 
 /** Gives `resolve(note)`, which rejects on failure. */
 export function useResolving(ids) {
-  // A retry repeats its request's id, but a note that was changed meanwhile is a new request.
-  const [requestIdFor] = useState(() => memoize(() => uuid()));
-  const { attempt } = useAction(
-    note => api.resolveConcerns({ id: requestIdFor(note), ids, note }),
-    {
-      reloads: [...VIEWS, SUBJECTS.records],
-      onSuccess({ resolvedCount }, note) {
-        patchLists(list => list.filter(({ id }) => !ids.includes(id)));
-        if (resolvedCount > 0) toast(t('concerns.resolved'));
-        else toast(t(note ? 'concerns.alreadyResolvedNoted' : 'concerns.alreadyResolved'));
-      },
+  const { attempt } = useAction(api.resolveConcerns, {
+    reloads: [...VIEWS, SUBJECTS.records],
+    onSuccess({ resolvedCount }, { note }) {
+      patchLists(list => list.filter(({ id }) => !ids.includes(id)));
+      if (resolvedCount > 0) toast(t('concerns.resolved'));
+      else toast(t(note ? 'concerns.alreadyResolvedNoted' : 'concerns.alreadyResolved'));
     },
-  );
-  return attempt;
+  });
+  // A note that was changed after a lost answer is a second note.
+  const resolve = useCreate(attempt, tried => tried.createAnew());
+  return note => resolve({ ids, note });
 }

@@ -1,6 +1,5 @@
 import map from 'lodash/map';
 import { filingSchema } from 'rules/schemas/consultations.js';
-import { useClientId } from '../common/useClientId';
 import { useDraft } from '../common/useDraft';
 import { useSchemaForm } from '../common/useSchemaForm';
 
@@ -10,7 +9,6 @@ export const isFileable = ({ kind, isUnsent }) => !isUnsent && ['message', 'note
 export function useFilingForm(threadId, messages) {
   const { readDraft, saveDraft } = useDraft(`summary:${threadId}`);
   const form = useSchemaForm(filingSchema, {
-    id: useClientId(),
     type: 'note',
     summary: readDraft() ?? '',
     messageIds: map(messages, 'id'),

@@ -13,6 +13,7 @@ import { FormActions, TextField } from '../../components/forms';
 import { ColleaguesField } from '../../components/teamChat/ColleaguesField';
 import { useMe } from '../../hooks/accounts/useAccount';
 import { useCreate } from '../../hooks/common/useCreate';
+import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useStudio } from '../../hooks/studios/useStudio';
 import { useStartConversation } from '../../hooks/teamChat/useConversations';
@@ -21,9 +22,12 @@ function NewChatForm({ colleagues, onStarted }) {
   const { t } = useTranslation();
   const form = useSchemaForm(conversationSchema, { memberIds: [], title: '' });
   const isGroup = form.watch('memberIds').length > 1;
+  const leave = useLeaveGuard(Boolean(form.watch('title')));
   const startChat = useCreate(useStartConversation().attempt);
   const start = form.submitWith(({ title, ...values }) =>
-    startChat({ ...values, title: isGroup ? title : null }).then(onStarted),
+    startChat({ ...values, title: isGroup ? title : null }).then(started =>
+      leave(() => onStarted(started)),
+    ),
   );
   return (
     <>

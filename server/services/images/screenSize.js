@@ -1,9 +1,9 @@
 // A stored picture at the largest size that a phone can draw whole.
 import sharp from 'sharp';
-import { MAX_SCREEN_PIXELS } from '../../rules/schemas/images.js';
-import { oneAtATime } from './common/oneAtATime.js';
-import { readImage } from './images/access.js';
-import { IMAGE_SIZES } from './images/conversion.js';
+import { MAX_SCREEN_PIXELS } from '../../../rules/schemas/images.js';
+import { oneAtATime } from '../common/oneAtATime.js';
+import { readImage } from './access.js';
+import { IMAGE_SIZES } from './conversion.js';
 
 const shrink = oneAtATime(jpeg =>
   sharp(jpeg)
