@@ -1,12 +1,19 @@
 import { compact } from './text.js';
 
-const ADDRESS = /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[0-9a-f:]+\])(:\d{1,5})?(\/[\w./~-]*)?$/i;
+const ADDRESS =
+  /^(?:(https?):\/\/)?(\w[\w-]*(?:\.\w[\w-]*)*\.?|\[[0-9a-f:]+\])(:\d{1,5})?(\/[\w./~-]*)?$/i;
+// A keyboard may add a space beside a dot, but one between two words belongs to a sentence.
+const WORDS = /\w\s+\w/;
+// A machine's bare name counts only with a scheme or a port.
+const LONE_WORD = /^(?!localhost$)[\w-]+\.?$/i;
 
 /** A server's base address from what was typed or pasted, https unless it says otherwise. */
 export function parseServerAddress(typed) {
-  const match = ADDRESS.exec(compact(typed).replace(/。/g, '.'));
-  if (!match) return null;
+  const address = compact(typed).replace(/。/g, '.');
+  const match = ADDRESS.exec(address);
+  if (!match || WORDS.test(typed.normalize('NFKC')) || LONE_WORD.test(address)) return null;
   const [, scheme = 'https', host, port = '', path = ''] = match;
+  if (Number(port.slice(1)) > 65535) return null;
   return `${scheme}://${host}${port}`.toLowerCase() + path.replace(/(\/app(\/.*)?|\/+)$/, '');
 }
 

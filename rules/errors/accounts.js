@@ -4,6 +4,11 @@ export default {
     en: 'That code is wrong or has expired. Check it, or ask for a new one.',
     zh: '验证码错误或已过期，请核对或重新获取。',
   },
+  too_many_wrong_codes: {
+    status: 400,
+    en: 'After five wrong tries, this code no longer works. Ask for a new one.',
+    zh: '验证码已输错 5 次，现已失效，请重新获取。',
+  },
   email_not_allowed: {
     status: 400,
     en: 'Sign in with your work address, which ends in {{domains}}.',
@@ -30,6 +35,21 @@ export default {
     status: 409,
     en: 'The owner cannot be removed.',
     zh: '不能移除工作室负责人。',
+  },
+  owner_cannot_leave: {
+    status: 409,
+    en: 'Make another member the owner before you leave.',
+    zh: '请先将工作室转让给其他成员，再退出。',
+  },
+  studio_has_members: {
+    status: 409,
+    en: 'A studio that has other members cannot be deleted.',
+    zh: '工作室还有其他成员，不能删除。',
+  },
+  studio_has_patients: {
+    status: 409,
+    en: 'A studio that has patients, even archived ones, cannot be deleted.',
+    zh: '工作室还有患者（含已归档），不能删除。',
   },
   mail_failed: {
     status: 503,

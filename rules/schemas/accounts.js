@@ -22,7 +22,11 @@ export const accountPatchSchema = profileSchema
     notifications: z.partialRecord(z.enum(NOTIFICATION_TOPICS), z.boolean()).optional(),
   });
 
+// Intl also takes abbreviations, and reads CST as Chicago's time, never China's.
+const ABBREVIATION = /^(?!UTC|UCT|GMT|PRC|ROC|ROK)[a-z]{3}$/i;
+
 function readTimeZone(timeZone) {
+  if (ABBREVIATION.test(timeZone) || !/^[a-z]/i.test(timeZone)) return null;
   try {
     Intl.DateTimeFormat('en', { timeZone });
     return timeZone;

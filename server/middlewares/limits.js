@@ -43,17 +43,37 @@ function createStore({ redis, clinicKey }, name, minutes) {
   );
 }
 
+// For each request's scope, the functions that take it off the counts again.
+const refunds = new WeakMap();
+
 export const limitRequests =
   ({ by, max, minutes }) =>
-  runtime =>
-    rateLimit({
-      store: createStore(runtime, 'requests', minutes),
+  runtime => {
+    const store = createStore(runtime, 'requests', minutes);
+    const limiter = rateLimit({
+      store,
       windowMs: minutes * MINUTE,
       limit: max,
       keyGenerator: request => keyOf(request, by),
       validate: false,
       handler: (request, _response, next) => next(refusalUntil(request.rateLimit.resetTime)),
     });
+    return (request, response, next) => {
+      const refund = () => store.decrement(keyOf(request, by));
+      refunds.set(request.scope, [...(refunds.get(request.scope) ?? []), refund]);
+      return limiter(request, response, next);
+    };
+  };
+
+/**
+ * Wraps a route's `handle`, so that a request refused with `code` uses up no `limitRequests`.
+ * The limiter's own option for failures would also spare every request whose caller hangs up.
+ */
+export const uncountedIf = (code, handle) => (scope, input) =>
+  handle(scope, input).catch(async error => {
+    if (error.code === code) await Promise.all(refunds.get(scope).map(refund => refund()));
+    throw error;
+  });
 
 /**
  * Counts only guesses that were wrong: a whole hospital shares one address. No more are under

@@ -4,10 +4,21 @@ import {
   requestCodeSchema,
   verifyCodeSchema,
 } from '../../rules/schemas/accounts.js';
-import { byAddress, byField, limitRequests, limitWrongGuesses } from '../middlewares/limits.js';
+import {
+  byAddress,
+  byField,
+  limitRequests,
+  limitWrongGuesses,
+  uncountedIf,
+} from '../middlewares/limits.js';
 import { getProfile, updateProfile } from '../services/accounts/profile.js';
-import { refreshSession } from '../services/accounts/sessions.js';
-import { sendSignInCode, signOut, verifySignInCode } from '../services/accounts/signIn.js';
+import { refreshSession, revokeSession } from '../services/accounts/sessions.js';
+import {
+  sendSignInCode,
+  signOut,
+  signOutOthers,
+  verifySignInCode,
+} from '../services/accounts/signIn.js';
 import { get, patch, post } from './core/route.js';
 import { OWN_WRITES } from './core/transactions.js';
 
@@ -21,7 +32,7 @@ export default [
       limitRequests({ by: byAddress, max: 1000, minutes: 60 }),
     ],
     transaction: OWN_WRITES,
-    handle: (scope, { body }) => sendSignInCode(scope, body),
+    handle: uncountedIf('mail_failed', (scope, { body }) => sendSignInCode(scope, body)),
   }),
   post('/auth/verify', {
     summary: 'Trade a sign-in code for {accessToken, refreshToken, user}',
@@ -41,6 +52,17 @@ export default [
     summary: 'Revoke this device’s tokens',
     access: 'account',
     handle: signOut,
+  }),
+  post('/auth/revoke', {
+    summary: 'Sign out the device that held this refresh token; safe to repeat',
+    access: 'public',
+    body: refreshSchema,
+    handle: (scope, { body }) => revokeSession(scope, body),
+  }),
+  post('/auth/sign-out-others', {
+    summary: 'Revoke the tokens of the caller’s other devices, and close their sockets',
+    access: 'account',
+    handle: signOutOthers,
   }),
   get('/me', {
     summary: 'The signed-in user',

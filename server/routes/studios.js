@@ -5,12 +5,15 @@ import {
   studioSchema,
 } from '../../rules/schemas/accounts.js';
 import { byAddress, byCaller, limitWrongGuesses } from '../middlewares/limits.js';
+import { listTimeZones } from '../services/accounts/timeZones.js';
 import {
   changeTimeZone,
   createStudio,
+  deleteStudio,
   getStudio,
   handOverStudio,
   joinStudio,
+  leaveStudio,
   removeMember,
 } from '../services/studios.js';
 import { NO_ENTRY } from './core/audit.js';
@@ -45,6 +48,22 @@ export default [
     body: studioPatchSchema,
     audit: NO_ENTRY,
     handle: (scope, { body }) => changeTimeZone(scope, body),
+  }),
+  remove('/studio', {
+    summary: 'Delete a studio that has no patients and no other members',
+    access: 'owner',
+    audit: NO_ENTRY,
+    handle: deleteStudio,
+  }),
+  post('/studio/leave', {
+    summary: 'Leave the studio, with the same effects as being removed',
+    audit: NO_ENTRY,
+    handle: leaveStudio,
+  }),
+  get('/time-zones', {
+    summary: 'Every time zone, on one page, with its offset and its names in both languages',
+    access: 'account',
+    handle: listTimeZones,
   }),
   post('/studio/owner', {
     summary: 'Hand the studio to another member',

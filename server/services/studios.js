@@ -2,10 +2,12 @@ import isMatch from 'lodash/isMatch.js';
 import { Refusal } from '../../rules/errors/index.js';
 import { roleOf } from './accounts/profile.js';
 import { randomCode } from './accounts/secrets.js';
+import { labelOfZone } from './accounts/timeZones.js';
 import { releaseConcerns } from './concerns/taking.js';
 import { releaseClaimsOf } from './consultations/claims.js';
 import { takeOffDuty } from './duty/away.js';
 import { TEAM, withAbsence } from './duty/team.js';
+import { deleteImagesOf } from './images/storage.js';
 import { leaveConversations } from './teamChat/conversations.js';
 
 const newInviteCode = () => randomCode(8);
@@ -23,6 +25,7 @@ export async function getStudio(scope, studioId = scope.studioId) {
       ...withAbsence(inStudio, member),
       role: roleOf(member.id, studio.ownerId),
     })),
+    timeZoneLabel: labelOfZone(studio.timeZone),
     // With these the phone shows studio time without trusting its own clock or zone rules.
     serverTime: scope.now(),
     utcOffsetMinutes: inStudio.localTime().offset,
@@ -56,12 +59,20 @@ export const createStudio = (scope, input) =>
       }),
   );
 
+/** Joining is none of the studio's own writes, so an idle update waits for one that may delete it. */
+async function holdStudioWithCode({ unscoped: { studios } }, inviteCode) {
+  const found = await studios.findOne({ inviteCode });
+  if (!found) return null;
+  await studios.update({ id: found.id }, {}, { set: { name: 'name' } });
+  return studios.findOne({ id: found.id, inviteCode });
+}
+
 export const joinStudio = (scope, { inviteCode }) =>
   enterStudio(
     scope,
     current => current.inviteCode === inviteCode,
     async () => {
-      const studio = await scope.unscoped.studios.findOne({ inviteCode });
+      const studio = await holdStudioWithCode(scope, inviteCode);
       if (!studio) throw new Refusal('wrong_invite_code', { field: 'inviteCode' });
       return studio;
     },
@@ -73,23 +84,15 @@ export async function changeTimeZone(scope, { timeZone }) {
   return getStudio(scope);
 }
 
-/** Ownership is read again inside the write, since it may have just been handed over. */
-async function memberForOwner(scope, userId) {
-  const { ownerId } = await scope.unscoped.studios.get(scope.studioId);
-  if (ownerId !== scope.user.id) throw new Refusal('owner_only');
-  return scope.members.get(userId);
-}
-
 export async function handOverStudio(scope, { userId }) {
-  await memberForOwner(scope, userId);
+  await scope.members.get(userId);
   await scope.unscoped.studios.update({ id: scope.studioId }, { ownerId: userId });
   scope.changed(['studio', 'duty']);
   return getStudio(scope);
 }
 
-export async function removeMember(scope, userId) {
-  const member = await memberForOwner(scope, userId);
-  if (member.id === scope.user.id) throw new Refusal('owner_not_removable');
+async function endMembership(scope, userId) {
+  const member = await scope.members.get(userId);
   await scope.members.save(member, { studioId: null });
   await scope.unscoped.studios.update({ id: scope.studioId }, { inviteCode: newInviteCode() });
   scope.afterCommit(() => scope.runtime.realtime.disconnect({ userIds: [userId] }));
@@ -99,4 +102,27 @@ export async function removeMember(scope, userId) {
   await takeOffDuty(scope, userId);
   await leaveConversations(scope, member);
   scope.changed(['studio', 'conversations']);
+}
+
+export function removeMember(scope, userId) {
+  if (userId === scope.studio.ownerId) throw new Refusal('owner_not_removable');
+  return endMembership(scope, userId);
+}
+
+export function leaveStudio(scope) {
+  if (scope.user.id === scope.studio.ownerId) throw new Refusal('owner_cannot_leave');
+  return endMembership(scope, scope.user.id);
+}
+
+export async function deleteStudio(scope) {
+  if ((await scope.members.count({})) > 1) throw new Refusal('studio_has_members');
+  if (await scope.patients.findOne({})) throw new Refusal('studio_has_patients');
+  await deleteImagesOf(scope, null);
+  for (const { name, isScoped } of Object.values(scope.runtime.database.tables)) {
+    // On MySQL, a delete that finds nothing could still wait for other studios' rows.
+    if (isScoped && (await scope[name].findOne({}))) await scope[name].destroy({});
+  }
+  await scope.members.update({}, { studioId: null });
+  await scope.unscoped.studios.destroy({ id: scope.studioId });
+  scope.afterCommit(() => scope.runtime.realtime.disconnect({ studioId: scope.studioId }));
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { Refusal } from '../../../rules/errors/index.js';
 import { createClinic, newEmail, signIn } from '../support/clinic.js';
 import { codeOf, tallyOf } from '../support/expectations.js';
 import { serverForThisFile, startTestServer } from '../support/testServer.js';
@@ -45,11 +46,39 @@ describe('a sign-in code', () => {
 
   test.each([
     [4, { ok: 1 }],
-    [5, { wrong_code: 1 }],
+    [5, { too_many_wrong_codes: 1 }],
   ])('after %i wrong tries gives %j', async (tries, outcome) => {
     const { code, verify } = await askForCode();
     await tallyOf(tries, () => verify(code === '000000' ? '000001' : '000000'));
     expect(await tallyOf(1, () => verify())).toEqual(outcome);
+  });
+
+  test('names five wrong tries as the cause, alike for a known address, until a new one is sent', async () => {
+    for (const address of [newEmail(), (await signIn(server)).user.email]) {
+      const { code, verify } = await askForCode(address);
+      const guess = () => verify(code === '000000' ? '000001' : '000000');
+      expect(await tallyOf(4, guess)).toEqual({ wrong_code: 4 });
+      expect(await tallyOf(2, guess)).toEqual({ too_many_wrong_codes: 2 });
+      expect(await (await askForCode(address)).verify()).toHaveProperty('accessToken');
+    }
+  });
+
+  test('outlasts failed mails, which do not count towards the 10 an hour', async () => {
+    const { email, verify } = await askForCode();
+    const { deliverCode } = server.runtime;
+    server.runtime.deliverCode = () => Promise.reject(new Refusal('mail_failed'));
+    try {
+      for (let tries = 0; tries < 12; tries++) {
+        expect(await codeOf(post('/auth/code', { email }))).toBe('mail_failed');
+      }
+    } finally {
+      server.runtime.deliverCode = deliverCode;
+    }
+    expect(await verify()).toHaveProperty('accessToken');
+    expect(await tallyOf(10, () => post('/auth/code', { email }))).toEqual({
+      ok: 9,
+      too_many_requests: 1,
+    });
   });
 
   test('is stored hashed, and its answer tells nothing', async () => {

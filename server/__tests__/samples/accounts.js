@@ -1,4 +1,4 @@
-import { newEmail, signIn, TIME_ZONE } from '../support/clinic.js';
+import { createClinic, newEmail, signIn, TIME_ZONE } from '../support/clinic.js';
 
 export const makers = { member: world => world.addMember() };
 
@@ -15,6 +15,11 @@ export default {
     body: { refreshToken: owner.getTokens().refreshToken },
   }),
   'POST /auth/sign-out': () => ({ access: 'account' }),
+  'POST /auth/revoke': async ({ server }) => ({
+    access: 'public',
+    body: { refreshToken: (await signIn(server)).getTokens().refreshToken },
+  }),
+  'POST /auth/sign-out-others': () => ({ access: 'account' }),
   'GET /me': () => ({ access: 'account' }),
   'PATCH /me': () => ({
     access: 'account',
@@ -32,6 +37,12 @@ export default {
   }),
   'GET /studio': () => ({}),
   'PATCH /studio': () => ({ access: 'owner', body: { timeZone: 'Europe/London' } }),
+  'DELETE /studio': async ({ server }) => ({
+    access: 'owner',
+    caller: (await createClinic(server)).owner,
+  }),
+  'POST /studio/leave': async world => ({ caller: await world.addMember() }),
+  'GET /time-zones': () => ({ access: 'account' }),
   'POST /studio/owner': async world => ({
     access: 'owner',
     body: { userId: (await world.member()).user.id },

@@ -29,7 +29,8 @@ class Scope {
   static with(tables, derivations) {
     class RuntimeScope extends Scope {}
     const define = (name, get) => Object.defineProperty(RuntimeScope.prototype, name, { get });
-    const open = (scope, description) => new Table(scope, scope.#unit, description);
+    const open = (scope, description) =>
+      new Table(scope, scope.#unit.forTable(description.tableName), description);
 
     const scoped = { ...pickBy(tables, 'isScoped'), members: { ...tables.users, isScoped: true } };
     for (const [name, description] of Object.entries(scoped)) {
@@ -64,6 +65,19 @@ class Scope {
 
   today() {
     return this.localTime().toISODate();
+  }
+
+  /**
+   * From now on each write begins with `check(standing)`, which gives the code to refuse the caller
+   * with, or false. See Standings.js.
+   */
+  guardWith(check) {
+    this.#unit.guard(this.sessionId, check);
+  }
+
+  /** The same check, outside a write. */
+  confirmCaller() {
+    return this.#unit.confirmCaller();
   }
 
   /**

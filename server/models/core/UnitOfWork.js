@@ -3,6 +3,7 @@
 import { Refusal } from '../../../rules/errors/index.js';
 import { logFailure } from '../../config/logger.js';
 import { ChangeLog } from './ChangeLog.js';
+import { STANDING_TABLES, Standings } from './Standings.js';
 
 const DUPLICATE = /^(ER_DUP_ENTRY|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/;
 
@@ -12,6 +13,8 @@ function refuseDuplicate(error) {
 
 export class UnitOfWork {
   #write = null;
+  #caller = null;
+  #refusal = null;
 
   constructor({ driver, writes }) {
     Object.assign(this, { driver, writes });
@@ -30,11 +33,47 @@ export class UnitOfWork {
     return this.#currentWrite.changeLog;
   }
 
+  /** `check(standing)` gives the code to refuse this session with, or false. See Standings.js. */
+  guard(sessionId, check) {
+    this.#caller = { sessionId, check };
+  }
+
+  /** Once its caller is refused, nothing more can be read here either. */
+  async #confirmBy(standings) {
+    const { sessionId, check } = this.#caller;
+    const code = check(await standings.of(sessionId));
+    if (code) this.#refusal = new Refusal(code);
+    if (this.#refusal) throw this.#refusal;
+  }
+
+  async confirmCaller() {
+    if (!this.#caller) return;
+    await this.#confirmBy(new Standings(this.driver, this.driver, [this.#caller.sessionId]));
+  }
+
+  /** This unit as a table uses it. A change of accounts is seen by the next write of the same commit. */
+  forTable(tableName) {
+    if (!STANDING_TABLES.includes(tableName)) return this;
+    const unit = this;
+    return {
+      driver: this.driver,
+      get changeLog() {
+        return unit.changeLog;
+      },
+      read: statement => this.read(statement),
+      change: statement => {
+        this.#currentWrite.standings.forget();
+        return this.change(statement);
+      },
+    };
+  }
+
   async write(studioId, work) {
     if (this.#write) throw new Error('This scope is already in a write.');
     const callbacks = [];
-    const run = async transaction => {
-      const write = { transaction, callbacks, changeLog: new ChangeLog() };
+    const run = async (transaction, standings) => {
+      if (this.#caller) await this.#confirmBy(standings);
+      const write = { transaction, standings, callbacks, changeLog: new ChangeLog() };
       this.#write = write;
       try {
         const result = await work();
@@ -45,7 +84,9 @@ export class UnitOfWork {
         this.#write = null;
       }
     };
-    const result = await this.writes.run(studioId, run).catch(refuseDuplicate);
+    const result = await this.writes
+      .run(studioId, run, this.#caller?.sessionId)
+      .catch(refuseDuplicate);
     callbacks.forEach(callback => callback());
     return result;
   }
@@ -67,6 +108,7 @@ export class UnitOfWork {
   }
 
   read(statement) {
+    if (this.#refusal) return Promise.reject(this.#refusal);
     return this.#write
       ? this.#send('execute', statement)
       : this.driver.execute(statement.sql, statement.values);

@@ -1,5 +1,9 @@
 // Runs a studio's writes one after another, so that services need no locks of their own.
 // Writes that wait together share one commit, each inside its own savepoint.
+import compact from 'lodash/compact.js';
+import map from 'lodash/map.js';
+import uniq from 'lodash/uniq.js';
+import { Standings } from './Standings.js';
 
 const BATCH_SIZE = 16;
 
@@ -11,11 +15,14 @@ export class WriteQueue {
     Object.assign(this, { driver, isEmbedded });
   }
 
-  /** Resolves with the work's result once it is committed. Account writes pass no studio. */
-  run(studioId, work) {
+  /**
+   * Resolves with the result of `work(transaction, standings)` once it is committed. Account writes
+   * pass no studio. The standings hold that of `sessionId`.
+   */
+  run(studioId, work, sessionId) {
     const lane = this.isEmbedded ? null : studioId;
     return new Promise((resolve, reject) => {
-      const job = { work, resolve, reject };
+      const job = { work, sessionId, resolve, reject };
       if (this.#lanes.has(lane)) {
         this.#lanes.get(lane).push(job);
       } else {
@@ -36,9 +43,10 @@ export class WriteQueue {
       let batch;
       try {
         const settlers = await this.driver.transaction(async transaction => {
-          await this.#lock(lane, transaction);
-          batch = waiting.splice(0, BATCH_SIZE);
-          return this.#runBatch(batch, transaction);
+          const next = waiting.slice(0, BATCH_SIZE);
+          const standings = await this.#begin(lane, transaction, next);
+          batch = waiting.splice(0, next.length);
+          return this.#runBatch(batch, transaction, standings);
         });
         settlers.forEach(settle => settle());
       } catch (error) {
@@ -49,22 +57,28 @@ export class WriteQueue {
     this.#lanes.delete(lane);
   }
 
-  /** The row lock extends the queue to other server processes. */
-  async #lock(lane, { execute }) {
-    if (this.isEmbedded) return;
-    await (lane
-      ? execute('SELECT id FROM studios WHERE id = ? FOR UPDATE', [lane])
-      : execute('SELECT id FROM account_lock FOR UPDATE'));
+  /** The row lock extends the queue to other server processes. It shares the standings' round trip. */
+  async #begin(lane, transaction, jobs) {
+    if (!this.isEmbedded) {
+      await (lane
+        ? transaction.change('SELECT id FROM studios WHERE id = ? FOR UPDATE', [lane])
+        : transaction.change('SELECT id FROM account_lock FOR UPDATE'));
+    }
+    const sessionIds = uniq(compact(map(jobs, 'sessionId')));
+    const standings = new Standings(this.driver, transaction, sessionIds);
+    await standings.load();
+    await transaction.flush();
+    return standings;
   }
 
   /** Gives the functions that settle each job's promise, to be called after the commit. */
-  async #runBatch(batch, transaction) {
+  async #runBatch(batch, transaction, standings) {
     const isShared = batch.length > 1;
     const settlers = [];
     for (const { work, resolve, reject } of batch) {
       if (isShared) await transaction.change('SAVEPOINT job');
       try {
-        const result = await work(transaction);
+        const result = await work(transaction, standings);
         await transaction.flush();
         settlers.push(() => resolve(result));
       } catch (error) {

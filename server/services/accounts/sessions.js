@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import keyBy from 'lodash/keyBy.js';
 import { Refusal } from '../../../rules/errors/index.js';
+import { sessionIdOf } from '../../../rules/tokenRefresh.js';
 import { inSlices } from '../common/slices.js';
 import { isAllowedEmail } from './emailDomains.js';
 import { keyedHash } from './secrets.js';
@@ -41,17 +42,15 @@ export async function startSession(scope, holder) {
   return tokensFor(scope, session, refreshToken);
 }
 
-export async function refreshSession(scope, { refreshToken }) {
-  const [id] = refreshToken.split('.');
-  const session = await scope.unscoped.sessions.findOne({ id });
+async function sessionOf(scope, refreshToken) {
+  const session = await scope.unscoped.sessions.findOne({ id: sessionIdOf(refreshToken) });
   const hash = hashToken(scope, refreshToken);
-  if (
-    !session ||
-    session.expiresAt < scope.now() ||
-    ![session.tokenHash, session.previousTokenHash].includes(hash)
-  ) {
-    throw new Refusal('not_signed_in');
-  }
+  return session && [session.tokenHash, session.previousTokenHash].includes(hash) ? session : null;
+}
+
+export async function refreshSession(scope, { refreshToken }) {
+  const session = await sessionOf(scope, refreshToken);
+  if (!session || session.expiresAt < scope.now()) throw new Refusal('not_signed_in');
   // The operator may have narrowed the domains since this device signed in.
   if (
     session.userId &&
@@ -60,10 +59,10 @@ export async function refreshSession(scope, { refreshToken }) {
     throw new Refusal('not_signed_in');
   }
   // Derived from the old token, so that a refresh whose answer was lost gives the same again.
-  const next = `${id}.${keyedHash(scope, 'successor', refreshToken)}`;
+  const next = `${session.id}.${keyedHash(scope, 'successor', refreshToken)}`;
   await scope.unscoped.sessions.save(session, {
     tokenHash: hashToken(scope, next),
-    previousTokenHash: hash,
+    previousTokenHash: hashToken(scope, refreshToken),
     expiresAt: expiryOf(scope, session),
   });
   return tokensFor(scope, session, next);
@@ -74,6 +73,12 @@ export async function endSessions(scope, match) {
   const sessionIds = (await scope.unscoped.sessions.findAll(match)).map(({ id }) => id);
   await scope.unscoped.sessions.destroy(match);
   scope.afterCommit(() => scope.runtime.realtime.disconnect({ sessionIds }));
+}
+
+/** For a device that signed out while offline, whose access token may have expired since. */
+export async function revokeSession(scope, { refreshToken }) {
+  const session = await sessionOf(scope, refreshToken);
+  if (session) await endSessions(scope, { id: session.id });
 }
 
 /** Another server may have ended a session or removed a member while it could not reach Redis. */

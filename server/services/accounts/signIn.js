@@ -13,6 +13,8 @@ const hashCode = (scope, email, code) => keyedHash(scope, 'code', `${email} ${co
 export async function sendSignInCode(scope, { email }) {
   requireAllowedEmail(scope, email);
   const code = randomCode(6, '0123456789');
+  // The mail goes first: if it fails, the code that the user already has still works.
+  await scope.runtime.deliverCode({ email, code, minutes: CODE_MINUTES });
   await scope.write(async () => {
     await scope.unscoped.signInCodes.destroy({ email });
     await scope.unscoped.signInCodes.create({
@@ -21,7 +23,6 @@ export async function sendSignInCode(scope, { email }) {
       expiresAt: new Date(scope.runtime.clock() + CODE_MINUTES * 60000).toISOString(),
     });
   });
-  await scope.runtime.deliverCode({ email, code, minutes: CODE_MINUTES });
   return { expiresInSeconds: CODE_MINUTES * 60 };
 }
 
@@ -36,20 +37,25 @@ export async function signInAs(scope, email) {
 export async function verifySignInCode(scope, { email, code }) {
   requireAllowedEmail(scope, email);
   // Refusing inside the write would roll back the count of wrong tries.
-  const signedIn = await scope.write(async () => {
+  const { signedIn, refusal } = await scope.write(async () => {
     const sent = await scope.unscoped.signInCodes.findOne({ email });
-    if (!sent || sent.expiresAt <= scope.now() || sent.wrongTries >= WRONG_TRIES_ALLOWED) {
-      return null;
-    }
+    if (!sent || sent.expiresAt <= scope.now()) return { refusal: 'wrong_code' };
+    if (sent.wrongTries >= WRONG_TRIES_ALLOWED) return { refusal: 'too_many_wrong_codes' };
     if (sent.codeHash !== hashCode(scope, email, code)) {
-      await scope.unscoped.signInCodes.update({ email }, { wrongTries: sent.wrongTries + 1 });
-      return null;
+      const wrongTries = sent.wrongTries + 1;
+      await scope.unscoped.signInCodes.update({ email }, { wrongTries });
+      return { refusal: wrongTries < WRONG_TRIES_ALLOWED ? 'wrong_code' : 'too_many_wrong_codes' };
     }
     await scope.unscoped.signInCodes.destroy({ email });
-    return signInAs(scope, email);
+    return { signedIn: await signInAs(scope, email) };
   });
-  if (!signedIn) throw new Refusal('wrong_code', { field: 'code' });
+  if (refusal) throw new Refusal(refusal, { field: 'code' });
   return signedIn;
 }
 
 export const signOut = scope => endSessions(scope, { id: scope.sessionId });
+
+export async function signOutOthers(scope) {
+  const ids = await scope.unscoped.sessions.distinct('id', { userId: scope.user.id });
+  await endSessions(scope, { id: ids.filter(id => id !== scope.sessionId) });
+}

@@ -34,12 +34,14 @@ export async function comeBack(scope) {
   return getDuty(scope);
 }
 
-/** For a member whom the caller has just removed. */
+/** For a member who has just left or been removed. If all the rest are away, the owner is back. */
 export async function takeOffDuty(scope, userId) {
   const absence = await scope.absences.findOne({ userId });
   const coverId = absence?.lastDay >= scope.today() ? absence.coverId : null;
   await scope.absences.update({ coverId: userId }, { coverId });
   await scope.absences.destroy({ userId });
-  if ((await listTeam(scope)).every(({ away }) => away)) await comeBack(scope);
+  if ((await listTeam(scope)).every(({ away }) => away)) {
+    await scope.absences.destroy({ userId: scope.studio.ownerId });
+  }
   await deleteShiftsOf(scope, userId);
 }
