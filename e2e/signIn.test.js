@@ -12,6 +12,9 @@ test('a colleague gets past a wrong address, a wrong code and a wrong invite, an
   const phone = await phones.fresh();
 
   await phone.tap(/Server address/);
+  await phone.fill('Server address', 'not a url');
+  await phone.tap('Continue');
+  await phone.sees(/^Enter an address such as/);
   await phone.fill('Server address', 'http://af.hospital.example');
   await phone.tap('Continue');
   await phone.sees('Patient data needs an https:// address');

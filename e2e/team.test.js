@@ -88,9 +88,10 @@ test('the owner changes settings, hands the studio over and signs out', async ()
   expect((await owner.get('/me')).notifications).toMatchObject({ readings: false, chat: true });
 
   await phone.tap(/Time zone/);
-  await phone.fill('Zone name', 'Asia/Kathmandu');
+  await phone.fill('City, country or UTC offset', 'kathmandu');
+  await phone.tap(/Nepal Time/);
   await phone.tap('Save');
-  await phone.sees('Asia/Kathmandu · UTC+05:45');
+  await phone.sees('Nepal Time · Asia/Kathmandu · UTC+05:45');
 
   await phone.tap('Members');
   await phone.tap(/Nurse Wu/);

@@ -5,7 +5,7 @@ import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { colors } from '../config/theme';
-import { useAccountRefresh } from '../hooks/accounts/useAccount';
+import { useAccountRefresh, useSignOutDelivery } from '../hooks/accounts/useAccount';
 import { ProfileScreen } from '../screens/accounts/ProfileScreen';
 import { SignInScreen } from '../screens/accounts/SignInScreen';
 import { StudioSetupScreen } from '../screens/accounts/StudioSetupScreen';
@@ -49,6 +49,7 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const stage = useSelector(selectStage);
   useAccountRefresh();
+  useSignOutDelivery();
   return (
     // The page title never names a patient: browsers keep it in their history.
     <NavigationContainer

@@ -3,10 +3,15 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { user: null, dataOwner: null, clock: null },
+  // `notice` is `expired` or `removed` while the user has to be told so.
+  initialState: { user: null, dataOwner: null, clock: null, notice: null },
   reducers: {
     userChanged(state, { payload }) {
       state.user = payload;
+      if (payload?.studioId) state.notice = null;
+    },
+    noticeChanged(state, { payload }) {
+      state.notice = payload;
     },
     /** Every slice that holds studio data empties itself on this action. */
     dataOwnerChanged(state, { payload }) {
@@ -18,7 +23,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { userChanged, dataOwnerChanged, clockSynced } = sessionSlice.actions;
+export const { userChanged, noticeChanged, dataOwnerChanged, clockSynced } = sessionSlice.actions;
 
 export const selectUser = state => state.session.user;
 

@@ -17,7 +17,10 @@ export function CodeStep({ email, title, onVerified, backLabel, onBack }) {
   const [notice, setNotice] = useState(null);
   const resend = () =>
     request.attempt({ email }).then(
-      () => setNotice({ tone: 'primary', text: t('accounts.resent') }),
+      () => {
+        form.reset();
+        setNotice({ tone: 'primary', text: t('accounts.resent') });
+      },
       error => setNotice({ tone: 'danger', text: errorMessage(error) }),
     );
   return (

@@ -1,21 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { useSignOut } from '../../hooks/accounts/useAccount';
-import { useEdits } from '../../hooks/offline/useEdits';
+import { useUnsentWork } from '../../hooks/accounts/useUnsentWork';
 import { confirm } from '../../services/feedback';
+import { signOut } from '../../services/session';
 import { Button } from '../common';
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  const { run, isPending } = useSignOut();
-  const edits = useEdits().length;
-  const messages = useSelector(state => state.outbox.length);
+  const losses = useUnsentWork();
 
-  async function signOut() {
-    const losses = [
-      edits > 0 && t('offline.signOutEdits', { count: edits }),
-      messages > 0 && t('offline.signOutMessages', { count: messages }),
-    ].filter(Boolean);
+  async function askAndSignOut() {
     const question = {
       title: t('offline.signOutTitle'),
       message: [...losses, t('offline.signOutHint')].join('\n'),
@@ -23,7 +16,7 @@ export function SignOutButton() {
       cancelLabel: t('offline.staySignedIn'),
       isDangerous: true,
     };
-    if (losses.length === 0 || (await confirm(question))) run();
+    if (losses.length === 0 || (await confirm(question))) signOut();
   }
 
   return (
@@ -32,8 +25,7 @@ export function SignOutButton() {
       isDangerous
       icon="logout"
       label={t('accounts.signOut')}
-      isBusy={isPending}
-      onPress={signOut}
+      onPress={askAndSignOut}
     />
   );
 }

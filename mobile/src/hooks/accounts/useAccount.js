@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/accounts';
-import { acceptUser, endSession } from '../../services/session';
+import { acceptUserFrom } from '../../services/session';
+import { keepSendingSignOuts } from '../../services/session/signOuts';
 import { selectUser } from '../../store/session';
 import { settingsChanged } from '../../store/settings';
 import { useAction } from '../common/useAction';
@@ -18,21 +20,16 @@ export function useAccountRefresh() {
   const userId = useMe().id;
   useQuery({
     queryKey: [SUBJECTS.studio, { userId }],
-    queryFn: () => api.getMe().then(user => acceptUser(user) ?? user),
+    queryFn: () => acceptUserFrom(api.getMe),
     enabled: Boolean(userId),
   });
 }
 
-export const useUpdateMe = () => useAction(api.updateMe, { onSuccess: acceptUser });
+export const useUpdateMe = () => useAction(changes => acceptUserFrom(() => api.updateMe(changes)));
 
-/** The device forgets the session even if the server cannot be told. */
-export const useSignOut = () =>
-  useAction(() =>
-    api
-      .signOut()
-      .catch(() => {})
-      .then(endSession),
-  );
+export const useSignOutOthers = () => useAction(api.signOutOthers);
+
+export const useSignOutDelivery = () => useEffect(keepSendingSignOuts, []);
 
 export function useLanguage() {
   const { i18n } = useTranslation();

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/studios';
-import { acceptUser } from '../../services/session';
+import { acceptUserFrom, giveUpStudio } from '../../services/session';
 import { syncClock } from '../../store/studioClock';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
@@ -14,20 +14,27 @@ async function fetchStudio() {
 
 export const useStudio = () => useQuery({ queryKey: [SUBJECTS.studio], queryFn: fetchStudio });
 
+export const useTimeZones = () =>
+  useQuery({
+    queryKey: [SUBJECTS.studio, { part: 'timeZones' }],
+    queryFn: api.listTimeZones,
+    meta: { isUnsaved: true },
+  });
+
 function useEnterStudio(enter) {
   const me = useMe();
-  return useAction(enter, {
-    onSuccess: studio =>
-      acceptUser({
-        ...me,
-        studioId: studio.id,
-        role: studio.members.find(({ id }) => id === me.id).role,
-      }),
+  const asMemberOf = ({ id: studioId, members }) => ({
+    ...me,
+    studioId,
+    role: members.find(({ id }) => id === me.id).role,
   });
+  return useAction(input => acceptUserFrom(() => enter(input).then(asMemberOf)));
 }
 
 export const useCreateStudio = () => useEnterStudio(api.createStudio);
 export const useJoinStudio = () => useEnterStudio(api.joinStudio);
+export const useLeaveStudio = () => useAction(() => giveUpStudio(api.leaveStudio));
+export const useDeleteStudio = () => useAction(() => giveUpStudio(api.deleteStudio));
 
 const useOwnerAction = action => useAction(action, { reloads: [SUBJECTS.studio] });
 

@@ -37,4 +37,19 @@ export default {
   inviteCodeHint: ['8 characters, from the studio’s owner', '共 8 位，由工作室负责人提供'],
   join: ['Join studio', '加入工作室'],
   signOut: ['Sign out', '退出登录'],
+  unsentDrafts_one: ['{{count}} draft is only on this device.', '{{count}} 份草稿仅保存在本机。'],
+  unsentDrafts_other: [
+    '{{count}} drafts are only on this device.',
+    '{{count}} 份草稿仅保存在本机。',
+  ],
+  notices: {
+    expired: [
+      'Your sign-in has expired, or was ended from another device. Sign in with the same e-mail to get back any drafts and unsent work.',
+      '登录已过期，或已在其他设备上被退出。用同一邮箱重新登录，即可找回草稿和未发出的内容。',
+    ],
+    removed: [
+      'You are no longer in your studio: its owner removed you, or you left it on another device. Its data is gone from this device. To return, ask the owner for the new invite code.',
+      '您已不在原工作室：负责人已将您移出，或您已在其他设备上退出。本机上的工作室数据已清除。如需重新加入，请向负责人索取新的邀请码。',
+    ],
+  },
 };

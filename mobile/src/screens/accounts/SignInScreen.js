@@ -5,6 +5,7 @@ import { DemoAccounts } from '../../components/accounts/DemoAccounts';
 import { EmailStep } from '../../components/accounts/EmailStep';
 import { LanguageChoice } from '../../components/accounts/LanguageChoice';
 import { ServerStep } from '../../components/accounts/ServerStep';
+import { SessionNotice } from '../../components/accounts/SessionNotice';
 import { Card, Icon, ListItem, Screen, ScrollPage, Stack } from '../../components/common';
 import { useServerAddress } from '../../hooks/accounts/useSignIn';
 
@@ -28,6 +29,7 @@ export function SignInScreen() {
     <Screen isTab title={t('common.appName')} subtitle={t('accounts.tagline')}>
       <ScrollPage>
         <LanguageChoice />
+        <SessionNotice reason="expired" />
         {step === 'server' && (
           <ServerStep address={address} onSave={chooseServer} onCancel={askEmail} />
         )}

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { joinStudioSchema, studioSchema } from 'rules/schemas/accounts.js';
+import { SessionNotice } from '../../components/accounts/SessionNotice';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { Card, Screen, ScrollPage } from '../../components/common';
 import { FormActions, TextField } from '../../components/forms';
+import { TimeZoneField } from '../../components/studios/TimeZoneField';
 import { useClientId } from '../../hooks/common/useClientId';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useCreateStudio, useJoinStudio } from '../../hooks/studios/useStudio';
@@ -21,15 +23,7 @@ export function StudioSetupScreen() {
   return (
     <Screen title={t('accounts.studioSetup')} subtitle={t('accounts.studioHint')}>
       <ScrollPage>
-        <Card title={t('accounts.createTitle')} gap="md">
-          <TextField
-            form={creating}
-            name="name"
-            label={t('accounts.studioName')}
-            onSubmitEditing={create}
-          />
-          <FormActions form={creating} label={t('accounts.create')} onPress={create} />
-        </Card>
+        <SessionNotice reason="removed" />
         <Card title={t('accounts.joinTitle')} gap="md">
           <TextField
             form={joining}
@@ -40,7 +34,17 @@ export function StudioSetupScreen() {
             autoCorrect={false}
             onSubmitEditing={join}
           />
-          <FormActions form={joining} mode="outlined" label={t('accounts.join')} onPress={join} />
+          <FormActions form={joining} label={t('accounts.join')} onPress={join} />
+        </Card>
+        <Card title={t('accounts.createTitle')} gap="md">
+          <TextField
+            form={creating}
+            name="name"
+            label={t('accounts.studioName')}
+            onSubmitEditing={create}
+          />
+          <TimeZoneField form={creating} name="timeZone" />
+          <FormActions form={creating} label={t('accounts.create')} onPress={create} />
         </Card>
         <SignOutButton />
       </ScrollPage>

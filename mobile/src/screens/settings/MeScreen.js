@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { LanguageChoice } from '../../components/accounts/LanguageChoice';
+import { OtherDevicesItem } from '../../components/accounts/OtherDevicesItem';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { Card, Icon, ListItem, Screen, ScrollPage } from '../../components/common';
 import { DutyLinks } from '../../components/duty/DutyLinks';
 import { FieldFrame } from '../../components/forms';
 import { AppLockSwitch } from '../../components/lock/AppLockSwitch';
 import { NotificationSwitches } from '../../components/notifications/NotificationSwitches';
+import { LeaveStudioButton } from '../../components/studios/LeaveStudioButton';
 import { MemberItem } from '../../components/studios/MemberItem';
 import { TimeZoneItem } from '../../components/studios/TimeZoneItem';
 import { useMe } from '../../hooks/accounts/useAccount';
-import { useStudio } from '../../hooks/studios/useStudio';
+import { useStudio, useUpdateStudio } from '../../hooks/studios/useStudio';
 
 const STUDIO_LINKS = [
   { screen: 'Members', icon: 'account-group-outline', title: 'settings.members' },
@@ -18,10 +20,17 @@ const STUDIO_LINKS = [
   { screen: 'Audit', icon: 'history', title: 'audit.title', isForOwner: true },
 ];
 
+const zoneOf = ({ timeZone, timeZoneLabel, utcOffsetMinutes }) => ({
+  id: timeZone,
+  label: timeZoneLabel,
+  utcOffsetMinutes,
+});
+
 export function MeScreen({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
   const studio = useStudio().data;
+  const update = useUpdateStudio();
   const isOwner = me.role === 'owner';
   return (
     <Screen isTab title={t('settings.title')} subtitle={studio?.name}>
@@ -45,7 +54,12 @@ export function MeScreen({ navigation }) {
               onPress={() => navigation.navigate(link.screen)}
             />
           ))}
-          {studio && <TimeZoneItem studio={studio} canChange={isOwner} />}
+          {studio && (
+            <>
+              <TimeZoneItem zone={zoneOf(studio)} onSave={isOwner && update.attempt} />
+              <LeaveStudioButton studio={studio} />
+            </>
+          )}
         </Card>
         <NotificationSwitches />
         <Card title={t('settings.device')}>
@@ -53,6 +67,9 @@ export function MeScreen({ navigation }) {
           <FieldFrame label={t('settings.language')}>
             <LanguageChoice />
           </FieldFrame>
+        </Card>
+        <Card>
+          <OtherDevicesItem />
         </Card>
         <SignOutButton />
       </ScrollPage>

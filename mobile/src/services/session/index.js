@@ -4,14 +4,18 @@ import { authenticateRequests, serverEvents } from '../../api/client';
 import { queryClient } from '../../api/queryClient';
 import { reportStorageFailure, store } from '../../store';
 import { editsDiscarded, lossReported, selectEdits } from '../../store/edits';
-import { dataOwnerChanged, selectUser, userChanged } from '../../store/session';
+import { dataOwnerChanged, noticeChanged, selectUser, userChanged } from '../../store/session';
 import { selectServerAddress } from '../../store/settings';
 import { clearTemporaryFiles } from '../device/temporaryFiles';
 import { encryptedStorage } from '../storage/encryptedStorage';
 import { localPicturesOf } from '../storage/localPictures';
 import { flushStore } from '../storage/persistence';
 import { storedNameOf } from '../storage/sliceStorage';
+import { rememberSignOut, sendSignOuts } from './signOuts';
 import { getTokens, saveTokens } from './tokens';
+
+// The server closes the socket of a member who leaves, which may be heard before its answer.
+let isLeaving = false;
 
 const discard = edits => store.dispatch(editsDiscarded(map(edits, 'id')));
 
@@ -28,7 +32,7 @@ export function wipeDevice(owner) {
 }
 
 /** What is stored belongs to one user, studio and server; any other starts with nothing. */
-export function acceptUser(user) {
+function acceptUser(user) {
   const account = `${selectServerAddress(store.getState())} ${user.id} `;
   const owner = account + user.studioId;
   store.dispatch(userChanged(user));
@@ -37,7 +41,10 @@ export function acceptUser(user) {
 
   const lost = edits.queue.filter(edit => edit.owner.startsWith(account) && edit.owner !== owner);
   discard(lost);
-  store.dispatch(lossReported(lost.length));
+  const wasRemoved =
+    !isLeaving && !user.studioId && Boolean(session.dataOwner?.startsWith(account));
+  store.dispatch(noticeChanged(wasRemoved ? 'removed' : null));
+  store.dispatch(lossReported(isLeaving ? 0 : lost.length));
   wipeDevice(owner);
 }
 
@@ -53,13 +60,32 @@ export function leaveStudio() {
 
 serverEvents.on('noStudio', leaveStudio);
 
+/** Leaves by the user's own choice, once `tellServer` has worked, now or at a try that went unheard. */
+export async function giveUpStudio(tellServer) {
+  const isSameOwner = createSameOwnerCheck();
+  isLeaving = true;
+  try {
+    await tellServer();
+    if (isSameOwner()) leaveStudio();
+  } catch (error) {
+    if (error.code !== 'no_studio' && selectUser(store.getState())?.studioId) throw error;
+  } finally {
+    isLeaving = false;
+  }
+}
+
 /** Back to Sign-in, keeping edits, drafts and unsent messages for the same user's return. */
-export async function suspendSession() {
+async function suspendSession(notice) {
   store.dispatch(userChanged(null));
+  store.dispatch(noticeChanged(notice));
   await saveTokens(null);
 }
 
-const refreshTokens = authenticateRequests({ getTokens, saveTokens, onRefused: suspendSession });
+const refreshTokens = authenticateRequests({
+  getTokens,
+  saveTokens,
+  onRefused: () => suspendSession('expired'),
+});
 
 /** Resolves with whether it worked. */
 export const renewTokens = async () =>
@@ -71,8 +97,26 @@ export const renewTokens = async () =>
 
 export async function endSession() {
   discard(selectEdits(store.getState()));
-  await Promise.all([suspendSession(), wipeDevice(null)]);
+  await Promise.all([suspendSession(null), wipeDevice(null)]);
   await flushStore();
+}
+
+/** The device forgets the session at once, and the server is told when it can be reached. */
+export async function signOut() {
+  const tokens = getTokens();
+  await Promise.all([
+    tokens && rememberSignOut(selectServerAddress(store.getState()), tokens),
+    endSession(),
+  ]);
+  await sendSignOuts();
+}
+
+/** Accepts the user that `ask` resolves with, unless the answer outlived the session or studio. */
+export async function acceptUserFrom(ask) {
+  const isSameOwner = createSameOwnerCheck();
+  const user = await ask();
+  if (isSameOwner()) acceptUser(user);
+  return user;
 }
 
 /** Returns a function that tells whether the same user is still signed in to the same studio. */
