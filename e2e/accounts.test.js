@@ -101,3 +101,22 @@ test('a new studio’s time zone is found by its Chinese city', async () => {
   await phone.tap('创建工作室', phone.page);
   await eventually(async () => expect((await user.get('/studio')).timeZone).toBe('Asia/Shanghai'));
 });
+
+test('saving the profile keeps what another device changed meanwhile', async () => {
+  const { owner } = await createClinic(server);
+  const phone = await phones.of(owner, { path: 'me/profile' });
+  await phone.fill('Title', 'Consultant');
+  await owner.patch('/me', { displayName: 'Dr Lin Hua' });
+  const saving = phone.page.waitForRequest(request => request.method() === 'PATCH');
+  await phone.tap('Save');
+  expect((await saving).postDataJSON()).toEqual({
+    title: 'Consultant',
+    seen: { title: 'Cardiologist' },
+  });
+  await eventually(async () =>
+    expect(await owner.get('/me')).toMatchObject({
+      displayName: 'Dr Lin Hua',
+      title: 'Consultant',
+    }),
+  );
+});

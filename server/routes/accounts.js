@@ -73,6 +73,7 @@ export default [
     summary: 'Change the profile, push token or notification topics',
     access: 'account',
     body: accountPatchSchema,
+    edits: scope => getProfile(scope),
     handle: (scope, { body }) => updateProfile(scope, body),
   }),
 ];

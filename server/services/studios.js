@@ -1,4 +1,5 @@
 import isMatch from 'lodash/isMatch.js';
+import pickBy from 'lodash/pickBy.js';
 import { Refusal } from '../../rules/errors/index.js';
 import { roleOf } from './accounts/profile.js';
 import { randomCode } from './accounts/secrets.js';
@@ -118,9 +119,11 @@ export async function deleteStudio(scope) {
   if ((await scope.members.count({})) > 1) throw new Refusal('studio_has_members');
   if (await scope.patients.findOne({})) throw new Refusal('studio_has_patients');
   await deleteImagesOf(scope, null);
-  for (const { name, isScoped } of Object.values(scope.runtime.database.tables)) {
+  // Tombstones hold only ids, and are kept for good.
+  const { tombstones, ...emptied } = pickBy(scope.runtime.database.tables, 'isScoped');
+  for (const name of Object.keys(emptied)) {
     // On MySQL, a delete that finds nothing could still wait for other studios' rows.
-    if (isScoped && (await scope[name].findOne({}))) await scope[name].destroy({});
+    if (await scope[name].findOne({})) await scope[name].destroy({});
   }
   await scope.members.update({}, { studioId: null });
   await scope.unscoped.studios.destroy({ id: scope.studioId });

@@ -70,7 +70,7 @@ describe('deleting a studio', () => {
     expect(await codeOf(owner.delete('/studio'))).toBe('studio_has_patients');
   });
 
-  test('leaves no row or picture of it, touches no other studio, and lets its owner join one', async () => {
+  test('leaves only tombstones, touches no other studio, and lets its owner join one', async () => {
     const other = await createFullWorld(server);
     const rowsOf = async ({ id }) =>
       Object.entries(await rowsIn(server.settings)).flatMap(([table, rows]) =>
@@ -90,7 +90,7 @@ describe('deleting a studio', () => {
 
     await owner.delete('/studio');
 
-    expect(await rowsOf(studio)).toEqual([]);
+    expect(new Set(await rowsOf(studio))).toEqual(new Set(['tombstones']));
     expect(await rowsOf(other.studio)).toEqual(othersRows);
     await eventually(() => expect(imagesIn(server.settings)).toEqual(pictures));
     await eventually(() => expect(socket.connected).toBe(false));

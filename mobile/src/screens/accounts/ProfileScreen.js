@@ -5,17 +5,26 @@ import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { Card, Screen, ScrollPage, Text } from '../../components/common';
 import { FormActions, TextField } from '../../components/forms';
 import { useMe, useUpdateMe } from '../../hooks/accounts/useAccount';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const { displayName, title } = useMe();
   const isFirstTime = !displayName;
-  const form = useSchemaForm(profileSchema, { displayName, title });
+  const form = useEditForm({
+    schema: profileSchema,
+    saved: { displayName, title },
+    parts: {
+      displayName: { label: t('accounts.displayName') },
+      title: { label: t('accounts.title') },
+    },
+  });
   const { attempt } = useUpdateMe();
-  const leave = useLeaveGuard(!isFirstTime && form.formState.isDirty);
-  const save = form.submitWith(values => attempt(values).then(() => isFirstTime || leave()));
+  const leave = useLeaveGuard(!isFirstTime && form.hasChanges);
+  const save = form.submitWith((_values, patch) =>
+    attempt(patch).then(() => isFirstTime || leave()),
+  );
   return (
     <Screen title={t('accounts.profile')}>
       <ScrollPage>

@@ -75,17 +75,13 @@ export async function giveUpStudio(tellServer) {
 }
 
 /** Back to Sign-in, keeping edits, drafts and unsent messages for the same user's return. */
-async function suspendSession(notice) {
+export async function suspendSession(notice = 'expired') {
   store.dispatch(userChanged(null));
   store.dispatch(noticeChanged(notice));
   await saveTokens(null);
 }
 
-const refreshTokens = authenticateRequests({
-  getTokens,
-  saveTokens,
-  onRefused: () => suspendSession('expired'),
-});
+const refreshTokens = authenticateRequests({ getTokens, saveTokens, onRefused: suspendSession });
 
 /** Resolves with whether it worked. */
 export const renewTokens = async () =>
