@@ -7,6 +7,8 @@ import chat from './chat';
 import common from './common';
 import concerns from './concerns';
 import consultations from './consultations';
+import device from './device';
+import dependents from './dependents';
 import duty from './duty';
 import followUps from './followUps';
 import images from './images';
@@ -32,6 +34,8 @@ export const TEXTS = {
   concerns,
   consultations,
   alarms,
+  device,
+  dependents,
   duty,
   inbox,
   quickReplies,
