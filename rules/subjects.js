@@ -11,6 +11,7 @@ const NAMES = [
   'duty',
   'episodes',
   'inboxSettings',
+  'overtakenEdits',
   'patients',
   'quickReplies',
   'readings',

@@ -20,6 +20,26 @@ export default {
     en: 'The studio already has this diagnosis, as “{{label}}”.',
     zh: '工作室已有该诊断，名称为“{{label}}”。',
   },
+  before_birth: {
+    status: 400,
+    en: 'This is before the patient’s birth date.',
+    zh: '不能早于患者的出生日期。',
+  },
+  record_retracted: {
+    status: 409,
+    en: 'This record has been retracted, so it cannot be changed.',
+    zh: '该记录已撤销，无法再修改。',
+  },
+  no_summary: {
+    status: 400,
+    en: 'Only a record filed from a consultation has a summary.',
+    zh: '只有从咨询归档的记录才有小结。',
+  },
+  filed_by_form: {
+    status: 409,
+    en: 'This was filed from a follow-up. Open the form, and correct or void its answers.',
+    zh: '该内容由随访自动归档，请打开随访表更正或作废答案。',
+  },
   record_not_editable: {
     status: 409,
     en: 'This note was filed from a follow-up, and changes only with its answers.',

@@ -8,5 +8,9 @@ export default {
     en: 'This resident ID fails its check digit. Look for a typing slip',
     zh: '身份证号校验位不符，请检查是否输错',
   },
+  empty_record: {
+    en: 'Add a rhythm, symptoms, medications or a picture',
+    zh: '请至少填写心律、症状、用药或添加图片',
+  },
   diastolic_not_lower: { en: 'Diastolic must be lower than systolic', zh: '舒张压必须低于收缩压' },
 };

@@ -15,7 +15,7 @@ import {
   wholeNumber,
   withProblem,
 } from './fields.js';
-import { RECORD_TYPES } from './records.js';
+import { RECORD_TYPES, SUMMARY_LIMIT } from './records.js';
 
 export const MESSAGE_LIMIT = 2000;
 export const MAX_FILED_MESSAGES = 50;
@@ -60,7 +60,7 @@ export const filingSchema = z
   .object({
     id: clientId,
     type: z.enum(RECORD_TYPES).default('note'),
-    summary: text(MESSAGE_LIMIT).default(''),
+    summary: text(SUMMARY_LIMIT).default(''),
     messageIds: ids(MAX_FILED_MESSAGES).default([]),
   })
   .refine(

@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { GROUP_EDIT_FIELDS } from '../groupEdits.js';
 import { hasValidCheckCharacter, isResidentId } from '../idNumber.js';
 import { parsePhone } from '../phone.js';
 import { compact } from '../text.js';
+import { lateEditFields } from './edits.js';
 import {
   clientId,
   code,
   date,
   id,
   ids,
-  instant,
   line,
   optional,
   pageQuery,
@@ -44,7 +45,17 @@ const patientFields = z.object({
 
 export const patientSchema = patientFields.extend({ id: clientId });
 
-export const patientPatchSchema = patientFields.extend({ status, editedAt: instant }).partial();
+const groupEdits = Object.fromEntries(GROUP_EDIT_FIELDS.map(field => [field, ids(50)]));
+
+export const patientFormSchema = patientFields
+  .omit({ tagIds: true, diagnosisIds: true })
+  .extend(groupEdits);
+
+export const groupListsSchema = patientFields.pick({ tagIds: true, diagnosisIds: true });
+
+export const patientPatchSchema = patientFields
+  .extend({ status, ...groupEdits, ...lateEditFields })
+  .partial();
 
 export const duplicateCheckSchema = patientFields
   .pick({ name: true, birthDate: true, idNumber: true })

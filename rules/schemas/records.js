@@ -1,9 +1,12 @@
 import { z } from 'zod';
-import { clientId, date, imageUrl, instant, optional, text } from './fields.js';
+import { lateEditFields } from './edits.js';
+import { clientId, date, imageUrl, optional, text, withProblem } from './fields.js';
 
 export const RECORD_TYPES = ['visit', 'ecg', 'medication_change', 'event', 'note'];
 
 export const RHYTHMS = ['AF', 'sinus', 'other'];
+
+export const SUMMARY_LIMIT = 2000;
 
 // The specification spells these "ECG" and "medication change"; callers may too.
 const spelledAsId = value =>
@@ -21,9 +24,20 @@ const recordFields = z.object({
 /** A note filed from a follow-up changes only with its answers, and a concern's note never. */
 export const isEditableRecord = ({ origin }) => !['followUp', 'concern'].includes(origin?.kind);
 
+// Of a record that was filed from a consultation.
+const summary = text(SUMMARY_LIMIT).optional();
+
 /** In the form, a picture may still be on the device alone. */
-export const recordFormSchema = recordFields.extend({ attachmentUrl: optional(z.string()) });
+export const recordFormSchema = recordFields.extend({
+  summary,
+  attachmentUrl: optional(z.string()),
+});
+
+export const newRecordFormSchema = recordFormSchema.refine(
+  record => record.rhythm || record.symptoms || record.medications || record.attachmentUrl,
+  withProblem('empty_record', ['symptoms']),
+);
 
 export const recordSchema = recordFields.extend({ id: clientId });
 
-export const recordPatchSchema = recordFields.extend({ editedAt: instant }).partial();
+export const recordPatchSchema = recordFields.extend({ summary, ...lateEditFields }).partial();

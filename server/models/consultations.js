@@ -90,6 +90,8 @@ export default {
     firstSeq: integer(),
     opening: text(),
     summary: text(),
+    // The record that was filed on closing, whose summary this one follows.
+    recordId: nullable(id()),
     startedAt: instant(),
     closedAt: instant(),
     closedByName: string(50),

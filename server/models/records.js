@@ -13,6 +13,12 @@ import {
   withDefault,
 } from './core/columns.js';
 
+const retraction = {
+  retractedAt: nullable(instant()),
+  retractedByName: nullable(string(80)),
+  retractionReason: nullable(text()),
+};
+
 export default {
   images: {
     id: key(),
@@ -41,6 +47,9 @@ export default {
     origin: nullable(json()),
     fieldTimes: withDefault(json(), {}),
     createdAt: instant(),
+    lastEditedAt: nullable(instant()),
+    lastEditedByName: nullable(string(80)),
+    ...retraction,
   },
   readings: {
     id: key(),
@@ -55,5 +64,6 @@ export default {
     source: string(7),
     flagged: flag(),
     assignmentId: nullable(id()),
+    ...retraction,
   },
 };

@@ -12,6 +12,7 @@ import { createPatient, updatePatient } from '../services/patients/editing.js';
 import { renewInviteCode } from '../services/patients/linking.js';
 import { getPatient, listPatients } from '../services/patients/reading.js';
 import { changes, foundAfter, NO_ENTRY, opens, PATIENT_IN_PATH } from './core/audit.js';
+import { PATIENT_IF_EDITED } from './core/fileAudit.js';
 import { get, patch, post, remove } from './core/route.js';
 import { READ_ONLY } from './core/transactions.js';
 
@@ -54,7 +55,7 @@ export default [
   patch('/patients/:id', {
     summary: 'Edit a patient; archiving cancels their open follow-ups',
     body: patientPatchSchema,
-    audit: changes('details', PATIENT_IN_PATH),
+    audit: changes('details', PATIENT_IF_EDITED),
     handle: (scope, { id, body }) => updatePatient(scope, id, body),
   }),
   remove('/patients/:id', {

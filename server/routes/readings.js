@@ -1,12 +1,15 @@
 import { readingQuery, readingSchema, trendQuery } from '../../rules/schemas/readings.js';
+import { retractionSchema } from '../../rules/schemas/retraction.js';
 import {
   createReading,
   getReading,
   getTrend,
   listReadings,
   raiseForRefusedReading,
+  retractReading,
 } from '../services/readings.js';
 import { changes, opens, ownersOf, PATIENT_IN_PATH } from './core/audit.js';
+import { ownerIfStanding } from './core/fileAudit.js';
 import { get, post } from './core/route.js';
 
 export default [
@@ -33,6 +36,12 @@ export default [
     creates: getReading,
     audit: changes('readings', PATIENT_IN_PATH),
     handle: (scope, { id, body }) => createReading(scope, id, body),
+  }),
+  post('/readings/:id/retract', {
+    summary: 'Mark a reading as wrong; it leaves charts and latest values, and its concerns close',
+    body: retractionSchema,
+    audit: changes('readings', ownerIfStanding('readings')),
+    handle: (scope, { id, body }) => retractReading(scope, id, body),
   }),
   post('/companion/readings', {
     summary: 'Upload a reading; one with an urgent value reaches the team even if it is refused',

@@ -1,7 +1,15 @@
 import { pageQuery } from '../../rules/schemas/fields.js';
 import { recordPatchSchema, recordSchema } from '../../rules/schemas/records.js';
-import { createRecord, getRecord, listRecords, updateRecord } from '../services/records.js';
-import { changes, opens, ownersOf, PATIENT_IN_PATH, PATIENT_IN_RESULT } from './core/audit.js';
+import { retractionSchema } from '../../rules/schemas/retraction.js';
+import {
+  createRecord,
+  getRecord,
+  listRecords,
+  retractRecord,
+  updateRecord,
+} from '../services/records.js';
+import { changes, opens, ownersOf, PATIENT_IN_PATH } from './core/audit.js';
+import { ownerIfStanding, PATIENT_IF_EDITED } from './core/fileAudit.js';
 import { get, patch, post } from './core/route.js';
 
 export default [
@@ -26,7 +34,13 @@ export default [
   patch('/records/:id', {
     summary: 'Edit a record; the later edit of each field wins',
     body: recordPatchSchema,
-    audit: changes('records', PATIENT_IN_RESULT),
+    audit: changes('records', PATIENT_IF_EDITED),
     handle: (scope, { id, body }) => updateRecord(scope, id, body),
+  }),
+  post('/records/:id/retract', {
+    summary: 'Mark a record as wrong; it stays in the file, and no longer counts',
+    body: retractionSchema,
+    audit: changes('records', ownerIfStanding('records')),
+    handle: (scope, { id, body }) => retractRecord(scope, id, body),
   }),
 ];

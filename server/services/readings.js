@@ -1,12 +1,16 @@
 // Blood pressure and blood oxygen readings.
 import isEqual from 'lodash/isEqual.js';
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { DateTime } from 'luxon';
 import { Refusal } from '../../rules/errors/index.js';
 import { refusedReadingSchema } from '../../rules/schemas/readings.js';
 import { isFlagged, urgentVitalsIn, VITALS, VITALS_OF } from '../../rules/vitals.js';
+import { refuseBeforeBirth } from './common/refuseBeforeBirth.js';
+import { markRetracted, refuseIfFiledByForm, STANDING } from './common/retraction.js';
 import { raiseConcern } from './concerns/raising.js';
 import { findConcerns } from './concerns/reading.js';
+import { closeConcerns } from './concerns/resolving.js';
 import { getInboxSettings } from './consultations/settings.js';
 import { alertMembers } from './notifications.js';
 
@@ -15,7 +19,11 @@ const CLOCK_TOLERANCE_MS = 5 * 60000;
 
 const MOST_CHARTED = 3000;
 
-export const getReading = (scope, id) => scope.readings.get(id);
+/** What a member wrote on retracting it is not for the patient. */
+const forCaller = (scope, reading) =>
+  scope.patient ? omit(reading, 'retractedByName', 'retractionReason') : reading;
+
+export const getReading = async (scope, id) => forCaller(scope, await scope.readings.get(id));
 
 export async function listReadings(scope, patientId, { kind, ...page }) {
   await scope.patients.requireAll([patientId]);
@@ -39,7 +47,7 @@ export async function getTrend(scope, patientId, { kind, days }) {
     .toUTC()
     .toISO();
   const rows = await scope.readings.findAll(
-    { patientId, kind },
+    { patientId, kind, ...STANDING },
     {
       columns: `measuredAt, ${VITALS_OF[kind].join()}`,
       where: ['measuredAt >= :from'],
@@ -74,11 +82,15 @@ function timeOfMeasuring(scope, { measuredAt, date, time }) {
 }
 
 export const readingsOfForm = (scope, { id, patientId }) =>
-  scope.readings.findAll({ patientId, assignmentId: id }, { orderBy: ['kind'] });
+  scope.readings.findAll({ patientId, assignmentId: id, ...STANDING }, { orderBy: ['kind'] });
 
-export async function removeReading(scope, { id, patientId }) {
-  await scope.readings.destroy({ id });
-  scope.changed(['readings'], patientId);
+export async function retractReading(scope, id, { reason }) {
+  const reading = await scope.readings.get(id);
+  refuseIfFiledByForm(reading);
+  await closeConcerns(scope, { patientId: reading.patientId, sourceId: id }, 'retracted', {
+    note: reason,
+  });
+  return markRetracted(scope, 'readings', reading, reason);
 }
 
 /** For a patient of the studio. It alerts nobody: a form raises one concern for all of its answers. */
@@ -98,8 +110,11 @@ export async function insertReading(scope, patientId, input) {
 const urgentVitalsOf = async (scope, values) =>
   urgentVitalsIn(values, (await getInboxSettings(scope)).urgentLimits);
 
+const dayOf = ({ studio }, at) => DateTime.fromISO(at, { zone: studio.timeZone }).toISODate();
+
 export async function createReading(scope, patientId, input) {
-  await scope.patients.requireAll([patientId]);
+  const { measuredAt, date = measuredAt && dayOf(scope, measuredAt) } = input;
+  await refuseBeforeBirth(scope, patientId, date, input.date ? 'date' : 'measuredAt');
   const reading = await insertReading(scope, patientId, input);
   const urgentVitals = await urgentVitalsOf(scope, reading);
   const ids = { patientId, readingId: reading.id };
@@ -119,7 +134,7 @@ export async function createReading(scope, patientId, input) {
   } else if (reading.flagged) {
     alertMembers(scope, 'readings', ids);
   }
-  return reading;
+  return forCaller(scope, reading);
 }
 
 /** A value beyond the limits is either a slip or an emergency, and only a person can tell which. */

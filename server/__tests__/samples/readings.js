@@ -15,6 +15,10 @@ export default {
     params: await world.patient(),
     body: { ...PRESSURE, date: '2024-05-06', time: '08:00' },
   }),
+  'POST /readings/{id}/retract': async world => ({
+    params: await world.reading(),
+    body: { reason: 'Typing slip' },
+  }),
   'POST /companion/readings': () => ({
     body: { kind: 'spo2', spo2: 97, measuredAt: '2024-05-06T08:00:00+08:00' },
   }),

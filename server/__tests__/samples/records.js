@@ -16,6 +16,10 @@ export default {
     ...(await recordForm(world)),
   }),
   'GET /records/{id}': async world => ({ params: await world.record() }),
+  'POST /records/{id}/retract': async world => ({
+    params: await world.record(),
+    body: { reason: 'Wrong patient' },
+  }),
   'PATCH /records/{id}': async world => ({
     params: await world.record(),
     ...(await recordForm(world, { editedAt: '2024-05-06T08:00:00Z' })),

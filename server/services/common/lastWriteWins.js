@@ -1,15 +1,20 @@
+import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
+import pickBy from 'lodash/pickBy.js';
+
+// A field such as `tagIds:ID` is also set by an edit of the whole of `tagIds`.
+const wholeOf = field => field.split(':')[0];
+
 /**
- * The fields of an edit that have no later edit, with the row's new `fieldTimes`.
- * The time is capped at the server's, so that a fast phone clock cannot win for ever.
+ * Divides `changes` into those that `won` and those that `lost` to a later edit, and gives the new
+ * `fieldTimes`. So that no fast clock wins for ever, the edit's time `at` is capped at the server's,
+ * and a stored time that lies in the future is forgotten.
  */
-export function winningChanges(scope, row, { editedAt, ...changes }) {
+export function lastWriteWins(scope, storedTimes, changes, editedAt) {
   const now = scope.now();
   const at = editedAt && editedAt < now ? editedAt : now;
-  const winners = Object.entries(changes).filter(
-    ([field, value]) => value !== undefined && at >= (row.fieldTimes[field] ?? ''),
-  );
-  return {
-    ...Object.fromEntries(winners),
-    fieldTimes: { ...row.fieldTimes, ...Object.fromEntries(winners.map(([field]) => [field, at])) },
-  };
+  const times = pickBy(storedTimes, time => time <= now);
+  const lost = pickBy(changes, (_, field) => times[field] > at || times[wholeOf(field)] > at);
+  const won = omit(changes, Object.keys(lost));
+  return { at, won, lost, fieldTimes: { ...times, ...mapValues(won, () => at) } };
 }

@@ -6,7 +6,7 @@ import { fileToRecord } from './filing.js';
 import { getConsultation, loadThread, recordEvent, shortened } from './threads.js';
 import { refuseIfOvertaken } from './writing.js';
 
-async function endEpisode(scope, thread, summary = '') {
+async function endEpisode(scope, thread, filed) {
   const first = await scope.messages.findOne(
     { threadId: thread.id, kind: 'message' },
     { where: ['seq > :closedSeq'], params: thread, orderBy: ['seq'] },
@@ -16,7 +16,8 @@ async function endEpisode(scope, thread, summary = '') {
     patientId: thread.patientId,
     firstSeq: first.seq,
     opening: shortened(first.text),
-    summary,
+    summary: filed?.summary ?? '',
+    recordId: filed?.id,
     startedAt: first.sentAt,
     closedAt: scope.now(),
     closedByName: scope.user.displayName,
@@ -36,9 +37,9 @@ export async function closeThread(scope, threadId, { record, resolves, ...seen }
   const thread = await loadThread(scope, threadId);
   const isClosed = thread.state === 'closed';
   if (!isClosed) await refuseIfOvertaken(scope, thread, seen);
-  if (record) await fileOnce(scope, threadId, record);
+  const filed = record && (await fileOnce(scope, threadId, record));
   await resolveInThread(scope, thread, resolves);
-  if (!isClosed) await endEpisode(scope, thread, record?.summary);
+  if (!isClosed) await endEpisode(scope, thread, filed);
   if (!isClosed || thread.claimedBy) {
     const changes = { closedSeq: thread.lastSeq + 1 };
     await recordEvent(scope, thread, { type: 'closed' }, { action: 'close', changes });

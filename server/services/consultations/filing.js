@@ -1,17 +1,7 @@
 // Copies messages into a condition record that links back to them.
 import { Refusal } from '../../../rules/errors/index.js';
 import { createRecord } from '../records.js';
-
-const asText = ({ senderName, text, imageUrl, internal, withdrawnAt }) =>
-  [
-    `${senderName}:`,
-    internal && '[note]',
-    withdrawnAt && '[withdrawn]',
-    text,
-    imageUrl && '[image]',
-  ]
-    .filter(Boolean)
-    .join(' ');
+import { filedText } from './filedText.js';
 
 export async function fileToRecord(scope, threadId, { id, type, summary, messageIds }) {
   const thread = await scope.consultations.get(threadId);
@@ -25,8 +15,23 @@ export async function fileToRecord(scope, threadId, { id, type, summary, message
     id,
     type,
     date: scope.today(),
-    body: [summary, ...lines.map(asText)].filter(Boolean).join('\n'),
     attachmentUrl: lines.find(({ imageUrl }) => imageUrl)?.imageUrl,
-    origin: { kind: 'consultation', threadId, seq, summary, lines },
+    ...filedText({ kind: 'consultation', threadId, seq, summary, lines }),
   });
+}
+
+/** Marks the copies of a reply that was filed before it was withdrawn. */
+export async function markFiledCopies(scope, { patientId, seq, withdrawnAt }) {
+  const records = await scope.records.findAll(
+    { patientId },
+    { columns: 'id, origin', where: ['origin IS NOT NULL'] },
+  );
+  const isCopy = line => line.seq === seq;
+  for (const record of records) {
+    const { origin } = record;
+    if (origin.kind !== 'consultation' || !origin.lines.some(isCopy)) continue;
+    const lines = origin.lines.map(line => (isCopy(line) ? { ...line, withdrawnAt } : line));
+    await scope.records.save(record, filedText({ ...origin, lines }));
+    scope.changed(['records'], patientId);
+  }
 }

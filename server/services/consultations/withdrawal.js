@@ -2,6 +2,7 @@
 import { Refusal } from '../../../rules/errors/index.js';
 import { stateAfter } from '../../../rules/threadState.js';
 import { reopenResolvedBy } from '../concerns/resolving.js';
+import { markFiledCopies } from './filing.js';
 import { forStaff } from './messages.js';
 import { announceMessage, loadThread, recordEvent } from './threads.js';
 
@@ -43,6 +44,7 @@ export async function withdrawReply(scope, messageId) {
     await scope.replyTimes.destroy({ threadId, seq });
   }
   await recordEvent(scope, thread, { type: 'withdrawn' }, { changes });
+  await markFiledCopies(scope, withdrawn);
   await reopenResolvedBy(scope, message);
   return forStaff(withdrawn);
 }

@@ -6,10 +6,11 @@ import { Refusal } from '../../../rules/errors/index.js';
 import { DAYS_TO_ANSWER } from '../../../rules/followUps/dueDates.js';
 import { changedLines, noteLines } from '../../../rules/followUps/note.js';
 import { readingsIn } from '../../../rules/followUps/vitalAnswers.js';
+import { markRetracted } from '../common/retraction.js';
 import { findConcerns } from '../concerns/reading.js';
 import { closeConcerns, resolveConcerns } from '../concerns/resolving.js';
 import { getInboxSettings } from '../consultations/settings.js';
-import { insertReading, readingsOfForm, removeReading } from '../readings.js';
+import { insertReading, readingsOfForm } from '../readings.js';
 import { getRecord, refileRecord } from '../records.js';
 import { getAssignment, loadAssignment } from './assignments.js';
 import { judgedLines, reconsiderForm } from './concerns.js';
@@ -30,12 +31,12 @@ const decision = work => async (scope, id, input) => {
 };
 
 /** Readings whose values are unchanged are left alone, and keep their ids. */
-async function replaceReadings(scope, assignment, readings) {
+async function replaceReadings(scope, assignment, readings, reason) {
   const { id: assignmentId, patientId, submittedAt } = assignment;
   const filed = await readingsOfForm(scope, assignment);
   const isSame = (row, { pulse = null, ...values }) => isMatch(row, { ...values, pulse });
   const wrong = filed.filter(row => !readings.some(reading => isSame(row, reading)));
-  for (const row of wrong) await removeReading(scope, row);
+  for (const row of wrong) await markRetracted(scope, 'readings', row, reason);
   for (const reading of readings.filter(one => !filed.some(row => isSame(row, one)))) {
     await insertReading(scope, patientId, { ...reading, assignmentId, measuredAt: submittedAt });
   }
@@ -47,7 +48,7 @@ async function amend(scope, assignment, { kind, reason, lines, changes, readings
   const amendment = { kind, reason, changes, byName: scope.user.displayName, at: scope.now() };
   const amendments = [...origin.amendments, amendment];
   await refileRecord(scope, archivedRecordId, noteOf(assignment, { lines, readings, amendments }));
-  await replaceReadings(scope, assignment, readings);
+  await replaceReadings(scope, assignment, readings, reason);
   await logEvents(scope, [assignment], kind, () => ({
     note: reason,
     detail: { changes, answers },

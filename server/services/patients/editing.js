@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { winningChanges } from '../common/lastWriteWins.js';
+import isEmpty from 'lodash/isEmpty.js';
+import pick from 'lodash/pick.js';
+import { listsAfter } from '../../../rules/groupEdits.js';
+import { parseInput } from '../../../rules/problems/index.js';
+import { groupListsSchema } from '../../../rules/schemas/patients.js';
 import { refuseFutureDate } from '../common/refuseFutureDate.js';
-import { addToGroups, replaceGroups } from './groups.js';
+import { applyEdit } from '../versions/editing.js';
+import { listVersions } from '../versions/history.js';
+import { addToGroups, changeGroups, GROUP_COLUMNS, splitIds } from './groups.js';
 import { unusedInviteCodes } from './linking.js';
 import { getPatient } from './reading.js';
 import { sortNameOf } from './search.js';
@@ -31,16 +37,34 @@ export async function createPatient(scope, input) {
   return getPatient(scope, patient.id);
 }
 
-export async function updatePatient(scope, id, edit) {
-  const before = await scope.patients.get(id);
-  refuseFutureDate(scope, edit, 'birthDate');
-  const changes = winningChanges(scope, before, edit);
-  const patient = await scope.patients.save(before, {
-    ...changes,
-    sortName: changes.name && sortNameOf(changes.name),
-    updatedAt: scope.now(),
+const DETAILS = ['name', 'sex', 'birthDate', 'phone', 'idNumber', 'chadsVasc', 'status'];
+
+/** The patient's row, as the target of versions. */
+async function loadTarget(scope, id) {
+  const { tagIds, diagnosisIds, ...row } = await scope.patients.get(id, {
+    columns: `patients.*, ${GROUP_COLUMNS}`,
   });
-  await replaceGroups(scope, patient, changes);
-  scope.changed(['patients', 'consultations'], id);
-  return getPatient(scope, id);
+  const lists = { tagIds: splitIds(tagIds), diagnosisIds: splitIds(diagnosisIds) };
+  return { ...row, patientId: id, content: { ...pick(row, DETAILS), ...lists } };
+}
+
+export const listPatientVersions = async (scope, id, page) =>
+  listVersions(scope, await loadTarget(scope, id), page);
+
+export async function updatePatient(scope, id, edit) {
+  const before = await loadTarget(scope, id);
+  const outcome = await applyEdit(scope, before, edit, async ({ changes, fieldTimes }) => {
+    refuseFutureDate(scope, edit, 'birthDate');
+    const lists = parseInput(groupListsSchema, listsAfter(before.content, changes));
+    const patient = await scope.patients.save(before, {
+      ...changes,
+      fieldTimes,
+      sortName: changes.name && sortNameOf(changes.name),
+      updatedAt: isEmpty(changes) ? undefined : scope.now(),
+    });
+    await changeGroups(scope, patient, changes);
+    scope.changed(['patients', 'consultations'], id);
+    return { ...pick(patient, DETAILS), ...lists };
+  });
+  return { ...(await getPatient(scope, id)), ...outcome };
 }

@@ -1,5 +1,6 @@
 // A patient's tags and diagnoses.
 import uniq from 'lodash/uniq.js';
+import { GROUP_EDITS } from '../../../rules/groupEdits.js';
 
 export const GROUPS = {
   tag: {
@@ -55,12 +56,17 @@ export async function addToGroups(scope, patients) {
   }
 }
 
-/** `changes` replace whichever of the patient's two lists they have. */
-export async function replaceGroups(scope, patient, changes) {
-  for (const { field, links } of Object.values(GROUPS)) {
-    if (changes[field]) await scope[links].destroy({ patientId: patient.id });
+/** `changes` add only groups that the patient is not in. */
+export async function changeGroups(scope, patient, changes) {
+  const joined = {};
+  for (const { field, column, links } of Object.values(GROUPS)) {
+    const { added, removed } = GROUP_EDITS[field];
+    joined[field] = changes[added];
+    if (changes[removed]) {
+      await scope[links].destroy({ patientId: patient.id, [column]: changes[removed] });
+    }
   }
-  await addToGroups(scope, [{ ...changes, ...patient }]);
+  await addToGroups(scope, [{ ...patient, ...joined }]);
 }
 
 export const groupOrder = {

@@ -1,0 +1,21 @@
+import { Refusal } from '../../../rules/errors/index.js';
+import { isFiledByForm } from '../../../rules/schemas/retraction.js';
+
+/** For a `match`: the records or readings that still count. */
+export const STANDING = { retractedAt: null };
+
+/** Marks a row of `table`, records or readings, as wrong. The first name and reason stay. */
+export function markRetracted(scope, table, row, reason) {
+  if (row.retractedAt) return row;
+  scope.changed([table], row.patientId);
+  return scope[table].save(row, {
+    retractedAt: scope.now(),
+    retractedByName: scope.user.displayName,
+    retractionReason: reason,
+  });
+}
+
+/** Retracted alone, it would leave its answers in the follow-up's trends, reports and exports. */
+export function refuseIfFiledByForm(row) {
+  if (isFiledByForm(row)) throw new Refusal('filed_by_form');
+}
