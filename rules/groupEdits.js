@@ -9,8 +9,11 @@ export const GROUP_EDITS = {
 
 export const GROUP_EDIT_FIELDS = Object.values(GROUP_EDITS).flatMap(Object.values);
 
-/** The patient's `list`, which is tagIds or diagnosisIds, after `changes`. */
-export function listAfter(list, patient, changes) {
+/** Which of the two lists a field such as addTagIds edits, if any. */
+export const listEditedBy = field =>
+  Object.keys(GROUP_EDITS).find(list => Object.values(GROUP_EDITS[list]).includes(field));
+
+function listAfter(list, patient, changes) {
   const { added, removed } = GROUP_EDITS[list];
   return without(
     union(changes[list] ?? patient[list], changes[added]),

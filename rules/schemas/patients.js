@@ -47,10 +47,6 @@ export const patientSchema = patientFields.extend({ id: clientId });
 
 const groupEdits = Object.fromEntries(GROUP_EDIT_FIELDS.map(field => [field, ids(50)]));
 
-export const patientFormSchema = patientFields
-  .omit({ tagIds: true, diagnosisIds: true })
-  .extend(groupEdits);
-
 export const groupListsSchema = patientFields.pick({ tagIds: true, diagnosisIds: true });
 
 export const patientPatchSchema = patientFields

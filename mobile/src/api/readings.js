@@ -6,3 +6,4 @@ export const getTrend = ({ patientId, ...params }) =>
   get(`/patients/${patientId}/readings/trend`, params);
 export const getReading = id => get(`/readings/${id}`);
 export const createReading = (patientId, body) => post(`/patients/${patientId}/readings`, body);
+export const retractReading = (id, body) => post(`/readings/${id}/retract`, body);

@@ -4,3 +4,4 @@ export const listRecords = ({ patientId, ...page }) => get(`/patients/${patientI
 export const getRecord = id => get(`/records/${id}`);
 export const createRecord = (patientId, body) => post(`/patients/${patientId}/records`, body);
 export const updateRecord = (id, changes) => patch(`/records/${id}`, changes);
+export const retractRecord = (id, body) => post(`/records/${id}/retract`, body);

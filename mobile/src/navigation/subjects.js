@@ -19,6 +19,7 @@ import records from '../screens/records';
 import settings from '../screens/settings';
 import tags from '../screens/tags';
 import teamChat from '../screens/teamChat';
+import versions from '../screens/versions';
 
 export const SUBJECT_MODULES = [
   concerns,
@@ -28,6 +29,7 @@ export const SUBJECT_MODULES = [
   broadcasts,
   records,
   readings,
+  versions,
   tags,
   imports,
   audit,

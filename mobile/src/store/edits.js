@@ -4,12 +4,15 @@
 //   kind                 addRecord, editRecord or editPatient
 //   patientId, patientName, targetId
 //   changes, editedAt    the changed fields, and when, by the server's clock
+//   basedOn              those fields as their writer saw them
 //   isPinned             its time is final, so that sending it again changes nothing
 //   uploadedUrl          where its picture went
 //   refusal              why it waits for the user
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import difference from 'lodash/difference';
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
+import { GROUP_EDIT_FIELDS } from 'rules/groupEdits.js';
 
 export const editsSlice = createSlice({
   name: 'edits',
@@ -33,11 +36,13 @@ export const editsSlice = createSlice({
     },
     /** Removes the edit, and drops its fields from earlier refused edits, which it supersedes. */
     editSynced(state, { payload: { id, targetId, changes } }) {
+      // Additions and removals supersede nothing: they may be of other tags.
+      const superseded = difference(Object.keys(changes), GROUP_EDIT_FIELDS);
       const position = state.queue.findIndex(edit => edit.id === id);
       state.queue = state.queue
         .map((edit, index) =>
           index < position && edit.targetId === targetId
-            ? { ...edit, changes: omit(edit.changes, Object.keys(changes)) }
+            ? { ...edit, changes: omit(edit.changes, superseded) }
             : edit,
         )
         .filter(edit => edit.id !== id && !isEmpty(edit.changes));

@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import { sizes, space, tones } from '../../config/theme';
 import { useLastUpdated } from '../../hooks/common/useOffline';
 import { useEdits, useLostEdits } from '../../hooks/offline/useEdits';
+import { useOvertakenEdits } from '../../hooks/offline/useOvertakenEdits';
 import { formatDayAndTime, joinDetails } from '../../i18n/format';
 import { Icon } from './Icon';
 import { Fill, Row } from './Layout';
@@ -75,6 +76,7 @@ export function OfflineBar() {
   const { t } = useTranslation();
   const edits = useEdits();
   const refused = edits.filter(({ refusal }) => refusal).length;
+  const overtaken = useOvertakenEdits().data?.length;
   const [lost, dismissLost] = useLostEdits();
   const isStorageFailing = useSelector(({ connection }) => connection.isStorageFailing);
   const openEdits = useEditsLink();
@@ -84,6 +86,13 @@ export function OfflineBar() {
       <ConnectionBar waiting={edits.length - refused} />
       {refused > 0 && openEdits && (
         <Bar {...alarm} title={t('offline.refused', { count: refused })} onPress={openEdits} />
+      )}
+      {overtaken > 0 && openEdits && (
+        <Bar
+          icon="swap-horizontal"
+          title={t('offline.overtaken', { count: overtaken })}
+          onPress={openEdits}
+        />
       )}
       {isStorageFailing && edits.length > 0 && <Bar {...alarm} title={t('offline.notStored')} />}
       {lost > 0 && (

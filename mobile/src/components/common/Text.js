@@ -2,10 +2,24 @@ import { Text as NativeText } from 'react-native';
 import { colors, type } from '../../config/theme';
 
 /** `variant` names a type style and `color` a colour of the theme. `maxScale` caps large text. */
-export function Text({ variant = 'body', color = 'text', isCentered, maxScale, style, ...props }) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isStruck,
+  maxScale,
+  style,
+  ...props
+}) {
   return (
     <NativeText
-      style={[type[variant], { color: colors[color] }, isCentered && CENTERED, style]}
+      style={[
+        type[variant],
+        { color: colors[color] },
+        isCentered && CENTERED,
+        isStruck && STRUCK,
+        style,
+      ]}
       maxFontSizeMultiplier={maxScale}
       dataSet={maxScale && { maxScale }}
       {...props}
@@ -14,3 +28,4 @@ export function Text({ variant = 'body', color = 'text', isCentered, maxScale, s
 }
 
 const CENTERED = { textAlign: 'center' };
+const STRUCK = { textDecorationLine: 'line-through' };

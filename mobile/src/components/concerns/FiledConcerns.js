@@ -4,7 +4,7 @@ import { describeConcern, describeWhen } from '../../i18n/concerns';
 import { joinDetails } from '../../i18n/format';
 import { Fact, Pill, Row } from '../common';
 
-export function FiledConcerns({ record: { origin, body } }) {
+export function FiledConcerns({ record: { origin, body }, isStruck }) {
   const { t } = useTranslation();
   return (
     <>
@@ -21,7 +21,7 @@ export function FiledConcerns({ record: { origin, body } }) {
           value={describeConcern(group)}
         />
       ))}
-      <Fact label={t('concerns.note')} value={body} />
+      <Fact label={t('concerns.note')} value={body} isStruck={isStruck} />
     </>
   );
 }

@@ -4,9 +4,10 @@ import { Fact, LinkButton, Row } from '../common';
 import { Thumbnail } from '../images/Thumbnail';
 import { QuotedMessage } from './QuotedMessage';
 
-export function FiledMessages({ record: { origin, attachmentUrl } }) {
+export function FiledMessages({ record, isStruck }) {
   const { t } = useTranslation();
-  const { threadId, seq, summary, lines } = origin;
+  const { origin, attachmentUrl, summary = origin.summary } = record;
+  const { threadId, seq, lines } = origin;
   return (
     <>
       <Row>
@@ -18,9 +19,11 @@ export function FiledMessages({ record: { origin, attachmentUrl } }) {
           params={{ threadId, seq }}
         />
       </Row>
-      {Boolean(summary) && <Fact label={t('consultations.summary')} value={summary} />}
+      {Boolean(summary) && (
+        <Fact label={t('consultations.summary')} value={summary} isStruck={isStruck} />
+      )}
       {lines.map(line => (
-        <QuotedMessage key={line.seq} message={line}>
+        <QuotedMessage key={line.seq} message={line} isStruck={isStruck}>
           {/* The record's own card shows its attachment. */}
           {line.imageUrl && line.imageUrl !== attachmentUrl && <Thumbnail url={line.imageUrl} />}
         </QuotedMessage>

@@ -17,7 +17,7 @@ function Excerpt({ text, query }) {
 }
 
 /** A message outside its thread. With a `query`, only the part around what that finds. */
-export function QuotedMessage({ message, query, numberOfLines, children }) {
+export function QuotedMessage({ message, query, numberOfLines, isStruck, children }) {
   const { t } = useTranslation();
   const { senderName, sentAt, internal, withdrawnAt, text } = message;
   return (
@@ -30,7 +30,7 @@ export function QuotedMessage({ message, query, numberOfLines, children }) {
           withdrawnAt && t('consultations.withdrawn'),
         )}
       </Text>
-      <Text numberOfLines={numberOfLines}>
+      <Text numberOfLines={numberOfLines} isStruck={isStruck || Boolean(withdrawnAt)}>
         {query ? <Excerpt text={text} query={query} /> : text || t('images.picture')}
       </Text>
       {children}

@@ -4,8 +4,10 @@ import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useDiscardEdit } from '../../hooks/offline/useEdits';
 import { errorMessage } from '../../i18n/errors';
+import { isKeptApart } from '../../services/edits/overlay';
 import { retryEdit } from '../../services/edits/queue';
 import { Banner, Button, Row, Stack } from '../common';
+import { ConflictChoice } from './ConflictChoice';
 import { fieldLabel } from './editedFields';
 
 const isPatientDeleted = ({ code, fields }) => code === 'not_found' && !fields;
@@ -39,7 +41,8 @@ export function Refusal({ edit }) {
         {refusal.isTemporary && (
           <Button label={t('common.retry')} onPress={() => retryEdit(edit)} />
         )}
-        {!isPatientDeleted(refusal) && (
+        {refusal.theirs && <ConflictChoice key={edit.id} edit={edit} />}
+        {!isPatientDeleted(refusal) && !isKeptApart(edit) && (
           <Button mode="outlined" icon="pencil-outline" label={t('offline.fix')} onPress={fix} />
         )}
         <Button mode="text" isDangerous label={t('common.discard')} onPress={() => discard(edit)} />

@@ -1,5 +1,6 @@
-// The fields that an edit can hold: each one's label, and how its value reads.
+// The fields that an edit or a version can hold: each one's label, and how its value reads.
 import { t } from 'i18next';
+import { GROUP_EDIT_FIELDS } from 'rules/groupEdits.js';
 import { maskIdNumber } from 'rules/idNumber.js';
 import { formatDate } from '../../i18n/format';
 
@@ -20,6 +21,11 @@ const FIELDS = {
   chadsVasc: ['patients.chadsVasc'],
   diagnosisIds: ['tags.diagnoses'],
   tagIds: ['tags.tags'],
+  summary: ['consultations.summary'],
+  title: ['versions.fields.title'],
+  body: ['versions.fields.body'],
+  status: ['versions.fields.status', named('versions.statuses')],
+  ...Object.fromEntries(GROUP_EDIT_FIELDS.map(field => [field, [`versions.fields.${field}`]])),
 };
 
 export const isBlank = value => value == null || value.length === 0;

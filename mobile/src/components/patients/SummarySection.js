@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { maskIdNumber } from 'rules/idNumber.js';
 import { formatDate } from '../../i18n/format';
 import { PatientNotices } from '../broadcasts/PatientNotices';
-import { Button, Card, Fact, Icon, ListItem, Row, Stack } from '../common';
+import { Button, Card, Fact, Icon, LinkButton, ListItem, Row, Stack } from '../common';
 import { PatientConcerns } from '../concerns/PatientConcerns';
 import { ArchiveButton } from './ArchiveButton';
 import { GroupPills } from './GroupPills';
@@ -57,6 +57,15 @@ export function SummarySection({ patient, header, onDelete }) {
               <IdNumber idNumber={patient.idNumber} />
             </Fact>
           )}
+          <Row>
+            <LinkButton
+              mode="text"
+              icon="history"
+              label={t('versions.ofPatient')}
+              to="PatientHistory"
+              params={{ patientId: patient.id }}
+            />
+          </Row>
         </Card>
         <PatientNotices patient={patient} />
         {patient.linkedPatientUserId && <InviteCard patient={patient} />}

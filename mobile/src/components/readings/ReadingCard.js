@@ -1,21 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isFiledByForm } from 'rules/schemas/retraction.js';
 import { VITAL_UNITS } from 'rules/vitals.js';
 import { useUrgentVitals } from '../../hooks/concerns/useUrgentVitals';
 import { formatDayAndTime, joinDetails } from '../../i18n/format';
-import { Card, Pill, Row, Stack, Text } from '../common';
+import { Card, Fill, IconButton, Pill, Row, Stack, Text } from '../common';
+import { Retraction } from '../versions/Retraction';
 
 export const readingValue = ({ kind, systolic, diastolic, spo2 }) =>
   kind === 'bp' ? `${systolic}/${diastolic} ${VITAL_UNITS.systolic}` : `${spo2}${VITAL_UNITS.spo2}`;
 
 export function ReadingFacts({ reading, variant = 'heading' }) {
   const { t } = useTranslation();
-  const { pulse, measuredAt, source, flagged, assignmentId } = reading;
-  const hasUrgentPulse = useUrgentVitals(reading).includes('pulse');
+  const { pulse, measuredAt, source, assignmentId } = reading;
+  const isStruck = Boolean(reading.retractedAt);
+  const flagged = reading.flagged && !isStruck;
+  const hasUrgentPulse = useUrgentVitals(reading).includes('pulse') && !isStruck;
   return (
     <Stack gap="xxs">
       <Row wraps>
-        <Text variant={variant} color={flagged ? 'danger' : 'text'}>
+        <Text variant={variant} color={flagged ? 'danger' : 'text'} isStruck={isStruck}>
           {readingValue(reading)}
         </Text>
         {flagged && <Pill tone="danger" icon="flag" label={t('readings.flagged')} />}
@@ -34,10 +39,27 @@ export function ReadingFacts({ reading, variant = 'heading' }) {
   );
 }
 
-export const ReadingCard = memo(function Entry({ reading }) {
+export const ReadingCard = memo(function Entry({ reading, onRetract }) {
+  const { t } = useTranslation();
+  const { retractedAt, assignmentId } = reading;
+  const navigation = useNavigation();
+  // A form's reading is corrected or voided with its answers.
+  const action = isFiledByForm(reading)
+    ? {
+        label: t('followUps.openForm'),
+        icon: 'clipboard-text-outline',
+        onPress: () => navigation.push('FollowUp', { assignmentId }),
+      }
+    : { label: t('readings.retract'), icon: 'cancel', onPress: () => onRetract(reading) };
   return (
-    <Card>
-      <ReadingFacts reading={reading} />
+    <Card role="article">
+      <Row>
+        <Fill>
+          <ReadingFacts reading={reading} />
+        </Fill>
+        {!retractedAt && <IconButton color="muted" {...action} />}
+      </Row>
+      {retractedAt && <Retraction item={reading} />}
     </Card>
   );
 });

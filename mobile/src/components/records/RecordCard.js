@@ -2,14 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isEditableRecord } from 'rules/schemas/records.js';
-import { formatDate, joinDetails } from '../../i18n/format';
-import { Card, Fact, Fill, Icon, IconButton, Pill, Row, Text } from '../common';
+import { isFiledByForm } from 'rules/schemas/retraction.js';
+import { formatDate, formatDayAndTime, joinDetails } from '../../i18n/format';
+import { isKeptApart } from '../../services/edits/overlay';
+import { Card, Fact, Fill, Icon, IconButton, LinkButton, Pill, Row, Text } from '../common';
 import { FiledConcerns } from '../concerns/FiledConcerns';
 import { FiledMessages } from '../consultations/FiledMessages';
 import { FiledAnswers } from '../followUps/FiledAnswers';
 import { Thumbnail } from '../images/Thumbnail';
+import { Changes } from '../offline/Changes';
 import { Refusal } from '../offline/Refusal';
 import { SyncStatusPill } from '../offline/SyncStatusPill';
+import { Retraction } from '../versions/Retraction';
 
 const TYPE_ICONS = {
   visit: 'stethoscope',
@@ -22,11 +26,20 @@ const TYPE_ICONS = {
 // How a record that was filed from elsewhere shows its content, by `origin.kind`.
 const ORIGINS = { followUp: FiledAnswers, consultation: FiledMessages, concern: FiledConcerns };
 
-export const RecordCard = memo(function Entry({ record }) {
+export const RecordCard = memo(function Entry({ record, onRetract }) {
   const { t } = useTranslation();
   const { type, title, date, authorName, rhythm, symptoms, medications, attachmentUrl, origin } =
     record;
-  const { id: recordId, patientId, isPending, refusedEdit } = record;
+  const {
+    id: recordId,
+    patientId,
+    isPending,
+    refusedEdit,
+    lastEditedAt,
+    lastEditedByName,
+  } = record;
+  const isStruck = Boolean(record.retractedAt);
+  const rhythmTone = rhythm === 'AF' ? 'caution' : 'primary';
   const navigation = useNavigation();
   const Filed = ORIGINS[origin?.kind];
   return (
@@ -34,24 +47,35 @@ export const RecordCard = memo(function Entry({ record }) {
       <Row gap="smd">
         <Icon name={TYPE_ICONS[type]} color="primary" />
         <Fill>
-          <Text variant="strong">{title ?? t(`records.types.${type}`)}</Text>
+          <Text variant="strong" isStruck={isStruck}>
+            {title ?? t(`records.types.${type}`)}
+          </Text>
           <Text variant="detail" color="muted">
             {joinDetails(formatDate(date), authorName)}
           </Text>
         </Fill>
-        {isEditableRecord(record) && (
+        {!isStruck && isEditableRecord(record) && (
           <IconButton
             label={t('records.edit')}
             icon="pencil-outline"
             onPress={() => navigation.navigate('EditRecord', { patientId, recordId })}
           />
         )}
+        {!isStruck && !isFiledByForm(record) && !isPending && !refusedEdit && (
+          <IconButton
+            label={t('records.retract')}
+            icon="cancel"
+            color="muted"
+            onPress={() => onRetract(record)}
+          />
+        )}
       </Row>
+      {isStruck && <Retraction item={record} />}
       {(rhythm || isPending || refusedEdit) && (
         <Row wraps gap="xs">
           {rhythm && (
             <Pill
-              tone={rhythm === 'AF' ? 'caution' : 'primary'}
+              tone={isStruck ? 'muted' : rhythmTone}
               icon="pulse"
               label={t(`records.rhythms.${rhythm}`)}
             />
@@ -59,10 +83,34 @@ export const RecordCard = memo(function Entry({ record }) {
           <SyncStatusPill item={record} />
         </Row>
       )}
-      {Filed && <Filed record={record} />}
-      {Boolean(symptoms) && <Fact label={t('records.symptoms')} value={symptoms} />}
-      {Boolean(medications) && <Fact label={t('records.medications')} value={medications} />}
+      {Filed && <Filed record={record} isStruck={isStruck} />}
+      {Boolean(symptoms) && (
+        <Fact label={t('records.symptoms')} value={symptoms} isStruck={isStruck} />
+      )}
+      {Boolean(medications) && (
+        <Fact label={t('records.medications')} value={medications} isStruck={isStruck} />
+      )}
       {attachmentUrl && <Thumbnail url={attachmentUrl} />}
+      {lastEditedAt && (
+        <Row>
+          <LinkButton
+            mode="text"
+            icon="history"
+            label={joinDetails(
+              t('versions.kinds.edited', { name: lastEditedByName }),
+              formatDayAndTime(lastEditedAt),
+            )}
+            to="RecordHistory"
+            params={{ patientId, recordId }}
+          />
+        </Row>
+      )}
+      {refusedEdit && isKeptApart(refusedEdit) && (
+        <>
+          <Text variant="label">{t('offline.youWrote')}</Text>
+          <Changes changes={refusedEdit.changes} />
+        </>
+      )}
       {refusedEdit && <Refusal edit={refusedEdit} />}
     </Card>
   );

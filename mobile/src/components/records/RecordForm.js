@@ -1,25 +1,42 @@
 import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
-import { RECORD_TYPES, recordFormSchema, RHYTHMS } from 'rules/schemas/records.js';
-import { useEditForm } from '../../hooks/offline/useEditForm';
+import { RECORD_TYPES, RHYTHMS } from 'rules/schemas/records.js';
+import { useEditForm } from '../../hooks/common/useEditForm';
+import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useAttachment } from '../../hooks/records/useAttachment';
 import { optionsFrom } from '../../i18n/format';
 import { Card, ScreenFooter, ScrollPage } from '../common';
 import { ChoiceField, DateField, FormActions, TextField } from '../forms';
 import { ImageField } from '../images/ImageField';
+import { partsOf } from '../offline/conflictParts';
 import { RefusalReason } from '../offline/Refusal';
 
-const FIELDS = Object.keys(recordFormSchema.shape);
+const FIELDS = ['date', 'type', 'rhythm', 'symptoms', 'medications', 'attachmentUrl'];
 
-export function RecordForm({ record, onSave }) {
+/** `onSave` gets {values, changedFields, known}, as queueEdit takes them. */
+export function RecordForm({ schema, record, onSave }) {
   const { t } = useTranslation();
-  const { form, save } = useEditForm(recordFormSchema, pick(record, FIELDS), onSave);
+  const hasSummary = record.origin?.kind === 'consultation';
+  const fields = hasSummary ? ['summary', ...FIELDS] : FIELDS;
+  const form = useEditForm({
+    schema,
+    saved: pick({ summary: record.origin?.summary, ...record }, fields),
+    parts: partsOf(fields),
+  });
+  const leave = useLeaveGuard(form.hasChanges);
+  const save = form.submitWith(async (values, _patch, { changedFields, latest }) => {
+    await onSave({ values, changedFields, known: latest });
+    leave();
+  });
   const attachment = useAttachment();
   return (
     <>
       <ScrollPage>
         {record.refusedEdit && <RefusalReason edit={record.refusedEdit} />}
         <Card gap="md">
+          {hasSummary && (
+            <TextField form={form} name="summary" label={t('consultations.summary')} multiline />
+          )}
           <DateField form={form} name="date" label={t('records.date')} />
           <ChoiceField
             form={form}

@@ -1,13 +1,39 @@
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTimeline } from '../../hooks/records/useRecords';
+import { useRetractRecord, useTimeline } from '../../hooks/records/useRecords';
+import { formatDate, joinDetails } from '../../i18n/format';
 import { EmptyState, Inset, LinkButton, PagedList, ScreenFooter } from '../common';
+import { RetractSheet } from '../versions/RetractSheet';
 import { RecordCard } from './RecordCard';
 
-const renderRecord = record => <RecordCard record={record} />;
+function RetractRecordSheet({ record, ...sheet }) {
+  const { t } = useTranslation();
+  const { id, type, date, summary, symptoms, medications } = record;
+  return (
+    <RetractSheet
+      {...sheet}
+      title={t('records.retract')}
+      hint={t('records.retractHint')}
+      what={joinDetails(
+        t(`records.types.${type}`),
+        formatDate(date),
+        summary,
+        symptoms,
+        medications,
+      )}
+      retract={useRetractRecord(id).attempt}
+    />
+  );
+}
 
 export function TimelineSection({ patient, header }) {
   const { t } = useTranslation();
   const { query, records } = useTimeline(patient.id);
+  const [retracting, setRetracting] = useState(null);
+  const renderRecord = useCallback(
+    record => <RecordCard record={record} onRetract={setRetracting} />,
+    [],
+  );
   // Without the timeline, new records still show, above the note that says the rest is missing.
   const onlyInQueue = !query.data && records.length > 0 && (
     <Inset>
@@ -44,6 +70,13 @@ export function TimelineSection({ patient, header }) {
           params={{ patientId: patient.id }}
         />
       </ScreenFooter>
+      {retracting && (
+        <RetractRecordSheet
+          patient={patient}
+          record={retracting}
+          onClose={() => setRetracting(null)}
+        />
+      )}
     </>
   );
 }

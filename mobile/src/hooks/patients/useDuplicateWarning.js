@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { findDuplicates } from '../../api/patients';
 import { identifyPatient, joinDetails } from '../../i18n/format';
 import { confirm } from '../../services/feedback';
+import { useIsOffline } from '../common/useOffline';
 
 /** Gives (values, ownId) => whether to save. Without the server there is nothing to warn of. */
 export function useDuplicateWarning() {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const describe = patient =>
     joinDetails(
       identifyPatient(patient),
@@ -14,6 +16,7 @@ export function useDuplicateWarning() {
     );
 
   return async ({ name, birthDate, idNumber }, exceptId) => {
+    if (isOffline) return true;
     const { items } = await findDuplicates({ name, birthDate, idNumber, exceptId }).catch(error => {
       if (!error.isTemporary) throw error;
       return { items: [] };

@@ -45,9 +45,6 @@ export function usePatient(patientId) {
   });
 }
 
-export const useCreatePatient = () =>
-  useAction(api.createPatient, { reloads: [SUBJECTS.patients] });
-
 /** For archiving and restoring, which need the server. The form's edits go through the queue. */
 export const useUpdatePatient = patientId =>
   useAction(changes => api.updatePatient(patientId, changes), { reloads: [SUBJECTS.patients] });

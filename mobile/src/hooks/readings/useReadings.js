@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/readings';
 import { useAction } from '../common/useAction';
+import { useCreate } from '../common/useCreate';
 import { usePagedQuery } from '../common/usePagedQuery';
 
 export const useReadings = (patientId, kind) =>
@@ -21,5 +23,17 @@ export const useReading = (patientId, readingId) =>
     enabled: Boolean(readingId),
   });
 
-export const useCreateReading = patientId =>
-  useAction(body => api.createReading(patientId, body), { reloads: [SUBJECTS.readings] });
+const RELOADS = { reloads: [SUBJECTS.readings] };
+
+export const useRetractReading = () =>
+  useAction(({ id, ...body }) => api.retractReading(id, body), RELOADS);
+
+/** If an earlier try was saved with other values, that reading is retracted. */
+export function useCreateReading(patientId) {
+  const creating = useAction(body => api.createReading(patientId, body), RELOADS);
+  const retracting = useRetractReading();
+  return useCreate(creating.attempt, async ({ id, createAnew }) => {
+    await retracting.attempt({ id, reason: t('readings.replaced') });
+    return createAnew();
+  });
+}

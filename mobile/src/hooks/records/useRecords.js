@@ -4,6 +4,7 @@ import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/records';
 import { applyRecordEdits } from '../../services/edits/overlay';
 import { useMe } from '../accounts/useAccount';
+import { useAction } from '../common/useAction';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useEdits } from '../offline/useEdits';
 
@@ -23,6 +24,9 @@ export function useTimeline(patientId) {
   const query = usePagedQuery(SUBJECTS.records, { patientId }, api.listRecords);
   return { query, records: useWithEdits(query.data ?? NONE, patientId) };
 }
+
+export const useRetractRecord = id =>
+  useAction(body => api.retractRecord(id, body), { reloads: [SUBJECTS.records] });
 
 /** From the timeline if it is there, as it is offline; otherwise from the server. */
 export function useRecord(patientId, recordId) {

@@ -22,6 +22,7 @@ import records from './records';
 import settings from './settings';
 import tags from './tags';
 import teamChat from './teamChat';
+import versions from './versions';
 
 export const TEXTS = {
   accounts,
@@ -48,4 +49,5 @@ export const TEXTS = {
   settings,
   tags,
   teamChat,
+  versions,
 };

@@ -6,6 +6,23 @@ export default {
   waiting_other: ['{{count}} edits waiting', '{{count}} 项修改待同步'],
   refused_one: ['{{count}} edit could not be saved', '{{count}} 项修改未能保存'],
   refused_other: ['{{count}} edits could not be saved', '{{count}} 项修改未能保存'],
+  overtaken_one: ['{{count}} edit of yours was not kept', '您有 {{count}} 项修改未被保留'],
+  overtaken_other: ['{{count}} edits of yours were not kept', '您有 {{count}} 项修改未被保留'],
+  youWrote: ['You wrote', '您的修改'],
+  keptInstead: ['Kept instead', '实际保留的内容'],
+  applyAgain: ['Apply mine again', '重新应用我的修改'],
+  dismiss: ['Dismiss', '知道了'],
+  compare: ['Compare and choose', '对比并选择'],
+  leftOut: {
+    tagIds: [
+      '{{name}} was saved without a tag that has been deleted.',
+      '{{name}}的资料已保存，但所选的一个标签已被删除。',
+    ],
+    diagnosisIds: [
+      '{{name}} was saved without a diagnosis that has been deleted.',
+      '{{name}}的资料已保存，但所选的一个诊断已被删除。',
+    ],
+  },
   lost_one: [
     'You were removed from the studio, so {{count}} unsynced edit was discarded.',
     '您已被移出工作室，{{count}} 项未同步的修改已被丢弃。',

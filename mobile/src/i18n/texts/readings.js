@@ -5,6 +5,12 @@ export default {
     '可在此录入；患者上传和随访中填写的数据也会显示在这里。',
   ],
   add: ['Add reading', '录入数据'],
+  retract: ['Retract reading', '撤销数据'],
+  retractHint: [
+    'It stays in this list, struck through, with your name and reason. It leaves the chart and the latest values, and any concern about it closes. This cannot be undone.',
+    '撤销后数据仍保留在列表中，加删除线并注明您的姓名和原因；不再计入图表和最近数值，相关的关注事项随之关闭。此操作无法恢复。',
+  ],
+  replaced: ['Corrected and entered again', '已更正并重新录入'],
   flagged: ['Flagged', '异常'],
   pulse: ['Pulse {{pulse}}', '脉搏 {{pulse}}'],
   sources: {

@@ -1,6 +1,11 @@
 export default {
   add: ['Add record', '添加记录'],
   edit: ['Edit record', '编辑记录'],
+  retract: ['Retract record', '撤销记录'],
+  retractHint: [
+    'It stays in the timeline, struck through, with your name and reason. This cannot be undone.',
+    '撤销后记录仍保留在时间线中，加删除线并注明您的姓名和原因。此操作无法恢复。',
+  ],
   empty: ['No records yet', '暂无病情记录'],
   emptyHint: [
     'Visits, ECGs and submitted follow-ups appear here.',

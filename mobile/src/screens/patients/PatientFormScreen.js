@@ -5,15 +5,17 @@ import { patientSchema, SEXES } from 'rules/schemas/patients.js';
 import { Card, QueryView, Screen, ScreenFooter, ScrollPage } from '../../components/common';
 import { DiagnosesField } from '../../components/diagnoses/DiagnosesField';
 import { ChoiceField, DateField, FormActions, TextField } from '../../components/forms';
+import { partsOf } from '../../components/offline/conflictParts';
 import { RefusalReason } from '../../components/offline/Refusal';
 import { TagsField } from '../../components/tags/TagsField';
-import { useClientId } from '../../hooks/common/useClientId';
-import { useIsOffline } from '../../hooks/common/useOffline';
-import { useEditForm } from '../../hooks/offline/useEditForm';
+import { useEditForm } from '../../hooks/common/useEditForm';
+import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
+import { useEdits } from '../../hooks/offline/useEdits';
+import { useCreatePatient } from '../../hooks/patients/useCreatePatient';
 import { useDuplicateWarning } from '../../hooks/patients/useDuplicateWarning';
-import { useCreatePatient, usePatient } from '../../hooks/patients/usePatients';
-import { usePatientToEdit } from '../../hooks/patients/usePatientToEdit';
+import { usePatient } from '../../hooks/patients/usePatients';
 import { optionsFrom } from '../../i18n/format';
+import { applyEdits } from '../../services/edits/overlay';
 import { queueEdit } from '../../services/edits/queue';
 
 const BLANK = {
@@ -27,22 +29,23 @@ const BLANK = {
   chadsVasc: '',
 };
 
+const FIELDS = Object.keys(BLANK);
+
 const IDENTIFYING = ['name', 'birthDate', 'idNumber'];
 
-/** `onSave` is as useEditForm's, and is called once any duplicate warning has been accepted. */
+/** `onSave(values, changedFields)` resolves with where to go, with nothing to go back, or with false to stay. */
 function PatientForm({ patient, onSave }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const confirmNoDuplicate = useDuplicateWarning();
-  const { form, save } = useEditForm(
-    patientSchema,
-    pick(patient, Object.keys(BLANK)),
-    async (values, changedFields) => {
-      const needsCheck = !isOffline && IDENTIFYING.some(field => changedFields.includes(field));
-      if (needsCheck && !(await confirmNoDuplicate(values, patient.id))) return false;
-      return onSave(values, changedFields);
-    },
-  );
+  const form = useEditForm({
+    schema: patientSchema,
+    saved: pick(patient, FIELDS),
+    parts: partsOf(FIELDS),
+  });
+  const leave = useLeaveGuard(form.hasChanges);
+  const save = form.submitWith(async (values, _patch, { changedFields }) => {
+    const next = await onSave(values, changedFields);
+    if (next !== false) leave(next);
+  });
   return (
     <>
       <ScrollPage>
@@ -101,23 +104,28 @@ function PatientForm({ patient, onSave }) {
 
 export function AddPatientScreen({ navigation }) {
   const { t } = useTranslation();
-  const id = useClientId();
-  const { attempt } = useCreatePatient();
-  async function create(values) {
-    await attempt({ ...values, id });
-    return () => navigation.replace('PatientFile', { patientId: id });
+  const create = useCreatePatient();
+  async function add(values) {
+    const patient = await create(values);
+    return patient && (() => navigation.replace('PatientFile', { patientId: patient.id }));
   }
   return (
     <Screen title={t('patients.add')}>
-      <PatientForm patient={{ ...BLANK, id }} onSave={create} />
+      <PatientForm patient={BLANK} onSave={add} />
     </Screen>
   );
 }
 
+/** The form also shows any refused edit, for the user to fix. */
 function EditPatientForm({ patient }) {
-  const update = (values, changedFields) =>
-    queueEdit({ kind: 'editPatient', patient, targetId: patient.id, values, changedFields });
-  return <PatientForm patient={usePatientToEdit(patient)} onSave={update} />;
+  const confirmNoDuplicate = useDuplicateWarning();
+  async function update(values, changedFields) {
+    const needsCheck = IDENTIFYING.some(field => changedFields.includes(field));
+    if (needsCheck && !(await confirmNoDuplicate(values, patient.id))) return false;
+    const edit = { kind: 'editPatient', patient, targetId: patient.id };
+    await queueEdit({ ...edit, values, changedFields, known: patient });
+  }
+  return <PatientForm patient={applyEdits(patient, useEdits())} onSave={update} />;
 }
 
 export function EditPatientScreen({ route: { params } }) {

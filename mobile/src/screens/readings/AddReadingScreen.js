@@ -5,7 +5,6 @@ import { Card, ScrollPage } from '../../components/common';
 import { FormActions, TextField } from '../../components/forms';
 import { PatientScreen } from '../../components/patients/PatientScreen';
 import { MeasuredAtFields } from '../../components/readings/MeasuredAtFields';
-import { useClientId } from '../../hooks/common/useClientId';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/common/useSchemaForm';
 import { useCreateReading } from '../../hooks/readings/useReadings';
@@ -15,13 +14,12 @@ export function AddReadingScreen({ route: { params } }) {
   const kind = params.kind === 'spo2' ? 'spo2' : 'bp';
   const vitals = [...VITALS_OF[kind], 'pulse'];
   const form = useSchemaForm(readingSchema, {
-    id: useClientId(),
     kind,
     ...Object.fromEntries(vitals.map(vital => [vital, ''])),
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const { attempt } = useCreateReading(params.patientId);
-  const save = form.submitWith(values => attempt(values).then(() => leave()));
+  const leave = useLeaveGuard(form.hasChanges);
+  const create = useCreateReading(params.patientId);
+  const save = form.submitWith(values => create(values).then(() => leave()));
 
   return (
     <PatientScreen

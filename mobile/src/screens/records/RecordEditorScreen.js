@@ -1,7 +1,7 @@
 // Add record and Edit record. Both save into the queue, online or not.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isEditableRecord } from 'rules/schemas/records.js';
+import { isEditableRecord, newRecordFormSchema, recordFormSchema } from 'rules/schemas/records.js';
 import { EmptyState, QueryView } from '../../components/common';
 import { PatientScreen } from '../../components/patients/PatientScreen';
 import { RecordForm } from '../../components/records/RecordForm';
@@ -22,23 +22,30 @@ export function AddRecordScreen({ route: { params } }) {
     medications: '',
     attachmentUrl: null,
   }));
-  const add = (patient, values) =>
+  const add = (patient, { values }) =>
     queueEdit({ kind: 'addRecord', patient, targetId, values, changedFields: Object.keys(blank) });
   return (
     <PatientScreen title={t('records.add')} patientId={params.patientId}>
-      {patient => <RecordForm record={blank} onSave={values => add(patient, values)} />}
+      {patient => (
+        <RecordForm
+          schema={newRecordFormSchema}
+          record={blank}
+          onSave={edit => add(patient, edit)}
+        />
+      )}
     </PatientScreen>
   );
 }
 
 function EditRecordForm({ patient, record }) {
-  const update = (values, changedFields) =>
-    queueEdit({ kind: 'editRecord', patient, targetId: record.id, values, changedFields });
-  return isEditableRecord(record) ? (
-    <RecordForm record={record} onSave={update} />
-  ) : (
-    <EmptyState icon="lock-outline" title={errorMessage({ code: 'record_not_editable' })} />
-  );
+  // A form that is open stays if the record is retracted meanwhile, so that what was typed is kept.
+  const [wasRetracted] = useState(Boolean(record.retractedAt));
+  const update = edit => queueEdit({ ...edit, kind: 'editRecord', patient, targetId: record.id });
+  if (isEditableRecord(record) && !wasRetracted) {
+    return <RecordForm schema={recordFormSchema} record={record} onSave={update} />;
+  }
+  const code = wasRetracted ? 'record_retracted' : 'record_not_editable';
+  return <EmptyState icon="lock-outline" title={errorMessage({ code })} />;
 }
 
 export function EditRecordScreen({ route: { params } }) {

@@ -1,4 +1,5 @@
 // Sends one edit, and puts the server's answer where the screens and the next start will find it.
+import pick from 'lodash/pick';
 import { SUBJECTS } from 'rules/subjects.js';
 import { updatePatient } from '../../api/patients';
 import {
@@ -13,11 +14,14 @@ import { editChanged } from '../../store/edits';
 import { patchSavedQuery } from '../cache/savedQueries';
 import { uploadImage } from '../images';
 import { isLocalPicture, readPicture } from '../storage/localPictures';
+import { sendWithoutDeletedGroups } from './deletedGroups';
 import { newestFirst } from './overlay';
-import { changeQueue } from './queue';
+import { changeQueue, liveEdits } from './queue';
 
-const asPatch = ({ editedAt }, changes) => ({
+const asPatch = ({ id, editedAt, basedOn }, changes) => ({
   ...changes,
+  basedOn,
+  seen: liveEdits.delete(id) ? pick(basedOn, Object.keys(changes)) : undefined,
   editedAt: new Date(editedAt).toISOString(),
 });
 
@@ -25,7 +29,8 @@ const editRecord = (edit, changes) => updateRecord(edit.targetId, asPatch(edit, 
 
 const SENDERS = {
   editRecord,
-  editPatient: (edit, changes) => updatePatient(edit.targetId, asPatch(edit, changes)),
+  editPatient: (edit, changes) =>
+    sendWithoutDeletedGroups(body => updatePatient(edit.targetId, body), asPatch(edit, changes)),
   addRecord: (edit, changes) =>
     createRecord(edit.patientId, { ...changes, id: edit.targetId }).catch(error => {
       // An earlier try did arrive, though its answer never came, and has been corrected since.
@@ -64,7 +69,11 @@ function putPatient(patient) {
   return patchSavedQuery([SUBJECTS.patients, { patientId: patient.id }], () => patient);
 }
 
-export async function cacheAnswer({ kind, patientId }, answer) {
+export async function cacheAnswer(
+  { kind, patientId },
+  { changedFields, overtakenFields, ...answer },
+) {
+  if (overtakenFields?.length > 0) reloadSubjects([SUBJECTS.overtakenEdits]);
   const isPatient = kind === 'editPatient';
   await (isPatient ? putPatient(answer) : putRecord(answer));
   // A colleague may have changed it again since the server answered.

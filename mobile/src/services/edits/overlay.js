@@ -2,21 +2,26 @@
 // has `isPending` while that edit waits for the server, or `refusedEdit` once it waits for the user.
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
+import { listsAfter } from 'rules/groupEdits.js';
 
 export const newestFirst = records => orderBy(records, ['date', 'createdAt'], ['desc', 'desc']);
 
+/** A refused edit that no form can mend. It shows beside what the server has, not in its place. */
+export const isKeptApart = ({ refusal }) =>
+  ['edit_conflict', 'record_retracted'].includes(refusal?.code);
+
+function applyEdit(item, edit) {
+  const changes = isKeptApart(edit) ? {} : edit.changes;
+  return {
+    ...item,
+    ...changes,
+    ...(edit.kind === 'editPatient' && listsAfter(item, changes)),
+    ...(edit.refusal ? { refusedEdit: edit } : { isPending: true }),
+  };
+}
+
 export const applyEdits = (item, edits) =>
-  edits.reduce(
-    (edited, edit) =>
-      edit.targetId === item.id
-        ? {
-            ...edited,
-            ...edit.changes,
-            ...(edit.refusal ? { refusedEdit: edit } : { isPending: true }),
-          }
-        : edited,
-    item,
-  );
+  edits.filter(({ targetId }) => targetId === item.id).reduce(applyEdit, item);
 
 /** A file or list never shows a refused name or number as the patient's. */
 export const applyPatientEdits = (patient, edits) =>

@@ -1,4 +1,5 @@
 // Sends the queue, one edit at a time and in order, whenever the server answers.
+import pick from 'lodash/pick';
 import { afterSuccess } from '../../api/queryClient';
 import { getStudio } from '../../api/studios';
 import { store } from '../../store';
@@ -8,7 +9,7 @@ import { syncClock, serverNow } from '../../store/studioClock';
 import { backoffMs } from '../connection/backoff';
 import { createSameOwnerCheck } from '../session';
 import { cacheAnswer, prepareChanges, sendEdit } from './delivery';
-import { changeQueue, currentEdits, isRefusedAdd, retryEdit } from './queue';
+import { changeQueue, currentEdits, isRefusedAdd, liveEdits, retryEdit } from './queue';
 
 // An edit that fails this often while the server answers must not hold up the rest for ever.
 const TRIES = 5;
@@ -19,8 +20,11 @@ function nextEdit() {
   return edits.find(({ refusal, targetId }) => !refusal && !heldUp.includes(targetId));
 }
 
-const refuse = ({ id }, { code, fields, max, minutes }, isTemporary = false) =>
-  changeQueue(editChanged({ id, refusal: { code, fields, max, minutes, isTemporary } }));
+function refuse({ id, basedOn }, { code, fields, max, minutes, theirs }, isTemporary = false) {
+  const conflict = theirs && { theirs: pick(theirs, Object.keys(basedOn)) };
+  const refusal = { code, fields, max, minutes, isTemporary, ...conflict };
+  return changeQueue(editChanged({ id, refusal }));
+}
 
 /** Only the server's refusal and a lost picture are final. An exception in the app is neither. */
 const isFinal = ({ code, status }) =>
@@ -49,7 +53,10 @@ export async function sendWaitingEdits() {
     try {
       await advance(edit, isCurrent);
     } catch (error) {
-      if (!isFinal(error)) return { edit, error };
+      if (!isFinal(error)) {
+        liveEdits.clear();
+        return { edit, error };
+      }
       await refuse(edit, error);
     }
   }

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../common';
+
+/** The later edit has no name if it was made before versions were kept. */
+export function OvertakenBanner({ edit: { overtakenByName: name } }) {
+  const { t } = useTranslation();
+  const text = name ? t('versions.overtakenBy', { name }) : t('versions.overtaken');
+  return <Banner icon="swap-horizontal" text={text} />;
+}

@@ -1,0 +1,26 @@
+export default {
+  ofRecord: ['Record history', '记录修改历史'],
+  ofPatient: ['History of details', '资料修改历史'],
+  first: ['First version', '最初版本'],
+  kinds: {
+    created: ['Written by {{name}}', '{{name}}创建'],
+    edited: ['Edited by {{name}}', '{{name}}修改'],
+    overtaken: ['Edit by {{name}}, not kept', '{{name}}的修改（未保留）'],
+  },
+  overtakenBy: ['A later edit by {{name}} took its place.', '已被{{name}}更晚的修改取代。'],
+  overtaken: ['A later edit took its place.', '已被更晚的修改取代。'],
+  fields: {
+    title: ['Title', '标题'],
+    body: ['Text', '内容'],
+    status: ['Status', '状态'],
+    addTagIds: ['Tags added', '添加的标签'],
+    removeTagIds: ['Tags removed', '移除的标签'],
+    addDiagnosisIds: ['Diagnoses added', '添加的诊断'],
+    removeDiagnosisIds: ['Diagnoses removed', '移除的诊断'],
+  },
+  statuses: { active: ['Active', '在管'], archived: ['Archived', '已归档'] },
+  retract: ['Retract', '撤销'],
+  reason: ['Reason', '原因'],
+  retracted: ['Retracted', '已撤销'],
+  retractedBy: ['Retracted by {{name}}', '{{name}}撤销'],
+};
