@@ -54,6 +54,7 @@ export default [
   }),
   patch('/patients/:id', {
     summary: 'Edit a patient; archiving cancels their open follow-ups',
+    edits: getPatient,
     body: patientPatchSchema,
     audit: changes('details', PATIENT_IF_EDITED),
     handle: (scope, { id, body }) => updatePatient(scope, id, body),

@@ -34,6 +34,7 @@ export default [
   patch('/records/:id', {
     summary: 'Edit a record; the later edit of each field wins',
     body: recordPatchSchema,
+    edits: getRecord,
     audit: changes('records', PATIENT_IF_EDITED),
     handle: (scope, { id, body }) => updateRecord(scope, id, body),
   }),
