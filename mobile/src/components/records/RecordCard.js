@@ -5,7 +5,7 @@ import { isEditableRecord } from 'rules/schemas/records.js';
 import { isFiledByForm } from 'rules/schemas/retraction.js';
 import { formatDate, formatDayAndTime, joinDetails } from '../../i18n/format';
 import { isKeptApart } from '../../services/edits/overlay';
-import { Card, Fact, Fill, Icon, IconButton, LinkButton, Pill, Row, Text } from '../common';
+import { Card, Fact, Fill, Icon, IconButton, ListItem, Pill, Row, Stack, Text } from '../common';
 import { FiledConcerns } from '../concerns/FiledConcerns';
 import { FiledMessages } from '../consultations/FiledMessages';
 import { FiledAnswers } from '../followUps/FiledAnswers';
@@ -44,32 +44,34 @@ export const RecordCard = memo(function Entry({ record, onRetract }) {
   const Filed = ORIGINS[origin?.kind];
   return (
     <Card role="article">
-      <Row gap="smd">
-        <Icon name={TYPE_ICONS[type]} color="primary" />
-        <Fill>
-          <Text variant="strong" isStruck={isStruck}>
-            {title ?? t(`records.types.${type}`)}
-          </Text>
-          <Text variant="detail" color="muted">
-            {joinDetails(formatDate(date), authorName)}
-          </Text>
-        </Fill>
-        {!isStruck && isEditableRecord(record) && (
-          <IconButton
-            label={t('records.edit')}
-            icon="pencil-outline"
-            onPress={() => navigation.navigate('EditRecord', { patientId, recordId })}
-          />
-        )}
-        {!isStruck && !isFiledByForm(record) && !isPending && !refusedEdit && (
-          <IconButton
-            label={t('records.retract')}
-            icon="cancel"
-            color="muted"
-            onPress={() => onRetract(record)}
-          />
-        )}
-      </Row>
+      <Stack gap="xxs">
+        <Row>
+          <Icon name={TYPE_ICONS[type]} color="primary" />
+          <Fill>
+            <Text variant="strong" isStruck={isStruck}>
+              {title ?? t(`records.types.${type}`)}
+            </Text>
+          </Fill>
+          {!isStruck && isEditableRecord(record) && (
+            <IconButton
+              label={t('records.edit')}
+              icon="pencil-outline"
+              onPress={() => navigation.navigate('EditRecord', { patientId, recordId })}
+            />
+          )}
+          {!isStruck && !isFiledByForm(record) && !isPending && !refusedEdit && (
+            <IconButton
+              label={t('records.retract')}
+              icon="cancel"
+              color="muted"
+              onPress={() => onRetract(record)}
+            />
+          )}
+        </Row>
+        <Text variant="detail" color="muted">
+          {joinDetails(formatDate(date), authorName)}
+        </Text>
+      </Stack>
       {isStruck && <Retraction item={record} />}
       {(rhythm || isPending || refusedEdit) && (
         <Row wraps gap="xs">
@@ -92,18 +94,13 @@ export const RecordCard = memo(function Entry({ record, onRetract }) {
       )}
       {attachmentUrl && <Thumbnail url={attachmentUrl} />}
       {lastEditedAt && (
-        <Row>
-          <LinkButton
-            mode="text"
-            icon="history"
-            label={joinDetails(
-              t('versions.kinds.edited', { name: lastEditedByName }),
-              formatDayAndTime(lastEditedAt),
-            )}
-            to="RecordHistory"
-            params={{ patientId, recordId }}
-          />
-        </Row>
+        <ListItem
+          icon="history"
+          title={t('versions.kinds.edited', { name: lastEditedByName })}
+          detail={formatDayAndTime(lastEditedAt)}
+          right={<Icon name="chevron-right" />}
+          onPress={() => navigation.navigate('RecordHistory', { patientId, recordId })}
+        />
       )}
       {refusedEdit && isKeptApart(refusedEdit) && (
         <>

@@ -8,13 +8,14 @@ export function Retraction({ item: { retractedAt, retractedByName, retractionRea
   return (
     <>
       <Row>
-        <Pill tone="danger" icon="cancel" label={t('versions.retracted')} />
+        <Pill
+          tone="danger"
+          icon="cancel"
+          label={t('versions.retractedBy', { name: retractedByName })}
+        />
       </Row>
       <Fact
-        label={joinDetails(
-          t('versions.retractedBy', { name: retractedByName }),
-          formatDayAndTime(retractedAt),
-        )}
+        label={joinDetails(t('versions.reason'), formatDayAndTime(retractedAt))}
         value={retractionReason}
       />
     </>

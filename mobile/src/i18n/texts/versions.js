@@ -3,8 +3,8 @@ export default {
   ofPatient: ['History of details', '资料修改历史'],
   first: ['First version', '最初版本'],
   kinds: {
-    created: ['Written by {{name}}', '{{name}}创建'],
-    edited: ['Edited by {{name}}', '{{name}}修改'],
+    created: ['Written by {{name}}', '由{{name}}创建'],
+    edited: ['Edited by {{name}}', '由{{name}}修改'],
     overtaken: ['Edit by {{name}}, not kept', '{{name}}的修改（未保留）'],
   },
   overtakenBy: ['A later edit by {{name}} took its place.', '已被{{name}}更晚的修改取代。'],
@@ -21,6 +21,5 @@ export default {
   statuses: { active: ['Active', '在管'], archived: ['Archived', '已归档'] },
   retract: ['Retract', '撤销'],
   reason: ['Reason', '原因'],
-  retracted: ['Retracted', '已撤销'],
-  retractedBy: ['Retracted by {{name}}', '{{name}}撤销'],
+  retractedBy: ['Retracted by {{name}}', '已由{{name}}撤销'],
 };
