@@ -53,7 +53,8 @@ async function settle(scope, target, { editedAt, basedOn = {}, ...changes }, sav
       ...unseenEdits(scope, stored, target, changed, basedOn),
       ...(isEmpty(changed) ? [] : [{ ...own, kind: 'edited', changes: toChanges(changed) }]),
       ...[...byLastEdit(stored, refused)].map(([winner, part]) =>
-        overtaken(own, part, winner?.byName),
+        // The later edit left no version if it only confirmed the value.
+        overtaken(own, part, winner?.at > at ? winner.byName : null),
       ),
     ];
     await addVersions(
