@@ -33,6 +33,8 @@ export const recordFormSchema = recordFields.extend({
   attachmentUrl: optional(z.string()),
 });
 
+export const RECORD_FIELDS = Object.keys(recordFormSchema.shape);
+
 export const newRecordFormSchema = recordFormSchema.refine(
   record => record.rhythm || record.symptoms || record.medications || record.attachmentUrl,
   withProblem('empty_record', ['symptoms']),

@@ -9,7 +9,7 @@ import {
   retractReading,
 } from '../services/readings.js';
 import { changes, opens, ownersOf, PATIENT_IN_PATH } from './core/audit.js';
-import { ownerIfStanding } from './core/fileAudit.js';
+import { ownerIfStanding } from './core/ownerIfStanding.js';
 import { get, post } from './core/route.js';
 
 export default [

@@ -1,5 +1,5 @@
 import { pageQuery } from '../../rules/schemas/fields.js';
-import { recordPatchSchema, recordSchema } from '../../rules/schemas/records.js';
+import { RECORD_FIELDS, recordPatchSchema, recordSchema } from '../../rules/schemas/records.js';
 import { retractionSchema } from '../../rules/schemas/retraction.js';
 import {
   createRecord,
@@ -8,8 +8,15 @@ import {
   retractRecord,
   updateRecord,
 } from '../services/records.js';
-import { changes, opens, ownersOf, PATIENT_IN_PATH } from './core/audit.js';
-import { ownerIfStanding, PATIENT_IF_EDITED } from './core/fileAudit.js';
+import {
+  changes,
+  edits,
+  opens,
+  ownersOf,
+  PATIENT_IN_PATH,
+  PATIENT_IN_RESULT,
+} from './core/audit.js';
+import { ownerIfStanding } from './core/ownerIfStanding.js';
 import { get, patch, post } from './core/route.js';
 
 export default [
@@ -35,7 +42,7 @@ export default [
     summary: 'Edit a record; the later edit of each field wins',
     body: recordPatchSchema,
     edits: getRecord,
-    audit: changes('records', PATIENT_IF_EDITED),
+    audit: edits('records', PATIENT_IN_RESULT, { read: getRecord, fields: RECORD_FIELDS }),
     handle: (scope, { id, body }) => updateRecord(scope, id, body),
   }),
   post('/records/:id/retract', {

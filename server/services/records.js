@@ -2,7 +2,7 @@
 import isEmpty from 'lodash/isEmpty.js';
 import pick from 'lodash/pick.js';
 import { Refusal } from '../../rules/errors/index.js';
-import { isEditableRecord } from '../../rules/schemas/records.js';
+import { isEditableRecord, RECORD_FIELDS } from '../../rules/schemas/records.js';
 import { refuseBeforeBirth } from './common/refuseBeforeBirth.js';
 import { refuseFutureDate } from './common/refuseFutureDate.js';
 import { markRetracted, refuseIfFiledByForm } from './common/retraction.js';
@@ -16,11 +16,12 @@ const hasSummary = ({ origin }) => origin?.kind === 'consultation';
 const present = ({ fieldTimes, ...record }) =>
   hasSummary(record) ? { ...record, summary: record.origin.summary } : record;
 
-const EDITABLE = ['date', 'type', 'rhythm', 'symptoms', 'medications', 'attachmentUrl', 'summary'];
-
 /** What each version keeps. */
 const contentOf = record =>
-  pick(present(record), isEditableRecord(record) ? EDITABLE : ['date', 'type', 'title', 'body']);
+  pick(
+    present(record),
+    isEditableRecord(record) ? RECORD_FIELDS : ['date', 'type', 'title', 'body'],
+  );
 
 const asTarget = record => ({ ...record, content: contentOf(record) });
 

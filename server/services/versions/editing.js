@@ -65,27 +65,20 @@ async function settle(scope, target, { editedAt, basedOn = {}, ...changes }, sav
     );
     if (versions.some(({ awaitsWriter }) => awaitsWriter)) scope.changed(['overtakenEdits']);
   }
-  const namesOf = part => uniq(Object.keys(part).map(field => field.split(':')[0]));
-  return { changedFields: namesOf(changed), overtakenFields: namesOf(refused) };
+  return { overtakenFields: uniq(Object.keys(refused).map(field => field.split(':')[0])) };
 }
 
 /**
  * `target` is as in history.js, with its `fieldTimes`. `save({changes, fieldTimes, at})` gets what won
  * and is new, stores it, and resolves with the new content; it may also refuse the edit.
- * Resolves with {changedFields, overtakenFields}. An edit that gives its time happens once.
+ * Resolves with {overtakenFields}. An edit that gives its time happens once.
  */
-export async function applyEdit(scope, target, edit, save) {
+export function applyEdit(scope, target, edit, save) {
   if (!edit.editedAt) return settle(scope, target, edit, save);
   const { basedOn, ...said } = edit;
   const request = JSON.stringify([scope.callerId, target.id, said]);
   const key = { id: createHash('sha256').update(request).digest('hex').slice(0, 36), request };
-  let changedFields = [];
-  const { overtakenFields } = await replayOr(scope, key, () =>
-    createUnderKey(scope, key, async () => {
-      const outcome = await settle(scope, target, edit, save);
-      ({ changedFields } = outcome);
-      return { overtakenFields: outcome.overtakenFields };
-    }),
+  return replayOr(scope, key, () =>
+    createUnderKey(scope, key, () => settle(scope, target, edit, save)),
   );
-  return { changedFields, overtakenFields };
 }

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
-import { RECORD_TYPES, RHYTHMS } from 'rules/schemas/records.js';
+import { RECORD_FIELDS, RECORD_TYPES, RHYTHMS } from 'rules/schemas/records.js';
 import { useEditForm } from '../../hooks/common/useEditForm';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useAttachment } from '../../hooks/records/useAttachment';
@@ -11,13 +11,11 @@ import { ImageField } from '../images/ImageField';
 import { partsOf } from '../offline/conflictParts';
 import { RefusalReason } from '../offline/Refusal';
 
-const FIELDS = ['date', 'type', 'rhythm', 'symptoms', 'medications', 'attachmentUrl'];
-
 /** `onSave` gets {values, changedFields, known}, as queueEdit takes them. */
 export function RecordForm({ schema, record, onSave }) {
   const { t } = useTranslation();
   const hasSummary = record.origin?.kind === 'consultation';
-  const fields = hasSummary ? ['summary', ...FIELDS] : FIELDS;
+  const fields = RECORD_FIELDS.filter(field => hasSummary || field !== 'summary');
   const form = useEditForm({
     schema,
     saved: pick({ summary: record.origin?.summary, ...record }, fields),

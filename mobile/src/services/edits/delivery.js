@@ -69,10 +69,7 @@ function putPatient(patient) {
   return patchSavedQuery([SUBJECTS.patients, { patientId: patient.id }], () => patient);
 }
 
-export async function cacheAnswer(
-  { kind, patientId },
-  { changedFields, overtakenFields, ...answer },
-) {
+export async function cacheAnswer({ kind, patientId }, { overtakenFields, ...answer }) {
   if (overtakenFields?.length > 0) reloadSubjects([SUBJECTS.overtakenEdits]);
   const isPatient = kind === 'editPatient';
   await (isPatient ? putPatient(answer) : putRecord(answer));
