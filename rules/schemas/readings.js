@@ -7,6 +7,7 @@ import {
   instant,
   optional,
   pageQuery,
+  queryFlag,
   wholeNumber,
   withProblem,
 } from './fields.js';
@@ -53,6 +54,6 @@ export const refusedReadingSchema = z.object({
   ...Object.fromEntries(VITALS.map(name => [name, asGiven])),
 });
 
-export const readingQuery = pageQuery.extend({ kind: optional(kind) });
+export const readingQuery = pageQuery.extend({ kind: optional(kind), withReplaced: queryFlag });
 
 export const trendQuery = z.object({ kind, days: wholeNumber({ min: 1, max: 366 }) });

@@ -25,11 +25,13 @@ const forCaller = (scope, reading) =>
 
 export const getReading = async (scope, id) => forCaller(scope, await scope.readings.get(id));
 
-export async function listReadings(scope, patientId, { kind, ...page }) {
+/** `withReplaced` adds those that a form filed before it was corrected or voided. */
+export async function listReadings(scope, patientId, { kind, withReplaced, ...page }) {
   await scope.patients.requireAll([patientId]);
   return scope.readings.page(
     {
       match: { patientId, ...(kind && { kind }) },
+      where: [!withReplaced && 'assignmentId IS NULL OR retractedAt IS NULL'],
       orderBy: ['measuredAt', 'id'],
       descending: true,
     },

@@ -1,7 +1,7 @@
 import { get, post } from './client';
 
 export const listReadings = ({ patientId, ...params }) =>
-  get(`/patients/${patientId}/readings`, params);
+  get(`/patients/${patientId}/readings`, { ...params, withReplaced: true });
 export const getTrend = ({ patientId, ...params }) =>
   get(`/patients/${patientId}/readings/trend`, params);
 export const getReading = id => get(`/readings/${id}`);

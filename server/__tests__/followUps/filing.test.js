@@ -26,8 +26,7 @@ async function sendForm() {
     form,
     path: `/assignments/${form.id}`,
     records: () => owner.getAll(`/patients/${patient.id}/records`),
-    readings: async () =>
-      (await owner.getAll(`/patients/${patient.id}/readings`)).filter(one => !one.retractedAt),
+    readings: () => owner.getAll(`/patients/${patient.id}/readings`),
     series: () => clinic.seriesOf(patient),
     submit: (answers, formId = form.id) =>
       patient.app.post(`/companion/assignments/${formId}/submit`, { answers }),
@@ -206,7 +205,7 @@ test('a correction changes the note and readings, and keeps the earlier values',
   expect(await series()).toEqual(['2030-03-01 submitted', '2030-03-15 pending']);
 });
 
-test('voiding retracts the readings, marks the note, and can ask again', async () => {
+test('voiding removes the readings, marks the note, and can ask again', async () => {
   const { owner, path, offered, records, readings, series, submit, worklist } = await sendForm();
   expect(await codeOf(owner.post(`${path}/void`, { reason: 'Too early' }))).toBe('not_submitted');
   await submit({ spo2: 90 });

@@ -104,7 +104,8 @@ test('what a form filed is retracted by correcting or voiding the form, and stay
   });
   await owner.post(`/assignments/${id}/void`, { reason: 'Her husband’s' });
 
-  const kept = (await owner.getAll(`${file}/readings`)).map(
+  expect(await owner.getAll(`${file}/readings`)).toEqual([]);
+  const kept = (await owner.getAll(`${file}/readings?withReplaced=true`)).map(
     ({ systolic, retractionReason }) => `${systolic} ${retractionReason}`,
   );
   expect(kept.sort()).toEqual(['128 No slip', '182 Her husband’s', `182 ${SLIP.reason}`]);
