@@ -20,6 +20,7 @@ import records from '../screens/records';
 import settings from '../screens/settings';
 import tags from '../screens/tags';
 import teamChat from '../screens/teamChat';
+import versions from '../screens/versions';
 import { pausedUnlessInFront } from './pausedUnlessInFront';
 
 export const SUBJECT_MODULES = [
@@ -30,6 +31,7 @@ export const SUBJECT_MODULES = [
   broadcasts,
   records,
   readings,
+  versions,
   tags,
   imports,
   audit,

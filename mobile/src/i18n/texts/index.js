@@ -24,6 +24,7 @@ import records from './records';
 import settings from './settings';
 import tags from './tags';
 import teamChat from './teamChat';
+import versions from './versions';
 
 export const TEXTS = {
   accounts,
@@ -52,4 +53,5 @@ export const TEXTS = {
   settings,
   tags,
   teamChat,
+  versions,
 };
