@@ -153,13 +153,18 @@ module.exports = {
     ]),
     {
       files: ['mobile/src/**'],
-      excludedFiles: ['**/__tests__/**'],
+      excludedFiles: ['**/__tests__/**', '**/common/useQuery.js'],
       rules: {
         'no-restricted-syntax': [
           'error',
           {
             selector: SUBJECT_POSITIONS.join(),
             message: 'Take it from SUBJECTS in rules/subjects.js.',
+          },
+          {
+            selector:
+              'ImportDeclaration[source.value="@tanstack/react-query"] > ImportSpecifier[imported.name=/^use\\w*Quer(y|ies)$/]',
+            message: 'Take it from hooks/common/useQuery.js, which pauses with its screen.',
           },
         ],
       },

@@ -11,13 +11,13 @@ import { deletePatient } from '../services/patients/deletion.js';
 import { createPatient, updatePatient } from '../services/patients/editing.js';
 import { renewInviteCode } from '../services/patients/linking.js';
 import { getPatient, listPatients } from '../services/patients/reading.js';
-import { changes, edits, foundAfter, NO_ENTRY, opens, PATIENT_IN_PATH } from './core/audit.js';
+import { alters, changes, foundAfter, NO_ENTRY, opens, PATIENT_IN_PATH } from './core/audit.js';
 import { get, patch, post, remove } from './core/route.js';
 import { READ_ONLY } from './core/transactions.js';
 
 const ACTION_OF_STATUS = { archived: 'archived', active: 'restored' };
 
-const PATIENT_EDIT = edits('details', PATIENT_IN_PATH, {
+const PATIENT_EDIT = alters('details', PATIENT_IN_PATH, {
   read: getPatient,
   fields: [...Object.keys(patientSchema.shape), 'status'],
   actionFor: (field, value) => (field === 'status' ? ACTION_OF_STATUS[value] : 'changed'),

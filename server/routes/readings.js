@@ -8,8 +8,7 @@ import {
   raiseForRefusedReading,
   retractReading,
 } from '../services/readings.js';
-import { changes, opens, ownersOf, PATIENT_IN_PATH } from './core/audit.js';
-import { ownerIfStanding } from './core/ownerIfStanding.js';
+import { changes, opens, ownerIfStanding, ownersOf, PATIENT_IN_PATH } from './core/audit.js';
 import { get, post } from './core/route.js';
 
 export default [
@@ -40,7 +39,7 @@ export default [
   post('/readings/:id/retract', {
     summary: 'Mark a reading as wrong; it leaves charts and latest values, and its concerns close',
     body: retractionSchema,
-    audit: changes('readings', ownerIfStanding('readings')),
+    audit: changes('readings', ownerIfStanding('readings'), 'retracted'),
     handle: (scope, { id, body }) => retractReading(scope, id, body),
   }),
   post('/companion/readings', {

@@ -9,14 +9,14 @@ import {
   updateRecord,
 } from '../services/records.js';
 import {
+  alters,
   changes,
-  edits,
   opens,
+  ownerIfStanding,
   ownersOf,
   PATIENT_IN_PATH,
   PATIENT_IN_RESULT,
 } from './core/audit.js';
-import { ownerIfStanding } from './core/ownerIfStanding.js';
 import { get, patch, post } from './core/route.js';
 
 export default [
@@ -42,13 +42,13 @@ export default [
     summary: 'Edit a record; the later edit of each field wins',
     body: recordPatchSchema,
     edits: getRecord,
-    audit: edits('records', PATIENT_IN_RESULT, { read: getRecord, fields: RECORD_FIELDS }),
+    audit: alters('records', PATIENT_IN_RESULT, { read: getRecord, fields: RECORD_FIELDS }),
     handle: (scope, { id, body }) => updateRecord(scope, id, body),
   }),
   post('/records/:id/retract', {
     summary: 'Mark a record as wrong; it stays in the file, and no longer counts',
     body: retractionSchema,
-    audit: changes('records', ownerIfStanding('records')),
+    audit: changes('records', ownerIfStanding('records'), 'retracted'),
     handle: (scope, { id, body }) => retractRecord(scope, id, body),
   }),
 ];

@@ -4,6 +4,7 @@ import { Refusal } from '../../rules/errors/index.js';
 import { roleOf } from './accounts/profile.js';
 import { randomCode } from './accounts/secrets.js';
 import { labelOfZone } from './accounts/timeZones.js';
+import { utcOffsetsOf } from './common/utcOffsets.js';
 import { releaseConcerns } from './concerns/taking.js';
 import { releaseClaimsOf } from './consultations/claims.js';
 import { takeOffDuty } from './duty/away.js';
@@ -30,6 +31,7 @@ export async function getStudio(scope, studioId = scope.studioId) {
     // With these the phone shows studio time without trusting its own clock or zone rules.
     serverTime: scope.now(),
     utcOffsetMinutes: inStudio.localTime().offset,
+    utcOffsets: utcOffsetsOf(inStudio),
   };
 }
 

@@ -1,4 +1,5 @@
 import { createClinic } from '../support/clinic.js';
+import { codeOf } from '../support/expectations.js';
 import { serverForThisFile } from '../support/testServer.js';
 
 const server = serverForThisFile();
@@ -49,6 +50,19 @@ test.each([
 
   expect(await nurse.patch(`/patients/${id}`, edit)).toMatchObject({ name: 'Zhang Wen' });
   expect(await entriesOf(owner)).toEqual(['Dr Lin changed', 'Nurse Wu opened']);
+});
+
+test('a conflict shows the file, and so opens it; a retraction is an action of its own', async () => {
+  const { owner, addMember, addPatient } = await createClinic(server);
+  const nurse = await addMember();
+  const { id } = await addPatient();
+  const edit = nurse.patch(`/patients/${id}`, { name: 'Li', seen: { name: 'Wang' } });
+  expect(await codeOf(edit)).toBe('edit_conflict');
+  expect(await entriesOf(owner)).toEqual(['Nurse Wu opened']);
+
+  const reading = await owner.post(`/patients/${id}/readings`, { kind: 'spo2', spo2: 97 });
+  await owner.post(`/readings/${reading.id}/retract`, { reason: 'Wrong patient' });
+  expect(await entriesOf(owner, '?action=retracted')).toEqual(['Dr Lin retracted']);
 });
 
 test('an entry gives its member’s e-mail address, also once they have been removed', async () => {

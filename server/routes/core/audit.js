@@ -5,6 +5,7 @@
 import isEqual from 'lodash/isEqual.js';
 import { addAuditEntry } from '../../services/audit/entries.js';
 import { openingsOf } from '../../services/audit/openings.js';
+import { STANDING } from '../../services/common/retraction.js';
 import { patientsInBacklog } from '../../services/followUps/backlog.js';
 
 export const NO_ENTRY = {};
@@ -12,9 +13,14 @@ export const NO_ENTRY = {};
 /** The service writes the entry, as only it knows whose files it has read or added. */
 export const OWN_ENTRY = { isOwn: true };
 
+/** For an edit that changes nothing, but whose answer shows `result`. */
+const showing = find => (scope, input, result) =>
+  openingsOf(scope).note(scope, input.id, () => find(scope, input, { result }));
+
 /** The entry commits with the change. */
 export const changes = (part, { find, isAfter }, action = 'changed') => ({
   isChange: true,
+  ifConflict: isAfter ? showing(find) : undefined,
   async around(scope, input, handle) {
     const startedAt = scope.now();
     const earlier = !isAfter && (await find(scope, input));
@@ -36,8 +42,9 @@ const comparable = value => (Array.isArray(value) ? value.toSorted() : value);
  * `actionFor(field, value)` names for the altered ones gets an entry. If none is altered, the
  * caller has only been shown the result, which is an opening.
  */
-export const edits = (part, { find }, { read, fields, actionFor = () => 'changed' }) => ({
+export const alters = (part, { find }, { read, fields, actionFor = () => 'changed' }) => ({
   isChange: true,
+  ifConflict: showing(find),
   async around(scope, input, handle) {
     const before = await read(scope, input.id);
     const result = await handle();
@@ -46,9 +53,7 @@ export const edits = (part, { find }, { read, fields, actionFor = () => 'changed
       .filter(field => !isEqual(comparable(before[field]), comparable(result[field])))
       .map(field => actionFor(field, result[field]));
     for (const action of new Set(actions)) await addAuditEntry(scope, { action, part }, patientIds);
-    if (actions.length === 0) {
-      scope.afterCommit(() => openingsOf(scope).note(scope, input.id, () => patientIds));
-    }
+    if (actions.length === 0) scope.afterCommit(() => showing(find)(scope, input, result));
     return result;
   },
 });
@@ -87,3 +92,7 @@ export const ownersOf = (table, column = 'patientId') =>
   foundBy(async (scope, { id, body }) =>
     (await scope[table].distinct(column, { id: id ?? body.ids })).filter(Boolean),
   );
+
+/** For a retraction. A repeat changes nothing, and so names no file. */
+export const ownerIfStanding = table =>
+  foundBy((scope, { id }) => scope[table].distinct('patientId', { id, ...STANDING }));

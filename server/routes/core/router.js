@@ -47,7 +47,11 @@ const respond = route => async (request, response) => {
   const { scope, input } = request;
   if (route.isLocalised) input.language = request.acceptsLanguages('en', 'zh') || 'en';
   await route.before?.(scope);
-  const result = await perform(route, request);
+  const result = await perform(route, request).catch(async error => {
+    if (error.code === 'edit_conflict')
+      {await route.audit.ifConflict?.(scope, input, error.details.theirs);}
+    throw error;
+  });
   await route.audit.afterwards?.(scope, input, request.url);
   if (result === undefined) return response.status(204).end();
   if (route.produces) return response.type(route.produces).send(result);

@@ -51,10 +51,12 @@ function useEditsLink() {
 function ConnectionBar({ waiting }) {
   const { t } = useTranslation();
   const isOffline = useSelector(({ connection }) => connection.isOffline);
+  const isCertificateRefused = useSelector(({ connection }) => connection.isCertificateRefused);
   const isSocketDown = useSelector(({ connection }) => connection.isSocketDown);
   const updatedAt = useLastUpdated();
   const openEdits = useEditsLink();
   const problem =
+    (isOffline && isCertificateRefused && 'device.certificate.title') ||
     (isOffline && 'common.errors.unreachable') ||
     (isSocketDown && 'offline.reconnecting') ||
     (updatedAt && 'offline.notRefreshed');

@@ -102,7 +102,7 @@ export function ShiftSheet({ duty, list, shift, onClose }) {
         {...field('userId')}
         options={duty.members.map(member => ({
           value: member.id,
-          label: joinDetails(member.displayName, describeAbsence(member)),
+          label: joinDetails(nameOf(duty.members, member.id), describeAbsence(member)),
         }))}
       />
       <Fields field={field} />

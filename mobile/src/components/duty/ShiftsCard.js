@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/format';
 import { Button, Card, Icon, ListItem, Text } from '../common';
 import { ShiftSheet } from './ShiftSheet';
-import { describeAbsence, describeShift } from './wording';
+import { describeAbsence, describeShift, nameOf } from './wording';
 
 /** `list` is the duty's weekly `periods` or its one-off `changes`. */
 export function ShiftsCard({ duty, list, canChange }) {
@@ -17,7 +17,7 @@ export function ShiftsCard({ duty, list, canChange }) {
         return (
           <ListItem
             key={shift.originalId}
-            title={joinDetails(member.displayName, describeAbsence(member))}
+            title={joinDetails(nameOf(duty.members, member.id), describeAbsence(member))}
             detail={describeShift(shift)}
             right={canChange && <Icon name="pencil-outline" />}
             onPress={canChange && (() => setEditing({ shift }))}

@@ -1,9 +1,12 @@
 import { t } from 'i18next';
 import { WEEKDAYS } from 'rules/workingHours.js';
-import { formatDate, formatDay, joinDetails, joinNames } from '../../i18n/format';
+import { formatDate, formatDay, identifyMember, joinDetails, joinNames } from '../../i18n/format';
 import { studioToday } from '../../store/studioClock';
 
-export const nameOf = (members, userId) => members.find(({ id }) => id === userId)?.displayName;
+export function nameOf(members, userId) {
+  const member = members.find(({ id }) => id === userId);
+  return member && identifyMember(member, members);
+}
 
 /** Checks the date too, since a stored list of members can be days old. */
 export const isAway = ({ away }) => Boolean(away) && away.until >= studioToday();

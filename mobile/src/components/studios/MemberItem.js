@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../i18n/format';
+import { useTeam } from '../../hooks/studios/useTeam';
+import { identifyMember, joinDetails } from '../../i18n/format';
 import { Avatar, ListItem } from '../common';
 import { describeAbsence } from '../duty/wording';
 
@@ -9,7 +10,7 @@ export function MemberItem({ member, ...item }) {
   return (
     <ListItem
       left={<Avatar name={displayName} />}
-      title={displayName}
+      title={identifyMember(member, useTeam())}
       detail={joinDetails(title, role === 'owner' && t('settings.owner'), describeAbsence(member))}
       {...item}
     />

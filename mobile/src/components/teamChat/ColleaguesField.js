@@ -1,14 +1,11 @@
 import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
-import { useTeam } from '../../hooks/studios/useTeam';
-import { identifyMember } from '../../i18n/format';
 import { Checkbox } from '../common';
 import { FieldFrame } from '../forms';
 import { MemberItem } from '../studios/MemberItem';
 
 export function ColleaguesField({ form, name, label, hint, colleagues }) {
   const { field, fieldState } = useController({ control: form.control, name });
-  const team = useTeam();
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
       {colleagues.map(member => {
@@ -17,7 +14,6 @@ export function ColleaguesField({ form, name, label, hint, colleagues }) {
           <MemberItem
             key={member.id}
             member={member}
-            title={identifyMember(member, team)}
             role="checkbox"
             aria-checked={isPicked}
             right={<Checkbox isChecked={isPicked} />}

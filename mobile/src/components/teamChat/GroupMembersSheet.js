@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useStudio } from '../../hooks/studios/useStudio';
-import { identifyMember } from '../../i18n/format';
 import { QueryView, Sheet } from '../common';
 import { MemberItem } from '../studios/MemberItem';
 
@@ -12,9 +11,7 @@ export function GroupMembersSheet({ conversation: { memberIds }, onClose }) {
         {({ members }) =>
           members
             .filter(({ id }) => memberIds.includes(id))
-            .map(member => (
-              <MemberItem key={member.id} member={member} title={identifyMember(member, members)} />
-            ))
+            .map(member => <MemberItem key={member.id} member={member} />)
         }
       </QueryView>
     </Sheet>

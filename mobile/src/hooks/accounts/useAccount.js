@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,6 +8,7 @@ import { keepSendingSignOuts } from '../../services/session/signOuts';
 import { selectUser } from '../../store/session';
 import { settingsChanged } from '../../store/settings';
 import { useAction } from '../common/useAction';
+import { useQuery } from '../common/useQuery';
 
 // A studio's screens render once more, without a user, during a sign-out.
 const NOBODY = { notifications: {} };

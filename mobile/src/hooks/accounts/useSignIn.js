@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/accounts';
 import { beginSession } from '../../services/session';
 import { selectServerAddress, settingsChanged } from '../../store/settings';
 import { useAction } from '../common/useAction';
+import { useQuery } from '../common/useQuery';
 
 export function useServerAddress() {
   const dispatch = useDispatch();

@@ -1,6 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { audienceSchema } from 'rules/schemas/audiences.js';
 import { SUBJECTS } from 'rules/subjects.js';
+import { useQuery } from '../common/useQuery';
 
 /** Who an audience reaches right now. Its subject is patients, so it reloads when they change. */
 export const useAudiencePreview = (purpose, body, preview) =>

@@ -1,9 +1,10 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/broadcasts';
 import { patchQuery } from '../../api/queryClient';
 import { useAction } from '../common/useAction';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useQuery } from '../common/useQuery';
 
 export const BROADCAST_SUBJECTS = [SUBJECTS.broadcasts, SUBJECTS.recipients];
 

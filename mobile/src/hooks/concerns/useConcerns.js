@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
@@ -8,6 +7,7 @@ import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/concerns';
 import { reloadWhere } from '../../api/queryClient';
 import { useLiveEvent } from '../common/useLiveEvent';
+import { useQuery } from '../common/useQuery';
 import { useInbox } from '../consultations/useInbox';
 
 const URGENT = { level: 'urgent' };

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/inbox';
 import { settingsChanged } from '../../store/settings';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useQuery } from '../common/useQuery';
 
 const NO_FILTERS = { state: null, only: [] };
 

@@ -1,10 +1,10 @@
 // One thread, and the actions on it as a whole.
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/consultations';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useQuery } from '../common/useQuery';
 import {
   consultationFromInbox,
   putConsultation,

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { diagnosisName } from 'rules/diagnosisTerms.js';
@@ -6,6 +6,7 @@ import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/diagnoses';
 import { reloadSubjects } from '../../api/queryClient';
 import { useAction } from '../common/useAction';
+import { useQuery } from '../common/useQuery';
 import { useGroupRemoval } from '../tags/useGroupRemoval';
 
 /** Gives each diagnosis a `name` in the user's language. */

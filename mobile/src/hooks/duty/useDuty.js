@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/duty';
 import { patchQuery } from '../../api/queryClient';
 import { useAction } from '../common/useAction';
+import { useQuery } from '../common/useQuery';
 
 const KEY = [SUBJECTS.duty];
 

@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
 import { useAction } from '../common/useAction';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useQuery } from '../common/useQuery';
 
 export const useAssignments = filters =>
   usePagedQuery(SUBJECTS.assignments, filters, api.listAssignments);

@@ -1,8 +1,8 @@
 // Plans and enrolment rules show templates' titles, so they reload with that subject.
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
 import { useAction } from '../common/useAction';
+import { useQuery } from '../common/useQuery';
 import { useSave } from '../common/useSave';
 
 const RELOADS = { reloads: [SUBJECTS.templates, SUBJECTS.assignments] };

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
 import { reloadSubjects } from '../../api/queryClient';
@@ -7,6 +6,7 @@ import { toastError } from '../../services/feedback';
 import { studioToday } from '../../store/studioClock';
 import { useAction } from '../common/useAction';
 import { useCreate } from '../common/useCreate';
+import { useQuery } from '../common/useQuery';
 import { useSave } from '../common/useSave';
 
 const RELOADS = { reloads: [SUBJECTS.templates] };

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/followUps';
 import { reloadWhere } from '../../api/queryClient';
 import { useLiveEvent } from '../common/useLiveEvent';
 import { itemsOf, usePagedQuery } from '../common/usePagedQuery';
+import { useQuery } from '../common/useQuery';
 
 // A row that 0.1.0 saved on the device is one form, and names no concern that could be resolved.
 const savedFormOf = ({ id: sourceId, title, since, headline }) => ({

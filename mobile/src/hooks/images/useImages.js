@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { imageQueryOf, uploadImage } from '../../services/images';
 import { readPickedPicture } from '../../services/storage/localPictures';
 import { useAction } from '../common/useAction';
 import { useLeaveGuard } from '../common/useLeaveGuard';
+import { useQuery } from '../common/useQuery';
 
 export const useImage = (url, size) =>
   useQuery({ ...imageQueryOf(url, size), enabled: Boolean(url) });

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { filterPatients, PATIENT_COPY_QUERY } from '../../services/cache/patientCopy';
 import { applyPatientEdits } from '../../services/edits/overlay';
+import { useQuery } from '../common/useQuery';
 import { useEdits } from './useEdits';
 
 const PAGE = 50;

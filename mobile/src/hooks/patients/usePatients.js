@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/patients';
@@ -6,6 +6,7 @@ import { applyPatientEdits } from '../../services/edits/overlay';
 import { useAction } from '../common/useAction';
 import { useIsOffline } from '../common/useOffline';
 import { itemsOf, usePagedQuery } from '../common/usePagedQuery';
+import { useQuery } from '../common/useQuery';
 import { useCopiedPatients } from '../offline/useCopiedPatients';
 import { useEdits } from '../offline/useEdits';
 

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/quickReplies';
 import { useAction } from '../common/useAction';
+import { useQuery } from '../common/useQuery';
 import { useSave } from '../common/useSave';
 
 const RELOADS = { reloads: [SUBJECTS.quickReplies] };

@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/readings';
 import { useAction } from '../common/useAction';
 import { useCreate } from '../common/useCreate';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useQuery } from '../common/useQuery';
 
 export const useReadings = (patientId, kind) =>
   usePagedQuery(SUBJECTS.readings, { patientId, kind }, api.listReadings);

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/records';
@@ -6,6 +5,7 @@ import { applyRecordEdits } from '../../services/edits/overlay';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useQuery } from '../common/useQuery';
 import { useEdits } from '../offline/useEdits';
 
 const NONE = [];

@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/studios';
 import { acceptUserFrom, giveUpStudio } from '../../services/session';
 import { syncClock } from '../../store/studioClock';
 import { useMe } from '../accounts/useAccount';
 import { useAction } from '../common/useAction';
+import { useQuery } from '../common/useQuery';
 
 async function fetchStudio() {
   const studio = await api.getStudio();

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { SUBJECTS } from 'rules/subjects.js';
 import { reloadSubjects } from '../../api/queryClient';
 import * as api from '../../api/tags';
+import { useQuery } from '../common/useQuery';
 import { useSave } from '../common/useSave';
 import { useGroupRemoval } from './useGroupRemoval';
 

@@ -89,8 +89,8 @@ export default {
     title: ['Void this submission', '作废本次提交'],
     label: ['Void', '作废'],
     hint: [
-      'Its readings are removed. The note stays in the timeline, struck through.',
-      '由此生成的体征数据将被删除；病情记录仍会保留，并标为作废。',
+      'Its readings and its note stay in the file, struck through, and no longer count.',
+      '由此生成的体征数据和病情记录仍保留在档案中，加删除线，不再计入。',
     ],
     askAgain: ['Send the form again, due in {{days}} days', '重新发送该随访表，{{days}} 天后截止'],
   },
