@@ -1,6 +1,5 @@
 // The studio's tags or diagnoses, as chips of which several can be picked.
 import difference from 'lodash/difference';
-import map from 'lodash/map';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
@@ -17,20 +16,12 @@ function GroupChoice({ label, query, toOptions, ids, onChange, children }) {
     <FieldFrame label={label}>
       {children}
       <QueryView query={query} rows={1}>
-        {groups => {
-          // One that was deleted while ticked stays in sight: dropping an exclusion would widen the audience.
-          const options = [
-            ...toOptions(groups),
-            ...difference(ids, map(groups, 'id')).map(value => ({
-              value,
-              label: t('audiences.deletedGroup'),
-            })),
-          ];
-          return options.length > 0 ? (
+        {groups =>
+          groups.length > 0 ? (
             <ChoiceChips
               picks="many"
               label={label}
-              options={options}
+              options={toOptions(groups)}
               value={ids}
               onChange={onChange}
             />
@@ -38,8 +29,8 @@ function GroupChoice({ label, query, toOptions, ids, onChange, children }) {
             <Text variant="detail" color="muted">
               {t('audiences.nothingToPick')}
             </Text>
-          );
-        }}
+          )
+        }
       </QueryView>
     </FieldFrame>
   );

@@ -17,7 +17,6 @@ export default {
   exceptTags: ['Except those tagged', '排除带有以下标签的患者'],
   exceptPatients: ['Leave out individuals', '排除个别患者'],
   more: ['and {{count}} more', '另有 {{count}} 位'],
-  deletedGroup: ['Deleted: untick it', '已删除，请取消选择'],
   deletedPatient: ['Patient deleted', '患者已删除'],
   gone: [
     'A tag, diagnosis or patient in this selection has been deleted.',
