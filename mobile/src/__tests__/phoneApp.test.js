@@ -2,8 +2,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
-import { launchCamera } from 'react-native-image-picker';
 import notifee, { EventType } from 'react-native-notify-kit';
+import { request, RESULTS } from 'react-native-permissions';
 import { emitFromServer } from '../../jest/inProcessRealtime';
 import { appForThisFile, fill, tap } from '../../jest/wholeApp';
 
@@ -55,7 +55,7 @@ test('refused notifications show a banner, and the app keeps working', async () 
 });
 
 test('a denied camera points to the system settings, and a form error is felt', async () => {
-  launchCamera.mockResolvedValue({ errorCode: 'permission' });
+  request.mockResolvedValueOnce(RESULTS.BLOCKED);
   await app.signIn();
   await tap(/Patients/);
   await tap(/Zhang Wei/);
