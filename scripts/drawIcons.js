@@ -1,4 +1,4 @@
-// Redraws both phones' icons from mobile/assets/icon.svg: node scripts/drawIcons.js
+// Redraws the phones' and the browser's icons from mobile/assets/icon.svg: node scripts/drawIcons.js
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -6,6 +6,7 @@ import { ROOT } from './commands.js';
 
 const ANDROID = 'mobile/android/app/src/main/res';
 const IOS = 'mobile/ios/AfibDoctor/Images.xcassets';
+const WEB = 'mobile/web/public/icons';
 const DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
 const icon = fs.readFileSync(path.join(ROOT, 'mobile/assets/icon.svg'), 'utf8');
@@ -43,3 +44,9 @@ for (const [density, scale] of Object.entries(DENSITIES)) {
 // iOS rounds the corners itself, and the App Store refuses transparency.
 await save(`${IOS}/AppIcon.appiconset/icon.png`, draw(withCorners(0), 1024).flatten());
 await save(`${IOS}/LaunchIcon.imageset/icon.png`, await drawShape(480, '0 0 108 108'));
+
+for (const pixels of [192, 512]) await save(`${WEB}/${pixels}.png`, draw(icon, pixels));
+// The heart lies within the middle four fifths, which every mask leaves.
+await save(`${WEB}/maskable.png`, draw(withCorners(0), 512));
+await save(`${WEB}/apple.png`, draw(withCorners(0), 180).flatten());
+await save(`${WEB}/badge.png`, await drawShape(96, '14 16 80 80'));

@@ -22,5 +22,5 @@ const assets = express.static(`${root}assets`, { fallthrough: false, setHeaders 
 export const webApp = express
   .Router()
   .use('/assets', preferCompressed, assets)
-  .get('/worker.js', (_request, response) => response.sendFile('worker.js', { root }))
+  .use(express.static(root, { index: false, redirect: false }))
   .get('/{*screen}', (_request, response) => response.sendFile('index.html', { root }));

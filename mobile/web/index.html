@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#006657" />
     <link rel="icon" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/icons/apple.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>AF Doctor</title>
     <style>
       html,

@@ -1,4 +1,5 @@
 // Keeps the page and its files, so that the app opens without the server. It never sees the API.
+// It also hands a tapped notification to the app.
 const PAGE = '/app/';
 const ASSET = /\/app\/assets\/[\w.-]+/g;
 const PATIENCE_MS = 3000;
@@ -45,6 +46,15 @@ async function openPage(event) {
   return Promise.race([fresh.catch(() => kept), tooSlow]);
 }
 
+/** A page that is still loading gets the message once its script has run. */
+async function handToApp(ids) {
+  // The one last in front comes first. A first visit's page is not yet controlled.
+  const windows = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const open = windows.find(({ url }) => new URL(url).pathname.startsWith(PAGE));
+  const app = await (open ? open.focus() : self.clients.openWindow(PAGE));
+  app?.postMessage(ids);
+}
+
 self.addEventListener('install', event => {
   event.waitUntil(fetchPage().then(keepPage));
   self.skipWaiting();
@@ -56,4 +66,9 @@ self.addEventListener('fetch', event => {
   else if (request.url.match(ASSET)) {
     event.respondWith(caches.match(request).then(kept => kept ?? fetch(request)));
   }
+});
+
+self.addEventListener('notificationclick', event => {
+  event.notification.close();
+  event.waitUntil(handToApp(event.notification.data));
 });
