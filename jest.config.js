@@ -13,5 +13,9 @@ export default {
   testTimeout: 180000,
   // A failed test can leave a server listening.
   forceExit: true,
-  projects: [project('server', 'server', 'rules'), project('browser', 'e2e')],
+  projects: [
+    project('server', 'server', 'rules'),
+    project('browser', 'e2e'),
+    project('native', 'scripts/__tests__'),
+  ],
 };

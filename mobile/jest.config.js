@@ -3,6 +3,8 @@ module.exports = {
   roots: ['<rootDir>', '<rootDir>/../rules'],
   testMatch: ['<rootDir>/src/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest/deviceMocks.js'],
+  globalSetup: './jest/nativeProps/readTypes.js',
+  setupFilesAfterEnv: ['./jest/nativeProps/check.js'],
   moduleNameMapper: { '^rules/(.*)$': '<rootDir>/../rules/$1' },
   transform: { '\\.[cm]?[jt]sx?$': './jest/transformer.js' },
   transformIgnorePatterns: [

@@ -22,6 +22,7 @@ const STEPS = [
   ensure('webApp'),
   ensure('chromium'),
   npm('test:bundles'),
+  npm('test:native', { jestWorkers: 1 }),
   npm('test:browser', { needs: ['sqlite', 'webApp', 'chromium'], jestWorkers: cores }),
   npm('test:app', { needs: ['sqlite'], jestWorkers: halfTheCores }),
   npm('test:server', { needs: ['sqlite'], jestWorkers: cores }),
