@@ -3,6 +3,7 @@ import { chromium } from 'playwright-core';
 import sharp from 'sharp';
 import { findFullChromium } from '../scripts/chromium.js';
 import { createClinic } from '../server/__tests__/support/clinic.js';
+import { createWard } from '../server/__tests__/support/escalation.js';
 import { eventually } from '../server/__tests__/support/expectations.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { phonesForThisFile } from './support/browser.js';
@@ -15,16 +16,23 @@ const phones = phonesForThisFile(server);
 
 const REPLY = 'Reply to Zhang Wei';
 
-/** A signed-in phone that shows one notification, of a patient's message. */
-async function alertedPhone(text) {
-  const clinic = await createClinic(server);
-  const patient = await clinic.addLinkedPatient({ name: 'Zhang Wei' });
-  const phone = await phones.of(clinic.owner, { serviceWorkers: 'allow' });
+async function listeningPhone(member) {
+  const phone = await phones.of(member, { serviceWorkers: 'allow' });
   await phone.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
   // The token is sent once the socket is connected.
-  await eventually(async () => expect((await clinic.owner.get('/me')).pushToken).toBeTruthy());
-  const { threadId } = await patient.app.post('/companion/messages', { text });
+  await eventually(async () => expect((await member.get('/me')).pushToken).toBeTruthy());
   const [worker] = phone.page.context().serviceWorkers();
+  return { phone, worker };
+}
+
+/** A phone that shows one notification, of a patient's message. */
+async function alertedPhone() {
+  const clinic = await createClinic(server);
+  const patient = await clinic.addLinkedPatient({ name: 'Zhang Wei' });
+  const { phone, worker } = await listeningPhone(clinic.owner);
+  const { threadId } = await patient.app.post('/companion/messages', {
+    text: 'May I take my tablet at noon?',
+  });
   await eventually(async () => expect(await shownBy(worker)).toHaveLength(1));
   return { phone, worker, threadId };
 }
@@ -104,7 +112,7 @@ test('each icon is served at the size that the manifest says', async () => {
 });
 
 test('a notification names nobody, and a tap brings the app forward at its thread', async () => {
-  const { phone, worker, threadId } = await alertedPhone('May I take my tablet at noon?');
+  const { phone, worker, threadId } = await alertedPhone();
   const [{ pictures, ...shown }] = await shownBy(worker);
   expect(shown).toEqual({
     title: 'New consultation',
@@ -120,7 +128,7 @@ test('a notification names nobody, and a tap brings the app forward at its threa
 });
 
 test('a tap after the app was closed opens it at the thread, and not in another page', async () => {
-  const { phone, worker } = await alertedPhone('May I take my tablet at noon?');
+  const { phone, worker } = await alertedPhone();
   await phone.restart();
   await phone.page.goto(`${server.url}/health`);
 
@@ -133,4 +141,15 @@ test('a tap after the app was closed opens it at the thread, and not in another 
 
   expect(await tapped).toEqual(['open /app/']);
   await reopened.field(REPLY).waitFor();
+});
+
+test('an urgent concern’s notification stays until it is tapped or closed', async () => {
+  const ward = await createWard(server);
+  const { worker } = await listeningPhone(ward.nurse);
+  await ward.raise();
+  await eventually(async () =>
+    expect(await shownBy(worker)).toContainEqual(
+      expect.objectContaining({ title: 'New consultation', requireInteraction: true }),
+    ),
+  );
 });
