@@ -61,6 +61,7 @@ export default [
   }),
   patch('/patients/:id', {
     summary: 'Edit a patient; archiving cancels their open follow-ups',
+    edits: getPatient,
     body: patientPatchSchema,
     audit: PATIENT_EDIT,
     handle: (scope, { id, body }) => updatePatient(scope, id, body),

@@ -8,6 +8,7 @@ import common from './common';
 import concerns from './concerns';
 import consultations from './consultations';
 import device from './device';
+import dependents from './dependents';
 import duty from './duty';
 import followUps from './followUps';
 import images from './images';
@@ -23,6 +24,7 @@ import records from './records';
 import settings from './settings';
 import tags from './tags';
 import teamChat from './teamChat';
+import versions from './versions';
 
 export const TEXTS = {
   accounts,
@@ -34,6 +36,7 @@ export const TEXTS = {
   consultations,
   alarms,
   device,
+  dependents,
   duty,
   inbox,
   quickReplies,
@@ -50,4 +53,5 @@ export const TEXTS = {
   settings,
   tags,
   teamChat,
+  versions,
 };
