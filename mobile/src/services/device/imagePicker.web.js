@@ -1,4 +1,4 @@
-import { readDataUri } from './dataUri';
+import { fromBinary, readDataUri } from './dataUri';
 
 export async function pickImages({ source, limit }) {
   const input = Object.assign(document.createElement('input'), {
@@ -24,8 +24,4 @@ export async function pickImages({ source, limit }) {
 }
 
 export const asFormFile = async ({ uri, name, type }) =>
-  new File(
-    [Uint8Array.from(atob(uri.split(',')[1] ?? ''), character => character.charCodeAt(0))],
-    name,
-    { type },
-  );
+  new File([fromBinary(atob(uri.split(',')[1] ?? ''))], name, { type });

@@ -3,6 +3,7 @@
 // that no step has to write or parse megabytes. No piece spans two lines.
 /* global atob, btoa, TextEncoder */
 import range from 'lodash/range';
+import { fromBinary } from '../device/dataUri';
 import { loadCipher } from './cipher';
 import { inTimeSlice } from './timeSlices';
 
@@ -21,12 +22,6 @@ const toBinary = bytes =>
   slicesOf(bytes, ARGUMENTS_PER_CALL)
     .map(slice => String.fromCharCode.apply(null, slice))
     .join('');
-
-function fromBinary(binary) {
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < bytes.length; index += 1) bytes[index] = binary.charCodeAt(index);
-  return bytes;
-}
 
 // A picture is a data uri, alone or as a value's `uri`.
 const pictureIn = value => [value, value?.uri].find(text => typeof text === 'string');
