@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { colors, space } from '../../config/theme';
 import { useIsOffline, useReportAge } from '../../hooks/common/useOffline';
 import { describeFailure, Failure } from './Failure';
 import { hasUsableData, QueryPlaceholder } from './QueryView';
+import { RecyclingList } from './RecyclingList';
 import { Text } from './Text';
 
 const NO_ITEMS = [];
@@ -49,7 +49,7 @@ export function PagedList({
   const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
 
   return (
-    <FlashList
+    <RecyclingList
       data={isLoaded ? items : NO_ITEMS}
       renderItem={renderRow}
       keyExtractor={keyOf}

@@ -21,6 +21,7 @@ export { PagedList } from './PagedList';
 export { Pill } from './Pill';
 export { ProgressLine } from './ProgressLine';
 export { QueryPlaceholder, QueryView } from './QueryView';
+export { RecyclingList } from './RecyclingList';
 export { Screen, ScreenFooter } from './Screen';
 export { SearchBar } from './SearchBar';
 export { Sheet } from './Sheet';

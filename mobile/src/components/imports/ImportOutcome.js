@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { joinNames } from '../../i18n/format';
-import { Banner, CountTabs, EmptyState, Stack } from '../common';
+import { Banner, CountTabs, EmptyState, RecyclingList, Stack } from '../common';
 import { DuplicateRow, NewRow, RefusedRow } from './ImportRows';
 
 const LISTS = {
@@ -60,7 +59,7 @@ export function ImportOutcome({ outcome, isSaved }) {
   );
 
   return (
-    <FlashList
+    <RecyclingList
       data={outcome[shown]}
       keyExtractor={keyOf}
       getItemType={() => shown}
