@@ -6,6 +6,7 @@ import { useRequestCode } from '../../hooks/accounts/useSignIn';
 import { useIsAppActive } from '../../hooks/common/useIsInFront';
 import { useOwnerCheck } from '../../hooks/lock/useAppLock';
 import { errorMessage } from '../../i18n/errors';
+import { takeBackButton } from '../../services/device/backButton';
 import { CodeStep } from '../accounts/CodeStep';
 import { Banner, Button, Card, CoverPage, Text } from '../common';
 
@@ -13,11 +14,7 @@ import { Banner, Button, Card, CoverPage, Text } from '../common';
 function useBlockUnderlyingScreen() {
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
+    return takeBackButton(BackHandler.exitApp);
   }, []);
 }
 
@@ -53,7 +50,7 @@ export function UnlockPage({ onPassed }) {
 
   function sendCode() {
     setError(null);
-    request.attempt({ email }).then(() => setIsCodeSent(true), setError);
+    return request.attempt({ email }).then(() => setIsCodeSent(true), setError);
   }
 
   return (

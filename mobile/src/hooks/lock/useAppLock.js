@@ -2,7 +2,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { checkDeviceOwner } from '../../services/device/biometrics';
+import { checkDeviceOwner, enrolDeviceOwner } from '../../services/device/biometrics';
+import { watchIdleness } from '../../services/device/idleness';
+import { postToOtherTabs } from '../../services/device/tabs';
 import { selectUser } from '../../store/session';
 import { selectIsAppLockOn, settingsChanged } from '../../store/settings';
 
@@ -45,23 +47,50 @@ export function useAppLock() {
     };
   }, [isOn]);
 
+  const isUnlocked = isOn && state !== 'locked';
+  useEffect(() => {
+    if (isUnlocked) return watchIdleness(usedAt => isPastGrace(usedAt) && setState('locked'));
+  }, [isUnlocked]);
+
   return { state, unlock };
 }
 
-export function useOwnerCheck() {
+function usePromptTexts() {
   const { t } = useTranslation();
-  return () =>
-    checkDeviceOwner({
-      promptMessage: t('lock.prompt'),
-      fallbackPromptMessage: t('lock.usePasscode'),
-      cancelButtonText: t('common.cancel'),
-    });
+  return {
+    appName: t('common.appName'),
+    promptMessage: t('lock.prompt'),
+    fallbackPromptMessage: t('lock.usePasscode'),
+    cancelButtonText: t('common.cancel'),
+  };
+}
+
+export function useOwnerCheck() {
+  const texts = usePromptTexts();
+  const credentialId = useSelector(({ settings }) => settings.lockCredentialId);
+  return () => checkDeviceOwner(texts, credentialId);
 }
 
 export function useAppLockSetting() {
   const dispatch = useDispatch();
-  return [
-    useSelector(selectIsAppLockOn),
-    isAppLockOn => dispatch(settingsChanged({ isAppLockOn })),
-  ];
+  const texts = usePromptTexts();
+
+  function save(isAppLockOn, lockCredentialId = null) {
+    const change = settingsChanged({ isAppLockOn, lockCredentialId });
+    dispatch(change);
+    // Another tab would stay open, and later store its own settings over these.
+    postToOtherTabs(change);
+  }
+
+  return {
+    isOn: useSelector(selectIsAppLockOn),
+    turnOff: () => save(false),
+    /** Tries the device's check first, which shows that the user will be able to get back in. */
+    async turnOn(acceptsCodesOnly) {
+      const { outcome, credentialId } = await enrolDeviceOwner(texts);
+      if (outcome === 'passed' || (outcome === 'unavailable' && (await acceptsCodesOnly()))) {
+        save(true, credentialId);
+      }
+    },
+  };
 }
