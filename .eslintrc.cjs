@@ -161,6 +161,12 @@ module.exports = {
             selector: SUBJECT_POSITIONS.join(),
             message: 'Take it from SUBJECTS in rules/subjects.js.',
           },
+          {
+            selector:
+              'ImportDeclaration[source.value=/^react-native(-paper)?$/] > ImportSpecifier[imported.name=/^(Modal|Portal|Dialog)$/]',
+            message:
+              'Use Sheet, Overlay or confirm, which the lock and the double-tap guard cover.',
+          },
         ],
       },
     },

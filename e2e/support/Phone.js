@@ -2,6 +2,7 @@
 import { waitForStorage } from './storageWork.js';
 
 const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
+const IN_FRONT = ':not([inert] *)';
 
 export class Phone {
   /** Counts taps, for flows that promise a limit. */
@@ -45,10 +46,19 @@ export class Phone {
     );
   }
 
+  /** Waits until the app would no longer take a tap for the second of a pair. */
+  async pause() {
+    // A click would wait too, but tries again only twice a second.
+    await this.page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
+  }
+
   async tap(name, within) {
     this.taps += 1;
+    await this.pause();
     await this.control(name, within ?? (await this.front()))
+      .and(this.page.locator(IN_FRONT))
       .first()
+      .and(this.page.locator(':not([aria-busy="true"])'))
       .click();
   }
 
@@ -65,7 +75,7 @@ export class Phone {
   }
 
   fill(name, text, within) {
-    return this.field(name, within).fill(text);
+    return this.field(name, within).and(this.page.locator(IN_FRONT)).fill(text);
   }
 
   /** A string matches a whole text, a RegExp any part. Screens underneath do not count. */

@@ -1,5 +1,13 @@
 // Renders the whole phone app against the real server.
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { AppState } from 'react-native';
 import { queryClient } from '../src/api/queryClient';
@@ -12,9 +20,14 @@ configure({ asyncUtilTimeout: 30000 });
 // React takes a stack trace for every element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 15;
 
-// The handler's own promise is dropped: it may be waiting for the test's next tap.
+/** Waits, as a finger must, until the app would no longer take the tap for the second of a pair. */
 export async function tap(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await waitFor(() => {
+    if (screen.queryByTestId('tap-shield')) throw new Error('A layer has only just changed.');
+    return screen.getByRole(role, { name, busy: false });
+  });
+  // The handler's own promise is dropped: it may be waiting for the test's next tap.
+  fireEvent.press(control);
 }
 
 export const fill = async (label, text) =>

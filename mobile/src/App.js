@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,30 +19,37 @@ const PAPER_SETTINGS = { icon: Icon };
 export function App() {
   return (
     <GestureHandlerRootView style={styles.window}>
-      <View style={styles.column}>
-        <SafeAreaProvider>
-          <StoreProvider store={store}>
-            <QueryClientProvider client={queryClient}>
-              <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                <StatusBar barStyle="light-content" />
-                <StartupGate>
-                  <CrashBoundary>
-                    <LockGate>
-                      <RootNavigator />
-                      <FeedbackHost />
-                    </LockGate>
-                  </CrashBoundary>
-                </StartupGate>
-              </PaperProvider>
-            </QueryClientProvider>
-          </StoreProvider>
-        </SafeAreaProvider>
-      </View>
+      <SafeAreaProvider>
+        <StoreProvider store={store}>
+          <QueryClientProvider client={queryClient}>
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+              <StatusBar barStyle="light-content" />
+              <StartupGate>
+                <CrashBoundary>
+                  <LockGate>
+                    {/* Sheets, dialogs and toasts may name a patient, so the lock covers them. */}
+                    <FeedbackHost>
+                      <SafeAreaProvider style={styles.column}>
+                        <RootNavigator />
+                      </SafeAreaProvider>
+                    </FeedbackHost>
+                  </LockGate>
+                </CrashBoundary>
+              </StartupGate>
+            </PaperProvider>
+          </QueryClientProvider>
+        </StoreProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: 'center', backgroundColor: colors.divider },
-  column: { flex: 1, width: '100%', maxWidth: sizes.column, backgroundColor: colors.page },
+  window: { flex: 1, backgroundColor: colors.divider },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
+    backgroundColor: colors.page,
+  },
 });

@@ -1,6 +1,6 @@
-// Short messages and confirmations, callable from anywhere. The topmost FeedbackHost draws them.
+// Short messages and confirmations, callable from anywhere. FeedbackHost draws them.
 import { t } from 'i18next';
-import { AccessibilityInfo } from 'react-native';
+import uniqueId from 'lodash/uniqueId';
 import { createEmitter } from '../api/emitter';
 import { errorMessage } from '../i18n/errors';
 import { haptics } from './device/haptics';
@@ -8,7 +8,7 @@ import { haptics } from './device/haptics';
 const TOAST_MS = 4000;
 
 const changes = createEmitter();
-let shown = { toast: null, toastTop: 0, question: null, hosts: [] };
+let shown = { toast: null, toastTop: 0, question: null };
 let toastTimer;
 
 function show(parts) {
@@ -19,26 +19,21 @@ function show(parts) {
 export const getFeedback = () => shown;
 export const onFeedback = listener => changes.on('change', listener);
 
-/** Puts a host on top until the returned function is called. */
-export function addFeedbackHost(id) {
-  show({ hosts: [...shown.hosts, id] });
-  return () => {
-    show({ hosts: shown.hosts.filter(host => host !== id) });
-    if (shown.hosts.length === 0) hideToast();
-  };
-}
-
 function hideToast() {
   clearTimeout(toastTimer);
   show({ toast: null });
 }
 
 export function toast(text) {
-  show({ toast: text });
-  AccessibilityInfo.announceForAccessibility(text);
-  // Timed here, since each sheet that opens or closes draws the toast anew.
+  show({ toast: { id: uniqueId(), text } });
   clearTimeout(toastTimer);
   toastTimer = setTimeout(hideToast, TOAST_MS);
+}
+
+/** Hides the toast, and answers an open question with no. */
+export function dismissFeedback() {
+  hideToast();
+  shown.question?.onAnswer(false);
 }
 
 export const placeToasts = toastTop => show({ toastTop });
@@ -52,11 +47,12 @@ export function toastError(error) {
 export function confirm(question) {
   shown.question?.onAnswer(false);
   return new Promise(resolve => {
+    const id = uniqueId();
     const onAnswer = isConfirmed => {
-      show({ question: null });
+      if (shown.question?.id === id) show({ question: null });
       resolve(isConfirmed);
     };
-    show({ question: { ...question, onAnswer } });
+    show({ question: { ...question, id, onAnswer } });
   });
 }
 

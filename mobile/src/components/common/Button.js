@@ -2,6 +2,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, maxScales, opacity, radius, sizes, space } from '../../config/theme';
+import { useSinglePress } from '../../hooks/common/useSinglePress';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -21,6 +22,7 @@ export function Button({
   maxScale = mode === 'tile' ? maxScales.tab : undefined,
   ...props
 }) {
+  const { press, isHeld } = useSinglePress(onPress);
   const accent = isDangerous ? 'danger' : 'primary';
   const color = mode === 'filled' ? 'onPrimary' : accent;
   const look = {
@@ -33,9 +35,9 @@ export function Button({
     <TouchableRipple
       role="button"
       aria-label={label}
-      aria-busy={isBusy}
+      aria-busy={isBusy || isHeld}
       disabled={disabled || isBusy}
-      onPress={() => onPress()}
+      onPress={press}
       borderless
       style={[styles.button, look, grows && styles.grows, disabled && styles.disabled]}
       {...props}
@@ -69,12 +71,14 @@ export function IconButton({
   disabled,
   ...props
 }) {
+  const { press, isHeld } = useSinglePress(onPress);
   return (
     <TouchableRipple
       role="button"
       aria-label={label}
+      aria-busy={isHeld}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       borderless
       style={[
         styles.round,

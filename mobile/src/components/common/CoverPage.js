@@ -25,6 +25,14 @@ export function CoverPage({ icon, title, children }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.primary },
-  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.md },
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: space.md,
+  },
   heading: { alignItems: 'center' },
 });

@@ -1,66 +1,74 @@
 // Draws the toasts and confirmations asked for through services/feedback.
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadow, sizes, space } from '../../config/theme';
-import { addFeedbackHost, getFeedback, onFeedback } from '../../services/feedback';
+import { useFeedback } from '../../hooks/common/useFeedback';
+import { useLayer } from '../../hooks/common/useLayer';
+import { useLockState } from '../../hooks/lock/useLockState';
+import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Row, ScrollPage } from './Layout';
+import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
 function Confirmation({ title, message, confirmLabel, cancelLabel, isDangerous, onAnswer }) {
   const { t } = useTranslation();
-  useEffect(() => Keyboard.dismiss(), []);
-  return (
-    // Paper's Dialog would name its backdrop in English.
-    <Modal
-      visible
-      overlayAccessibilityLabel={t('common.close')}
-      onDismiss={() => onAnswer(false)}
-      contentContainerStyle={styles.dialog}
+  const { top, bottom } = useSafeAreaInsets();
+  const decline = () => onAnswer(false);
+  const content = (
+    <Backdrop
+      onPress={decline}
+      style={[styles.centred, { paddingTop: top, paddingBottom: bottom }]}
     >
-      <ScrollPage role="alertdialog" aria-label={title}>
-        <Text variant="heading">{title}</Text>
-        {Boolean(message) && <Text color="muted">{message}</Text>}
-        <Row wraps style={styles.answers}>
-          <Button
-            mode="text"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={() => onAnswer(false)}
-          />
-          <Button label={confirmLabel} isDangerous={isDangerous} onPress={() => onAnswer(true)} />
-        </Row>
-      </ScrollPage>
-    </Modal>
+      <View style={styles.dialog}>
+        <ScrollPage>
+          <Text variant="heading">{title}</Text>
+          {Boolean(message) && <Text color="muted">{message}</Text>}
+          <Row wraps style={styles.answers}>
+            <Button mode="text" label={cancelLabel ?? t('common.cancel')} onPress={decline} />
+            <Button label={confirmLabel} isDangerous={isDangerous} onPress={() => onAnswer(true)} />
+          </Row>
+        </ScrollPage>
+      </View>
+    </Backdrop>
+  );
+  useLayer({ role: 'alertdialog', label: title, content, onClose: decline });
+  return null;
+}
+
+function Toast({ text, top }) {
+  const isOpen = useLockState() === 'open';
+  const announce = useEffectEvent(() => isOpen && AccessibilityInfo.announceForAccessibility(text));
+  useEffect(() => void announce(), []);
+  return (
+    <View style={[styles.toastLane, { top }]}>
+      <View role="status" style={styles.toast}>
+        <Text variant="detail" color="onPrimary">
+          {text}
+        </Text>
+      </View>
+    </View>
   );
 }
 
-export function FeedbackHost({ id = 'app' }) {
-  const { toast, toastTop, question, hosts } = useSyncExternalStore(onFeedback, getFeedback);
-  useEffect(() => addFeedbackHost(id), [id]);
-  if (hosts.at(-1) !== id) return null;
-
+/** Wraps the page that sheets, confirmations and toasts appear over. */
+export function FeedbackHost({ children }) {
+  const { toast, toastTop, question } = useFeedback();
   return (
-    <Portal>
-      {question && <Confirmation {...question} />}
+    <>
+      <OverlayHost>{children}</OverlayHost>
+      {question && <Confirmation key={question.id} {...question} />}
       {/* Under the header, where neither the keyboard nor a footer's button is. */}
-      {toast && (
-        <View style={[styles.toastLane, { top: toastTop }]}>
-          <View role="status" style={styles.toast}>
-            <Text variant="detail" color="onPrimary">
-              {toast}
-            </Text>
-          </View>
-        </View>
-      )}
-    </Portal>
+      {toast && <Toast key={toast.id} text={toast.text} top={toastTop} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
   dialog: {
-    alignSelf: 'center',
     width: '88%',
     maxWidth: sizes.dialog,
     maxHeight: '90%',

@@ -1,8 +1,9 @@
 // A bottom sheet. The back button, Escape and a tap outside all close it.
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, maxScales, radius, sizes, space } from '../../config/theme';
+import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
 import { Fill, Row, ScrollPage } from './Layout';
 import { Overlay } from './Overlay';
@@ -15,17 +16,7 @@ export function Sheet({ title, onClose, holdsList, footer, children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[styles.backdrop, { paddingTop: top + space.xl }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
+      <Backdrop onPress={onClose} style={[styles.atBottom, { paddingTop: top + space.xl }]}>
         <View style={[styles.sheet, holdsList && styles.tall, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
             <Fill style={styles.title}>
@@ -48,18 +39,13 @@ export function Sheet({ title, onClose, holdsList, footer, children }) {
           )}
           {footer && <ScreenFooter>{footer}</ScreenFooter>}
         </View>
-      </KeyboardAvoidingView>
+      </Backdrop>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    backgroundColor: colors.backdrop,
-  },
+  atBottom: { justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     width: '100%',

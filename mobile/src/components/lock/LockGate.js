@@ -1,7 +1,6 @@
 // Covers the whole app while it is locked.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { colors } from '../../config/theme';
 import { useAppLock } from '../../hooks/lock/useAppLock';
 import { LockStateContext } from '../../hooks/lock/useLockState';
@@ -14,10 +13,7 @@ export function LockGate({ children }) {
   if (state === 'open' && !hasOpened) setHasOpened(true);
   return (
     <LockStateContext value={state}>
-      <HiddenWhileLocked>
-        {/* Dialogs and toasts may name a patient, so they are drawn in here too. */}
-        <Portal.Host>{hasOpened && children}</Portal.Host>
-      </HiddenWhileLocked>
+      <HiddenWhileLocked>{hasOpened && children}</HiddenWhileLocked>
       {state !== 'open' && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
           {state === 'locked' && <UnlockPage onPassed={unlock} />}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { getFeedback, onFeedback } from '../../services/feedback';
+import { getLayers, onLayers, topOf } from '../../services/layers';
 import { useLockState } from '../lock/useLockState';
 
 function watchAppState(onChange) {
@@ -20,8 +20,4 @@ export function useIsInFront() {
 }
 
 /** Whether a sheet, the picture viewer or a confirmation lies over the screen in front. */
-export const useIsCovered = () =>
-  useSyncExternalStore(onFeedback, () => {
-    const { hosts, question } = getFeedback();
-    return hosts.length > 1 || Boolean(question);
-  });
+export const useIsCovered = () => useSyncExternalStore(onLayers, () => Boolean(topOf(getLayers())));
