@@ -1,9 +1,7 @@
 // FlashList, made safe for data that shrinks. It has two ways of asking for a row that has gone.
 import { FlashList, useFlashListContext } from '@shopify/flash-list';
-import { Component } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
-
-const ROW_IS_GONE = 'index out of bounds, not enough layouts';
 
 /** A row's size is reported some time after it was measured (Shopify/flash-list#2291). */
 function Cell({ index, onLayout, ...props }) {
@@ -11,28 +9,16 @@ function Cell({ index, onLayout, ...props }) {
   return <View {...props} onLayout={event => list.getRef()?.getLayout(index) && onLayout(event)} />;
 }
 
-/**
- * Rarely, a spare row keeps a place past the end and is drawn (Shopify/flash-list#2440). No prop
- * prevents that, but React mounts a boundary's children afresh, which clears the spare rows.
- */
-class FreshStart extends Component {
-  state = { error: null };
+export function RecyclingList({ ref, ...props }) {
+  const ownRef = useRef(null);
+  const list = ref ?? ownRef;
 
-  static getDerivedStateFromError(error) {
-    return { error };
+  // Recycling can leave a spare row past the new end (Shopify/flash-list#2440). This pauses it for
+  // one render. It pauses holding the scroll position too, so a list that needs that goes without.
+  const isShrinking = props.data.length < list.current?.props.data.length;
+  if (isShrinking && props.maintainVisibleContentPosition?.disabled) {
+    list.current.prepareForLayoutAnimationRender();
   }
 
-  render() {
-    const { error } = this.state;
-    if (error && error.message !== ROW_IS_GONE) throw error;
-    return this.props.children;
-  }
-}
-
-export function RecyclingList(props) {
-  return (
-    <FreshStart>
-      <FlashList CellRendererComponent={Cell} {...props} />
-    </FreshStart>
-  );
+  return <FlashList ref={list} CellRendererComponent={Cell} {...props} />;
 }
