@@ -153,7 +153,7 @@ module.exports = {
     ]),
     {
       files: ['mobile/src/**'],
-      excludedFiles: ['**/__tests__/**'],
+      excludedFiles: ['**/__tests__/**', '**/common/useQuery.js'],
       rules: {
         'no-restricted-syntax': [
           'error',
@@ -166,6 +166,11 @@ module.exports = {
               'ImportDeclaration[source.value=/^react-native(-paper)?$/] > ImportSpecifier[imported.name=/^(Modal|Portal|Dialog)$/]',
             message:
               'Use Sheet, Overlay or confirm, which the lock and the double-tap guard cover.',
+          },
+          {
+            selector:
+              'ImportDeclaration[source.value="@tanstack/react-query"] > ImportSpecifier[imported.name=/^use\\w*Quer(y|ies)$/]',
+            message: 'Take it from hooks/common/useQuery.js, which pauses with its screen.',
           },
         ],
       },

@@ -2,8 +2,10 @@
 //
 // A rule names its patients by a finder, whose `find(scope, input)` gives their ids. In a change it
 // is asked before the route's work. One that `isAfter` is asked later, with {result, startedAt} too.
+import isEqual from 'lodash/isEqual.js';
 import { addAuditEntry } from '../../services/audit/entries.js';
 import { openingsOf } from '../../services/audit/openings.js';
+import { STANDING } from '../../services/common/retraction.js';
 import { patientsInBacklog } from '../../services/followUps/backlog.js';
 
 export const NO_ENTRY = {};
@@ -11,9 +13,14 @@ export const NO_ENTRY = {};
 /** The service writes the entry, as only it knows whose files it has read or added. */
 export const OWN_ENTRY = { isOwn: true };
 
+/** For an edit that changes nothing, but whose answer shows `result`. */
+const showing = find => (scope, input, result) =>
+  openingsOf(scope).note(scope, input.id, () => find(scope, input, { result }));
+
 /** The entry commits with the change. */
 export const changes = (part, { find, isAfter }, action = 'changed') => ({
   isChange: true,
+  ifConflict: isAfter ? showing(find) : undefined,
   async around(scope, input, handle) {
     const startedAt = scope.now();
     const earlier = !isAfter && (await find(scope, input));
@@ -23,6 +30,30 @@ export const changes = (part, { find, isAfter }, action = 'changed') => ({
       { action, part },
       earlier || (await find(scope, input, { result, startedAt })),
     );
+    return result;
+  },
+});
+
+const comparable = value => (Array.isArray(value) ? value.toSorted() : value);
+
+/**
+ * For an edit that may alter nothing, as when a later one has overtaken it. The route's result is
+ * compared in `fields` with what `read(scope, id)` gave before. Each action that
+ * `actionFor(field, value)` names for the altered ones gets an entry. If none is altered, the
+ * caller has only been shown the result, which is an opening.
+ */
+export const alters = (part, { find }, { read, fields, actionFor = () => 'changed' }) => ({
+  isChange: true,
+  ifConflict: showing(find),
+  async around(scope, input, handle) {
+    const before = await read(scope, input.id);
+    const result = await handle();
+    const patientIds = await find(scope, input, { result });
+    const actions = fields
+      .filter(field => !isEqual(comparable(before[field]), comparable(result[field])))
+      .map(field => actionFor(field, result[field]));
+    for (const action of new Set(actions)) await addAuditEntry(scope, { action, part }, patientIds);
+    if (actions.length === 0) scope.afterCommit(() => showing(find)(scope, input, result));
     return result;
   },
 });
@@ -61,3 +92,7 @@ export const ownersOf = (table, column = 'patientId') =>
   foundBy(async (scope, { id, body }) =>
     (await scope[table].distinct(column, { id: id ?? body.ids })).filter(Boolean),
   );
+
+/** For a retraction. A repeat changes nothing, and so names no file. */
+export const ownerIfStanding = table =>
+  foundBy((scope, { id }) => scope[table].distinct('patientId', { id, ...STANDING }));

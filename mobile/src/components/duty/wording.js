@@ -1,9 +1,12 @@
 import { t } from 'i18next';
 import { WEEKDAYS } from 'rules/workingHours.js';
-import { formatDate, formatDay, joinDetails, joinNames } from '../../i18n/format';
+import { formatDate, formatDay, identifyMember, joinDetails, joinNames } from '../../i18n/format';
 import { studioToday } from '../../store/studioClock';
 
-export const nameOf = (members, userId) => members.find(({ id }) => id === userId)?.displayName;
+export function nameOf(members, userId) {
+  const member = members.find(({ id }) => id === userId);
+  return member && identifyMember(member, members);
+}
 
 /** Checks the date too, since a stored list of members can be days old. */
 export const isAway = ({ away }) => Boolean(away) && away.until >= studioToday();
@@ -11,13 +14,13 @@ export const isAway = ({ away }) => Boolean(away) && away.until >= studioToday()
 export const describeAbsence = member =>
   isAway(member) ? t('duty.away.until', { date: formatDate(member.away.until) }) : undefined;
 
-function describePeriod({ days, from, to }) {
-  const dayNames = days.map(day => t(`inbox.weekdays.${day}`));
-  return joinDetails(
-    days.length === WEEKDAYS.length ? t('duty.everyDay') : joinNames(dayNames),
-    t(from < to ? 'duty.span' : 'duty.overnight', { from, to }),
-  );
-}
+export const describeDays = days =>
+  days.length === WEEKDAYS.length
+    ? t('duty.everyDay')
+    : joinNames(days.map(day => t(`inbox.weekdays.${day}`)));
+
+const describePeriod = ({ days, from, to }) =>
+  joinDetails(describeDays(days), t(from < to ? 'duty.span' : 'duty.overnight', { from, to }));
 
 const describeChange = ({ fromDate, from, toDate, to }) =>
   t('duty.span', {

@@ -7,6 +7,8 @@ import chat from './chat';
 import common from './common';
 import concerns from './concerns';
 import consultations from './consultations';
+import device from './device';
+import dependents from './dependents';
 import duty from './duty';
 import followUps from './followUps';
 import images from './images';
@@ -22,6 +24,7 @@ import records from './records';
 import settings from './settings';
 import tags from './tags';
 import teamChat from './teamChat';
+import versions from './versions';
 
 export const TEXTS = {
   accounts,
@@ -32,6 +35,8 @@ export const TEXTS = {
   concerns,
   consultations,
   alarms,
+  device,
+  dependents,
   duty,
   inbox,
   quickReplies,
@@ -48,4 +53,5 @@ export const TEXTS = {
   settings,
   tags,
   teamChat,
+  versions,
 };
