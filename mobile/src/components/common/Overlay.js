@@ -8,6 +8,7 @@ import {
 import { use } from 'react';
 import { useSelector } from 'react-redux';
 import { useLayer } from '../../hooks/common/useLayer';
+import { IsPausedContext } from '../../hooks/common/useQuery';
 import { selectStage } from '../../store/session';
 
 // The content is drawn outside its screen. A context that a screen provides has to be listed here.
@@ -16,6 +17,7 @@ const SCREEN_CONTEXTS = [
   NavigationContext,
   NavigationRouteContext,
   PreventRemoveContext,
+  IsPausedContext,
 ];
 
 /** Goes in the same render as the stage's screens, so it is never drawn without their user. */
