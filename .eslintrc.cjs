@@ -163,6 +163,12 @@ module.exports = {
           },
           {
             selector:
+              'ImportDeclaration[source.value=/^react-native(-paper)?$/] > ImportSpecifier[imported.name=/^(Modal|Portal|Dialog)$/]',
+            message:
+              'Use Sheet, Overlay or confirm, which the lock and the double-tap guard cover.',
+          },
+          {
+            selector:
               'ImportDeclaration[source.value="@tanstack/react-query"] > ImportSpecifier[imported.name=/^use\\w*Quer(y|ies)$/]',
             message: 'Take it from hooks/common/useQuery.js, which pauses with its screen.',
           },
