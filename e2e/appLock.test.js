@@ -1,5 +1,5 @@
 // The lock in a browser, with Chromium's virtual authenticator as the device's unlock.
-import { createClinic } from '../server/__tests__/support/clinic.js';
+import { createClinic, signIn } from '../server/__tests__/support/clinic.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { phonesForThisFile } from './support/browser.js';
 import { accessProblems } from './support/inspection.js';
@@ -147,6 +147,21 @@ test('a reload does not get round the lock, and an e-mail code opens it when the
 
   await unlockByCode(phone, owner);
   await phone.sees('Zhang Wei');
+});
+
+test('a colleague at a locked computer signs in as themselves, and sees nothing before', async () => {
+  const { owner, phone, device } = await openPatientsWithLockOn();
+  const nurse = await signIn(server, { displayName: 'Nurse Wu' });
+  await nurse.post('/studios/join', { inviteCode: (await owner.get('/studio')).inviteCode });
+  await device.verifies(false);
+  await phone.restart();
+  await phone.tap('Sign in as someone else');
+  await phone.field('E-mail').waitFor();
+  expect(await phone.page.getByText('Zhang Wei').count()).toBe(0);
+  await phone.signIn(nurse.user.email);
+  await phone.tap(/^Me/);
+  await phone.sees('Nurse Wu');
+  await isOn(phone);
 });
 
 test('without an authenticator the lock takes e-mail codes, in every open tab', async () => {

@@ -1,4 +1,4 @@
-// Opens the sheets of consultations, broadcasts and follow-ups on a small phone with large text.
+// Opens the sheets on a small phone with large text.
 import { accessProblems, cutOffParts, enlargeText } from './support/inspection.js';
 import { openDemo } from './support/look.js';
 import { pathFiller } from './support/screenPaths.js';
@@ -26,6 +26,10 @@ const SHEETS = [
   ['concerns/:concernId', ['Resolve']],
   ['concerns/:concernId', ['Open the form', /^Void/]],
   ['templates/starters', ['Preview']],
+  ['patients/:patientId?section=bp', ['Retract reading']],
+  ['patients/:patientId?section=timeline', ['Retract record']],
+  ['chat/:conversationId', ['Group members']],
+  ['me', [/Time zone/]],
 ];
 
 let demo;

@@ -76,7 +76,7 @@ test('the owner changes settings, hands the studio over and signs out', async ()
   const { owner, addMember } = await createClinic(server);
   const nurse = await addMember();
   const phone = await phones.of(owner, { path: 'me' });
-  await phone.sees(/The lock is for phones/);
+  await phone.sees(/after 5 idle minutes/);
 
   await phone.tap(/Cardiologist · Owner/);
   await phone.fill('Title', 'Consultant');

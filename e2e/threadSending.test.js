@@ -107,6 +107,7 @@ test('pictures go several at once, zoom, and are refused with a reason', async (
   expect(await repliesTo(patient)).toHaveLength(2);
 
   await phone.tap('Open picture');
+  await phone.pause();
   const picture = page.getByRole('dialog').getByLabel('Picture', { exact: true });
   const isZoomed = times =>
     eventually(async () => expect((await picture.boundingBox()).width / 390).toBeCloseTo(times, 0));

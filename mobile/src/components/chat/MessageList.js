@@ -1,11 +1,10 @@
 // A conversation, oldest at the top, loading more pages at either end.
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useFollowEnd } from '../../hooks/chat/useFollowEnd';
 import { useOnScreen } from '../../hooks/chat/useOnScreen';
-import { Fill, QueryPlaceholder } from '../common';
+import { Fill, QueryPlaceholder, RecyclingList } from '../common';
 import { ToLatest, UNREAD_ABOVE_HEIGHT, UnreadAbove } from './JumpButtons';
 import { MessageRow } from './MessageRow';
 
@@ -48,7 +47,7 @@ function Rows({ query, rows, renderMessage, place, reading, firstNewId }) {
   const startIndex = indexOf(rows, place.seq);
   return (
     <Fill onLayout={end.onResize}>
-      <FlashList
+      <RecyclingList
         ref={list}
         data={rows}
         renderItem={renderRow}

@@ -9,6 +9,7 @@ import { errorMessage } from '../../i18n/errors';
 import { takeBackButton } from '../../services/device/backButton';
 import { CodeStep } from '../accounts/CodeStep';
 import { Banner, Button, Card, CoverPage, Text } from '../common';
+import { SwitchUserButton } from './SwitchUserButton';
 
 /** Keeps the keyboard and Android's back button from acting on the screen underneath. */
 function useBlockUnderlyingScreen() {
@@ -79,6 +80,7 @@ export function UnlockPage({ onPassed }) {
             isBusy={request.isPending}
             onPress={sendCode}
           />
+          <SwitchUserButton />
         </Card>
       )}
     </CoverPage>

@@ -22,20 +22,21 @@ function UnreadableStorage({ unreadable, isBusy, retry, discard }) {
   }
 
   return (
-    <CoverPage icon="database-alert-outline" title={t('offline.unreadable.title')}>
-      <Card gap="smd">
-        <Banner tone="danger" icon="alert-circle-outline" text={parts} />
-        <Text color="muted">{t('offline.unreadable.hint')}</Text>
-        <Button icon="refresh" label={t('common.retry')} isBusy={isBusy} onPress={retry} />
-        <Button
-          mode="text"
-          isDangerous
-          label={t('offline.unreadable.discard')}
-          onPress={askToDiscard}
-        />
-      </Card>
-      <FeedbackHost />
-    </CoverPage>
+    <FeedbackHost>
+      <CoverPage icon="database-alert-outline" title={t('offline.unreadable.title')}>
+        <Card gap="smd">
+          <Banner tone="danger" icon="alert-circle-outline" text={parts} />
+          <Text color="muted">{t('offline.unreadable.hint')}</Text>
+          <Button icon="refresh" label={t('common.retry')} isBusy={isBusy} onPress={retry} />
+          <Button
+            mode="text"
+            isDangerous
+            label={t('offline.unreadable.discard')}
+            onPress={askToDiscard}
+          />
+        </Card>
+      </CoverPage>
+    </FeedbackHost>
   );
 }
 

@@ -15,6 +15,11 @@ export default {
   usePasscode: ['Use passcode', '使用密码'],
   unlock: ['Unlock', '解锁'],
   useCode: ['E-mail me a code', '通过邮箱验证码解锁'],
+  switchUser: ['Sign in as someone else', '换一个账号登录'],
+  switchUserHint: [
+    'This device holds drafts or unsent messages. They are discarded if someone else signs in.',
+    '本机还有草稿或未发送的消息，其他人登录后将被丢弃。',
+  ],
   unavailable: [
     'No face, fingerprint or passcode check is available here, so unlocking takes a new e-mail code and a connection.',
     '本机无法验证面容、指纹或锁屏密码，每次解锁都需要联网获取新的邮箱验证码。',

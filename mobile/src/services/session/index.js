@@ -98,14 +98,19 @@ export async function endSession() {
 }
 
 /** The device forgets the session at once, and the server is told when it can be reached. */
-export async function signOut() {
+async function signOutBy(forget) {
   const tokens = getTokens();
   await Promise.all([
     tokens && rememberSignOut(selectServerAddress(store.getState()), tokens),
-    endSession(),
+    forget(),
   ]);
   await sendSignOuts();
 }
+
+export const signOut = () => signOutBy(endSession);
+
+/** For a colleague at a locked device, who may not discard its user's edits. */
+export const switchUser = () => signOutBy(() => suspendSession(null));
 
 /** Accepts the user that `ask` resolves with, unless the answer outlived the session or studio. */
 export async function acceptUserFrom(ask) {
