@@ -48,8 +48,9 @@ const respond = route => async (request, response) => {
   if (route.isLocalised) input.language = request.acceptsLanguages('en', 'zh') || 'en';
   await route.before?.(scope);
   const result = await perform(route, request).catch(async error => {
-    if (error.code === 'edit_conflict')
-      {await route.audit.ifConflict?.(scope, input, error.details.theirs);}
+    if (error.code === 'edit_conflict') {
+      await route.audit.ifConflict?.(scope, input, error.details.theirs);
+    }
     throw error;
   });
   await route.audit.afterwards?.(scope, input, request.url);
