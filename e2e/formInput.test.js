@@ -2,7 +2,7 @@
 import { addDays } from '../rules/calendar.js';
 import { createClinic } from '../server/__tests__/support/clinic.js';
 import { eventually } from '../server/__tests__/support/expectations.js';
-import { clinicWithForm } from '../server/__tests__/support/followUps.js';
+import { clinicWithForm, only } from '../server/__tests__/support/followUps.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { phonesForThisFile } from './support/browser.js';
 import { loseAnswers } from './support/network.js';
@@ -84,4 +84,50 @@ test('a double tap, or a tap after a lost answer, copies a starter form once', a
     phone.tap('Copy to studio', card),
   ]);
   expect(await owner.getAll('/templates')).toHaveLength(1);
+});
+
+test('a new template whose answer was lost is made once, even after a restart', async () => {
+  const { owner } = await createClinic(server);
+  const phone = await phones.of(owner, { path: 'templates/new' });
+  phone.page.on('dialog', dialog => dialog.accept());
+  await phone.fill('Title', 'Weekly');
+  await phone.fill('Wording', 'Any bleeding?');
+  await loseAnswers(phone, /:\d+\/templates$/);
+  await phone.tap('Save');
+  await phone.sees(/connection|reach the server/);
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.restart();
+  await phone.tap('Save');
+  await phone.seesNo('New template');
+  expect(await owner.getAll('/templates')).toMatchObject([{ title: 'Weekly' }]);
+});
+
+test('answers whose filing went unheard say so, and mended ones become a correction', async () => {
+  const { owner, addPatient, send, assignmentsOf } = await clinicWithForm(server);
+  const patient = await addPatient();
+  await send(only(patient));
+  const [{ id }] = await assignmentsOf(patient);
+  const phone = await phones.of(owner, { path: `follow-ups/${id}/fill` });
+  await phone.fill('Systolic', '182');
+  await phone.fill('Diastolic', '80');
+  await loseAnswers(phone, '**/submit');
+  await phone.tap('File answers');
+  await phone.sees('These answers have been filed.');
+  await phone.fill('Systolic', '128');
+  await phone.tap('Correct it with my answers');
+  await phone.fill('Reason', 'Digits swapped');
+  await phone.tap('Save correction');
+  await eventually(async () =>
+    expect((await owner.get(`/assignments/${id}`)).answers).toMatchObject({ sys: 128, dia: 80 }),
+  );
+});
+
+test('an open file stops naming a patient who has been deleted', async () => {
+  const { owner, addPatient } = await createClinic(server);
+  const { id, name } = await addPatient();
+  const phone = await phones.of(owner, { path: `patients/${id}` });
+  await phone.sees(name);
+  await owner.delete(`/patients/${id}`, { confirmName: name });
+  await phone.sees(/has been deleted/);
+  await eventually(async () => expect(await phone.text(name).count()).toBe(0));
 });

@@ -158,3 +158,85 @@ test('two corrections of different answers both hold', async () => {
   await phone.tap('Save correction');
   await becomes(() => owner.get(path), { answers: { sys: 128, dia: 80, spo2: 97 } });
 });
+
+test('a dose that is put back after a lost answer is put back, however it was typed', async () => {
+  const { phone, read } = await editingNotice();
+  await phone.fill('Notice', 'Take 10 mg ');
+  await phone.tap('Schedule');
+  await phone.page.route(/broadcasts\/[-\w]{36}$/, async route => {
+    const response = await route.fetch();
+    await (route.request().method() === 'GET' ? route.fulfill({ response }) : route.abort());
+  });
+  await phone.confirm('Schedule');
+  await phone.dialogs.getByRole('alert').first().waitFor();
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.tap('Close', phone.page);
+  await phone.fill('Notice', 'Take 5 mg');
+  await phone.tap('Schedule');
+  await phone.confirm('Schedule');
+  await becomes(read, { text: 'Take 5 mg' });
+});
+
+test('a review that is closed has sent nothing, so a colleague’s change still shows', async () => {
+  const { phone, correct } = await editingNotice();
+  await phone.fill('Notice', 'Take 2.5 mg');
+  await phone.tap('Schedule');
+  await phone.dialogs.first().waitFor();
+  await phone.tap('Close', phone.page);
+  await phone.fill('Notice', 'Take 5 mg');
+  await correct('Take 2.5 mg');
+  await shows(phone, 'Notice', 'Take 2.5 mg');
+});
+
+test('mending a new quick reply after a lost answer does not undo a colleague’s change', async () => {
+  const { owner } = await clinicWithForm(server);
+  const phone = await phones.of(owner, { path: 'quick-replies' });
+  await phone.tap('New quick reply');
+  await phone.fill('Title', 'Dose');
+  await phone.fill('Reply', 'Tkae 5 mg');
+  await loseAnswers(phone, /:\d+\/quick-replies$/);
+  await phone.tap('Save');
+  await phone.dialogs.getByRole('alert').waitFor();
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  const [{ id }] = await owner.getAll('/quick-replies');
+  await owner.patch(`/quick-replies/${id}`, { text: 'Take 2.5 mg' });
+  await phone.fill('Title', 'Doses');
+  await phone.fill('Reply', 'Take 5 mg');
+  await phone.tap('Save');
+  await chooseVersion(phone, 'Take 2.5 mg');
+  await becomes(() => owner.getAll('/quick-replies'), [{ title: 'Doses', text: 'Take 2.5 mg' }]);
+});
+
+test('a colleague’s change of another question keeps the focus, and their deletion the input', async () => {
+  const { owner, template } = await clinicWithForm(server);
+  const path = `/templates/${template.id}`;
+  const phone = await phones.of(owner, { path: `${path.slice(1)}/edit` });
+  await phone.tap(/^4\. Bleeding/);
+  await phone.fill('Wording', 'Any bl');
+  await owner.patch(path, {
+    questions: QUESTIONS.with(2, { ...QUESTIONS[2], text: 'Saturation' }),
+  });
+  await phone.sees('3. Saturation');
+  await phone.page.keyboard.type('eeding');
+  await owner.delete(path);
+  await phone.sees(/^This has been deleted/);
+  await shows(phone, 'Wording', 'Any bleeding');
+});
+
+test('two reschedules of one form give a choice', async () => {
+  const { owner, addPatient, send: sendForm, assignmentsOf, today } = await clinicWithForm(server);
+  const patient = await addPatient();
+  await sendForm(only(patient));
+  const [{ id }] = await assignmentsOf(patient);
+  const [theirs, mine] = [2, 9].map(days => addDays(today(), days));
+  const phone = await phones.of(owner, { path: `follow-ups/${id}` });
+  await phone.tap('Reschedule');
+  await phone.fill(/date$/, mine);
+  await Promise.all([
+    phone.page.waitForResponse(`**/assignments/${id}`),
+    owner.post('/assignments/reschedule', { ids: [id], dueDate: theirs }),
+  ]);
+  await phone.tap('Reschedule');
+  await chooseVersion(phone, mine);
+  await becomes(() => assignmentsOf(patient), [{ dueDate: mine }]);
+});

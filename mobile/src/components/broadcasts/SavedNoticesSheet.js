@@ -15,6 +15,8 @@ function opening(text) {
 export function SavedNoticesSheet({ onPick, onClose }) {
   const { t } = useTranslation();
   const [edited, setEdited] = useState(null);
+  const query = useSavedNotices();
+  const current = query.data?.find(({ id }) => id === edited?.id) ?? edited;
   const renderItem = notice => (
     <Row gap="xs">
       <Fill>
@@ -35,7 +37,7 @@ export function SavedNoticesSheet({ onPick, onClose }) {
   return (
     <Sheet holdsList title={t('broadcasts.saved.title')} onClose={onClose}>
       <PagedList
-        query={useSavedNotices()}
+        query={query}
         renderItem={renderItem}
         empty={
           <EmptyState
@@ -45,7 +47,7 @@ export function SavedNoticesSheet({ onPick, onClose }) {
           />
         }
       />
-      {edited && <SavedNoticeForm notice={edited} onClose={() => setEdited(null)} />}
+      {edited && <SavedNoticeForm notice={current} onClose={() => setEdited(null)} />}
     </Sheet>
   );
 }

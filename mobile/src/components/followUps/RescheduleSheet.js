@@ -3,16 +3,22 @@ import { addDays } from 'rules/calendar.js';
 import { DAYS_TO_ANSWER } from 'rules/followUps/dueDates.js';
 import { rescheduleSchema } from 'rules/schemas/assignments.js';
 import { useCreate } from '../../hooks/common/useCreate';
-import { useSchemaForm } from '../../hooks/common/useSchemaForm';
+import { useEditForm } from '../../hooks/common/useEditForm';
 import { useSelectionAction } from '../../hooks/followUps/useChasing';
 import { studioToday } from '../../store/studioClock';
 import { DateField, FormSheet } from '../forms';
 
 export function RescheduleSheet({ ids, dueDate, onClose, onDone = onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(rescheduleSchema, {
-    ids,
-    dueDate: dueDate >= studioToday() ? dueDate : addDays(studioToday(), DAYS_TO_ANSWER),
+  const form = useEditForm({
+    schema: rescheduleSchema,
+    saved: dueDate && { dueDate },
+    toValues: saved => ({
+      ids,
+      dueDate:
+        saved?.dueDate >= studioToday() ? saved.dueDate : addDays(studioToday(), DAYS_TO_ANSWER),
+    }),
+    parts: { dueDate: { label: t('followUps.reschedule.date') } },
   });
   const reschedule = useCreate(useSelectionAction('reschedule').attempt, tried =>
     tried.createAnew(),

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { MESSAGE_LIMIT } from 'rules/schemas/consultations.js';
 import { quickReplySchema } from 'rules/schemas/quickReplies.js';
 import { useEditForm } from '../../hooks/common/useEditForm';
-import { useDeleteQuickReply, useSaveQuickReply } from '../../hooks/quickReplies/useQuickReplies';
+import {
+  useDeleteQuickReply,
+  useQuickReplies,
+  useSaveQuickReply,
+} from '../../hooks/quickReplies/useQuickReplies';
 import { confirmDelete } from '../../services/feedback';
 import { Button, Row } from '../common';
 import { FormSheet, TextField } from '../forms';
@@ -13,7 +17,7 @@ export function QuickReplySheet({ reply, onClose }) {
   const { id, title } = reply;
   const form = useEditForm({
     schema: quickReplySchema,
-    saved: id && reply,
+    saved: useQuickReplies().data?.find(one => one.id === id) ?? (id && reply),
     toValues: saved => ({ title: saved?.title ?? '', text: saved?.text ?? '' }),
     parts: { title: { label: t('quickReplies.name') }, text: { label: t('quickReplies.text') } },
   });

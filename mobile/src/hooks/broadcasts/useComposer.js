@@ -1,7 +1,7 @@
 // From a filled-in composer, through the review, to the broadcast's own screen.
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from 'rules/errors/index.js';
 import * as api from '../../api/broadcasts';
@@ -21,7 +21,6 @@ export function useComposer(source) {
   const navigation = useNavigation();
   const form = useComposerForm(source);
   const [review, setReview] = useState(null);
-  const hasTried = useRef(false);
   const isEdit = Boolean(source.saved);
   const correctsId = form.getValues('correctsId');
   const preview = useAudiencePreview(
@@ -54,23 +53,22 @@ export function useComposer(source) {
     if (opens) navigation.push('Broadcast', { broadcastId: earlier.id });
   }
 
-  const openReview = form.submitWith(async (body, patch, { latest }) => {
+  const openReview = form.submitWith(async (body, patch, { latest, track }) => {
     const { earlier, ...result } = await check.attempt(body);
     const isGone = isEdit && earlier.state !== 'scheduled';
-    if (isGone && !(hasTried.current && earlier.state === 'sent')) {
+    if (isGone && !(form.getValues('wasTried') && earlier.state === 'sent')) {
       throw new Refusal('not_scheduled');
     }
     if (isGone || (earlier && !isEdit)) return offerEarlier(earlier, body);
     // Whoever edits it sends it, so every part has to be as they reviewed it.
     const request = isEdit ? { ...patch, id: body.id, seen: pick(latest, REVIEWED) } : body;
-    setReview({ ...result, body, request });
+    setReview({ ...result, body, request, track });
   });
 
   async function send() {
-    // A retry must find its id again, even if nothing was typed.
-    form.saveDraftNow();
-    hasTried.current = true;
-    const broadcast = await sending.attempt(review.request);
+    // This also stores a draft if nothing was typed, so that a retry finds its id again.
+    form.setValue('wasTried', true);
+    const broadcast = await review.track(() => sending.attempt(review.request));
     haptics.sent();
     toast(
       broadcast.sentAt

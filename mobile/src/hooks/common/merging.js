@@ -14,7 +14,7 @@ export const isSameInput = (one, other) =>
     isObject(a) || isObject(b) ? undefined : asTyped(a) === asTyped(b),
   );
 
-const haveSameItems = (...lists) =>
+export const haveSameItems = (...lists) =>
   lists.every(
     list =>
       Array.isArray(list) &&
@@ -23,17 +23,18 @@ const haveSameItems = (...lists) =>
   );
 
 /**
- * One part of a form, given the `base` that the user started from, `mine` as typed, `theirs` as now
- * saved, and what this form has `sent` without hearing back. Gives the value to show, or CONFLICT.
- * Each member of a set is a part of its own, as is each item of a list whose ids and order are
- * untouched. Without a base, any difference is a conflict.
+ * One part of a form, given the `base` that the user started from, `mine` as typed and `theirs` as
+ * now saved. Gives the value to show, or CONFLICT. Each member of a set is a part of its own, as is
+ * each item of a list whose ids and order are untouched. Without a base, any difference is a
+ * conflict. One that `wasSent` counts as changed even if it has been put back.
  */
-export function mergePart({ base, mine, theirs, sent = [], isSet }) {
+export function mergePart({ base, mine, theirs, wasSent, isSet }) {
   const isTheirs = value => isSameInput(value, theirs);
-  if (isTheirs(mine) || sent.some(isTheirs)) return mine;
+  if (isTheirs(mine)) return mine;
   if (base === undefined) return CONFLICT;
   if (isTheirs(base)) return mine;
   if (isSet) return union(difference(theirs, difference(base, mine)), difference(mine, base));
+  if (wasSent) return CONFLICT;
   if (isSameInput(mine, base)) return theirs;
   if (!haveSameItems(base, mine, theirs)) return CONFLICT;
   const items = mine.map((item, at) =>

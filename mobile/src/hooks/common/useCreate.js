@@ -21,29 +21,33 @@ async function askToRepeat({ createAnew }) {
  * it is tried. `context` is what the user did not type, such as the revision that they saw.
  *
  * If a try was saved but its answer lost, and the values have been changed since, the result is that
- * of `amend({id, changes, createAnew})`. `changes` are the values that differ from an earlier try,
- * and `createAnew(context?)` saves them all under a new id. Without `amend`, the user is asked.
+ * of `amend({id, changes, firstTry, createAnew})`. `changes` are the values that differ from an
+ * earlier try, and `createAnew(context?)` saves them all under a new id. Without `amend`, the user
+ * is asked. A draft can keep the `id` among its values; after a restart, `firstTry` is then empty.
  */
 export function useCreate(create, amend = askToRepeat) {
   const current = useRef(null);
 
-  async function attempt(values, context) {
-    current.current ??= { id: uuid(), tries: [], isStored: false };
+  async function attempt({ id: keptId, ...values }, context) {
+    current.current ??= { id: keptId ?? uuid(), tries: [], isStored: false };
     const { id, tries, isStored } = current.current;
-    tries.push(values);
     try {
       // After an amendment, a repeat of the first try would be answered without undoing it.
       if (!isStored) return await create({ ...values, ...context, id });
     } catch (error) {
+      if (error.isTemporary) tries.push(values);
       if (error.code !== 'id_in_use') throw error;
     }
+    if (tries.length === 0) tries.push({});
     const isMended = (value, field) => tries.some(one => !isEqual(one[field], value));
     const changes = pickBy(values, isMended);
     if (context && isEmpty(changes)) return undefined;
     current.current.isStored = true;
+    tries.push(values);
     return amend({
       id,
       changes,
+      firstTry: tries[0],
       createAnew(newContext = context) {
         current.current = null;
         return attempt(values, newContext);

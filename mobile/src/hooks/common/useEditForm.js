@@ -1,13 +1,13 @@
 // A form over something that a colleague may be changing too.
 import cloneDeep from 'lodash/cloneDeep';
-import difference from 'lodash/difference';
 import get from 'lodash/get';
 import identity from 'lodash/identity';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import set from 'lodash/set';
+import without from 'lodash/without';
 import { useEffect, useRef, useState } from 'react';
-import { CONFLICT, isSameInput, mergePart } from './merging';
+import { CONFLICT, haveSameItems, isSameInput, mergePart } from './merging';
 import { useFormWithDraft } from './useFormWithDraft';
 
 /**
@@ -16,36 +16,63 @@ import { useFormWithDraft } from './useFormWithDraft';
  * is the field's name in a request.
  *
  * Untouched parts follow `saved`. Where both changed one, FormActions shows both before anything is
- * sent. `submitWith(save)` calls `save(values, patch, {changedFields, base, latest})`, where `patch`
- * holds only what the user changed, and as `seen` what it replaces.
+ * sent. `submitWith(save)` calls `save(values, patch, {changedFields, latest, track})`, where `patch`
+ * holds only what the user changed, and as `seen` what it replaces. A `save` that leaves the request
+ * for later passes it through `track(request)`.
  */
 export function useEditForm({ schema, saved, toValues = identity, parts, draftKey }) {
-  const form = useFormWithDraft(draftKey, schema, toValues(saved));
+  const fields = Object.keys(parts);
+  const sets = fields.filter(field => parts[field].isSet);
+  const form = useFormWithDraft(draftKey, schema, toValues(saved), sets);
   const { base, getValues, setValue } = form;
   const latest = useRef(saved);
-  const sent = useRef([]);
+  // Each {typed, changedFields} whose answer has not come, so that it may have been saved.
+  const unanswered = useRef([]);
   const [choice, setChoice] = useState(null);
+
+  const triesOf = field => unanswered.current.filter(one => one.changedFields.includes(field));
+
+  function show(field, value) {
+    const shown = getValues(field);
+    if (isSameInput(value, shown)) return;
+    // Setting a whole list would draw it anew, and take the focus from the item being typed in.
+    if (haveSameItems(shown, value)) value.forEach((item, at) => show(`${field}.${at}`, item));
+    else setValue(field, cloneDeep(value));
+  }
 
   function settle(field, theirs, value) {
     set(base.current, field, cloneDeep(theirs ?? null));
-    if (!isSameInput(value, getValues(field))) setValue(field, cloneDeep(value));
+    show(field, value);
     form.noteChange();
+  }
+
+  /** Whether saving `typed` would give this value, as "8:30" gives "08:30". */
+  function savesAs(typed, field, value) {
+    const { data } = schema.safeParse(typed);
+    return data && isEqual(data, schema.safeParse(set(cloneDeep(typed), field, value)).data);
+  }
+
+  function merge(field, mine, theirs) {
+    const tries = triesOf(field);
+    if (tries.some(({ typed }) => savesAs(typed, field, theirs))) return mine;
+    const merged = mergePart({
+      base: get(base.current, field),
+      mine,
+      theirs,
+      wasSent: tries.length > 0,
+      isSet: parts[field].isSet,
+    });
+    return merged === CONFLICT && savesAs(getValues(), field, theirs) ? mine : merged;
   }
 
   /** Takes in what can be merged, and returns the rest. */
   function follow(fresh) {
     latest.current = fresh;
     const values = toValues(fresh);
-    return Object.entries(parts).flatMap(([field, part]) => {
+    return fields.flatMap(field => {
       const [mine, theirs] = [getValues(field), get(values, field)];
-      const merged = mergePart({
-        base: get(base.current, field),
-        mine,
-        theirs,
-        sent: sent.current.filter(one => one.field === field).map(one => one.value),
-        isSet: part.isSet,
-      });
-      if (merged === CONFLICT) return { ...part, field, mine, theirs };
+      const merged = merge(field, mine, theirs);
+      if (merged === CONFLICT) return { ...parts[field], field, mine, theirs };
       settle(field, theirs, merged);
       return [];
     });
@@ -59,22 +86,31 @@ export function useEditForm({ schema, saved, toValues = identity, parts, draftKe
     follow(saved);
   });
 
-  // A save whose answer was lost may have been made, so its fields go again even if put back.
-  const isChanged = field =>
-    !isSameInput(getValues(field), get(base.current, field)) ||
-    sent.current.some(one => one.field === field);
-
   async function send(save, values, known) {
-    const changedFields = Object.keys(parts).filter(isChanged);
+    const changedFields = fields.filter(
+      field =>
+        !isSameInput(getValues(field), get(base.current, field)) || triesOf(field).length > 0,
+    );
+    const typed = cloneDeep(getValues());
+
+    async function track(request) {
+      const thisTry = { typed, changedFields };
+      const forget = () => (unanswered.current = without(unanswered.current, thisTry));
+      unanswered.current.push(thisTry);
+      const answer = await request().catch(error => {
+        if (!error.isTemporary) forget();
+        throw error;
+      });
+      forget();
+      return answer;
+    }
+
     const names = changedFields.map(field => parts[field].sentAs ?? field);
-    const tries = changedFields.map(field => ({ field, value: cloneDeep(getValues(field)) }));
-    sent.current = [...sent.current, ...tries];
-    const patch = { ...pick(values, names), seen: pick(known, names) };
+    const patch = { ...pick(values, names), seen: known && pick(known, names) };
     try {
-      await save(values, patch, { changedFields, base: cloneDeep(base.current), latest: known });
+      await track(async () => save(values, patch, { changedFields, latest: known, track }));
     } catch (error) {
       if (!error.theirs || isEqual(error.theirs, known)) throw error;
-      sent.current = difference(sent.current, tries);
       await submit(save, error.theirs);
     }
   }

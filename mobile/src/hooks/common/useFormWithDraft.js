@@ -1,18 +1,22 @@
 import cloneDeep from 'lodash/cloneDeep';
+import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
+import sortBy from 'lodash/sortBy';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { flushStore } from '../../services/storage/persistence';
 import { isSameInput } from './merging';
 import { useDraft } from './useDraft';
 import { useSchemaForm } from './useSchemaForm';
 
-const differs = (values, base) => !isSameInput(omit(values, 'id'), omit(base, 'id'));
+const comparable = (values, sets) =>
+  mapValues(omit(values, 'id'), (value, field) => (sets.includes(field) ? sortBy(value) : value));
 
 /**
  * A form whose input outlives its screen and a restart, whenever it differs from the values that it
  * started from. The draft keeps those too, as `base`. Without a `key`, nothing is stored.
+ * `sets` names the lists whose order means nothing.
  */
-export function useFormWithDraft(key, schema, defaultValues) {
+export function useFormWithDraft(key, schema, defaultValues, sets = []) {
   const { readDraft, saveDraft } = useDraft(key);
   const [draft, setDraft] = useState(readDraft);
   // The store freezes what it holds, and the form changes what it holds: each gets a copy.
@@ -22,6 +26,7 @@ export function useFormWithDraft(key, schema, defaultValues) {
   const form = useSchemaForm(schema, firstValues);
   const base = useRef(firstBase);
   const [hasChanges, setHasChanges] = useState(Boolean(draft));
+  const [unordered] = useState(sets);
   const isDiscarded = useRef(false);
   const { watch, reset, getValues } = form;
 
@@ -33,10 +38,13 @@ export function useFormWithDraft(key, schema, defaultValues) {
     [key, saveDraft, getValues],
   );
   const noteChange = useCallback(() => {
-    const isChanged = differs(getValues(), base.current);
+    const isChanged = !isSameInput(
+      comparable(getValues(), unordered),
+      comparable(base.current, unordered),
+    );
     setHasChanges(isChanged);
     store(isChanged);
-  }, [getValues, store]);
+  }, [getValues, store, unordered]);
   useEffect(() => watch(noteChange).unsubscribe, [watch, noteChange]);
 
   return {
@@ -45,8 +53,6 @@ export function useFormWithDraft(key, schema, defaultValues) {
     base,
     noteChange,
     isRestored: Boolean(draft),
-    /** Saves the values even if nothing was typed. */
-    saveDraftNow: () => store(true),
     /** Removes the draft and stops saving it. Resolves once the removal is stored. */
     discardDraft() {
       store(false);

@@ -13,6 +13,13 @@ export const IsPausedContext = createContext(false);
 const usePausable = options =>
   useContext(IsPausedContext) ? { ...options, enabled: false } : options;
 
-export const useQuery = options => usePlainQuery(usePausable(options));
+// React Query keeps data through an error, but what has been deleted must not stay in a title.
+function unlessGone(query) {
+  // Reading one property stops redraws for the unread ones, and `data` may be read only later.
+  const { data, error } = query;
+  return error?.code === 'not_found' && data !== undefined ? { ...query, data: undefined } : query;
+}
 
-export const useInfiniteQuery = options => usePlainInfiniteQuery(usePausable(options));
+export const useQuery = options => unlessGone(usePlainQuery(usePausable(options)));
+
+export const useInfiniteQuery = options => unlessGone(usePlainInfiniteQuery(usePausable(options)));

@@ -22,3 +22,11 @@ export const withEntries = (questions, schema = z.object({})) =>
       return data;
     }),
   });
+
+export const toCorrection = ({ questions, answers }) => ({
+  entries: toEntries(questions, answers ?? {}),
+  reason: '',
+});
+
+/** Release 0.1.0 added a revision to it. */
+export const correctionKeyOf = ({ id, patientId }) => `answers:${patientId}:${id}:`;

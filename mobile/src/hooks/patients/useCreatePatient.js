@@ -1,6 +1,7 @@
 import { SUBJECTS } from 'rules/subjects.js';
 import * as api from '../../api/patients';
 import { sendWithoutDeletedGroups } from '../../services/edits/deletedGroups';
+import { queueEdit } from '../../services/edits/queue';
 import { useAction } from '../common/useAction';
 import { useCreate } from '../common/useCreate';
 import { useDuplicateWarning } from './useDuplicateWarning';
@@ -11,12 +12,16 @@ import { useDuplicateWarning } from './useDuplicateWarning';
  */
 export function useCreatePatient() {
   const confirmNoDuplicate = useDuplicateWarning();
-  const { attempt } = useAction(({ send, body }) => sendWithoutDeletedGroups(send, body), {
+  const { attempt } = useAction(body => sendWithoutDeletedGroups(api.createPatient, body), {
     reloads: [SUBJECTS.patients],
   });
   return useCreate(
-    async body =>
-      (await confirmNoDuplicate(body, body.id)) && attempt({ send: api.createPatient, body }),
-    ({ id, changes }) => attempt({ send: body => api.updatePatient(id, body), body: changes }),
+    async body => (await confirmNoDuplicate(body, body.id)) && attempt(body),
+    async ({ id, changes, firstTry }) => {
+      const patient = { ...firstTry, id };
+      const edit = { kind: 'editPatient', patient, targetId: id, known: patient };
+      await queueEdit({ ...edit, values: changes, changedFields: Object.keys(changes) });
+      return patient;
+    },
   );
 }

@@ -41,6 +41,10 @@ export default {
     blank: ['(blank)', '（空）'],
     confirm: ['Use my choice', '按所选继续'],
   },
+  deletedMeanwhile: [
+    'This has been deleted, so it cannot be saved. Copy what you need before you leave.',
+    '该内容已被删除，无法保存。离开前请复制需要保留的文字。',
+  ],
   earlierTry: {
     title: ['Your earlier try went through', '您之前的操作已经成功'],
     hint: [

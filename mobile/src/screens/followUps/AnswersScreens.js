@@ -7,6 +7,7 @@ import { reasonSchema, REMARK_LIMIT } from 'rules/schemas/assignments.js';
 import { Banner, Card, QueryView, Screen, ScreenFooter, ScrollPage } from '../../components/common';
 import { AnswerFields } from '../../components/followUps/AnswerFields';
 import { CallButton } from '../../components/followUps/ChaseButtons';
+import { ClosedFillIn } from '../../components/followUps/ClosedFillIn';
 import { PatientLine } from '../../components/followUps/PatientLine';
 import { RestoredBanner } from '../../components/followUps/RestoredBanner';
 import { FormActions, TextField } from '../../components/forms';
@@ -14,15 +15,20 @@ import { useCreate } from '../../hooks/common/useCreate';
 import { useDraftKey } from '../../hooks/common/useDraft';
 import { useEditForm } from '../../hooks/common/useEditForm';
 import { useFormWithDraft } from '../../hooks/common/useFormWithDraft';
-import { toEntries, withEntries } from '../../hooks/followUps/answerEntries';
+import {
+  correctionKeyOf,
+  toCorrection,
+  toEntries,
+  withEntries,
+} from '../../hooks/followUps/answerEntries';
 import { useAssignment, useAssignmentAction } from '../../hooks/followUps/useAssignments';
 import { identifyBriefly } from '../../i18n/format';
 import { toast } from '../../services/feedback';
 
-/** `closedNotice` says why nothing can be saved; what was typed stays in sight. */
-function AnswersPage({ assignment, form, closedNotice, label, onSave, children }) {
+/** `whenClosed` says why nothing can be saved; what was typed stays in sight. */
+function AnswersPage({ assignment, form, whenClosed, label, onSave, children }) {
   const { errors, isSubmitting, isSubmitSuccessful } = form.formState;
-  const isClosed = closedNotice && !isSubmitting && !(isSubmitSuccessful && !errors.root);
+  const isClosed = whenClosed && !isSubmitting && !(isSubmitSuccessful && !errors.root);
   return (
     <>
       <ScrollPage>
@@ -38,7 +44,7 @@ function AnswersPage({ assignment, form, closedNotice, label, onSave, children }
       </ScrollPage>
       <ScreenFooter>
         {isClosed ? (
-          <Banner text={closedNotice} />
+          whenClosed
         ) : (
           <FormActions form={form} hasLongForm label={label} onPress={form.submitWith(onSave)} />
         )}
@@ -68,7 +74,7 @@ function FillIn({ assignment }) {
     <AnswersPage
       assignment={assignment}
       form={form}
-      closedNotice={!isOpen(assignment) && t('followUps.fill.closed')}
+      whenClosed={!isOpen(assignment) && <ClosedFillIn assignment={assignment} form={form} />}
       label={t('followUps.fill.file')}
       onSave={save}
     />
@@ -78,16 +84,16 @@ function FillIn({ assignment }) {
 function Correction({ assignment }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { id: assignmentId, patientId, questions, state } = assignment;
+  const { id: assignmentId, questions, state } = assignment;
   const partOf = ({ text, unit }) => ({
     label: text,
     show: answer => answerText({ answer, unit }, i18n.language),
   });
   const form = useEditForm({
     schema: withEntries(questions, reasonSchema),
-    draftKey: useDraftKey(`answers:${patientId}:${assignmentId}:`),
+    draftKey: useDraftKey(correctionKeyOf(assignment)),
     saved: assignment,
-    toValues: ({ answers }) => ({ entries: toEntries(questions, answers ?? {}), reason: '' }),
+    toValues: toCorrection,
     parts: Object.fromEntries(questions.map((one, place) => [`entries.${place}`, partOf(one)])),
   });
   // A correction on top of one's own earlier try is a second correction.
@@ -106,7 +112,7 @@ function Correction({ assignment }) {
     <AnswersPage
       assignment={assignment}
       form={form}
-      closedNotice={state !== 'submitted' && t('followUps.correct.closed')}
+      whenClosed={state !== 'submitted' && <Banner text={t('followUps.correct.closed')} />}
       label={t('followUps.correct.save')}
       onSave={save}
     >

@@ -15,6 +15,7 @@ import { EndingActions } from '../../components/followUps/EndingActions';
 import { StepEditor } from '../../components/followUps/plans/StepEditor';
 import { FormActions, TextField } from '../../components/forms';
 import { useEditForm } from '../../hooks/common/useEditForm';
+import { useKeptIfDeleted } from '../../hooks/common/useKeptIfDeleted';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { usePlan, useRetirePlan, useSavePlan, useStopPlan } from '../../hooks/followUps/usePlans';
 import { useTemplates } from '../../hooks/followUps/useTemplates';
@@ -114,9 +115,12 @@ function PlanForm({ plan, templates }) {
 export function PlanEditorScreen({ route }) {
   const { t } = useTranslation();
   const planId = route.params?.planId;
-  const query = usePlan(planId);
+  const query = useKeptIfDeleted(usePlan(planId));
   return (
     <Screen title={t(planId ? 'followUps.plans.edit' : 'followUps.plans.new')}>
+      {query.isDeleted && (
+        <Banner tone="danger" icon="alert-outline" text={t('common.deletedMeanwhile')} />
+      )}
       <QueryView query={useTemplates()}>
         {templates =>
           planId ? (

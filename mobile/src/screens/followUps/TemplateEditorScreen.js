@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import { READY_MADE_NAMES } from 'rules/followUps/starters.js';
 import { QUESTION_LIMIT, templateSchema } from 'rules/schemas/templates.js';
@@ -22,6 +23,7 @@ import { QuestionCard } from '../../components/followUps/editor/QuestionCard';
 import { RestoredBanner } from '../../components/followUps/RestoredBanner';
 import { FormActions, TextField } from '../../components/forms';
 import { useEditForm } from '../../hooks/common/useEditForm';
+import { useKeptIfDeleted } from '../../hooks/common/useKeptIfDeleted';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import {
   attentionWithLevels,
@@ -38,6 +40,7 @@ const editorSchema = z.preprocess(
 );
 
 const toValues = template => ({
+  id: template?.id ?? uuid(),
   title: template?.title ?? '',
   questions: template?.questions.map(toEditable) ?? [toEditable({ id: 'first' })],
 });
@@ -167,9 +170,12 @@ function TemplateForm({ template }) {
 export function TemplateEditorScreen({ route }) {
   const { t } = useTranslation();
   const templateId = route.params?.templateId;
-  const query = useTemplate(templateId);
+  const query = useKeptIfDeleted(useTemplate(templateId));
   return (
     <Screen title={t(templateId ? 'followUps.templates.edit' : 'followUps.templates.new')}>
+      {query.isDeleted && (
+        <Banner tone="danger" icon="alert-outline" text={t('common.deletedMeanwhile')} />
+      )}
       {templateId ? (
         <QueryView query={query}>{template => <TemplateForm template={template} />}</QueryView>
       ) : (
