@@ -95,6 +95,63 @@ test('Add record refuses an untouched form and a date before birth', async () =>
   expect(await owner.getAll(`${file}/records`)).toHaveLength(1);
 });
 
+test('Edit record refuses to clear the only content', async () => {
+  const { owner, phone, record } = await openFile();
+  await editMedications(phone, '');
+  await phone.tap('Save');
+  await phone.sees('Add a rhythm, symptoms, medications or a picture');
+  await phone.tap('AF');
+  await phone.tap('Save');
+  await eventually(async () =>
+    expect(await owner.get(record)).toMatchObject({ rhythm: 'AF', medications: '' }),
+  );
+});
+
+test('a birth date after the first record is refused, with that record’s date', async () => {
+  const { phone } = await openFile();
+  await phone.tap('Edit patient');
+  await phone.fill('Birth date', '2025-03-05');
+  await phone.tap('Save');
+  await phone.sees(/^Birth date: The file has a record or reading from 2024-05-06/);
+});
+
+test('a retraction whose answer was lost takes a mended reason, and a colleague’s is named', async () => {
+  const { owner, phone, file } = await openFile();
+  await phone.tap('Retract record');
+  await phone.fill('Reason', 'Wrong pateint');
+  const restore = await loseAnswers(phone, 'POST', '**/retract');
+  await phone.tap('Retract');
+  await phone.page.getByRole('alert').waitFor();
+  await restore();
+  await phone.fill('Reason', 'Wrong patient');
+  await phone.tap('Retract');
+  await phone.seesNo('Wrong pateint');
+  await eventually(async () =>
+    expect((await owner.getAll(`${file}/records`))[0].retractionReason).toBe('Wrong patient'),
+  );
+
+  const { id } = await owner.post(`${file}/records`, VISIT);
+  await phone.tap('Retract record');
+  await phone.fill('Reason', 'Entered twice');
+  await owner.post(`/records/${id}/retract`, { reason: 'Wrong dose' });
+  await phone.tap('Retract');
+  await phone.sees(/^Dr Lin has already retracted this/);
+  expect(await phone.field('Reason').inputValue()).toBe('Entered twice');
+});
+
+test('an open history keeps old names, and shows who renamed or deleted a group', async () => {
+  const { owner, phone, file } = await openFile('/history');
+  const diagnosis = await owner.post('/diagnoses', { label: 'Hypertension' });
+  const tag = await owner.post('/tags', { name: 'Frail' });
+  await owner.patch(file, { diagnosisIds: [diagnosis.id], tagIds: [tag.id] });
+  await owner.delete(`/tags/${tag.id}`);
+  await phone.sees('Deleted for all patients by Dr Lin');
+  await owner.patch(`/diagnoses/${diagnosis.id}`, { label: 'Hypotension' });
+  await phone.sees('Renamed for all patients by Dr Lin', 'Hypotension');
+  const edit = phone.page.getByRole('article').filter({ hasText: 'Edited by Dr Lin' });
+  expect(await edit.innerText()).toMatch(/Frail[^]*Hypertension|Hypertension[^]*Frail/);
+});
+
 test('a filed consultation’s summary can be edited, and its withdrawn advice is marked', async () => {
   const { owner, patient, phone } = await openFile();
   const thread = `/consultations/${(await patient.write('How much?')).threadId}`;

@@ -25,6 +25,16 @@ export default {
     en: 'This is before the patient’s birth date.',
     zh: '不能早于患者的出生日期。',
   },
+  birth_after_entry: {
+    status: 400,
+    en: 'The file has a record or reading from {{date}}, so the birth date cannot be later.',
+    zh: '档案中已有 {{date}} 的记录或测量值，出生日期不能晚于该日期。',
+  },
+  already_retracted: {
+    status: 409,
+    en: '{{name}} has already retracted this. Their reason stays, and yours was not saved.',
+    zh: '{{name}}已撤销该内容。原撤销原因保留，您填写的原因未保存。',
+  },
   record_retracted: {
     status: 409,
     en: 'This record has been retracted, so it cannot be changed.',

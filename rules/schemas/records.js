@@ -28,17 +28,21 @@ export const isEditableRecord = ({ origin }) => !['followUp', 'concern'].include
 const summary = text(SUMMARY_LIMIT).optional();
 
 /** In the form, a picture may still be on the device alone. */
-export const recordFormSchema = recordFields.extend({
-  summary,
-  attachmentUrl: optional(z.string()),
-});
+const recordFormSchema = recordFields.extend({ summary, attachmentUrl: optional(z.string()) });
 
 export const RECORD_FIELDS = Object.keys(recordFormSchema.shape);
 
+const hasContent = record =>
+  ['rhythm', 'symptoms', 'medications', 'attachmentUrl', 'summary'].some(field => record[field]);
+
 export const newRecordFormSchema = recordFormSchema.refine(
-  record => record.rhythm || record.symptoms || record.medications || record.attachmentUrl,
+  hasContent,
   withProblem('empty_record', ['symptoms']),
 );
+
+/** An edit cannot empty a record. Quoted lines are content, and one stored empty may stay so. */
+export const editRecordFormSchema = record =>
+  hasContent(record) && !record.origin?.lines?.length ? newRecordFormSchema : recordFormSchema;
 
 export const recordSchema = recordFields.extend({ id: clientId });
 

@@ -70,6 +70,7 @@ export async function up(schema) {
       at: instant(),
       changes: json(),
       content: json(),
+      groupNames: json(),
       overtakenByName: nullable(string(80)),
       awaitsWriter: flag(),
     },
@@ -78,8 +79,28 @@ export async function up(schema) {
       indexes: [['patientId'], ['studioId', 'byId', 'awaitsWriter', 'at', 'id']],
     },
   );
+  await schema.createTable('group_changes', {
+    studioId: key(),
+    number: key(integer()),
+    kind: string(9),
+    type: string(9),
+    groupId: id(),
+    intoId: nullable(id()),
+    oldName: json(),
+    newName: nullable(json()),
+    byId: id(),
+    byName: string(80),
+    at: instant(),
+  });
+  await schema.createTable('group_change_members', {
+    patientId: key(childOf('patients')),
+    number: key(integer()),
+    studioId: id(),
+    hadBoth: flag(),
+  });
   for (const table of ['records', 'readings']) {
     await schema.addColumn(table, 'retractedAt', nullable(instant()));
+    await schema.addColumn(table, 'retractedById', nullable(id()));
     await schema.addColumn(table, 'retractedByName', nullable(string(80)));
     await schema.addColumn(table, 'retractionReason', nullable(text()));
   }

@@ -15,6 +15,7 @@ import {
 
 const retraction = {
   retractedAt: nullable(instant()),
+  retractedById: nullable(id()),
   retractedByName: nullable(string(80)),
   retractionReason: nullable(text()),
 };

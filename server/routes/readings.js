@@ -8,7 +8,7 @@ import {
   raiseForRefusedReading,
   retractReading,
 } from '../services/readings.js';
-import { changes, opens, ownerIfStanding, ownersOf, PATIENT_IN_PATH } from './core/audit.js';
+import { changes, opens, ownersOf, PATIENT_IN_PATH, retracts } from './core/audit.js';
 import { get, post } from './core/route.js';
 
 export default [
@@ -39,7 +39,7 @@ export default [
   post('/readings/:id/retract', {
     summary: 'Mark a reading as wrong; it leaves charts and latest values, and its concerns close',
     body: retractionSchema,
-    audit: changes('readings', ownerIfStanding('readings'), 'retracted'),
+    audit: retracts('readings', getReading),
     handle: (scope, { id, body }) => retractReading(scope, id, body),
   }),
   post('/companion/readings', {

@@ -12,10 +12,10 @@ import {
   alters,
   changes,
   opens,
-  ownerIfStanding,
   ownersOf,
   PATIENT_IN_PATH,
   PATIENT_IN_RESULT,
+  retracts,
 } from './core/audit.js';
 import { get, patch, post } from './core/route.js';
 
@@ -48,7 +48,7 @@ export default [
   post('/records/:id/retract', {
     summary: 'Mark a record as wrong; it stays in the file, and no longer counts',
     body: retractionSchema,
-    audit: changes('records', ownerIfStanding('records'), 'retracted'),
+    audit: retracts('records', getRecord),
     handle: (scope, { id, body }) => retractRecord(scope, id, body),
   }),
 ];

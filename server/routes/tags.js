@@ -11,6 +11,13 @@ import {
 import { changes, foundBy, NO_ENTRY } from './core/audit.js';
 import { get, patch, post, remove } from './core/route.js';
 
+const patientsWithTag = (scope, { id }) => scope.patientTags.distinct('patientId', { tagId: id });
+
+// A new colour changes nobody's file.
+const PATIENTS_IF_RENAMED = foundBy(async (scope, { id, body: { name } }) =>
+  name && name !== (await getTag(scope, id)).name ? patientsWithTag(scope, { id }) : [],
+);
+
 export default [
   get('/tags', {
     summary: 'The studio’s tags',
@@ -34,15 +41,12 @@ export default [
     summary: 'Rename or recolour a tag',
     body: tagPatchSchema,
     edits: getTag,
-    audit: NO_ENTRY,
+    audit: changes('details', PATIENTS_IF_RENAMED),
     handle: (scope, { id, body }) => updateTag(scope, id, body),
   }),
   remove('/tags/:id', {
     summary: 'Delete a tag and take it off its patients',
-    audit: changes(
-      'details',
-      foundBy((scope, { id }) => scope.patientTags.distinct('patientId', { tagId: id })),
-    ),
+    audit: changes('details', foundBy(patientsWithTag)),
     handle: (scope, { id }) => deleteTag(scope, id),
   }),
 ];

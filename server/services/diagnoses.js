@@ -8,6 +8,7 @@ import { audiencesLosing, effectsOfMerging } from './dependents.js';
 import { applyEnrolmentRules } from './followUps/enrolment.js';
 import { refreshGroupNames, replaceInAudiences } from './groupAudiences.js';
 import { countMembers } from './patients/counts.js';
+import { recordGroupChange } from './versions/groupChanges.js';
 
 const SOURCE = 'ICD-10';
 
@@ -116,6 +117,7 @@ export async function renameDiagnosis(scope, id, input) {
     throw new Refusal('diagnosis_name_taken', { field: 'label', label, holderId });
   }
   const renamed = await scope.diagnoses.save(diagnosis, changes);
+  await recordGroupChange(scope, 'diagnosis', diagnosis, renamed);
   if (isRedefined) {
     // What was meant for the old condition now names nothing, just as after a deletion.
     await replaceInAudiences(scope, groupOf(id), randomUUID());
@@ -126,11 +128,17 @@ export async function renameDiagnosis(scope, id, input) {
   return present(renamed);
 }
 
+async function destroy(scope, id) {
+  await scope.diagnoses.destroy({ id });
+  scope.changed(['diagnoses', 'patients']);
+}
+
 /** Its patients, enrolment rules and scheduled notices pass to the other diagnosis. */
 export async function mergeDiagnosis(scope, id, { intoId }) {
-  await scope.diagnoses.get(id);
+  const diagnosis = await scope.diagnoses.get(id);
   const into = await getDiagnosis(scope, intoId);
   if (intoId === id) return into;
+  await recordGroupChange(scope, 'diagnosis', diagnosis, into);
   const staying = await patientsWithDiagnosis(scope, intoId);
   const moving = await scope.patientDiagnoses.findAll({ diagnosisId: id });
   const hasBoth = new Set(staying);
@@ -141,13 +149,12 @@ export async function mergeDiagnosis(scope, id, { intoId }) {
   );
   await replaceInAudiences(scope, groupOf(id), intoId);
   await refreshGroupNames(scope, groupOf(intoId));
-  await deleteDiagnosis(scope, id);
+  await destroy(scope, id);
   await reapplyRules(scope, staying);
   return into;
 }
 
 export async function deleteDiagnosis(scope, id) {
-  await scope.diagnoses.get(id);
-  await scope.diagnoses.destroy({ id });
-  scope.changed(['diagnoses', 'patients']);
+  await recordGroupChange(scope, 'diagnosis', await scope.diagnoses.get(id));
+  await destroy(scope, id);
 }

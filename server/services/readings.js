@@ -21,7 +21,7 @@ const MOST_CHARTED = 3000;
 
 /** What a member wrote on retracting it is not for the patient. */
 const forCaller = (scope, reading) =>
-  scope.patient ? omit(reading, 'retractedByName', 'retractionReason') : reading;
+  scope.patient ? omit(reading, 'retractedById', 'retractedByName', 'retractionReason') : reading;
 
 export const getReading = async (scope, id) => forCaller(scope, await scope.readings.get(id));
 
@@ -89,10 +89,14 @@ export const readingsOfForm = (scope, { id, patientId }) =>
 export async function retractReading(scope, id, { reason }) {
   const reading = await scope.readings.get(id);
   refuseIfFiledByForm(reading);
-  await closeConcerns(scope, { patientId: reading.patientId, sourceId: id }, 'retracted', {
-    note: reason,
-  });
-  return markRetracted(scope, 'readings', reading, reason);
+  const retracted = await markRetracted(scope, 'readings', reading, reason);
+  const match = { patientId: reading.patientId, sourceId: id };
+  if (reading.retractedAt) {
+    await scope.concerns.update({ ...match, outcome: 'retracted' }, { note: reason });
+  } else {
+    await closeConcerns(scope, match, 'retracted', { note: reason });
+  }
+  return retracted;
 }
 
 /** For a patient of the studio. It alerts nobody: a form raises one concern for all of its answers. */

@@ -3,6 +3,7 @@ import { TAG_COLORS } from '../../rules/schemas/tags.js';
 import { matchKey } from '../../rules/text.js';
 import { keepTagExcluded } from './followUps/enrolment.js';
 import { countMembers } from './patients/counts.js';
+import { recordGroupChange } from './versions/groupChanges.js';
 
 const present = ({ nameKey, ...tag }) => tag;
 
@@ -33,11 +34,13 @@ export async function updateTag(scope, id, changes) {
   const tag = await scope.tags.get(id);
   const nameKey = changes.name && (await freeNameKey(scope, changes.name, id));
   scope.changed(['tags']);
-  return present(await scope.tags.save(tag, { ...changes, nameKey }));
+  const saved = await scope.tags.save(tag, { ...changes, nameKey });
+  await recordGroupChange(scope, 'tag', tag, saved);
+  return present(saved);
 }
 
 export async function deleteTag(scope, id) {
-  await scope.tags.get(id);
+  await recordGroupChange(scope, 'tag', await scope.tags.get(id));
   await keepTagExcluded(scope, id);
   await scope.tags.destroy({ id });
   scope.changed(['tags', 'patients']);

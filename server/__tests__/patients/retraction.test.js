@@ -57,15 +57,64 @@ test('a retracted reading stays in the list, leaves the chart and context, and c
 test.each([
   ['records', { date: '2024-05-06', type: 'visit' }],
   ['readings', bp(120, 80)],
-])('retracting one of the %s needs a reason, and the first one stays', async (list, body) => {
-  const { owner, nurse, patient, file } = await openFile();
-  const path = `/${list}/${(await owner.post(`${file}/${list}`, body)).id}/retract`;
-  expect((await refusalOf(nurse.post(path, { reason: ' ' }))).fields).toHaveProperty('reason');
-  const first = await nurse.post(path, SLIP);
-  server.passTime({ minutes: 1 });
-  expect(await owner.post(path, { reason: 'Another' })).toEqual(first);
-  const trail = await owner.getAll(`/audit?patientId=${patient.id}`);
-  expect(trail.find(({ action }) => action !== 'opened').userName).toBe('Nurse Wu');
+])(
+  'retracting one of the %s needs a reason, which only its writer can mend',
+  async (list, body) => {
+    const { owner, nurse, patient, file, addMember } = await openFile();
+    const path = `/${list}/${(await owner.post(`${file}/${list}`, body)).id}/retract`;
+    expect((await refusalOf(nurse.post(path, { reason: ' ' }))).fields).toHaveProperty('reason');
+    const first = await nurse.post(path, SLIP);
+    server.passTime({ minutes: 1 });
+    const retractors = async () =>
+      (await owner.getAll(`/audit?patientId=${patient.id}&action=retracted`)).map(
+        one => one.userName,
+      );
+
+    const namesake = await addMember();
+    for (const colleague of [owner, namesake]) {
+      expect(await refusalOf(colleague.post(path, { reason: 'Another' }))).toMatchObject({
+        code: 'already_retracted',
+        name: 'Nurse Wu',
+      });
+    }
+    for (const member of [owner, nurse]) expect(await member.post(path, SLIP)).toEqual(first);
+    expect(await retractors()).toEqual(['Nurse Wu']);
+
+    await nurse.post(path, { reason: 'Mended' });
+    expect(await owner.getAll(`${file}/${list}`)).toEqual([
+      { ...first, retractionReason: 'Mended' },
+    ]);
+    expect(await retractors()).toEqual(['Nurse Wu', 'Nurse Wu']);
+  },
+);
+
+test('a mended reason reaches the concern that the retraction closed', async () => {
+  const { owner, nurse, patient } = await openFile();
+  const { id } = await patient.upload(bp(182, 80));
+  const [concern] = await patient.concerns();
+  await nurse.post(`/readings/${id}/retract`, { reason: 'Wrong pateint' });
+  await nurse.post(`/readings/${id}/retract`, { reason: 'Wrong patient' });
+  expect((await owner.get(`/concerns/${concern.id}`)).note).toBe('Wrong patient');
+});
+
+test('a birth date cannot pass the earliest standing entry, on the studio’s calendar', async () => {
+  const { owner, patient, file } = await openFile();
+  const record = await owner.post(`${file}/records`, { date: '2020-01-10', type: 'event' });
+  const reading = await patient.upload({ ...bp(120, 80), measuredAt: '2021-01-09T16:00:00Z' });
+  const bornOn = birthDate => owner.patch(file, { birthDate });
+  const refusedFor = date => ({
+    code: 'birth_after_entry',
+    date,
+    fields: { birthDate: expect.stringContaining(date) },
+  });
+
+  expect(await refusalOf(bornOn('2022-01-01'))).toMatchObject(refusedFor('2020-01-10'));
+  await bornOn('2020-01-10');
+  await owner.post(`/records/${record.id}/retract`, SLIP);
+  expect(await refusalOf(bornOn('2021-01-11'))).toMatchObject(refusedFor('2021-01-10'));
+  await bornOn('2021-01-10');
+  await owner.post(`/readings/${reading.id}/retract`, SLIP);
+  expect((await bornOn('2022-01-01')).birthDate).toBe('2022-01-01');
 });
 
 test('a retracted record leaves the context and takes no edit, except the repeat of one it had', async () => {

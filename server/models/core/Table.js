@@ -10,7 +10,7 @@ import chunk from 'lodash/chunk.js';
 import map from 'lodash/map.js';
 import uniq from 'lodash/uniq.js';
 import { Refusal } from '../../../rules/errors/index.js';
-import { afterCursor, writeCursor } from './cursor.js';
+import { afterCursor, leadingAfter, writeCursor } from './cursor.js';
 import { bind, placeholders } from './statements.js';
 
 const ROWS_PER_INSERT = 250;
@@ -86,15 +86,19 @@ export class Table {
     return rows;
   }
 
-  /** One page of `select`. `orderBy` must end in a unique column, and all of it be selected. */
-  async page({ where = [], params, present, ...query }, { cursor, limit }) {
+  /**
+   * One page of `select`. `orderBy` must end in a unique column, and all of it be selected.
+   * `leading` are rows that are not stored, and that sort ahead of those that are.
+   */
+  async page({ where = [], params, present, leading = [], ...query }, { cursor, limit }) {
     const after = cursor && afterCursor(cursor, query.orderBy, query.descending);
-    const rows = await this.select({
+    const stored = await this.select({
       ...query,
       where: [...where, after?.condition],
       params: { ...params, ...after?.params },
       limit: limit + 1,
     });
+    const rows = [...leadingAfter(cursor, leading, query.orderBy), ...stored];
     const items = rows.slice(0, limit);
     const nextCursor = rows.length > limit ? writeCursor(items.at(-1), query.orderBy) : null;
     return { items: present ? items.map(item => present(item)) : items, nextCursor };

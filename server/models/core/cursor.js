@@ -6,6 +6,13 @@ export const writeCursor = (row, orderBy) =>
     'base64url',
   );
 
+/** What is left after the cursor of `rows`, which come ahead of all that a query gives. */
+export function leadingAfter(cursor, rows, orderBy) {
+  if (!cursor) return rows;
+  const index = rows.findIndex(row => writeCursor(row, orderBy) === cursor);
+  return index < 0 ? [] : rows.slice(index + 1);
+}
+
 function readCursor(cursor) {
   try {
     return JSON.parse(Buffer.from(cursor, 'base64url'));

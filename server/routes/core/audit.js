@@ -5,7 +5,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { addAuditEntry } from '../../services/audit/entries.js';
 import { openingsOf } from '../../services/audit/openings.js';
-import { STANDING } from '../../services/common/retraction.js';
 import { patientsInBacklog } from '../../services/followUps/backlog.js';
 
 export const NO_ENTRY = {};
@@ -93,6 +92,10 @@ export const ownersOf = (table, column = 'patientId') =>
     (await scope[table].distinct(column, { id: id ?? body.ids })).filter(Boolean),
   );
 
-/** For a retraction. A repeat changes nothing, and so names no file. */
-export const ownerIfStanding = table =>
-  foundBy((scope, { id }) => scope[table].distinct('patientId', { id, ...STANDING }));
+/** For a retraction, or the mending of its reason. */
+export const retracts = (part, read) =>
+  alters(part, PATIENT_IN_RESULT, {
+    read,
+    fields: ['retractionReason'],
+    actionFor: () => 'retracted',
+  });

@@ -7,6 +7,7 @@ import { groupListsSchema } from '../../../rules/schemas/patients.js';
 import { refuseFutureDate } from '../common/refuseFutureDate.js';
 import { applyEdit } from '../versions/editing.js';
 import { listVersions } from '../versions/history.js';
+import { refuseBirthAfterEntries } from './birthDate.js';
 import { addToGroups, changeGroups, GROUP_COLUMNS, splitIds } from './groups.js';
 import { unusedInviteCodes } from './linking.js';
 import { getPatient } from './reading.js';
@@ -55,6 +56,7 @@ export async function updatePatient(scope, id, edit) {
   const before = await loadTarget(scope, id);
   const outcome = await applyEdit(scope, before, edit, async ({ changes, fieldTimes }) => {
     refuseFutureDate(scope, edit, 'birthDate');
+    if (changes.birthDate) await refuseBirthAfterEntries(scope, id, changes.birthDate);
     const lists = parseInput(groupListsSchema, listsAfter(before.content, changes));
     const patient = await scope.patients.save(before, {
       ...changes,

@@ -1,27 +1,48 @@
 // The versions of a `target`, which is a record or a patient's details as
 // {id, patientId, content, createdAt, authorId, authorName}.
+import { forgetGroupChanges, unstoredGroupVersions } from './groupChanges.js';
+import { presentGroupNames } from './groupNames.js';
 
-/** The first version is stored only when a second one comes. Until then the target itself is it. */
-const firstVersionOf = ({ content, createdAt, authorId, authorName }) => ({
-  number: 1,
+const firstVersionOf = ({ createdAt, authorId, authorName }) => ({
   kind: 'created',
   byId: authorId ?? null,
   byName: authorName ?? null,
   at: createdAt,
   changes: {},
-  content,
-  overtakenByName: null,
 });
 
-const COLUMNS = 'number, kind, byId, byName, at, changes, content, overtakenByName';
+/** The first version and those of groups' changes are stored only when an edit follows them. */
+async function unstoredVersionsOf(scope, target, storedCount) {
+  const { before, versions } = await unstoredGroupVersions(scope, target);
+  return storedCount === 0 ? [{ ...firstVersionOf(target), ...before }, ...versions] : versions;
+}
+
+const numbered = (versions, storedCount) =>
+  versions.map((version, index) => ({
+    number: storedCount + index + 1,
+    overtakenByName: null,
+    ...version,
+  }));
+
+const COLUMNS = 'number, kind, byId, byName, at, changes, content, groupNames, overtakenByName';
 
 export async function listVersions(scope, target, page) {
-  const stored = await scope.versions.page(
-    { match: { targetId: target.id }, columns: COLUMNS, orderBy: ['number'], descending: true },
+  const match = { targetId: target.id };
+  const storedCount = await scope.versions.count(match);
+  const unstored = await unstoredVersionsOf(scope, target, storedCount);
+  return scope.versions.page(
+    {
+      match,
+      columns: COLUMNS,
+      // An edit may have stored the others meanwhile.
+      where: ['number <= :storedCount'],
+      params: { storedCount },
+      leading: numbered(unstored, storedCount).reverse(),
+      orderBy: ['number'],
+      descending: true,
+    },
     page,
   );
-  const isUnedited = stored.items.length === 0 && !page.cursor;
-  return isUnedited ? { items: [firstVersionOf(target)], nextCursor: null } : stored;
 }
 
 /** Oldest first, and without their content. */
@@ -34,15 +55,19 @@ export const storedVersionsOf = (scope, { id }) =>
 export const byCaller = ({ user }) => ({ byId: user.id, byName: user.displayName });
 
 /** `target` is as it stood before these, and `stored` are its versions so far. */
-export function addVersions(scope, target, stored, versions) {
-  return scope.versions.createMany(
-    [...(stored.length === 0 ? [firstVersionOf(target)] : []), ...versions].map(
-      (version, index) => ({
-        ...version,
-        targetId: target.id,
-        patientId: target.patientId,
-        number: stored.length + index + 1,
-      }),
-    ),
+export async function addVersions(scope, target, stored, versions) {
+  const earlier = await unstoredVersionsOf(scope, target, stored.length);
+  const groupNames = await presentGroupNames(
+    scope,
+    versions.flatMap(({ content, changes }) => [content, changes]),
   );
+  const added = [...earlier, ...versions.map(version => ({ ...version, groupNames }))];
+  await scope.versions.createMany(
+    numbered(added, stored.length).map(version => ({
+      ...version,
+      targetId: target.id,
+      patientId: target.patientId,
+    })),
+  );
+  await forgetGroupChanges(scope, target);
 }

@@ -1,11 +1,21 @@
 // Fields of a record or patient, as an edit or a version holds them.
+import { useTranslation } from 'react-i18next';
 import { listEditedBy } from 'rules/groupEdits.js';
-import { Fact, Row } from '../common';
+import { Fact, Pill, Row } from '../common';
 import { Thumbnail } from '../images/Thumbnail';
 import { GroupPills } from '../patients/GroupPills';
 import { fieldLabel, fieldText, isBlank } from './editedFields';
 
-function Change({ field, value }) {
+const PILLS = { tagIds: { icon: 'tag' }, diagnosisIds: { tone: 'primary' } };
+
+function PastGroupPills({ list, ids, groupNames }) {
+  const { i18n } = useTranslation();
+  return ids
+    .filter(id => id in groupNames)
+    .map(id => <Pill key={id} {...PILLS[list]} label={groupNames[id][i18n.language]} />);
+}
+
+function Change({ field, value, groupNames }) {
   const label = fieldLabel(field);
   if (!isBlank(value) && field === 'attachmentUrl') {
     return (
@@ -15,10 +25,15 @@ function Change({ field, value }) {
     );
   }
   if (!isBlank(value) && Array.isArray(value)) {
+    const list = listEditedBy(field) ?? field;
     return (
       <Fact label={label}>
         <Row wraps gap="xs">
-          <GroupPills {...{ [listEditedBy(field) ?? field]: value }} />
+          {groupNames ? (
+            <PastGroupPills list={list} ids={value} groupNames={groupNames} />
+          ) : (
+            <GroupPills {...{ [list]: value }} />
+          )}
         </Row>
       </Fact>
     );
@@ -26,7 +41,10 @@ function Change({ field, value }) {
   return <Fact label={label} value={fieldText(field, value)} />;
 }
 
-export const Changes = ({ changes, hidesBlank }) =>
+/** Tags and diagnoses have their present names, unless a version gives its `groupNames`. */
+export const Changes = ({ changes, groupNames, hidesBlank }) =>
   Object.entries(changes)
     .filter(([, value]) => !hidesBlank || !isBlank(value))
-    .map(([field, value]) => <Change key={field} field={field} value={value} />);
+    .map(([field, value]) => (
+      <Change key={field} field={field} value={value} groupNames={groupNames} />
+    ));

@@ -1,13 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime } from '../../i18n/format';
-import { Card, Stack, Text } from '../common';
+import { Card, Fact, Stack, Text } from '../common';
 import { Changes } from '../offline/Changes';
 import { OvertakenBanner } from './OvertakenBanner';
 
-/** The first version in full, and after that what each edit set. */
+const GROUP_CHANGES = ['renamed', 'merged', 'deleted'];
+
+function GroupChange({ kind, changes: { type, oldName, newName } }) {
+  const { t, i18n } = useTranslation();
+  return (
+    <>
+      <Fact label={t(`versions.groups.${type}`)} value={oldName[i18n.language]} />
+      {newName && <Fact label={t(`versions.groups.${kind}`)} value={newName[i18n.language]} />}
+    </>
+  );
+}
+
+/** The first version in full, and after that what each edit set or what became of a group. */
 export function VersionCard({ version }) {
   const { t } = useTranslation();
-  const { kind, byName, at, changes, content } = version;
+  const { kind, byName, at, changes, content, groupNames } = version;
   const isFirst = kind === 'created';
   return (
     <Card role="article">
@@ -20,7 +32,15 @@ export function VersionCard({ version }) {
         </Text>
       </Stack>
       {kind === 'overtaken' && <OvertakenBanner edit={version} />}
-      <Changes changes={isFirst ? content : changes} hidesBlank={isFirst} />
+      {GROUP_CHANGES.includes(kind) ? (
+        <GroupChange kind={kind} changes={changes} />
+      ) : (
+        <Changes
+          changes={isFirst ? content : changes}
+          groupNames={groupNames}
+          hidesBlank={isFirst}
+        />
+      )}
     </Card>
   );
 }

@@ -33,7 +33,10 @@ export function useCreateReading(patientId) {
   const creating = useAction(body => api.createReading(patientId, body), RELOADS);
   const retracting = useRetractReading();
   return useCreate(creating.attempt, async ({ id, createAnew }) => {
-    await retracting.attempt({ id, reason: t('readings.replaced') });
+    await retracting.attempt({ id, reason: t('readings.replaced') }).catch(error => {
+      // A colleague saw the slip first.
+      if (error.code !== 'already_retracted') throw error;
+    });
     return createAnew();
   });
 }

@@ -1,7 +1,11 @@
 // Add record and Edit record. Both save into the queue, online or not.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isEditableRecord, newRecordFormSchema, recordFormSchema } from 'rules/schemas/records.js';
+import {
+  editRecordFormSchema,
+  isEditableRecord,
+  newRecordFormSchema,
+} from 'rules/schemas/records.js';
 import { EmptyState, QueryView } from '../../components/common';
 import { PatientScreen } from '../../components/patients/PatientScreen';
 import { RecordForm } from '../../components/records/RecordForm';
@@ -42,7 +46,7 @@ function EditRecordForm({ patient, record }) {
   const [wasRetracted] = useState(Boolean(record.retractedAt));
   const update = edit => queueEdit({ ...edit, kind: 'editRecord', patient, targetId: record.id });
   if (isEditableRecord(record) && !wasRetracted) {
-    return <RecordForm schema={recordFormSchema} record={record} onSave={update} />;
+    return <RecordForm schema={editRecordFormSchema(record)} record={record} onSave={update} />;
   }
   const code = wasRetracted ? 'record_retracted' : 'record_not_editable';
   return <EmptyState icon="lock-outline" title={errorMessage({ code })} />;

@@ -20,9 +20,13 @@ function nextEdit() {
   return edits.find(({ refusal, targetId }) => !refusal && !heldUp.includes(targetId));
 }
 
-function refuse({ id, basedOn }, { code, fields, max, minutes, theirs }, isTemporary = false) {
+function refuse(
+  { id, basedOn },
+  { code, fields, max, minutes, date, theirs },
+  isTemporary = false,
+) {
   const conflict = theirs && { theirs: pick(theirs, Object.keys(basedOn)) };
-  const refusal = { code, fields, max, minutes, isTemporary, ...conflict };
+  const refusal = { code, fields, max, minutes, date, isTemporary, ...conflict };
   return changeQueue(editChanged({ id, refusal }));
 }
 
