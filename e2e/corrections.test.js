@@ -112,6 +112,12 @@ test('a birth date after the first record is refused, with that record’s date'
   await phone.tap('Edit patient');
   await phone.fill('Birth date', '2025-03-05');
   await phone.tap('Save');
+  await phone.sees(/^The file has a record or reading from 2024-05-06/);
+
+  // Without the check, the queue meets the same refusal.
+  await phone.page.route('**/first-entry', route => route.fulfill({ status: 503, json: {} }));
+  await phone.tap('Save');
+  await phone.tap('1 edit could not be saved');
   await phone.sees(/^Birth date: The file has a record or reading from 2024-05-06/);
 });
 
@@ -274,6 +280,22 @@ test('Add reading whose answer was lost, and which is then mended, retracts the 
   const standing = (await owner.getAll(`${file}/readings`)).filter(one => !one.retractedAt);
   expect(standing).toMatchObject([{ systolic: 128 }]);
   expect(await patient.concerns()).toEqual([]);
+});
+
+test('a mended reading is added even if a colleague has retracted the wrong one', async () => {
+  const { owner, phone, file } = await openFile('?section=bp');
+  await phone.tap('Add reading');
+  await phone.fill('Systolic', '182');
+  await phone.fill('Diastolic', '80');
+  const restore = await loseAnswers(phone, 'POST', '**/readings');
+  await phone.tap('Save');
+  await phone.page.getByRole('alert').waitFor();
+  await restore();
+  const [{ id }] = await owner.getAll(`${file}/readings`);
+  await owner.post(`/readings/${id}/retract`, { reason: 'Cuff slipped' });
+  await phone.fill('Systolic', '128');
+  await phone.tap('Save');
+  await phone.sees('128/80 mmHg', 'Cuff slipped');
 });
 
 test('Add patient is saved without a ticked tag that has been deleted, and says so', async () => {

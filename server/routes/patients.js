@@ -5,6 +5,7 @@ import {
   patientQuery,
   patientSchema,
 } from '../../rules/schemas/patients.js';
+import { getFirstEntry } from '../services/patients/birthDate.js';
 import { countPatients } from '../services/patients/counts.js';
 import { findDuplicates } from '../services/patients/duplicates.js';
 import { deletePatient } from '../services/patients/deletion.js';
@@ -58,6 +59,11 @@ export default [
     summary: 'One patient',
     audit: opens(PATIENT_IN_PATH),
     handle: (scope, { id }) => getPatient(scope, id),
+  }),
+  get('/patients/:id/first-entry', {
+    summary: 'The date of the earliest standing record or reading, which the birth cannot be after',
+    audit: opens(PATIENT_IN_PATH),
+    handle: (scope, { id }) => getFirstEntry(scope, id),
   }),
   patch('/patients/:id', {
     summary: 'Edit a patient; archiving cancels their open follow-ups',

@@ -31,6 +31,7 @@ export default {
     return { body: { name, birthDate, idNumber: 'E12345678' } };
   },
   'GET /patients/{id}': ofPatient,
+  'GET /patients/{id}/first-entry': ofPatient,
   'PATCH /patients/{id}': async world => ({
     ...(await ofPatient(world)),
     ...(await patientForm(world)),

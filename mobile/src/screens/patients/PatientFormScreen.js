@@ -11,6 +11,7 @@ import { TagsField } from '../../components/tags/TagsField';
 import { useEditForm } from '../../hooks/common/useEditForm';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard';
 import { useEdits } from '../../hooks/offline/useEdits';
+import { useBirthDateCheck } from '../../hooks/patients/useBirthDateCheck';
 import { useCreatePatient } from '../../hooks/patients/useCreatePatient';
 import { useDuplicateWarning } from '../../hooks/patients/useDuplicateWarning';
 import { usePatient } from '../../hooks/patients/usePatients';
@@ -119,7 +120,9 @@ export function AddPatientScreen({ navigation }) {
 /** The form also shows any refused edit, for the user to fix. */
 function EditPatientForm({ patient }) {
   const confirmNoDuplicate = useDuplicateWarning();
+  const checkBirthDate = useBirthDateCheck(patient.id);
   async function update(values, changedFields) {
+    if (changedFields.includes('birthDate')) await checkBirthDate(values.birthDate);
     const needsCheck = IDENTIFYING.some(field => changedFields.includes(field));
     if (needsCheck && !(await confirmNoDuplicate(values, patient.id))) return false;
     const edit = { kind: 'editPatient', patient, targetId: patient.id };
