@@ -48,9 +48,17 @@ function acceptUser(user) {
   wipeDevice(owner);
 }
 
+/**
+ * Also ends the session that it replaces, as at an unlock by code. The server then closes that
+ * session's socket, which comes back on the new one.
+ */
 export async function beginSession({ user, ...tokens }) {
+  const replaced = getTokens();
   await saveTokens(tokens);
   acceptUser(user);
+  if (!replaced) return;
+  await rememberSignOut(selectServerAddress(store.getState()), replaced);
+  sendSignOuts();
 }
 
 export function leaveStudio() {
