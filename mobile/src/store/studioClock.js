@@ -1,6 +1,7 @@
 // The server's time and the studio's date. The phone's own clock and zone may both be wrong.
 import dayjs from 'dayjs';
 import findLast from 'lodash/findLast';
+import isEqual from 'lodash/isEqual';
 import { DATE_FORMAT } from 'rules/calendar.js';
 import { store } from './index';
 import { clockSynced } from './session';
@@ -13,6 +14,17 @@ export function syncClock({ serverTime, utcOffsetMinutes, utcOffsets = [] }) {
   store.dispatch(
     clockSynced({ aheadMs: learnedAt - Date.now(), learnedAt, utcOffsetMinutes, offsets }),
   );
+}
+
+/** Calls `listener` when the server tells other offsets than it did before. */
+export function onZoneChange(listener) {
+  let known;
+  store.subscribe(() => {
+    const { offsets } = clock();
+    if (!offsets || isEqual(offsets, known)) return;
+    known = offsets;
+    listener();
+  });
 }
 
 /** A clock that 0.1.0 stored has only one offset. Until the server first answers, the phone's serves. */

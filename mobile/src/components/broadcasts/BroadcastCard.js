@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/format';
 import { Card, Text } from '../common';
 import { StatePills } from './BroadcastPills';
@@ -7,6 +8,8 @@ import { DeliveryProgress } from './DeliveryProgress';
 import { describeAudience, describeSending, explainCancellation } from './wording';
 
 export const BroadcastCard = memo(function Entry({ broadcast }) {
+  // Its times follow the studio's zone through this.
+  useTranslation();
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.push('Broadcast', { broadcastId: broadcast.id })}>

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, sizes, space } from '../../config/theme';
@@ -22,6 +23,8 @@ function targetOf(patient, [{ source, sourceId, count }, ...others]) {
 
 /** With `onSelect` it is a checkbox, and otherwise it opens the concerns. */
 export const ConcernRow = memo(function Entry({ patient, groups, isSelected, onSelect }) {
+  // Its times follow the studio's zone through this.
+  useTranslation();
   const navigation = useNavigation();
   const taker = describeTaker(useUrgentConcernsOf(patient.id), useMe().id);
   const shown = groups.filter(({ level }) => level === groups[0].level).slice(0, 2);
