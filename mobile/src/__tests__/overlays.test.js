@@ -58,6 +58,8 @@ test('nothing that names a patient stays on top of Sign-in', async () => {
   act(() => toast('Sent to Li Na'));
 
   await act(suspendSession);
+  // From a request that was still on its way.
+  act(() => toast('Filed for Li Na'));
 
   expect(onAnswer.mock.calls).toEqual([[false]]);
   expect(screen.queryAllByText(/Li Na|Zhang Wei/, { includeHiddenElements: true })).toHaveLength(0);

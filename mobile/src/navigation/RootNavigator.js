@@ -2,6 +2,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import mapValues from 'lodash/mapValues';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { colors } from '../config/theme';
@@ -12,6 +13,7 @@ import { StudioSetupScreen } from '../screens/accounts/StudioSetupScreen';
 import { selectStage } from '../store/session';
 import { HomeTabs } from './HomeTabs';
 import { STUDIO_SCREENS, TABS } from './subjects';
+import { useQuestionExpiry } from './useQuestionExpiry';
 
 const STAGES = {
   signedOut: { SignIn: { path: 'sign-in', component: SignInScreen } },
@@ -48,12 +50,16 @@ const Stack = createStackNavigator();
 export function RootNavigator() {
   const { t } = useTranslation();
   const stage = useSelector(selectStage);
+  const container = useRef(null);
+  const expireQuestion = useQuestionExpiry(container);
   useAccountRefresh();
   useSignOutDelivery();
   return (
     // The page title never names a patient: browsers keep it in their history.
     <NavigationContainer
       key={stage}
+      ref={container}
+      onStateChange={expireQuestion}
       theme={THEME}
       linking={LINKING[stage]}
       documentTitle={{ formatter: () => t('common.appName') }}

@@ -3,6 +3,8 @@ import { t } from 'i18next';
 import uniqueId from 'lodash/uniqueId';
 import { createEmitter } from '../api/emitter';
 import { errorMessage } from '../i18n/errors';
+import { store } from '../store';
+import { selectStage } from '../store/session';
 import { haptics } from './device/haptics';
 
 const TOAST_MS = 4000;
@@ -24,28 +26,35 @@ function hideToast() {
   show({ toast: null });
 }
 
-export function toast(text) {
+function showToast(text) {
   show({ toast: { id: uniqueId(), text } });
   clearTimeout(toastTimer);
   toastTimer = setTimeout(hideToast, TOAST_MS);
 }
 
-/** Hides the toast, and answers an open question with no. */
+/** Shown only in a studio: it may name a patient, and its request may have outlasted the session. */
+export function toast(text) {
+  if (selectStage(store.getState()) === 'inStudio') showToast(text);
+}
+
+/** Answers an open question with no. */
+export const declineQuestion = () => shown.question?.onAnswer(false);
+
 export function dismissFeedback() {
   hideToast();
-  shown.question?.onAnswer(false);
+  declineQuestion();
 }
 
 export const placeToasts = toastTop => show({ toastTop });
 
 export function toastError(error) {
   haptics.error();
-  toast(errorMessage(error));
+  showToast(errorMessage(error));
 }
 
 /** Asks {title, message, confirmLabel, cancelLabel, isDangerous}. An unanswered one counts as no. */
 export function confirm(question) {
-  shown.question?.onAnswer(false);
+  declineQuestion();
   return new Promise(resolve => {
     const id = uniqueId();
     const onAnswer = isConfirmed => {

@@ -3,6 +3,7 @@ import { SUBJECTS } from 'rules/subjects.js';
 import { queryClient } from '../../api/queryClient';
 import { store } from '../../store';
 import { draftSaved } from '../../store/drafts';
+import { declineQuestion } from '../feedback';
 import { createSameOwnerCheck } from '../session';
 import { encryptedStorage } from '../storage/encryptedStorage';
 import { flushStore } from '../storage/persistence';
@@ -69,6 +70,8 @@ async function purgeSaved(name, ids, isCurrent) {
 export async function purgePatients(patientIds) {
   const isCurrent = createSameOwnerCheck();
   const ids = new Set(patientIds);
+  // It may be about one of them, and asking again is cheap.
+  declineQuestion();
   purgeMemory(ids);
   await flushQueries();
   const names = (await encryptedStorage.list(QUERIES)).map(({ name }) => name);
