@@ -1,20 +1,13 @@
 // Draws the open layers above its children. They are views of the app's own, not native modals,
 // which can freeze iOS when one replaces another, and which the lock cannot cover.
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useSyncExternalStore } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DOUBLE_TAP_MS } from '../../config/taps';
 import { useLockState } from '../../hooks/lock/useLockState';
 import { takeBackButton } from '../../services/device/backButton';
 import { FOCUS_HOLDER, holdFocus, OUT_OF_REACH } from '../../services/device/focus';
 import { getLayers, onLayers, topOf } from '../../services/layers';
+import { NOTES_TAPS, TapShield } from './TapShield';
 
 /** The page or one layer. Only the one in front can be reached, and it holds the focus. */
 function Level({ isInFront, style, ...props }) {
@@ -25,6 +18,7 @@ function Level({ isInFront, style, ...props }) {
       ref={view}
       style={[styles.level, style]}
       {...FOCUS_HOLDER}
+      {...NOTES_TAPS}
       {...(!isInFront && OUT_OF_REACH)}
       {...props}
     />
@@ -47,18 +41,6 @@ function Layer({ role, label, content, onClose, isShown, isInFront }) {
       {content}
     </Level>
   );
-}
-
-/** Takes every touch for a moment after the top layer changes, so a double tap acts only once. */
-function TapShield({ topId }) {
-  const [{ shieldedId, isUp }, setShield] = useState({ shieldedId: topId, isUp: false });
-  if (shieldedId !== topId) setShield({ shieldedId: topId, isUp: true });
-  useEffect(() => {
-    if (!isUp) return;
-    const timer = setTimeout(() => setShield(now => ({ ...now, isUp: false })), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [shieldedId, isUp]);
-  return isUp && <View testID="tap-shield" collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 export function OverlayHost({ children }) {
@@ -85,7 +67,7 @@ export function OverlayHost({ children }) {
           ))}
         </View>
       </KeyboardAvoidingView>
-      <TapShield topId={top?.id} />
+      <TapShield />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, maxScales, radius, sizes, space } from '../../config/theme';
 import { useToastsUnderHeader } from '../../hooks/common/useToastsUnderHeader';
+import { shieldLastTap } from '../../services/tapShield';
 import { IconButton } from './Button';
 import { Fill } from './Layout';
 import { OfflineBar } from './OfflineBar';
@@ -18,6 +19,11 @@ export function Screen({ title, subtitle, isTab, actions = [], footer, children 
   const hasBack = !isTab && navigation.canGoBack();
   const buttons = actions.filter(Boolean);
   const noteHeader = useToastsUnderHeader();
+  function goBack() {
+    // The screen underneath has its own Back in the same place.
+    shieldLastTap();
+    navigation.goBack();
+  }
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms pad.
     <KeyboardAvoidingView
@@ -39,7 +45,7 @@ export function Screen({ title, subtitle, isTab, actions = [], footer, children 
               label={t('common.back')}
               icon="arrow-left"
               color="onPrimary"
-              onPress={navigation.goBack}
+              onPress={goBack}
             />
           )}
           <Fill>

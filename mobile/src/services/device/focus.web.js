@@ -2,6 +2,8 @@ export const OUT_OF_REACH = { inert: true };
 
 export const FOCUS_HOLDER = { tabIndex: -1 };
 
+export const LEAVES_FOCUS = { onMouseDown: event => event.preventDefault() };
+
 const lastFocused = new WeakMap();
 
 /**
