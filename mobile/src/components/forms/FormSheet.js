@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useClosingWarning } from '../../hooks/common/useLeaveGuard';
 import { confirmDiscard } from '../../services/feedback';
 import { Sheet } from '../common';
 import { FormActions } from './FormActions';
@@ -14,6 +15,7 @@ export function FormSheet({
   ...button
 }) {
   const { t } = useTranslation();
+  useClosingWarning(hasChanges);
   async function close() {
     if (!hasChanges || (await confirmDiscard())) onClose();
   }

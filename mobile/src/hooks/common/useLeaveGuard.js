@@ -3,6 +3,11 @@ import { useEffect, useRef } from 'react';
 import { askBeforeClosing } from '../../services/device/page';
 import { confirmDiscard } from '../../services/feedback';
 
+/** Has the browser ask before unsaved input is lost with its tab, or to a reload. */
+export function useClosingWarning(hasUnsavedInput) {
+  useEffect(() => (hasUnsavedInput ? askBeforeClosing() : undefined), [hasUnsavedInput]);
+}
+
 /**
  * Asks before unsaved input is left behind, and calls `onDiscard` if the user agrees. Returns
  * `leave(go)` for after a save: it runs `go`, or goes back, without asking.
@@ -11,7 +16,7 @@ export function useLeaveGuard(hasUnsavedInput, onDiscard) {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
-  useEffect(() => (hasUnsavedInput ? askBeforeClosing() : undefined), [hasUnsavedInput]);
+  useClosingWarning(hasUnsavedInput);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (!isSaved.current) {
