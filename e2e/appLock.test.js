@@ -1,5 +1,7 @@
 // The lock in a browser, with Chromium's virtual authenticator as the device's unlock.
+import { sessionIdOf } from '../rules/tokenRefresh.js';
 import { createClinic, signIn } from '../server/__tests__/support/clinic.js';
+import { eventually } from '../server/__tests__/support/expectations.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { phonesForThisFile } from './support/browser.js';
 import { accessProblems } from './support/inspection.js';
@@ -126,6 +128,8 @@ test('five idle minutes lock the page, which keeps its open sheet, and use puts 
   await phone.sees(LOCKED);
   await phone.page.keyboard.press('Escape');
   await phone.page.keyboard.type('xx');
+  await phone.pressBack();
+  await phone.pressBack();
   expect(await isConcealed(phone)).toBe(true);
 
   await device.verifies(true);
@@ -147,6 +151,37 @@ test('a reload does not get round the lock, and an e-mail code opens it when the
 
   await unlockByCode(phone, owner);
   await phone.sees('Zhang Wei');
+});
+
+test('an unlock by code ends the session that it replaces, and alerts follow to the new one', async () => {
+  const { owner, phone, device } = await openPatientsWithLockOn();
+  const { sessions } = server.tablesFor();
+  const phoneSessions = async () =>
+    (await sessions.findAll({ userId: owner.user.id })).filter(
+      ({ id }) => id !== sessionIdOf(owner.getTokens().refreshToken),
+    );
+  const registered = { pushToken: expect.stringMatching(/^local-/) };
+  await eventually(async () => expect(await phoneSessions()).toMatchObject([registered]));
+  const [first] = await phoneSessions();
+  // Headless Chromium grants the request, but goes on reporting `denied`.
+  await phone.page.evaluate(() =>
+    Object.defineProperty(Notification, 'permission', { value: 'granted' }),
+  );
+  await device.verifies(false);
+  await passMinutes(phone, 5);
+
+  await unlockByCode(phone, owner);
+
+  await eventually(async () =>
+    expect(await phoneSessions()).toMatchObject([
+      { id: expect.not.stringMatching(first.id), pushToken: first.pushToken },
+    ]),
+  );
+  await owner.patch(`/patients/${(await owner.getAll('/patients'))[0].id}`, { name: 'Li Na' });
+  await phone.sees('Li Na');
+  await phone.tap(/Me$/);
+  await phone.tap('Sign out');
+  await eventually(async () => expect(await phoneSessions()).toEqual([]));
 });
 
 test('a colleague at a locked computer signs in as themselves, and sees nothing before', async () => {

@@ -30,6 +30,20 @@ export class Phone {
     return this.page.reload();
   }
 
+  /**
+   * The browser's own Back. Resolves with whether the page was allowed to refuse it. Playwright's
+   * `goBack` would wait for ever if it does, and its `evaluate` counts as a touch of the page.
+   */
+  async pressBack() {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    const run = expression => devTools.send('Runtime.evaluate', { expression, awaitPromise: true });
+    await run(`void (window.nextMove = new Promise(resolve =>
+      navigation.addEventListener('navigate', event => resolve(event.cancelable), { once: true })))`);
+    const { entries, currentIndex } = await devTools.send('Page.getNavigationHistory');
+    await devTools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    return (await run('nextMove')).result.value;
+  }
+
   get dialogs() {
     return this.page.getByRole('alertdialog').or(this.page.getByRole('dialog'));
   }
