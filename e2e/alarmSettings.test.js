@@ -28,7 +28,7 @@ test('a member adds several phrases at once, which reach a waiting message, and 
   await phone.page.getByRole('alert').first().waitFor();
   expect(await phone.field('New phrase').inputValue()).toContain('脚肿');
   await phone.page.unroute('**/alarm-phrases');
-  await phone.control('Add').dblclick();
+  await phone.doubleTap('Add');
   await phone.control('Remove 脚肿').waitFor();
   expect((await owner.get(thread)).alarms).toEqual(['脚肿']);
 

@@ -118,7 +118,7 @@ describe('a thread', () => {
     await phone.sees(INR, /^Nobody is on it · 1 more/);
     await phone.tap(/^Zhang Wei/);
     await showsInOrder(phone, said, [INR, 'BP 143/85']);
-    await phone.control(TAKE).dblclick();
+    await phone.doubleTap(TAKE);
     await phone.sees(/^You are on it/);
     expect(await patient.concerns()).toMatchObject([{ takenByName: 'Dr Lin' }, { takenBy: null }]);
 
@@ -282,7 +282,7 @@ describe('a concern', () => {
     await phone.sees(/This needs a connection/);
     await phone.page.unroute('**/concerns/resolve');
     const letThrough = await holdRequests(phone, '**/concerns/resolve');
-    await phone.control('Resolve', phone.dialogs).dblclick({ force: true });
+    await phone.doubleTap('Resolve', phone.dialogs);
     letThrough();
     await phone.seesNo('Resolve this concern');
     await phone.sees('Resolved by Dr Lin');

@@ -32,7 +32,7 @@ test('the owner sets the roster, a colleague sees it live, and only the owner is
   await phone.tap('Save');
   await phone.sees('This is required', 'Needs at least 1');
   for (const choice of ['Nurse Wu', 'Fri', 'Mon']) await phone.tap(choice);
-  await phone.control('Save').and(phone.page.locator('[aria-busy="false"]')).dblclick();
+  await phone.doubleTap('Save');
   await nursePhone.sees('Mon, Fri · 17:00 – 08:00 the next day');
   expect(await periodsOf(owner)).toHaveLength(1);
 

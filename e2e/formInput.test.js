@@ -72,7 +72,7 @@ test('a double tap, or a tap after a lost answer, copies a starter form once', a
   const card = phone.page.getByRole('group', { name: /INR/ });
   await phone.page.route(/\/templates\?/, route => route.abort());
   await loseAnswers(phone, '**/templates/starter');
-  await phone.control('Copy to studio', card).dblclick();
+  await phone.doubleTap('Copy to studio', card);
   await phone.page
     .getByRole('status')
     .filter({ hasText: /connection|reach/ })

@@ -66,14 +66,22 @@ export class Phone {
     await this.page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
   }
 
-  async tap(name, within) {
-    this.taps += 1;
+  /** A control, once it is ready for a new tap. */
+  async #ready(name, within) {
     await this.pause();
-    await this.control(name, within ?? (await this.front()))
+    return this.control(name, within ?? (await this.front()))
       .and(this.page.locator(IN_FRONT))
       .first()
-      .and(this.page.locator(':not([aria-busy="true"])'))
-      .click();
+      .and(this.page.locator(':not([aria-busy="true"])'));
+  }
+
+  async tap(name, within) {
+    this.taps += 1;
+    await (await this.#ready(name, within)).click();
+  }
+
+  async doubleTap(name, within) {
+    await (await this.#ready(name, within)).dblclick();
   }
 
   /** Taps a button of the confirmation that is about to appear. */
