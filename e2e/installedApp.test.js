@@ -22,18 +22,29 @@ async function listeningPhone(member) {
   // The token is sent once the socket is connected.
   await eventually(async () => expect((await member.get('/me')).pushToken).toBeTruthy());
   const [worker] = phone.page.context().serviceWorkers();
-  return { phone, worker };
+  await phone.page.evaluate(() => {
+    const { prototype } = window.ServiceWorkerRegistration;
+    const show = prototype.showNotification;
+    prototype.showNotification = async function (...args) {
+      await show.apply(this, args);
+      window.hasNotified = true;
+    };
+  });
+  // Chromium can drop a notification if the list is read while it is being shown.
+  const whenNotified = () => phone.page.waitForFunction(() => window.hasNotified);
+  return { phone, worker, whenNotified };
 }
 
 /** A phone that shows one notification, of a patient's message. */
 async function alertedPhone() {
   const clinic = await createClinic(server);
   const patient = await clinic.addLinkedPatient({ name: 'Zhang Wei' });
-  const { phone, worker } = await listeningPhone(clinic.owner);
+  const { phone, worker, whenNotified } = await listeningPhone(clinic.owner);
   const { threadId } = await patient.app.post('/companion/messages', {
     text: 'May I take my tablet at noon?',
   });
-  await eventually(async () => expect(await shownBy(worker)).toHaveLength(1));
+  await whenNotified();
+  expect(await shownBy(worker)).toHaveLength(1);
   return { phone, worker, threadId };
 }
 
@@ -145,11 +156,10 @@ test('a tap after the app was closed opens it at the thread, and not in another 
 
 test('an urgent concern’s notification stays until it is tapped or closed', async () => {
   const ward = await createWard(server);
-  const { worker } = await listeningPhone(ward.nurse);
+  const { worker, whenNotified } = await listeningPhone(ward.nurse);
   await ward.raise();
-  await eventually(async () =>
-    expect(await shownBy(worker)).toContainEqual(
-      expect.objectContaining({ title: 'New consultation', requireInteraction: true }),
-    ),
+  await whenNotified();
+  expect(await shownBy(worker)).toContainEqual(
+    expect.objectContaining({ title: 'New consultation', requireInteraction: true }),
   );
 });
