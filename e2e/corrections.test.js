@@ -262,7 +262,9 @@ test('Add patient whose answer was lost, and which is then mended, leaves one ri
   await phone.fill('Phone', '13800005679');
   await phone.tap('Save');
   await phone.sees('Patient invite code');
-  expect(await owner.getAll('/patients?q=Li')).toMatchObject([{ phone: '13800005679' }]);
+  await eventually(async () =>
+    expect(await owner.getAll('/patients?q=Li')).toMatchObject([{ phone: '13800005679' }]),
+  );
 });
 
 test('Add reading whose answer was lost, and which is then mended, retracts the wrong value', async () => {

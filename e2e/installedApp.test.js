@@ -45,6 +45,10 @@ async function alertedPhone() {
   });
   await whenNotified();
   expect(await shownBy(worker)).toHaveLength(1);
+  // Kept for the tap, in case the browser takes it down meanwhile.
+  await worker.evaluate(async () => {
+    [self.alerted] = await self.registration.getNotifications();
+  });
   return { phone, worker, threadId };
 }
 
@@ -80,8 +84,7 @@ const tapNotification = worker =>
         if (opened) return opened;
       }
     };
-    const [notification] = await self.registration.getNotifications();
-    const event = new self.NotificationEvent('notificationclick', { notification });
+    const event = new self.NotificationEvent('notificationclick', { notification: self.alerted });
     await new Promise(resolve => self.dispatchEvent(Object.assign(event, { waitUntil: resolve })));
     return calls;
   });
@@ -142,6 +145,12 @@ test('a tap after the app was closed opens it at the thread, and not in another 
   const { phone, worker } = await alertedPhone();
   await phone.restart();
   await phone.page.goto(`${server.url}/health`);
+  // The worker learns a moment later that the app's page has gone.
+  const windowsOf = async () =>
+    (await self.clients.matchAll({ includeUncontrolled: true })).map(({ url }) => url);
+  await eventually(async () =>
+    expect(await worker.evaluate(windowsOf)).toEqual([`${server.url}/health`]),
+  );
 
   const tapped = tapNotification(worker);
   await eventually(async () =>
