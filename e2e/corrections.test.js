@@ -71,8 +71,7 @@ test('a retracted reading is struck through, and the one before it is the latest
   await owner.post(`${file}/readings`, bp(128, 80));
   server.passTime({ minutes: 1 });
   await owner.post(`${file}/readings`, bp(182, 80));
-  await phone.sees('182/80 mmHg');
-  await phone.tap('Retract reading');
+  await phone.tap('Retract reading', phone.page.getByRole('article').filter({ hasText: '182/80' }));
   await phone.fill('Reason', 'Typing slip');
   await phone.tap('Retract');
 
