@@ -3,6 +3,7 @@ import { bp, clinicWithPatient } from '../server/__tests__/support/concerns.js';
 import { eventually } from '../server/__tests__/support/expectations.js';
 import { serverForThisFile } from '../server/__tests__/support/testServer.js';
 import { phonesForThisFile } from './support/browser.js';
+import { loseAnswers } from './support/network.js';
 
 const server = serverForThisFile();
 const phones = phonesForThisFile(server);
@@ -23,16 +24,6 @@ const isStruck = (phone, text) =>
     .text(text)
     .first()
     .evaluate(node => getComputedStyle(node).textDecorationLine === 'line-through');
-
-/** Lets requests of one kind arrive and drops their answers, until the returned function is called. */
-async function loseAnswers(phone, method, url) {
-  await phone.page.route(url, async route => {
-    if (route.request().method() !== method) return route.fallback();
-    await route.fetch();
-    return route.abort();
-  });
-  return () => phone.page.unroute(url);
-}
 
 async function editMedications(phone, text) {
   await phone.tap('Edit record');
@@ -124,7 +115,7 @@ test('a retraction whose answer was lost takes a mended reason, and a colleagueâ
   const { owner, phone, file } = await openFile();
   await phone.tap('Retract record');
   await phone.fill('Reason', 'Wrong pateint');
-  const restore = await loseAnswers(phone, 'POST', '**/retract');
+  const restore = await loseAnswers(phone, '**/retract', 'POST');
   await phone.tap('Retract');
   await phone.page.getByRole('alert').waitFor();
   await restore();
@@ -254,7 +245,7 @@ test('Add patient whose answer was lost, and which is then mended, leaves one ri
   const { owner, nurse } = await clinicWithPatient(server);
   const phone = await phones.of(nurse, { path: 'patients/new' });
   await fillNewPatient(phone, 'Li Na');
-  const restore = await loseAnswers(phone, 'POST', '**/patients');
+  const restore = await loseAnswers(phone, '**/patients', 'POST');
   await phone.tap('Save');
   await phone.page.getByRole('alert').waitFor();
   await restore();
@@ -271,7 +262,7 @@ test('Add reading whose answer was lost, and which is then mended, retracts the 
   await phone.tap('Add reading');
   await phone.fill('Systolic', '182');
   await phone.fill('Diastolic', '80');
-  const restore = await loseAnswers(phone, 'POST', '**/readings');
+  const restore = await loseAnswers(phone, '**/readings', 'POST');
   await phone.tap('Save');
   await phone.page.getByRole('alert').waitFor();
   await restore();
@@ -288,7 +279,7 @@ test('a mended reading is added even if a colleague has retracted the wrong one'
   await phone.tap('Add reading');
   await phone.fill('Systolic', '182');
   await phone.fill('Diastolic', '80');
-  const restore = await loseAnswers(phone, 'POST', '**/readings');
+  const restore = await loseAnswers(phone, '**/readings', 'POST');
   await phone.tap('Save');
   await phone.page.getByRole('alert').waitFor();
   await restore();

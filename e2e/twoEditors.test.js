@@ -163,10 +163,7 @@ test('a dose that is put back after a lost answer is put back, however it was ty
   const { phone, read } = await editingNotice();
   await phone.fill('Notice', 'Take 10 mg ');
   await phone.tap('Schedule');
-  await phone.page.route(/broadcasts\/[-\w]{36}$/, async route => {
-    const response = await route.fetch();
-    await (route.request().method() === 'GET' ? route.fulfill({ response }) : route.abort());
-  });
+  await loseAnswers(phone, /broadcasts\/[-\w]{36}$/, 'PATCH');
   await phone.confirm('Schedule');
   await phone.dialogs.getByRole('alert').first().waitFor();
   await phone.page.unrouteAll({ behavior: 'wait' });

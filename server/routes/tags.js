@@ -1,5 +1,6 @@
 import { pageQuery } from '../../rules/schemas/fields.js';
 import { tagPatchSchema, tagSchema } from '../../rules/schemas/tags.js';
+import { memberIdsOf } from '../services/patients/groups.js';
 import {
   createTag,
   deleteTag,
@@ -11,7 +12,7 @@ import {
 import { changes, foundBy, NO_ENTRY } from './core/audit.js';
 import { get, patch, post, remove } from './core/route.js';
 
-const patientsWithTag = (scope, { id }) => scope.patientTags.distinct('patientId', { tagId: id });
+const patientsWithTag = (scope, { id }) => memberIdsOf(scope, { type: 'tag', id });
 
 // A new colour changes nobody's file.
 const PATIENTS_IF_RENAMED = foundBy(async (scope, { id, body: { name } }) =>

@@ -8,6 +8,7 @@ import { audiencesLosing, effectsOfMerging } from './dependents.js';
 import { applyEnrolmentRules } from './followUps/enrolment.js';
 import { refreshGroupNames, replaceInAudiences } from './groupAudiences.js';
 import { countMembers } from './patients/counts.js';
+import { memberIdsOf } from './patients/groups.js';
 import { recordGroupChange } from './versions/groupChanges.js';
 
 const SOURCE = 'ICD-10';
@@ -104,7 +105,7 @@ export async function previewRenaming(scope, id, input) {
 }
 
 export const patientsWithDiagnosis = (scope, diagnosisId) =>
-  scope.patientDiagnoses.distinct('patientId', { diagnosisId });
+  memberIdsOf(scope, groupOf(diagnosisId));
 
 /** For patients whose own diagnoses stay as they are, while the rules' audiences change. */
 const reapplyRules = (scope, patientIds) =>

@@ -116,10 +116,8 @@ export async function insertReading(scope, patientId, input) {
 const urgentVitalsOf = async (scope, values) =>
   urgentVitalsIn(values, (await getInboxSettings(scope)).urgentLimits);
 
-const dayOf = ({ studio }, at) => DateTime.fromISO(at, { zone: studio.timeZone }).toISODate();
-
 export async function createReading(scope, patientId, input) {
-  const { measuredAt, date = measuredAt && dayOf(scope, measuredAt) } = input;
+  const { measuredAt, date = measuredAt && scope.dateOf(measuredAt) } = input;
   await refuseBeforeBirth(scope, patientId, date, input.date ? 'date' : 'measuredAt');
   const reading = await insertReading(scope, patientId, input);
   const urgentVitals = await urgentVitalsOf(scope, reading);

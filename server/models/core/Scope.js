@@ -67,6 +67,11 @@ class Scope {
     return this.localTime().toISODate();
   }
 
+  /** The studio's date at an instant. */
+  dateOf(instant) {
+    return DateTime.fromISO(instant, { zone: this.studio.timeZone }).toISODate();
+  }
+
   /**
    * From now on each write begins with `check(standing)`, which gives the code to refuse the caller
    * with, or false. See Standings.js.

@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { Refusal } from '../../../rules/errors/index.js';
 import { STANDING } from '../common/retraction.js';
 
@@ -10,7 +9,7 @@ export async function getFirstEntry(scope, patientId) {
   const measuredAt = await earliest(scope.readings, 'measuredAt');
   const [date = null] = [
     await earliest(scope.records, 'date'),
-    measuredAt && DateTime.fromISO(measuredAt, { zone: scope.studio.timeZone }).toISODate(),
+    measuredAt && scope.dateOf(measuredAt),
   ]
     .filter(Boolean)
     .sort();

@@ -56,6 +56,10 @@ export async function addToGroups(scope, patients) {
   }
 }
 
+/** `id` may be a list of groups. */
+export const memberIdsOf = (scope, { type, id }) =>
+  scope[GROUPS[type].links].distinct('patientId', { [GROUPS[type].column]: id });
+
 /** `changes` add only groups that the patient is not in. */
 export async function changeGroups(scope, patient, changes) {
   const joined = {};

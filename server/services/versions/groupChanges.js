@@ -5,7 +5,7 @@ import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
-import { GROUPS } from '../patients/groups.js';
+import { GROUPS, memberIdsOf } from '../patients/groups.js';
 import { nameOfGroup, presentGroupNames } from './groupNames.js';
 
 /**
@@ -16,8 +16,7 @@ export async function recordGroupChange(scope, type, before, after) {
   const [oldName, newName] = [before, after].map(row => row && nameOfGroup(type, row));
   const isRenaming = after?.id === before.id;
   if (isRenaming && isEqual(oldName, newName)) return;
-  const { links, column } = GROUPS[type];
-  const membersOf = id => scope[links].distinct('patientId', { [column]: id });
+  const membersOf = id => memberIdsOf(scope, { type, id });
   const members = await membersOf(before.id);
   if (members.length === 0) return;
 

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useIsOffline, useReportAge } from '../../hooks/common/useOffline';
 import { describeFailure, Failure } from './Failure';
-import { hasUsableData, QueryPlaceholder } from './QueryView';
+import { QueryPlaceholder } from './QueryView';
 import { RecyclingList } from './RecyclingList';
 import { Text } from './Text';
 
@@ -35,7 +35,7 @@ export function PagedList({
   isFlush,
 }) {
   const [isPulled, setIsPulled] = useState(false);
-  const isLoaded = hasUsableData(query);
+  const isLoaded = query.data !== undefined;
   useReportAge(query);
   const renderRow = useCallback(
     ({ item }) => <View style={!isFlush && styles.row}>{renderItem(item)}</View>,

@@ -3,9 +3,6 @@ import { useIsOffline, useIsRestoring, useReportAge } from '../../hooks/common/u
 import { describeFailure, Failure } from './Failure';
 import { Skeleton } from './Skeleton';
 
-/** Cached data stays readable through a failure, unless the server says that it is gone. */
-export const hasUsableData = ({ data, error }) => data !== undefined && error?.code !== 'not_found';
-
 /** `rows` is for a part of a screen: so many rows of skeleton, and a failure in one line. */
 export function QueryPlaceholder({ query, rows }) {
   const { t } = useTranslation();
@@ -24,7 +21,7 @@ export function QueryPlaceholder({ query, rows }) {
 /** Calls `children` with the query's data, showing a skeleton or the failure until then. */
 export function QueryView({ query, rows, children }) {
   useReportAge(query);
-  return hasUsableData(query) ? (
+  return query.data !== undefined ? (
     children(query.data)
   ) : (
     <QueryPlaceholder query={query} rows={rows} />

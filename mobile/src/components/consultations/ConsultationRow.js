@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { describePatient } from '../../i18n/format';
 import { selectHasThreadDraft } from '../../store/drafts';
 import { ConversationRow } from '../chat/ConversationRow';
+import { OutboxPill, useOutboxState } from '../chat/OutboxPill';
 import { Pill } from '../common';
 import { ConcernFrame } from '../concerns/ConcernFrame';
 import { ThreadPills } from './ThreadPills';
@@ -20,10 +21,7 @@ export const ConsultationRow = memo(function Row({ consultation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, patient, lastMessage, lastMessageAt, unreadCount, mentionSeq } = consultation;
-  const hasUnsent = useSelector(({ outbox }) =>
-    outbox.some(({ roomId, failure }) => roomId === id && failure),
-  );
-  const isInOutbox = useSelector(({ outbox }) => outbox.some(({ roomId }) => roomId === id));
+  const outboxState = useOutboxState(id);
   const hasDraft = useSelector(state => selectHasThreadDraft(state, id));
   const open = () => navigation.navigate('Thread', { threadId: id });
   const row = (
@@ -37,8 +35,7 @@ export const ConsultationRow = memo(function Row({ consultation }) {
     >
       <ThreadPills consultation={consultation} />
       {mentionSeq > 0 && <Pill tone="primary" icon="at" label={t('consultations.mentionsYou')} />}
-      {hasUnsent && <Pill tone="danger" icon="alert-circle-outline" label={t('chat.unsent')} />}
-      {isInOutbox && !hasUnsent && <Pill icon="clock-outline" label={t('chat.sending')} />}
+      {outboxState && <OutboxPill state={outboxState} />}
       {hasDraft && <Pill icon="pencil-outline" label={t('chat.draft')} />}
     </ConversationRow>
   );

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { useChatNames } from '../../hooks/teamChat/useConversations';
 import { ConversationRow } from '../chat/ConversationRow';
-import { Pill } from '../common';
+import { OutboxPill, useOutboxState } from '../chat/OutboxPill';
 
 const ChatRow = memo(function Row({ conversation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name } = useChatNames(conversation);
   const { id, isGroup, lastMessage, lastMessageAt, unreadCount } = conversation;
-  const unsent = useSelector(({ outbox }) => outbox).filter(({ roomId }) => roomId === id);
+  const outboxState = useOutboxState(id);
   const text = lastMessage
     ? lastMessage.text || t('teamChat.cardPreview')
     : t('teamChat.noMessages');
@@ -28,12 +27,7 @@ const ChatRow = memo(function Row({ conversation }) {
       }
       onPress={() => navigation.navigate('ChatRoom', { conversationId: id })}
     >
-      {unsent.length > 0 &&
-        (unsent.some(({ failure }) => failure) ? (
-          <Pill tone="danger" icon="alert-circle-outline" label={t('chat.unsent')} />
-        ) : (
-          <Pill icon="clock-outline" label={t('chat.sending')} />
-        ))}
+      {outboxState && <OutboxPill state={outboxState} />}
     </ConversationRow>
   );
 });
